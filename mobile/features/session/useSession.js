@@ -1,0 +1,110 @@
+import { create } from 'zustand';
+import { api, setApiSession } from '../../services/api';
+import { appEvents } from '../../services/appEvents';
+import { forgetEmail, rememberEmail } from './rememberedEmail';
+
+/**
+ * `me` is the signed-in member, or null. `farewell` is what Welcome says about the session that
+ * just ended: null, 'expired', 'deleted' or 'underAge'. The token stays inside the API client.
+ */
+export const useSession = create((set, get) => {
+  // Rises with each change of `me`, so that a slow reply cannot undo a newer fact.
+  let revision = 0;
+  // Set while the server may be erasing the account, when a refused token is not yet "expired".
+  let erasing = null;
+
+  function start({ token, me }) {
+    end('signOut', null);
+    setApiSession({ token, onUnauthorized });
+    rememberEmail(me.email);
+    set({ me, farewell: null });
+    appEvents.emit('signedIn', { memberId: me.id });
+  }
+
+  function end(reason, farewell) {
+    const { me } = get();
+    if (!me) return;
+    setApiSession(null);
+    if (reason === 'deleted') forgetEmail();
+    set({ me: null, farewell });
+    appEvents.emit('signedOut', { memberId: me.id, reason });
+  }
+
+  function onUnauthorized() {
+    if (erasing) erasing.tokenRefused = true;
+    else end('expired', 'expired');
+  }
+
+  /** The server closes an erased account's socket before it answers the request that erased it. */
+  async function whileErasing(work) {
+    const attempt = { tokenRefused: false };
+    erasing = attempt;
+    try {
+      await work();
+    } finally {
+      erasing = null;
+      if (attempt.tokenRefused) end('expired', 'expired');
+    }
+  }
+
+  return {
+    me: null,
+    farewell: null,
+
+    signIn: async ({ email, password }) =>
+      start(await api.post('/auth/sign-in', { email, password })),
+
+    signUp: async ({ email, password }) =>
+      start(await api.post('/auth/sign-up', { email, password })),
+
+    /** Takes effect at once, offline too. */
+    signOut() {
+      api.post('/auth/sign-out').catch(() => {
+        // The token is forgotten here either way, and runs out on the server by itself.
+      });
+      end('signOut', null);
+    },
+
+    /** Someone who is too young has the account erased, and is told so on Welcome. */
+    confirmBirthDate: (birthDate) =>
+      whileErasing(async () => {
+        try {
+          get().setMe(await api.put('/me/birth-date', { birthDate }));
+        } catch (error) {
+          if (error.code !== 'under_age') throw error;
+          end('deleted', 'underAge');
+        }
+      }),
+
+    deleteAccount: (confirmation) =>
+      whileErasing(async () => {
+        await api.post('/me/delete', { confirmation });
+        end('deleted', 'deleted');
+      }),
+
+    setMe(me) {
+      if (get().me?.id !== me.id) return;
+      revision += 1;
+      set({ me });
+    },
+
+    setBalance(pointBalance) {
+      const { me, setMe } = get();
+      if (me) setMe({ ...me, pointBalance });
+    },
+
+    /** Never throws: what is known stays until the server can be asked again. */
+    async refreshMe() {
+      if (!get().me) return;
+      const askedAt = revision;
+      const me = await api.get('/me').catch(() => null);
+      if (!me) return;
+      if (askedAt === revision) get().setMe(me);
+      else await get().refreshMe();
+    },
+
+    dismissFarewell: () => set({ farewell: null }),
+  };
+});
+
+appEvents.on('reconnected', () => useSession.getState().refreshMe());

@@ -1,0 +1,14 @@
+export async function readPhotoBytes(uri) {
+  const response = await fetch(uri);
+  return response.arrayBuffer();
+}
+
+export function discardPhotoFile(uri) {
+  URL.revokeObjectURL(uri);
+}
+
+/** In a browser, each rendered image also holds a full-size copy of itself. */
+export function releaseImage(image) {
+  URL.revokeObjectURL(image.uri);
+  image.release();
+}

@@ -1,0 +1,69 @@
+import * as ImagePicker from 'expo-image-picker';
+import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS } from '../../../contract/limits';
+import { encodeJpeg } from './encodeJpeg';
+import { discardPhotoFile } from './photoFiles';
+
+// At any lower quality, Android's picker decodes the photo itself, however large it is.
+const UNTOUCHED_IMAGES = { mediaTypes: ['images'], quality: 1 };
+
+async function openCamera() {
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) return { problem: 'permission_denied' };
+  return ImagePicker.launchCameraAsync(UNTOUCHED_IMAGES);
+}
+
+/** The system's picker shows the gallery without giving us all of it, so we do not ask first. */
+async function openGallery(limit) {
+  try {
+    return await ImagePicker.launchImageLibraryAsync({
+      ...UNTOUCHED_IMAGES,
+      allowsMultipleSelection: limit > 1,
+      selectionLimit: limit,
+      orderedSelection: true,
+    });
+  } catch (error) {
+    const { status } = await ImagePicker.getMediaLibraryPermissionsAsync();
+    if (status === 'denied') return { problem: 'permission_denied' };
+    throw error;
+  }
+}
+
+// A decoded photo takes up to 256 MB, so there is only ever one.
+let lastEncoding = Promise.resolve();
+
+async function prepare({ uri, fileSize, width, height }) {
+  if (fileSize > MAX_PHOTO_BYTES) return { problem: 'too_large' };
+  if (width * height > MAX_PHOTO_PIXELS) return { problem: 'too_many_pixels' };
+  lastEncoding = lastEncoding
+    .then(() => encodeJpeg(uri))
+    .then(
+      (photo) => ({ photo }),
+      () => ({ problem: 'unreadable' }),
+    );
+  return lastEncoding;
+}
+
+/**
+ * Opens the 'camera' or the 'gallery', and gives `{ photos, problem }`. Each photo is a temporary
+ * JPEG, `{ uri, width, height }`, for the caller to upload and then discard. `problem` is null, or
+ * why some or all were left out: 'permission_denied', 'unavailable', 'too_large',
+ * 'too_many_pixels', 'unreadable' or 'too_many'. `onPicked(count)` comes before the resizing.
+ * Screens use `usePhotoPicker` in features/photos, which asks for the source and explains problems.
+ */
+export async function pickPhotos({ source, limit = 1, onPicked }) {
+  const opening = source === 'camera' ? openCamera() : openGallery(limit);
+  const picked = await opening.catch(() => ({ problem: 'unavailable' }));
+  const assets = picked.assets ?? [];
+  const photos = [];
+  let problem = picked.problem ?? null;
+
+  if (assets.length > 0) onPicked?.(Math.min(assets.length, limit));
+  for (const asset of assets) {
+    const result = photos.length < limit ? await prepare(asset) : { problem: 'too_many' };
+    // The picker's copy still holds the place where the photo was taken.
+    discardPhotoFile(asset.uri);
+    if (result.photo) photos.push(result.photo);
+    else problem ??= result.problem;
+  }
+  return { photos, problem };
+}

@@ -1,0 +1,3 @@
+export function serverAddress() {
+  return window.location.origin;
+}

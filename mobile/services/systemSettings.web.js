@@ -1,0 +1,2 @@
+/** A page cannot open the browser's settings, so screens leave the link out. */
+export const openSystemSettings = null;
