@@ -1,0 +1,43 @@
+const APP_ID = process.env.APP_ID ?? 'com.example.profilechat';
+
+module.exports = {
+  name: 'Profile Chat',
+  slug: 'profile-chat',
+  scheme: 'profilechat',
+  version: require('./package.json').version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      // Plain HTTP reaches only a server on the local network, such as the demo.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    // Libraries ask for these; the system photo picker and capture blocking need none of them.
+    blockedPermissions: [
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { output: 'single' },
+  experiments: { baseUrl: '/app' },
+  plugins: [
+    'expo-router',
+    ['expo-localization', { supportedLocales: ['en', 'ko'] }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose photos for your profile, posts and chats.',
+        cameraPermission: 'Take photos for your profile, posts and chats.',
+        microphonePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+  ],
+};

@@ -1,0 +1,4 @@
+/** One line a feature. Its name here is the first part of its keys. */
+export const TRANSLATIONS = {
+  common: { en: require('./en/common.json'), ko: require('./ko/common.json') },
+};

@@ -1,0 +1,15 @@
+export const GUTTER = 16;
+export const LIST_GAP = 12;
+
+/** From this window width on, the tabs are a sidebar and sheets are centred dialogs. */
+export const WIDE_FROM = 768;
+export const SIDEBAR_WIDTH = 220;
+
+/** The most that a screen's content takes of a wide window. */
+export const CONTENT_WIDTH = { narrow: 480, regular: 680, wide: 1120 };
+
+/** What a tab's content leaves free at its end, so that the floating tab bar covers none of it. */
+export const TAB_BAR_CLEARANCE = 104;
+
+export const FADE_MS = 180;
+export const FLOATING_SHADOW = { boxShadow: '0 6px 24px rgba(15, 23, 42, 0.14)' };

@@ -1,0 +1,15 @@
+import dayjs from 'dayjs';
+import { i18n } from './i18n';
+
+/** What to tell a member about a failed call: an ApiError, or a socket frame's `error`. */
+export function errorText({ code, until }) {
+  if (code === 'suspended' && until) {
+    return i18n.t('common.suspendedUntil', { date: dayjs(until).format('LLL') });
+  }
+  return i18n.t([`common.errors.${code}`, 'common.errors.internal']);
+}
+
+/** What to tell a member about a problem that `checkText` found under `rule`; null for none. */
+export function textProblemText(problem, { min, max }) {
+  return problem ? i18n.t(`common.textProblems.${problem}`, { min, max }) : null;
+}

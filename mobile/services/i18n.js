@@ -1,0 +1,48 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import dayjs from 'dayjs';
+import 'dayjs/locale/ko';
+import localizedFormat from 'dayjs/plugin/localizedFormat';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { TRANSLATIONS } from '../assets/locales';
+
+const STORAGE_KEY = 'language';
+
+export const LANGUAGES = ['en', 'ko'];
+
+function deviceLanguage() {
+  const preferred = getLocales().map(({ languageCode }) => languageCode);
+  return preferred.find((code) => LANGUAGES.includes(code)) ?? 'en';
+}
+
+function resourcesFor(language) {
+  const features = Object.entries(TRANSLATIONS).map(([name, pair]) => [name, pair[language]]);
+  return { translation: Object.fromEntries(features) };
+}
+
+/** A key starts with its file's name: `t('common.retry')`. Views use `useTranslation()`. */
+export const i18n = createInstance();
+
+dayjs.extend(localizedFormat);
+i18n.on('languageChanged', (language) => dayjs.locale(language));
+
+i18n.use(initReactI18next).init({
+  lng: deviceLanguage(),
+  fallbackLng: 'en',
+  resources: Object.fromEntries(LANGUAGES.map((language) => [language, resourcesFor(language)])),
+  initAsync: false,
+  // Members' text is drawn as text, never as markup, so escaping would only garble it.
+  interpolation: { escapeValue: false },
+});
+
+/** Until a member chooses, the app follows the device. */
+export async function restoreLanguage() {
+  const language = await AsyncStorage.getItem(STORAGE_KEY).catch(() => null);
+  if (LANGUAGES.includes(language)) await i18n.changeLanguage(language);
+}
+
+export async function chooseLanguage(language) {
+  await i18n.changeLanguage(language);
+  await AsyncStorage.setItem(STORAGE_KEY, language);
+}
