@@ -1,0 +1,42 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, cleanup, configure } from '@testing-library/react-native/pure';
+import { AppState } from 'react-native';
+import { useSession } from '../features/session/useSession';
+import { useConnectivity } from '../services/connectivity';
+import { i18n } from '../services/i18n';
+import { emptyStorage } from './doubles/fileSystem';
+import { picker } from './doubles/imagePicker';
+import { network } from './doubles/network';
+import { stopServers } from './server';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// Replies from a real server arrive when they will, so state changes outside act() by design.
+const printError = console.error;
+console.error = (message, ...details) => {
+  if (!String(message).includes('not wrapped in act(')) printError(message, ...details);
+};
+
+beforeEach(async () => {
+  AppState.currentState = 'active';
+  emptyStorage();
+  picker.willChoose();
+  picker.setPermitted(true);
+  network.intercept(null);
+  network.setConnected(true);
+  useConnectivity.setState({ serverReachable: true });
+  await AsyncStorage.clear();
+  await i18n.changeLanguage('en');
+});
+
+afterEach(async () => {
+  jest.useRealTimers();
+  cleanup();
+  // With no network, nothing is left polling for the server.
+  network.setConnected(false);
+  await act(async () => {
+    useSession.getState().signOut();
+    useSession.getState().dismissFarewell();
+  });
+  await stopServers();
+});
