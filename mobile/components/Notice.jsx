@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const TONES = {
+  info: { fill: 'bg-disc/60', color: 'link', icon: 'information-circle' },
+  success: { fill: 'bg-success-fill', color: 'success', icon: 'checkmark-circle' },
+  warning: { fill: 'bg-warning-fill', color: 'warning', icon: 'warning', isUrgent: true },
+  danger: { fill: 'bg-danger-fill', color: 'danger', icon: 'alert-circle', isUrgent: true },
+};
+
+/** A tinted box with a `title`, a `message` or both. `children` go under them: a button, say. */
+export function Notice({ tone = 'info', icon, title, message, children, className = '' }) {
+  const look = TONES[tone];
+  useAnnouncement(look.isUrgent && (title ?? message));
+  return (
+    <View
+      role={look.isUrgent ? 'alert' : undefined}
+      className={`flex-row gap-2.5 rounded-xl p-3 ${look.fill} ${className}`}
+    >
+      <Icon name={icon ?? look.icon} size={20} tone={look.color} />
+      <View className="flex-1 gap-1">
+        {title ? (
+          <Text variant="label" tone={look.color}>
+            {title}
+          </Text>
+        ) : null}
+        {message ? (
+          <Text variant="secondary" tone="body">
+            {message}
+          </Text>
+        ) : null}
+        {children ? <View className="items-start pt-1">{children}</View> : null}
+      </View>
+    </View>
+  );
+}

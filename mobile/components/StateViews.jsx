@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { useColors } from '../hooks/useColors';
+import { errorText } from '../services/errorText';
+import { Button } from './Button';
+import { IconDisc } from './Icon';
+import { Text } from './Text';
+
+/** `action` is a Button's props: `{ label, onPress }`. */
+export function EmptyView({ icon, tone, title, message, action }) {
+  return (
+    <View className="grow items-center justify-center gap-2 px-6 py-12">
+      <IconDisc name={icon} size={72} tone={tone} />
+      <Text variant="section" className="mt-2 text-center">
+        {title}
+      </Text>
+      {message ? (
+        <Text tone="muted" className="max-w-80 text-center">
+          {message}
+        </Text>
+      ) : null}
+      {action ? <Button className="mt-4" {...action} /> : null}
+    </View>
+  );
+}
+
+/** `compact` is for the end of a list. */
+export function LoadingView({ compact = false }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <View className={`items-center justify-center ${compact ? 'py-4' : 'grow py-16'}`}>
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        size={compact ? 'small' : 'large'}
+        color={colors.accent}
+      />
+    </View>
+  );
+}
+
+/** For a load that failed with nothing to show. Being offline has a view of its own. */
+export function ErrorView({ error, onRetry }) {
+  const { t } = useTranslation();
+  const action = { label: t('common.retry'), icon: 'refresh', onPress: () => onRetry() };
+  if (error.code === 'offline') {
+    return (
+      <EmptyView
+        icon="cloud-offline-outline"
+        tone="warning"
+        title={t('common.offlineTitle')}
+        message={t('common.offlineHint')}
+        action={{ ...action, variant: 'secondary' }}
+      />
+    );
+  }
+  return (
+    <EmptyView
+      icon="alert-circle-outline"
+      tone="danger"
+      title={t('common.loadFailed')}
+      message={errorText(error)}
+      action={action}
+    />
+  );
+}

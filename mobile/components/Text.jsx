@@ -1,0 +1,37 @@
+import { Text as NativeText } from 'react-native';
+
+const VARIANTS = {
+  title: { classes: 'text-2xl font-bold', tone: 'title', role: 'heading' },
+  section: { classes: 'text-xl font-bold', tone: 'title', role: 'heading' },
+  strong: { classes: 'text-base font-semibold', tone: 'title' },
+  body: { classes: 'text-base', tone: 'body' },
+  label: { classes: 'text-sm font-semibold', tone: 'body' },
+  secondary: { classes: 'text-sm', tone: 'muted' },
+  caption: { classes: 'text-xs', tone: 'muted' },
+};
+
+const TONES = {
+  title: 'text-title',
+  body: 'text-body',
+  muted: 'text-muted',
+  link: 'text-link',
+  danger: 'text-danger',
+  warning: 'text-warning',
+  success: 'text-success',
+  onPrimary: 'text-on-primary',
+  onInverse: 'text-on-inverse',
+  onScrim: 'text-on-scrim',
+};
+
+/** Size comes from `variant` and colour from `tone`; `className` is for layout. */
+export function Text({ variant = 'body', tone, className = '', ...props }) {
+  const style = VARIANTS[variant];
+  return (
+    <NativeText
+      role={style.role}
+      lineBreakStrategyIOS="hangul-word"
+      className={`${style.classes} ${TONES[tone ?? style.tone]} ${className}`}
+      {...props}
+    />
+  );
+}

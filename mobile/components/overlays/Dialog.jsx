@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Button } from '../Button';
+import { IconDisc } from '../Icon';
+import { Text } from '../Text';
+import { CentredPanel, OverlayFrame, Scrim } from './OverlayFrame';
+import { showOverlay } from './OverlayHost';
+
+const DIALOG_WIDTH = 380;
+
+/** For a dialog of a feature's own, drawn through `showOverlay`; `children` end in its buttons. */
+export function Dialog({ icon, destructive = false, title, message, onDismiss, children }) {
+  return (
+    <OverlayFrame label={title} onDismiss={onDismiss}>
+      <Scrim onPress={onDismiss}>
+        <CentredPanel maxWidth={DIALOG_WIDTH}>
+          <ScrollView contentContainerClassName="gap-2 p-6" keyboardShouldPersistTaps="handled">
+            <View className="mb-3 items-center gap-2">
+              {icon ? (
+                <IconDisc name={icon} size={56} tone={destructive ? 'danger' : 'accent'} />
+              ) : null}
+              <Text variant="section" className="text-center">
+                {title}
+              </Text>
+              {message ? <Text className="text-center">{message}</Text> : null}
+            </View>
+            {children}
+          </ScrollView>
+        </CentredPanel>
+      </Scrim>
+    </OverlayFrame>
+  );
+}
+
+function Question({ confirmLabel, cancelLabel, canCancel, close, ...dialog }) {
+  const { t } = useTranslation();
+  return (
+    <Dialog {...dialog} onDismiss={() => close(false)}>
+      <Button
+        label={confirmLabel ?? t('common.ok')}
+        variant={dialog.destructive ? 'danger' : 'primary'}
+        onPress={() => close(true)}
+      />
+      {canCancel ? (
+        <Button
+          label={cancelLabel ?? t('common.cancel')}
+          variant="secondary"
+          onPress={() => close(false)}
+        />
+      ) : null}
+    </Dialog>
+  );
+}
+
+/** Takes `{ title, message, icon, confirmLabel, cancelLabel, destructive }`; true for a yes. */
+export async function confirm(options) {
+  return (await showOverlay(Question, { ...options, canCancel: true })) === true;
+}
+
+/** Takes `{ title, message, icon, confirmLabel }`, and resolves when it has been closed. */
+export async function inform(options) {
+  await showOverlay(Question, options);
+}

@@ -1,0 +1,60 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { Pressable, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FadeIn } from '../FadeIn';
+import { onDismissKey, takeInput } from './overlayInput';
+
+const FILL = { flex: 1 };
+
+/** What all overlays share: a named dialog that the back button, or Escape, dismisses. */
+export function OverlayFrame({ label, onDismiss, children }) {
+  const frameRef = useRef(null);
+  const dismiss = useEffectEvent(() => onDismiss());
+
+  useEffect(() => {
+    takeInput(frameRef.current);
+    return onDismissKey(() => dismiss());
+  }, []);
+
+  return (
+    <View
+      ref={frameRef}
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      onAccessibilityEscape={() => onDismiss()}
+      className="flex-1 web:outline-none"
+    >
+      <FadeIn style={FILL}>{children}</FadeIn>
+    </View>
+  );
+}
+
+/** Dims the app, and gives its children the part of the window that the keyboard leaves. */
+export function Scrim({ onPress, children }) {
+  const paddingTop = useSafeAreaInsets().top;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={FILL}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        className="absolute inset-0 bg-scrim/50 web:cursor-default"
+        onPress={() => onPress()}
+      />
+      <View pointerEvents="box-none" style={[FILL, { paddingTop }]}>
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function CentredPanel({ maxWidth, children }) {
+  return (
+    <View pointerEvents="box-none" className="flex-1 items-center justify-center p-6">
+      <View className="w-full shrink overflow-hidden rounded-[20px] bg-card" style={{ maxWidth }}>
+        {children}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
+import { appEvents } from '../../services/appEvents';
+import { rememberFocus } from './overlayInput';
+
+const useOverlays = create(() => ({ overlays: [] }));
+let lastKey = 0;
+
+/**
+ * Draws `<Component {...props} close={close} />` over the app, inside the app's own window,
+ * where capture blocking covers it. Resolves with what `close` is called with, or with
+ * undefined when the session ends first. The component draws a Sheet, a Dialog or the like.
+ */
+export function showOverlay(Component, props) {
+  const restoreFocus = rememberFocus();
+  Keyboard.dismiss();
+  lastKey += 1;
+  const key = lastKey;
+  return new Promise((resolve) => {
+    function close(result) {
+      useOverlays.setState(({ overlays }) => ({
+        overlays: overlays.filter((overlay) => overlay.key !== key),
+      }));
+      restoreFocus();
+      resolve(result);
+    }
+    useOverlays.setState(({ overlays }) => ({
+      overlays: [...overlays, { key, Component, props, close }],
+    }));
+  });
+}
+
+appEvents.on('signedOut', () => {
+  for (const { close } of useOverlays.getState().overlays) close();
+});
+
+/** Only the top layer takes touches, keys and the screen reader. */
+function Layer({ isCovered, children }) {
+  return (
+    <View aria-hidden={isCovered} inert={isCovered} style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}
+
+export function OverlayHost({ children }) {
+  const { overlays } = useOverlays();
+  return (
+    <>
+      <Layer isCovered={overlays.length > 0}>{children}</Layer>
+      {overlays.map(({ key, Component, props, close }, depth) => (
+        <Layer key={key} isCovered={depth < overlays.length - 1}>
+          <Component {...props} close={close} />
+        </Layer>
+      ))}
+    </>
+  );
+}

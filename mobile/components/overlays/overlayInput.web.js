@@ -1,0 +1,37 @@
+import { BackHandler } from 'react-native';
+
+// The action sheet always listens for Android's back button, which logs an error in a browser.
+BackHandler.addEventListener = () => ({ remove() {} });
+
+const dismissers = [];
+
+document.addEventListener('keydown', (event) => {
+  if (event.key === 'Escape' && !event.isComposing) dismissers.at(-1)?.();
+});
+
+/** Escape dismisses the overlay that opened last. */
+export function onDismissKey(dismiss) {
+  dismissers.push(dismiss);
+  return () => dismissers.splice(dismissers.indexOf(dismiss), 1);
+}
+
+export function rememberFocus() {
+  const element = document.activeElement;
+  // The element cannot take focus until its layer has been uncovered.
+  return () =>
+    requestAnimationFrame(() => {
+      if (document.activeElement === document.body) element.focus({ preventScroll: true });
+    });
+}
+
+/** Moves keyboard focus into a new overlay, and keeps the end of a long press from tapping it. */
+export function takeInput(element) {
+  if (!element.contains(document.activeElement)) {
+    element.tabIndex = -1;
+    element.focus({ preventScroll: true });
+  }
+  const swallow = (event) => event.cancelable && event.preventDefault();
+  const stopSwallowing = () => document.removeEventListener('touchend', swallow, true);
+  document.addEventListener('touchend', swallow, { capture: true, once: true, passive: false });
+  document.addEventListener('touchstart', stopSwallowing, { capture: true, once: true });
+}

@@ -1,0 +1,41 @@
+import { Children, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+function scrollToPage(scrollView, index, animated) {
+  scrollView.scrollTo({ x: index * scrollView.getScrollableNode().clientWidth, animated });
+}
+
+export function Pager({ ref, initialPage, onPageChange, children }) {
+  const scrollRef = useRef(null);
+  const isMotionReduced = useReducedMotion();
+
+  useImperativeHandle(ref, () => ({
+    showPage: (index) => scrollToPage(scrollRef.current, index, !isMotionReduced),
+  }));
+  useLayoutEffect(() => scrollToPage(scrollRef.current, initialPage, false), [initialPage]);
+
+  function followScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+    // A screen that has been covered by another has no width.
+    if (layoutMeasurement.width > 0) {
+      onPageChange(Math.round(contentOffset.x / layoutMeasurement.width));
+    }
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      tabIndex={0}
+      showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={50}
+      onScroll={followScroll}
+      style={{ scrollSnapType: 'x mandatory' }}
+      contentContainerStyle={{ width: '100%' }}
+    >
+      {Children.map(children, (page) => (
+        <View style={{ width: '100%', scrollSnapAlign: 'start' }}>{page}</View>
+      ))}
+    </ScrollView>
+  );
+}

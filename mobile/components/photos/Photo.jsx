@@ -1,0 +1,82 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { serverUrl } from '../../services/api';
+import { photoCacheKey } from '../../services/photos/photoLinks';
+import { Icon } from '../Icon';
+import { usePhotoLink } from './usePhotoLink';
+
+/**
+ * Fills the box that `className` or `style` gives it, so nothing moves when it loads.
+ *
+ *   photo     the server's Photo, or null for the placeholder alone
+ *   localUri  a picked photo; with `photo` too, it stays underneath while that loads
+ *   size      'thumb' or 'full'; a full photo shows its thumbnail until it has loaded
+ *   private   keeps it off the disk: for every photo from a chat
+ *   label     what a screen reader says; leave it out inside a labelled control
+ */
+export function Photo({
+  photo,
+  localUri,
+  size = 'thumb',
+  fit = 'cover',
+  private: isPrivate = false,
+  label,
+  className = '',
+  style,
+}) {
+  const sizes = size === 'full' && !localUri ? ['thumb', 'full'] : [size];
+  const semantics = label ? { accessible: true, role: 'img', 'aria-label': label } : {};
+  const ground = fit === 'cover' ? 'bg-line' : '';
+  return (
+    <View className={`overflow-hidden ${ground} ${className}`} style={style} {...semantics}>
+      {localUri ? <Picture source={{ uri: localUri }} contentFit={fit} cachePolicy="none" /> : null}
+      {photo
+        ? sizes.map((layer) => (
+            <ServerPicture
+              key={photoCacheKey(photo.id, layer)}
+              photo={photo}
+              size={layer}
+              showsFailure={layer === sizes[0] && !localUri}
+              contentFit={fit}
+              cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
+            />
+          ))
+        : null}
+    </View>
+  );
+}
+
+function Picture(props) {
+  return (
+    <Image
+      accessible={false}
+      accessibilityLabel=""
+      draggable={false}
+      pointerEvents="none"
+      // Lists mount only the rows that are about to be seen.
+      loading="eager"
+      style={StyleSheet.absoluteFill}
+      {...props}
+    />
+  );
+}
+
+function ServerPicture({ photo, size, showsFailure, ...props }) {
+  const { link, attempt, hasFailed, onLoad, onError } = usePhotoLink(photo, size);
+  if (hasFailed) {
+    return showsFailure ? (
+      <View className="absolute inset-0 items-center justify-center">
+        <Icon name="image-outline" size={24} tone="muted" />
+      </View>
+    ) : null;
+  }
+  return (
+    <Picture
+      key={attempt}
+      source={{ uri: serverUrl(link), cacheKey: photoCacheKey(photo.id, size) }}
+      onLoad={onLoad}
+      onError={onError}
+      {...props}
+    />
+  );
+}

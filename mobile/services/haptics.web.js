@@ -1,0 +1,3 @@
+function stayStill() {}
+
+export const haptics = { select: stayStill, tap: stayStill, success: stayStill, error: stayStill };

@@ -1,0 +1,38 @@
+import { Image } from 'expo-image';
+import { api } from '../api';
+import { appEvents } from '../appEvents';
+
+// A browser caches by address, so a photo that has loaded keeps the link that it loaded from.
+const loadedLinks = new Map();
+const renewals = new Map();
+
+export function photoCacheKey(photoId, size) {
+  return `${photoId}:${size}`;
+}
+
+export function linkOf(photo, size) {
+  return size === 'thumb' ? photo.thumbUrl : photo.url;
+}
+
+export function firstLinkToTry(photo, size) {
+  return loadedLinks.get(photoCacheKey(photo.id, size)) ?? linkOf(photo, size);
+}
+
+export function rememberLoadedLink(photoId, size, link) {
+  loadedLinks.set(photoCacheKey(photoId, size), link);
+}
+
+/** Gives the photo with fresh links. Views that ask at the same time share one request. */
+export function renewPhoto(photoId) {
+  if (!renewals.has(photoId)) {
+    const renewal = api.get(`/photos/${photoId}`).finally(() => renewals.delete(photoId));
+    renewals.set(photoId, renewal);
+  }
+  return renewals.get(photoId);
+}
+
+appEvents.on('signedOut', () => {
+  loadedLinks.clear();
+  Image.clearMemoryCache();
+  Image.clearDiskCache();
+});
