@@ -1,4 +1,5 @@
 /** One line a feature. Its name here is the first part of its keys. */
 export const TRANSLATIONS = {
   common: { en: require('./en/common.json'), ko: require('./ko/common.json') },
+  photos: { en: require('./en/photos.json'), ko: require('./ko/photos.json') },
 };

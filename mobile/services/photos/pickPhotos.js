@@ -48,7 +48,7 @@ async function prepare({ uri, fileSize, width, height }) {
  * JPEG, `{ uri, width, height }`, for the caller to upload and then discard. `problem` is null, or
  * why some or all were left out: 'permission_denied', 'unavailable', 'too_large',
  * 'too_many_pixels', 'unreadable' or 'too_many'. `onPicked(count)` comes before the resizing.
- * Screens use `usePhotoPicker` in features/photos, which asks for the source and explains problems.
+ * Screens use `choosePhotos` in features/photos, which asks for the source and explains problems.
  */
 export async function pickPhotos({ source, limit = 1, onPicked }) {
   const opening = source === 'camera' ? openCamera() : openGallery(limit);

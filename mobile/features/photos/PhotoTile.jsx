@@ -1,0 +1,93 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Photo } from '../../components/photos/Photo';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+
+/** One photo of a form, with its upload's state and the discs that move and remove it. */
+export function PhotoTile({ draft, position, photos, hasMainPhoto }) {
+  const { t } = useTranslation();
+  const isFirst = position === 1;
+
+  return (
+    <View className="flex-1 overflow-hidden rounded-xl">
+      <Photo
+        photo={draft.localUri ? null : draft.photo}
+        localUri={draft.localUri}
+        size={isFirst ? 'full' : 'thumb'}
+        label={t('common.photoPosition', { position, total: photos.drafts.length })}
+        className="flex-1"
+      />
+      {draft.error ? (
+        <RetryCover position={position} onPress={() => photos.retry(draft.key)} />
+      ) : null}
+      {!draft.photo && !draft.error ? (
+        <Progress position={position} share={draft.progress} />
+      ) : null}
+      {isFirst && hasMainPhoto && draft.photo ? (
+        <View className="absolute bottom-2 left-2 flex-row items-center gap-1 rounded-full bg-primary px-2.5 py-1">
+          <Icon name="star" size={12} tone="onPrimary" />
+          <Text variant="caption" tone="onPrimary" className="font-semibold">
+            {t('photos.main')}
+          </Text>
+        </View>
+      ) : null}
+      {isFirst ? null : (
+        <IconButton
+          icon={hasMainPhoto ? 'star' : 'arrow-back'}
+          tone="onPhoto"
+          size={28}
+          label={t(hasMainPhoto ? 'photos.makeMain' : 'photos.moveFirst', { position })}
+          className="absolute left-0 top-0"
+          onPress={() => photos.moveToFront(draft.key)}
+        />
+      )}
+      <IconButton
+        icon="close"
+        tone="onPhoto"
+        size={28}
+        label={t('photos.remove', { position })}
+        className="absolute right-0 top-0"
+        onPress={() => photos.remove(draft.key)}
+      />
+    </View>
+  );
+}
+
+function Progress({ position, share = 0 }) {
+  const { t } = useTranslation();
+  const percent = Math.round(share * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('photos.uploading', { position })}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="absolute inset-0 justify-end bg-scrim/30 p-3"
+    >
+      <View className="h-1.5 overflow-hidden rounded-full bg-on-scrim/40">
+        <View className="h-full bg-on-scrim" style={{ width: `${percent}%` }} />
+      </View>
+    </View>
+  );
+}
+
+function RetryCover({ position, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      label={t('photos.retryUpload', { position })}
+      className="absolute inset-0 items-center justify-center bg-scrim/70 px-1 pt-6"
+      onPress={onPress}
+    >
+      <Icon name="refresh" tone="onScrim" />
+      <Text variant="label" tone="onScrim" maxFontSizeMultiplier={1.3} className="text-center">
+        {t('common.retry')}
+      </Text>
+    </Touchable>
+  );
+}
