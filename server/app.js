@@ -1,0 +1,57 @@
+import { board } from './board/feature.js';
+import { chat } from './chat/feature.js';
+import { deletion } from './deletion/feature.js';
+import { members } from './members/feature.js';
+import { admit } from './members/sessions.js';
+import { pages } from './pages/feature.js';
+import { photos } from './photos/feature.js';
+import { systemClock } from './platform/clock.js';
+import { createContext } from './platform/context.js';
+import { createHttpServer } from './platform/http.js';
+import { createLog } from './platform/log.js';
+import { mountRoute } from './platform/routes.js';
+import { points } from './points/feature.js';
+import { profiles } from './profiles/feature.js';
+import { push } from './push/feature.js';
+import { createLocalPushGateway } from './push/localGateway.js';
+
+/**
+ * A feature imports only from those before it. What it needs from a later one reaches it through
+ * what that one declares:
+ *
+ *   routes, jobs, attach(ctx, http)   what it serves and runs
+ *   photoAccess                       who may see the photos of a context
+ *   fates, erase, purge               what account deletion does to its tables
+ *   onSignUp, hasMet, describeMe …    hooks, called in this order by `ctx.runHook`
+ */
+const FEATURES = [members, photos, points, profiles, board, chat, deletion, push, pages];
+
+/** Opens the database and wires the features together, without serving anything. */
+export function openApp(config, options = {}) {
+  const { clock = systemClock, createPushGateway = createLocalPushGateway } = options;
+  const log = createLog(config, options.logDestination);
+  return createContext({ config, clock, log, features: FEATURES, createPushGateway });
+}
+
+export async function closeApp(ctx) {
+  await ctx.jobs.stop();
+  await ctx.db.destroy();
+}
+
+/** Serves an opened app. `stop` finishes the requests in hand and closes it. */
+export async function listen(ctx) {
+  const http = createHttpServer(ctx);
+  for (const feature of ctx.features) {
+    await feature.attach?.(ctx, http);
+    feature.routes?.forEach((route) => mountRoute(ctx, http, route, admit));
+  }
+  const url = await http.listen({ host: ctx.config.host, port: ctx.config.port });
+  ctx.jobs.start();
+  return {
+    url,
+    async stop() {
+      await http.close();
+      await closeApp(ctx);
+    },
+  };
+}

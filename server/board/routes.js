@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { MAX_POST_PHOTOS, TEXT_RULES } from '../../contract/limits.js';
+import { pageQuery } from '../platform/paging.js';
+import { clientId, distinctIds, idParams, text } from '../platform/schemas.js';
+import { deletePost, listPosts, publishPost, readPost } from './posts.js';
+
+const newPost = z
+  .object({
+    clientId,
+    text: text(TEXT_RULES.post).default(''),
+    photoIds: distinctIds(0, MAX_POST_PHOTOS).default([]),
+  })
+  .refine((post) => post.text !== '' || post.photoIds.length > 0, {
+    path: ['text'],
+    error: 'a post needs text or a photo',
+    params: { problem: 'empty' },
+  });
+
+export const routes = [
+  {
+    method: 'GET',
+    url: '/posts',
+    summary: 'The board, newest first',
+    query: pageQuery,
+    handle: (ctx, { me, query }) => listPosts(ctx, me, query.cursor),
+  },
+  {
+    method: 'GET',
+    url: '/posts/:id',
+    summary: 'One post',
+    params: idParams,
+    handle: (ctx, { me, params }) => readPost(ctx, me, params.id),
+  },
+  {
+    method: 'POST',
+    url: '/posts',
+    summary: 'Publish a post; a repeat gives the same one',
+    status: 201,
+    rate: 'post',
+    body: newPost,
+    handle: async (ctx, { me, body }) => readPost(ctx, me, await publishPost(ctx, me.id, body)),
+  },
+  {
+    method: 'DELETE',
+    url: '/posts/:id',
+    summary: "Delete one's own post",
+    status: 204,
+    params: idParams,
+    handle: (ctx, { me, params }) => deletePost(ctx, me.id, params.id),
+  },
+];

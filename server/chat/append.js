@@ -1,0 +1,142 @@
+import { sql } from 'kysely';
+import { FRAME } from '../../contract/events.js';
+import { isSuspended, suspended } from '../members/suspension.js';
+import { presentPhoto } from '../photos/links.js';
+import { attachPhoto, unusablePhoto } from '../photos/photos.js';
+import { Refusal, notFound, unauthorized } from '../platform/errors.js';
+import { newId } from '../platform/ids.js';
+import { batchInsert, batchQuery } from '../platform/queries.js';
+import { findMessage, presentMessage } from './messages.js';
+import { isBlocked } from './pairs.js';
+
+const insertMessages = batchInsert('messages', {
+  id: 'text',
+  roomId: 'text',
+  seq: 'integer',
+  senderId: 'text',
+  clientId: 'text',
+  kind: 'text',
+  text: 'text',
+  createdAt: 'bigint',
+});
+
+const advanceRooms = batchQuery({ roomId: 'text', lastSeq: 'integer' }, ({ db, batch }) =>
+  db
+    .updateTable('rooms')
+    .from(batch)
+    .set({ lastSeq: sql`batch."lastSeq"` })
+    .whereRef('rooms.id', '=', 'batch.roomId'),
+);
+
+const advanceRoomMembers = batchQuery(
+  { roomId: 'text', memberId: 'text', lastSeq: 'integer', received: 'integer' },
+  ({ db, batch, param }) =>
+    db
+      .updateTable('roomMembers')
+      .from(batch)
+      .set({
+        lastSeq: sql`batch."lastSeq"`,
+        lastMessageAt: param('now'),
+        unreadCount: sql`"unreadCount" + batch.received`,
+        placement: sql.lit('listed'),
+      })
+      .whereRef('roomMembers.roomId', '=', 'batch.roomId')
+      .whereRef('roomMembers.memberId', '=', 'batch.memberId'),
+);
+
+export const clientIdReused = () =>
+  new Refusal('client_id_reused', 'This clientId was used for a message to someone else.');
+
+function refusalFor(tx, seat) {
+  if (seat.deletedAt !== null) return unauthorized();
+  if (isSuspended(tx, seat)) return suspended(tx, seat);
+  if (seat.partnerDeleted) return new Refusal('partner_deleted', 'This member has left for good.');
+  if (isBlocked(seat)) return new Refusal('blocked', 'This room is blocked.');
+  return null;
+}
+
+async function storedBefore(tx, { roomId, seat }) {
+  const message = await findMessage(tx, seat.knownId);
+  return message.roomId === roomId ? message : clientIdReused();
+}
+
+/** Counts a new message into its room's tally and gives its seq. */
+function takeSeq(tallies, { roomId, memberId, seat }) {
+  if (!tallies.has(roomId)) {
+    const received = { [memberId]: 0, [seat.partnerId]: 0 };
+    tallies.set(roomId, { roomId, lastSeq: seat.lastSeq, received });
+  }
+  const tally = tallies.get(roomId);
+  tally.received[seat.partnerId] += 1;
+  tally.lastSeq += 1;
+  return tally.lastSeq;
+}
+
+async function store(tx, messages, tallies, now) {
+  const rooms = tallies.map(({ roomId, lastSeq }) => ({ roomId, lastSeq }));
+  const roomMembers = tallies.flatMap(({ roomId, lastSeq, received }) =>
+    Object.keys(received).map((memberId) => ({
+      roomId,
+      memberId,
+      lastSeq,
+      received: received[memberId],
+    })),
+  );
+  await insertMessages(tx, messages);
+  await advanceRooms(tx, rooms);
+  await advanceRoomMembers(tx, roomMembers, { now });
+}
+
+function announce(tx, { message, photo, draft }) {
+  const frameFor = (viewerId) => ({
+    type: FRAME.messageNew,
+    message: presentMessage(message, photo ? presentPhoto(tx, viewerId, photo) : null),
+  });
+  const toPartner = frameFor(draft.seat.partnerId);
+  tx.notify(draft.seat.partnerId, toPartner);
+  tx.notify(draft.memberId, photo ? frameFor(draft.memberId) : toPartner, draft.socketId);
+}
+
+/**
+ * The one way a message is stored. Each draft is `{ roomId, memberId, clientId, kind, text or
+ * photoId, socketId, seat }`, with its seat from `takeSeats`; no two share a sender and clientId.
+ * Gives for each the stored message or a Refusal. A known clientId gives the earlier message.
+ */
+export async function appendMessages(tx, drafts) {
+  const now = tx.clock.now();
+  const tallies = new Map();
+  const accepted = [];
+
+  async function consider(draft) {
+    const { roomId, memberId, clientId, kind, text = null, photoId, seat } = draft;
+    if (!seat) return notFound();
+    if (seat.knownId) return storedBefore(tx, draft);
+    const refusal = refusalFor(tx, seat);
+    if (refusal) return refusal;
+
+    const id = newId();
+    const photo =
+      photoId &&
+      (await attachPhoto(tx, { photoId, ownerId: memberId, context: 'chat', targetId: id }));
+    if (photoId && !photo) return unusablePhoto('photoId', 'chat');
+
+    const seq = takeSeq(tallies, draft);
+    const message = { id, roomId, seq, senderId: memberId, clientId, kind, text, createdAt: now };
+    accepted.push({ message, photo, draft });
+    return message;
+  }
+
+  const outcomes = [];
+  for (const draft of drafts) outcomes.push(await consider(draft));
+
+  const messages = accepted.map(({ message }) => message);
+  await store(tx, messages, [...tallies.values()], now);
+  accepted.forEach((entry) => announce(tx, entry));
+  const deliveries = accepted.map(({ message, draft: { seat } }) => ({
+    message,
+    recipientId: seat.partnerId,
+    wantsPush: Boolean(seat.partnerPushOn),
+  }));
+  await tx.runHook('onMessagesStored', deliveries);
+  return outcomes;
+}

@@ -1,0 +1,61 @@
+import { MESSAGE_PAGE_SIZE } from '../../contract/limits.js';
+import { loadPhotos } from '../photos/photos.js';
+import { isoTime } from '../platform/clock.js';
+import { notFound } from '../platform/errors.js';
+import { isBlocked, roomOfMember } from './pairs.js';
+
+export function presentMessage(message, photo) {
+  const hidden = Boolean(message.hidden);
+  return {
+    id: message.id,
+    roomId: message.roomId,
+    seq: message.seq,
+    senderId: message.senderId,
+    clientId: message.clientId,
+    kind: message.kind,
+    text: hidden ? null : message.text,
+    photo: hidden ? null : photo,
+    hidden,
+    createdAt: isoTime(message.createdAt),
+  };
+}
+
+export async function presentMessages(ctx, viewerId, messages) {
+  const withPhoto = messages.filter((message) => message.kind === 'photo');
+  const photos = await loadPhotos(
+    ctx,
+    withPhoto.map((message) => message.id),
+  );
+  return messages.map((message) => presentMessage(message, photos.first(message.id, viewerId)));
+}
+
+export function findMessage(ctx, id) {
+  return ctx.db.selectFrom('messages').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+/** In a blocked room each member sees only their own messages. */
+export function messagesSeenBy(ctx, room, memberId) {
+  return ctx.db
+    .selectFrom('messages')
+    .where('roomId', '=', room.id)
+    .$if(isBlocked(room), (query) => query.where('senderId', '=', memberId));
+}
+
+export async function readHistory(ctx, viewerId, roomId, { before, after }) {
+  const room = await roomOfMember(ctx, viewerId, roomId).executeTakeFirst();
+  if (!room) throw notFound();
+
+  const forwards = after !== undefined;
+  const found = await messagesSeenBy(ctx, room, viewerId)
+    .selectAll()
+    .$if(forwards, (query) => query.where('seq', '>', after))
+    .$if(before !== undefined, (query) => query.where('seq', '<', before))
+    .orderBy('seq', forwards ? 'asc' : 'desc')
+    .limit(MESSAGE_PAGE_SIZE + 1)
+    .execute();
+  const page = found.slice(0, MESSAGE_PAGE_SIZE);
+  return {
+    items: await presentMessages(ctx, viewerId, forwards ? page : page.toReversed()),
+    hasMore: found.length > page.length,
+  };
+}

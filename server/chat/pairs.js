@@ -1,0 +1,67 @@
+import { FRAME } from '../../contract/events.js';
+
+/** A pair has one room, stored with the lesser id first. */
+export function sortedPair(oneId, otherId) {
+  const [memberA, memberB] = [oneId, otherId].sort();
+  return { memberA, memberB };
+}
+
+export function isBlocked(room) {
+  return Boolean(room.blockedByA || room.blockedByB);
+}
+
+/** The column that says whether this member has blocked the other. */
+export function blockFlagOf(room, memberId) {
+  return room.memberA === memberId ? 'blockedByA' : 'blockedByB';
+}
+
+/** The contract's `blocked`, as this member sees it. */
+export function blockedStateFor(room, memberId) {
+  if (room[blockFlagOf(room, memberId)]) return 'by_me';
+  return isBlocked(room) ? 'by_partner' : null;
+}
+
+export function roomOfPair(ctx, oneId, otherId) {
+  const { memberA, memberB } = sortedPair(oneId, otherId);
+  return ctx.db
+    .selectFrom('rooms')
+    .selectAll()
+    .where('memberA', '=', memberA)
+    .where('memberB', '=', memberB);
+}
+
+export function roomOfMember(ctx, memberId, roomId) {
+  return ctx.db
+    .selectFrom('rooms')
+    .selectAll()
+    .where('id', '=', roomId)
+    .where((is) => is.or([is('memberA', '=', memberId), is('memberB', '=', memberId)]));
+}
+
+export function lockRoom(tx, roomQuery) {
+  return tx.dialect.lock(roomQuery, 'rooms').executeTakeFirst();
+}
+
+export function updateRoomMember(tx, roomId, memberId, changes) {
+  return tx.db
+    .updateTable('roomMembers')
+    .set(changes)
+    .where('roomId', '=', roomId)
+    .where('memberId', '=', memberId)
+    .execute();
+}
+
+/** Raises the revision after old messages have changed, and tells both members to fetch again. */
+export async function reviseRoom(tx, roomId, changes = {}) {
+  const room = await tx.db
+    .updateTable('rooms')
+    .set((column) => ({ ...changes, revision: column('revision', '+', 1) }))
+    .where('id', '=', roomId)
+    .returningAll()
+    .executeTakeFirst();
+  if (!room) return null;
+  for (const memberId of [room.memberA, room.memberB]) {
+    tx.notify(memberId, { type: FRAME.roomChanged, roomId });
+  }
+  return room;
+}

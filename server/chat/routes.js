@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import { TEXT_RULES } from '../../contract/limits.js';
+import { pageQuery } from '../platform/paging.js';
+import { clientId, id, idParams, optionalParam, text } from '../platform/schemas.js';
+import { sendFirstMessage } from './firstMessage.js';
+import { readHistory } from './messages.js';
+import { countUnread, leaveRoom, listRooms, readRoom, setFavorite } from './rooms.js';
+
+const MAX_SEQ = 2 ** 31 - 1;
+const seq = optionalParam(
+  z.coerce
+    .number()
+    .int()
+    .min(0)
+    .transform((value) => Math.min(value, MAX_SEQ)),
+);
+
+const historyQuery = z
+  .object({ before: seq, after: seq })
+  .refine(({ before, after }) => before === undefined || after === undefined, {
+    path: ['after'],
+    error: 'cannot be combined with before',
+  });
+
+export const routes = [
+  {
+    method: 'POST',
+    url: '/rooms/first',
+    summary: 'Send a first message: 201 when it made the room and was charged, else 200',
+    rate: 'firstMessage',
+    body: z.object({
+      recipientId: id,
+      clientId,
+      text: text(TEXT_RULES.firstMessage),
+      postId: id.nullish(),
+    }),
+    async handle(ctx, { me, body, reply }) {
+      const result = await sendFirstMessage(ctx, { ...body, senderId: me.id });
+      if (result.charged > 0) reply.code(201);
+      return result;
+    },
+  },
+  {
+    method: 'GET',
+    url: '/rooms',
+    summary: "The caller's rooms, favorites first and then by last message",
+    query: pageQuery.extend({ search: optionalParam(text(TEXT_RULES.search)) }),
+    handle: (ctx, { me, query }) => listRooms(ctx, me.id, query),
+  },
+  {
+    method: 'GET',
+    url: '/rooms/unread',
+    summary: 'The number of unread messages in all rooms',
+    handle: (ctx, { me }) => countUnread(ctx, me.id),
+  },
+  {
+    method: 'GET',
+    url: '/rooms/:id',
+    summary: 'One room',
+    params: idParams,
+    handle: (ctx, { me, params }) => readRoom(ctx, me.id, params.id),
+  },
+  {
+    method: 'GET',
+    url: '/rooms/:id/messages',
+    summary: 'Messages before or after a seq, or the newest; oldest first',
+    params: idParams,
+    query: historyQuery,
+    handle: (ctx, { me, params, query }) => readHistory(ctx, me.id, params.id, query),
+  },
+  {
+    method: 'PATCH',
+    url: '/rooms/:id',
+    summary: 'Pin or unpin a room',
+    params: idParams,
+    body: z.object({ favorite: z.boolean() }),
+    async handle(ctx, { me, params, body }) {
+      await setFavorite(ctx, me.id, params.id, body.favorite);
+      return readRoom(ctx, me.id, params.id);
+    },
+  },
+  {
+    method: 'POST',
+    url: '/rooms/:id/leave',
+    summary: "Take a room off the caller's list until its next message",
+    status: 204,
+    params: idParams,
+    handle: (ctx, { me, params }) => leaveRoom(ctx, me.id, params.id),
+  },
+];

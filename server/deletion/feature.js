@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { DELETION_WORDS } from '../../contract/choices.js';
+import { isDeletionWord } from '../../contract/credentials.js';
+import { deleteAccount, purgeJob } from './deletion.js';
+
+export const deletion = {
+  routes: [
+    {
+      method: 'POST',
+      url: '/me/delete',
+      summary: "Delete the caller's account",
+      access: 'session',
+      status: 204,
+      body: z.object({
+        confirmation: z
+          .string()
+          .max(100, { abort: true })
+          .refine(isDeletionWord, { error: `must be ${DELETION_WORDS.en}` }),
+      }),
+      handle: (ctx, { me }) => deleteAccount(ctx, me.id),
+    },
+  ],
+  jobs: [purgeJob],
+  fates: { purges: "Holds the member's id until the purge is done." },
+  onUnderAge: deleteAccount,
+};

@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import { ageOn, isPossibleBirthDate } from '../../contract/age.js';
+import { FRAME } from '../../contract/events.js';
+import { Refusal, invalid } from '../platform/errors.js';
+import { newId } from '../platform/ids.js';
+import { countAttempt } from './attempts.js';
+import { ageGroupToday } from './birthdays.js';
+import { findMember, lockCaller, lockMembers, today, updateMember } from './members.js';
+import { checkCredentials, hashPassword, wrongCredentials } from './passwords.js';
+import { endSessions, startSession } from './sessions.js';
+import { isEmailHeld } from './suspension.js';
+
+export function createAccount(ctx, { email, passwordHash }) {
+  return ctx.transaction(async (tx) => {
+    const id = newId();
+    const inserted = await tx.db
+      .insertInto('members')
+      .values({
+        id,
+        email,
+        passwordHash,
+        purchaseAccountId: randomUUID(),
+        createdAt: tx.clock.now(),
+      })
+      .onConflict((conflict) => conflict.column('email').doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    // A held email answers like a taken one, or anybody could learn who is suspended.
+    if (!inserted || (await isEmailHeld(tx, email))) {
+      throw new Refusal('email_taken', 'This email is already in use.', { field: 'email' });
+    }
+    await tx.runHook('onSignUp', id);
+    return findMember(tx, id);
+  });
+}
+
+export async function signUp(ctx, { email, password, address }) {
+  await countAttempt(ctx, ['signUpByAddress', address]);
+  const passwordHash = await hashPassword(password);
+  return ctx.transaction(async (tx) => {
+    const member = await createAccount(tx, { email, passwordHash });
+    return { member, token: await startSession(tx, member.id) };
+  });
+}
+
+export async function signIn(ctx, credentials) {
+  const checked = await checkCredentials(ctx, credentials);
+  return ctx.transaction(async (tx) => {
+    const [member] = await lockMembers(tx, [checked.id]);
+    // The password may have been changed, or the account deleted, while it was being checked.
+    if (member.passwordHash !== checked.passwordHash) throw wrongCredentials();
+    return { member, token: await startSession(tx, member.id) };
+  });
+}
+
+/** Sets the password and ends every session but the one to keep. */
+export async function replacePassword(ctx, memberId, password, keptSessionId) {
+  const passwordHash = await hashPassword(password);
+  await ctx.transaction(async (tx) => {
+    await lockCaller(tx, memberId);
+    await updateMember(tx, memberId, { passwordHash });
+    await endSessions(tx, memberId, { except: keptSessionId });
+  });
+}
+
+export async function setBirthDate(ctx, memberId, birthDate) {
+  const saved = await ctx.transaction(async (tx) => {
+    const member = await lockCaller(tx, memberId);
+    // The same date again is a retry after a lost response.
+    if (member.birthDate === birthDate) return member;
+    if (member.birthDate !== null) {
+      throw new Refusal('birth_date_locked', 'The birth date cannot be changed.');
+    }
+    if (!isPossibleBirthDate(birthDate, today(tx))) {
+      throw invalid('birthDate', 'birthDate: must be a real past date, as YYYY-MM-DD');
+    }
+    if (ageOn(birthDate, today(tx)) < tx.config.minAge) {
+      await tx.runHook('onUnderAge', memberId);
+      return null;
+    }
+    return updateMember(tx, memberId, { birthDate, ageGroup: ageGroupToday(tx, { birthDate }) });
+  });
+  if (saved) return saved;
+  throw new Refusal('under_age', `Members must be at least ${ctx.config.minAge} years old.`);
+}
+
+export function changeSettings(ctx, memberId, settings) {
+  return ctx.transaction(async (tx) => {
+    const member = await lockCaller(tx, memberId);
+    tx.notify(memberId, { type: FRAME.meChanged });
+    return updateMember(tx, memberId, {
+      readReceiptsOn: Number(settings.readReceiptsOn ?? member.readReceiptsOn),
+      pushOn: Number(settings.pushOn ?? member.pushOn),
+    });
+  });
+}
+
+/** Empties the member's row of everything that describes a person. */
+export async function eraseIdentity(tx, member) {
+  await updateMember(tx, member.id, {
+    email: null,
+    passwordHash: null,
+    role: 'member',
+    birthDate: null,
+    ageGroup: null,
+    nickname: null,
+    nicknameKey: null,
+    gender: null,
+    regionCode: null,
+    statusMessage: null,
+    listedAt: null,
+    deletedAt: tx.clock.now(),
+  });
+  await endSessions(tx, member.id);
+}

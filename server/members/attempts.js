@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import { rateLimited } from '../platform/errors.js';
+import { ATTEMPT_LIMITS } from '../platform/limits.js';
+
+// Keyed hashes, so that the table holds no email or address.
+const counterId = (ctx, [kind, ...subject]) => ctx.sign('attempts', kind, ...subject);
+
+/** Counts an attempt under `[kind in ATTEMPT_LIMITS, ...who]`, and refuses it past the limit. */
+export async function countAttempt(ctx, counter) {
+  if (!ctx.config.rateLimitsOn) return;
+  const { attempts, windowMs } = ATTEMPT_LIMITS[counter[0]];
+  const now = ctx.clock.now();
+  const unlessExpired = (running, fresh) =>
+    sql`case when attempts."expiresAt" > ${now} then ${running} else ${fresh} end`;
+
+  const { count, expiresAt } = await ctx.db
+    .insertInto('attempts')
+    .values({ id: counterId(ctx, counter), count: 1, expiresAt: now + windowMs })
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet({
+        count: unlessExpired(sql`attempts.count + 1`, sql`1`),
+        expiresAt: unlessExpired(sql`attempts."expiresAt"`, sql`excluded."expiresAt"`),
+      }),
+    )
+    .returning(['count', 'expiresAt'])
+    .executeTakeFirstOrThrow();
+  if (count > attempts) throw rateLimited(expiresAt - now);
+}
+
+export async function forgetAttempts(ctx, counter) {
+  if (!ctx.config.rateLimitsOn) return;
+  await ctx.db.deleteFrom('attempts').where('id', '=', counterId(ctx, counter)).execute();
+}

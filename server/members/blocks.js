@@ -1,0 +1,61 @@
+import { notFound } from '../platform/errors.js';
+import { readPage } from '../platform/paging.js';
+import { lockCaller, lockMembers, presentPerson } from './members.js';
+import { findVisibleMember } from './visibility.js';
+
+export async function hasBlocked(ctx, blockerId, blockedId) {
+  const block = await ctx.db
+    .selectFrom('blocks')
+    .select('blockerId')
+    .where('blockerId', '=', blockerId)
+    .where('blockedId', '=', blockedId)
+    .executeTakeFirst();
+  return block !== undefined;
+}
+
+/** Whether the viewer sees the other member now, or has met them and so may block or report them. */
+export async function knowsMember(ctx, viewer, otherId) {
+  if (otherId === viewer.id) return false;
+  if (await findVisibleMember(ctx, viewer, otherId)) return true;
+  if (await hasBlocked(ctx, viewer.id, otherId)) return true;
+  return (await ctx.runHook('hasMet', viewer.id, otherId)).includes(true);
+}
+
+export function blockMember(ctx, blockerId, blockedId, { keepRoom }) {
+  return ctx.transaction(async (tx) => {
+    await lockMembers(tx, [blockerId, blockedId]);
+    const blocker = await lockCaller(tx, blockerId);
+    if (!(await knowsMember(tx, blocker, blockedId))) throw notFound();
+    await tx.db
+      .insertInto('blocks')
+      .values({ blockerId, blockedId, createdAt: tx.clock.now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await tx.runHook('onBlockChanged', { blockerId, blockedId, isBlocked: true, keepRoom });
+  });
+}
+
+export function unblockMember(ctx, blockerId, blockedId) {
+  return ctx.transaction(async (tx) => {
+    await lockMembers(tx, [blockerId, blockedId]);
+    await lockCaller(tx, blockerId);
+    const { numDeletedRows } = await tx.db
+      .deleteFrom('blocks')
+      .where('blockerId', '=', blockerId)
+      .where('blockedId', '=', blockedId)
+      .executeTakeFirst();
+    if (numDeletedRows === 0n) return;
+    await tx.runHook('onBlockChanged', { blockerId, blockedId, isBlocked: false, keepRoom: true });
+  });
+}
+
+export async function listBlocked(ctx, blockerId, cursor) {
+  const blocked = ctx.db
+    .selectFrom('blocks')
+    .innerJoin('members', 'members.id', 'blocks.blockedId')
+    .select(['members.id', 'members.nickname', 'members.deletedAt'])
+    .where('blocks.blockerId', '=', blockerId);
+  const order = ['blocks.createdAt', 'blocks.blockedId'];
+  const { rows, nextCursor } = await readPage(blocked, order, cursor);
+  return { items: rows.map((member) => presentPerson(member, null)), nextCursor };
+}

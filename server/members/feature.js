@@ -1,0 +1,38 @@
+import { deleteInBatches } from '../platform/jobs.js';
+import { MINUTE } from '../platform/limits.js';
+import { eraseIdentity } from './accounts.js';
+import { catchUpOnBirthdays } from './birthdays.js';
+import { routes } from './routes.js';
+import { holdEmailIfSuspended } from './suspension.js';
+
+async function removeExpiredRows(ctx) {
+  for (const table of ['sessions', 'attempts', 'heldEmails']) {
+    await deleteInBatches(ctx, table, 'id', (rows) =>
+      rows.where('expiresAt', '<=', ctx.clock.now()),
+    );
+  }
+}
+
+async function removeBlocksBy(ctx, memberId) {
+  await ctx.db.deleteFrom('blocks').where('blockerId', '=', memberId).execute();
+}
+
+export const members = {
+  routes,
+  jobs: [
+    { name: 'birthdays', everyMs: MINUTE, run: catchUpOnBirthdays },
+    { name: 'expired-rows', everyMs: 10 * MINUTE, run: removeExpiredRows },
+  ],
+  fates: {
+    members: 'Emptied at once. The id stays for messages and the ledger to refer to.',
+    sessions: 'Removed at once.',
+    attempts: 'Keyed hashes only, which expire within an hour.',
+    heldEmails: 'A keyed hash of the email stays until a running suspension ends.',
+    blocks: "The member's own are purged. Others' stay, so that they can still report.",
+  },
+  async erase(tx, member) {
+    await holdEmailIfSuspended(tx, member);
+    await eraseIdentity(tx, member);
+  },
+  purge: removeBlocksBy,
+};

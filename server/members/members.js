@@ -1,0 +1,62 @@
+import { ageBandOf, ageOn, dateInSeoul } from '../../contract/age.js';
+import { unauthorized } from '../platform/errors.js';
+import { prepared } from '../platform/queries.js';
+
+const selectForUpdate = prepared(({ db, dialect, param }) =>
+  dialect.lock(
+    db
+      .selectFrom('members')
+      .selectAll()
+      .where('id', 'in', dialect.valuesOf(param('ids')))
+      .orderBy('id'),
+    'members',
+  ),
+);
+
+/** The first locks of any transaction that takes them: members, then rooms, each in id order. */
+export function lockMembers(tx, ids) {
+  return selectForUpdate(tx, { ids: [...new Set(ids)] });
+}
+
+/** Locks the caller, whose account may have been deleted since the request was admitted. */
+export async function lockCaller(tx, memberId) {
+  const [member] = await lockMembers(tx, [memberId]);
+  if (member.deletedAt !== null) throw unauthorized();
+  return member;
+}
+
+export function findMember(ctx, id) {
+  return ctx.db.selectFrom('members').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export function findMemberByEmail(ctx, email) {
+  return ctx.db.selectFrom('members').selectAll().where('email', '=', email).executeTakeFirst();
+}
+
+export function updateMember(ctx, id, changes) {
+  return ctx.db
+    .updateTable('members')
+    .set(changes)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function stageOf(member) {
+  if (member.birthDate === null) return 'age_gate';
+  return member.listedAt === null ? 'profile_setup' : 'ready';
+}
+
+export function today(ctx) {
+  return dateInSeoul(ctx.clock.now());
+}
+
+export function ageBandOfMember(ctx, member) {
+  return member.birthDate && ageBandOf(ageOn(member.birthDate, today(ctx)));
+}
+
+/** The contract's Person. The caller decides whether this viewer may have the photo. */
+export function presentPerson({ id, nickname, deletedAt }, photo) {
+  const deleted = deletedAt !== null;
+  return { id, nickname, photo: deleted ? null : (photo ?? null), deleted };
+}

@@ -1,0 +1,40 @@
+import { hash, verify } from '@node-rs/argon2';
+import { Refusal } from '../platform/errors.js';
+import { PASSWORD_HASHING } from '../platform/limits.js';
+import { createWorkQueue } from '../platform/workQueue.js';
+import { countAttempt, forgetAttempts } from './attempts.js';
+import { findMemberByEmail } from './members.js';
+
+const inTurn = createWorkQueue(PASSWORD_HASHING);
+
+export const wrongCredentials = () =>
+  new Refusal('wrong_credentials', 'The email or password is wrong.');
+
+/** Argon2id at the library's defaults: 19 MiB, two passes. */
+export function hashPassword(password) {
+  return inTurn(() => hash(password));
+}
+
+async function isPasswordOf(member, password) {
+  if (member) return inTurn(() => verify(member.passwordHash, password));
+  // An unknown email takes as long to refuse as a wrong password.
+  await hashPassword(password);
+  return false;
+}
+
+/** Gives the member with this email and password. Every way to try a password goes through here. */
+export async function checkCredentials(ctx, { email, password, address }) {
+  // The narrow counter comes first, so one address cannot use up an account's attempts.
+  const counters = [
+    ['passwordByEmailAndAddress', email, address],
+    ['passwordByEmail', email],
+  ];
+  await countAttempt(ctx, ['signInByAddress', address]);
+  for (const counter of counters) await countAttempt(ctx, counter);
+
+  const member = await findMemberByEmail(ctx, email);
+  if (!(await isPasswordOf(member, password))) throw wrongCredentials();
+
+  for (const counter of counters) await forgetAttempts(ctx, counter);
+  return member;
+}

@@ -1,0 +1,45 @@
+import { sql } from 'kysely';
+import { dateInSeoul, latestAdultBirthDate } from '../../contract/age.js';
+
+/** The values that the rule needs from the clock. */
+export function visibilityMoment(ctx) {
+  const now = ctx.clock.now();
+  return { now, adultsBornBy: latestAdultBirthDate(dateInSeoul(now)) };
+}
+
+/**
+ * The one rule of who sees whom, as a condition on the table `members`. Each argument is a value
+ * or an SQL expression. Age groups come from the birth dates, so they are right from midnight on.
+ * Members always see themselves.
+ */
+export function visibilityRule({ viewerId, viewerBirthDate, now, adultsBornBy }) {
+  const isAdult = (birthDate) => sql`(cast(${birthDate} as text) <= cast(${adultsBornBy} as text))`;
+  // A scalar subquery stays one index look-up, however many blocks the viewer has.
+  const hasNotBlocked = (blockerId, blockedId) =>
+    sql`(select 1 from blocks where "blockerId" = ${blockerId} and "blockedId" = ${blockedId}) is null`;
+
+  return sql`(members."listedAt" is not null and (members.id = ${viewerId} or (
+    members."hiddenBy" is null
+    and members."suspendedUntil" <= ${now}
+    and ${isAdult(sql`members."birthDate"`)} = ${isAdult(viewerBirthDate)}
+    and ${hasNotBlocked(viewerId, sql`members.id`)}
+    and ${hasNotBlocked(sql`members.id`, viewerId)}
+  )))`;
+}
+
+export function visibleTo(ctx, viewer) {
+  return visibilityRule({
+    viewerId: viewer.id,
+    viewerBirthDate: viewer.birthDate,
+    ...visibilityMoment(ctx),
+  });
+}
+
+export function findVisibleMember(ctx, viewer, memberId) {
+  return ctx.db
+    .selectFrom('members')
+    .selectAll()
+    .where('id', '=', memberId)
+    .where(visibleTo(ctx, viewer))
+    .executeTakeFirst();
+}

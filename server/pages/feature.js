@@ -1,0 +1,25 @@
+import { sql } from 'kysely';
+import { attachWebApp } from './webApp.js';
+
+export const pages = {
+  attach: attachWebApp,
+  routes: [
+    {
+      method: 'GET',
+      url: '/health',
+      summary: 'Whether the server can reach its database',
+      access: 'public',
+      async handle(ctx) {
+        await sql`select 1`.execute(ctx.db);
+        return { status: 'ok' };
+      },
+    },
+    {
+      method: 'GET',
+      url: '/about',
+      summary: 'What the app needs to know before anybody signs in',
+      access: 'public',
+      handle: ({ config: { mode, minAge, contactEmail } }) => ({ mode, minAge, contactEmail }),
+    },
+  ],
+};

@@ -1,0 +1,75 @@
+import fs from 'node:fs/promises';
+import { z } from 'zod';
+import { PHOTO_CONTEXTS } from '../../contract/choices.js';
+import { MAX_PHOTO_BYTES } from '../../contract/limits.js';
+import { findMember } from '../members/members.js';
+import { notFound } from '../platform/errors.js';
+import { id, idParams } from '../platform/schemas.js';
+import { PHOTO_SIZES, photoPath } from './files.js';
+import { isLinkValid, presentPhoto } from './links.js';
+import { findAllowedPhoto, uploadPhoto } from './photos.js';
+import { createUploadBudget } from './uploadBudget.js';
+
+const CACHEABLE_CONTEXTS = ['profile', 'post'];
+
+function acceptPhotoBytes(scope) {
+  scope.removeAllContentTypeParsers();
+  // The bytes decide whether it is a JPEG, whatever the header claims.
+  const options = { parseAs: 'buffer', bodyLimit: MAX_PHOTO_BYTES };
+  scope.addContentTypeParser('*', options, async (_request, bytes) => bytes);
+  scope.addHook('preParsing', createUploadBudget());
+}
+
+async function serveFile(ctx, { params, request, reply }) {
+  if (!isLinkValid(ctx, params.id, request.query)) throw notFound();
+  ctx.rateLimiter.spend('photoFetch', request.query.viewer);
+  const viewer = await findMember(ctx, request.query.viewer);
+  const photo = viewer?.deletedAt === null && (await findAllowedPhoto(ctx, viewer, params.id));
+  if (!photo) throw notFound();
+
+  const bytes = await fs.readFile(photoPath(ctx, photo.id, params.size)).catch((error) => {
+    throw error.code === 'ENOENT' ? notFound() : error;
+  });
+  if (CACHEABLE_CONTEXTS.includes(photo.context)) {
+    reply.header('cache-control', 'private, max-age=300');
+  }
+  reply.type('image/jpeg');
+  return bytes;
+}
+
+export const routes = [
+  {
+    method: 'POST',
+    url: '/photos',
+    summary: 'Upload a JPEG, sent as the body',
+    access: 'session',
+    status: 201,
+    rate: 'upload',
+    query: z.object({ context: z.enum(PHOTO_CONTEXTS) }),
+    setUp: acceptPhotoBytes,
+    async handle(ctx, { me, query, request }) {
+      const photo = await uploadPhoto(ctx, me, query.context, request.body ?? Buffer.alloc(0));
+      return presentPhoto(ctx, me.id, photo);
+    },
+  },
+  {
+    method: 'GET',
+    url: '/photos/:id',
+    summary: 'A photo with fresh links',
+    access: 'session',
+    params: idParams,
+    async handle(ctx, { me, params }) {
+      const photo = await findAllowedPhoto(ctx, me, params.id);
+      if (!photo) throw notFound();
+      return presentPhoto(ctx, me.id, photo);
+    },
+  },
+  {
+    method: 'GET',
+    url: '/media/:id/:size',
+    summary: "A photo's bytes, through a signed link",
+    access: 'public',
+    params: z.object({ id, size: z.enum(PHOTO_SIZES) }),
+    handle: serveFile,
+  },
+];

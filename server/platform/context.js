@@ -1,0 +1,75 @@
+import { createHmac, createSecretKey } from 'node:crypto';
+import { openDatabase } from './database.js';
+import { createEvents } from './events.js';
+import { createJobs } from './jobs.js';
+import { createRateLimiter } from './rateLimiter.js';
+
+/**
+ * What every server function takes as its first argument. Inside `transaction` it is handed a
+ * twin whose `db` is the transaction and whose events wait for the commit.
+ */
+export async function createContext({ config, clock, log, features, createPushGateway }) {
+  const { db, dialect, mode, secret } = await openDatabase(config, log);
+  const events = createEvents();
+  const signingKey = createSecretKey(secret, 'base64url');
+  const instances = new Map();
+
+  const ctx = {
+    config: { ...config, mode },
+    clock,
+    log,
+    db,
+    dialect,
+    events,
+    features,
+    rateLimiter: createRateLimiter(config, clock),
+
+    sign: (...parts) =>
+      createHmac('sha256', signingKey).update(parts.join('\n')).digest('base64url'),
+
+    /** The one result of `create(ctx)` in this server: a queue, a cache, a gateway. */
+    instance(create) {
+      if (!instances.has(create)) instances.set(create, create(ctx));
+      return instances.get(create);
+    },
+
+    afterCommit: (action) => action(),
+
+    notify(memberId, frame, exceptSocketId) {
+      this.afterCommit(() => events.publish({ memberId, frame, exceptSocketId }));
+    },
+
+    /** Calls `hook(ctx, ...args)` on each feature that has it, in order, and lists the results. */
+    async runHook(hook, ...args) {
+      const results = [];
+      for (const feature of features) {
+        if (feature[hook]) results.push(await feature[hook](this, ...args));
+      }
+      return results;
+    },
+
+    async transaction(work) {
+      if (this.db.isTransaction) return work(this);
+      const waiting = [];
+      const afterCommit = (action) => waiting.push(action);
+      const result = await this.db
+        .transaction()
+        .execute((trx) => work({ ...ctx, db: trx, afterCommit }));
+      waiting.forEach(runAfterCommit);
+      return result;
+    },
+  };
+
+  // The work is stored by now, so a failure here must not be reported as its failure.
+  function runAfterCommit(action) {
+    try {
+      action();
+    } catch (error) {
+      log.error({ err: error }, 'an action after a commit failed');
+    }
+  }
+
+  ctx.jobs = createJobs(ctx);
+  ctx.pushGateway = createPushGateway(ctx);
+  return ctx;
+}

@@ -1,0 +1,39 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** Paces for one signed-in member, counted in each process's memory. */
+export const MEMBER_RATES = {
+  request: { perSecond: 50, burst: 500 },
+  photoFetch: { perSecond: 200, burst: 2000 },
+  upload: { perSecond: 0.5, burst: 60 },
+  message: { perSecond: 20, burst: 200 },
+  frame: { perSecond: 100, burst: 1000 },
+  firstMessage: { perSecond: 1, burst: 100 },
+  post: { perSecond: 1 / 60, burst: 40 },
+};
+
+/** Attempts that involve a password, counted in the database so that all processes share them. */
+export const ATTEMPT_LIMITS = {
+  // Many phones share one carrier address, so the limits by address alone are wide.
+  signUpByAddress: { attempts: 100, windowMs: HOUR },
+  signInByAddress: { attempts: 1000, windowMs: 15 * MINUTE },
+  passwordByEmailAndAddress: { attempts: 10, windowMs: 15 * MINUTE },
+  passwordByEmail: { attempts: 100, windowMs: HOUR },
+};
+
+export const MAX_JSON_BYTES = 128 * 1024;
+export const REQUEST_TIMEOUT_MS = 2 * MINUTE;
+export const SESSION_LIFETIME_MS = 30 * DAY;
+
+export const PASSWORD_HASHING = { atOnce: 2, waiting: 200 };
+export const PHOTO_DECODING = { atOnce: 1, waiting: 100 };
+export const UPLOAD_BYTES_IN_MEMORY = { total: 160 * 1024 * 1024, perMember: 40 * 1024 * 1024 };
+
+export const SOCKETS_PER_MEMBER = 20;
+export const SOCKET_BUFFER_BYTES = 1024 * 1024;
+export const SOCKET_HEARTBEAT_MS = 30 * SECOND;
+
+export const SHARED_COMMIT = { size: 500, waiting: 20_000 };
+export const JOB_BATCH_SIZE = 100;

@@ -1,0 +1,62 @@
+import { sql } from 'kysely';
+
+class Placeholder {
+  constructor(name) {
+    this.name = name;
+  }
+
+  fill(values) {
+    const value = values[this.name];
+    return Array.isArray(value) ? JSON.stringify(value) : value;
+  }
+}
+
+const param = (name) => sql.val(new Placeholder(name));
+
+/**
+ * A query that is built once, for paths where building costs more than running.
+ * `build` marks each value with `param(name)`; the result runs as `query(ctx, values)`.
+ */
+export function prepared(build) {
+  const compiledFor = new Map();
+  return async (ctx, values) => {
+    const { db, dialect } = ctx;
+    if (!compiledFor.has(dialect)) {
+      compiledFor.set(dialect, build({ db, dialect, param }).compile());
+    }
+    const compiled = compiledFor.get(dialect);
+    const parameters = compiled.parameters.map((value) =>
+      value instanceof Placeholder ? value.fill(values) : value,
+    );
+    const { rows } = await db.executeQuery({ ...compiled, parameters });
+    return rows;
+  };
+}
+
+/**
+ * One statement for any number of rows, which `build` reads as the table `batch`.
+ * The result runs as `query(ctx, rows, otherValues)`.
+ */
+export function batchQuery(columns, build) {
+  const query = prepared((tools) => {
+    const batch = tools.dialect.rowsOf(tools.param('rows'), columns).as('batch');
+    return build({ ...tools, batch });
+  });
+  return async (ctx, rows, values) => (rows.length === 0 ? [] : query(ctx, { ...values, rows }));
+}
+
+export function batchInsert(table, columns) {
+  const names = Object.keys(columns);
+  return batchQuery(columns, ({ db, batch }) =>
+    db.insertInto(table).columns(names).expression(db.selectFrom(batch).select(names)),
+  );
+}
+
+/** The right side of `in`, as one parameter however long the list. */
+export function anyOf(ctx, strings) {
+  return ctx.dialect.valuesOf(JSON.stringify(strings));
+}
+
+export function byKey(rows, key = 'id') {
+  return new Map(rows.map((row) => [row[key], row]));
+}

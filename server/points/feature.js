@@ -1,0 +1,17 @@
+import { changeBalances, grantPoints } from './ledger.js';
+import { routes } from './routes.js';
+
+export const points = {
+  routes,
+  fates: { ledger: 'Stays, tied to no personal data, and ends with the forfeit of the balance.' },
+  async onSignUp(tx, memberId) {
+    const { startingPoints } = tx.config;
+    if (startingPoints > 0) await grantPoints(tx, memberId, startingPoints, 'starting-points');
+  },
+  async erase(tx, { id, pointBalance }) {
+    if (pointBalance === 0) return;
+    await changeBalances(tx, [
+      { memberId: id, delta: -pointBalance, reason: 'admin', refId: 'forfeit' },
+    ]);
+  },
+};

@@ -1,0 +1,76 @@
+import { sql } from 'kysely';
+import { FRAME } from '../../contract/events.js';
+import { lockCaller } from '../members/members.js';
+import { isoTime } from '../platform/clock.js';
+import { newId } from '../platform/ids.js';
+import { readPage } from '../platform/paging.js';
+import { batchQuery } from '../platform/queries.js';
+
+const ENTRY = {
+  id: 'text',
+  memberId: 'text',
+  delta: 'bigint',
+  reason: 'text',
+  refId: 'text',
+  createdAt: 'bigint',
+};
+
+const addToBalances = batchQuery(ENTRY, ({ db, batch }) =>
+  db
+    .updateTable('members')
+    .from(batch)
+    .set({ pointBalance: sql`"pointBalance" + batch.delta` })
+    .whereRef('members.id', '=', 'batch.memberId')
+    .returning(['members.id', 'pointBalance']),
+);
+
+const insertEntries = batchQuery(ENTRY, ({ db, batch }) => {
+  const nextPosition = sql`(
+    select coalesce(max(position), 0) + 1 from ledger where ledger."memberId" = batch."memberId"
+  )`;
+  const columns = Object.keys(ENTRY);
+  return db
+    .insertInto('ledger')
+    .columns([...columns, 'position'])
+    .expression(db.selectFrom(batch).select([...columns, nextPosition.as('position')]));
+});
+
+/**
+ * The one function that changes a balance. Takes `{ memberId, delta, reason, refId }` entries for
+ * different members, whose rows are locked, and gives the new balances by member id.
+ * The database refuses a balance below 0.
+ */
+export async function changeBalances(tx, changes) {
+  const createdAt = tx.clock.now();
+  const entries = changes.map((change) => ({ ...change, id: newId(), createdAt }));
+  const changed = await addToBalances(tx, entries);
+  if (changed.length !== entries.length) throw new Error('Each entry needs a member of its own.');
+  await insertEntries(tx, entries);
+  for (const { id, pointBalance } of changed) {
+    tx.notify(id, { type: FRAME.pointsChanged, balance: pointBalance });
+  }
+  return new Map(changed.map(({ id, pointBalance }) => [id, pointBalance]));
+}
+
+/** Gives points that nobody paid for, and gives back the new balance. */
+export function grantPoints(ctx, memberId, points, refId) {
+  return ctx.transaction(async (tx) => {
+    await lockCaller(tx, memberId);
+    const balances = await changeBalances(tx, [
+      { memberId, delta: points, reason: 'admin', refId },
+    ]);
+    return balances.get(memberId);
+  });
+}
+
+export async function listHistory(ctx, memberId, cursor) {
+  const entries = ctx.db.selectFrom('ledger').selectAll().where('memberId', '=', memberId);
+  const { rows, nextCursor } = await readPage(entries, ['position', 'id'], cursor);
+  const items = rows.map(({ id, delta, reason, createdAt }) => ({
+    id,
+    delta,
+    reason,
+    createdAt: isoTime(createdAt),
+  }));
+  return { items, nextCursor };
+}

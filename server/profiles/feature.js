@@ -1,0 +1,11 @@
+import { findVisibleMember } from '../members/visibility.js';
+import { loadPhotos } from '../photos/photos.js';
+import { routes } from './routes.js';
+
+export const profiles = {
+  routes,
+  photoAccess: { profile: (ctx, viewer, photo) => findVisibleMember(ctx, viewer, photo.ownerId) },
+  async describeMe(ctx, { id }) {
+    return { photos: (await loadPhotos(ctx, [id])).all(id, id) };
+  },
+};

@@ -1,0 +1,3 @@
+export { PASSWORD, assertRefused, createClient, join, makeJpeg, succeed } from './clients.js';
+export { startTestServer } from './server.js';
+export { createStorage, onPostgres } from './storage.js';
