@@ -2,4 +2,5 @@
 export const TRANSLATIONS = {
   common: { en: require('./en/common.json'), ko: require('./ko/common.json') },
   photos: { en: require('./en/photos.json'), ko: require('./ko/photos.json') },
+  profiles: { en: require('./en/profiles.json'), ko: require('./ko/profiles.json') },
 };

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Photo } from '../../../components/photos/Photo';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+
+const PLACEHOLDER_ROWS = 3;
+
+export const ProfileCard = memo(function ProfileCard({ card }) {
+  const { t } = useTranslation();
+  const ageBand = t(`common.ageBands.${card.ageBand}`);
+  const region = t(`common.regions.${card.regionCode}`);
+  const gender = t(`common.genders.${card.gender}`);
+  return (
+    <Touchable
+      testID="profile-card"
+      label={[card.nickname, gender, ageBand, region].join(', ')}
+      className="overflow-hidden rounded-2xl bg-card"
+      onPress={() => router.navigate(`/profile/${card.id}`)}
+    >
+      <Photo photo={card.photo} className="aspect-square" />
+      <View className="px-3 py-2.5">
+        <Text variant="strong" numberOfLines={1}>
+          {card.nickname}
+        </Text>
+        <Text variant="secondary" numberOfLines={1}>
+          {`${ageBand} · ${region}`}
+        </Text>
+      </View>
+    </Touchable>
+  );
+});
+
+/** Blank cards of the real ones' size, so that nothing moves when the first page arrives. */
+export function PlaceholderCards({ columns }) {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      className="flex-row flex-wrap"
+    >
+      {Array.from({ length: columns * PLACEHOLDER_ROWS }, (_, index) => (
+        <View key={index} className="p-1.5" style={{ width: `${100 / columns}%` }}>
+          <View className="overflow-hidden rounded-2xl bg-card">
+            <View className="aspect-square bg-line" />
+            <View className="h-16 justify-center gap-2 px-3">
+              <View className="h-3.5 w-1/2 rounded-full bg-line" />
+              <View className="h-3 w-3/4 rounded-full bg-field" />
+            </View>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { REGION_CODES } from '../../../../contract/choices';
+import { ChoiceTile } from '../../../components/ChoiceTile';
+import { Sheet } from '../../../components/overlays/Sheet';
+
+/** Closes with `{ region }`, where null is all regions, or with nothing when dismissed. */
+export function RegionSheet({ region, close }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('profiles.region')} onClose={close}>
+      <View
+        role="radiogroup"
+        aria-label={t('profiles.region')}
+        className="flex-row flex-wrap gap-2"
+      >
+        {[null, ...REGION_CODES].map((choice) => (
+          <View key={choice ?? 'all'} className="min-w-[30%] grow">
+            <ChoiceTile
+              label={choice ? t(`common.regions.${choice}`) : t('profiles.allRegions')}
+              selected={choice === region}
+              onPress={() => close({ region: choice })}
+            />
+          </View>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
