@@ -7,6 +7,7 @@ module.exports = {
   version: require('./package.json').version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
@@ -17,6 +18,11 @@ module.exports = {
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/adaptive-icon.png',
+      backgroundColor: '#2563EB',
+    },
     allowBackup: false,
     // Libraries ask for these; the system photo picker and capture blocking need none of them.
     blockedPermissions: [
@@ -25,10 +31,19 @@ module.exports = {
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
-  web: { output: 'single' },
+  web: { output: 'single', favicon: './assets/images/favicon.png' },
   experiments: { baseUrl: '/app' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/logo.png',
+        imageWidth: 112,
+        backgroundColor: '#F0F4F9',
+        dark: { backgroundColor: '#0B1220' },
+      },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
     [
       'expo-image-picker',
