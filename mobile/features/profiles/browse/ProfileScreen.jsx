@@ -1,0 +1,46 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { BackHeader, goBack } from '../../../components/Header';
+import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
+import { EmptyView, ErrorView, LoadingView } from '../../../components/StateViews';
+import { errorText } from '../../../services/errorText';
+import { ProfileSummary } from './ProfileSummary';
+import { useProfile } from './useProfile';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams();
+  const { profile, isWhole, error, reload } = useProfile(id);
+
+  function content() {
+    if (profile === null) {
+      return (
+        <EmptyView
+          icon="person-outline"
+          title={t('profiles.unavailable')}
+          message={t('profiles.unavailableHint')}
+          action={{ label: t('profiles.goBack'), variant: 'secondary', onPress: goBack }}
+        />
+      );
+    }
+    if (!profile) return error ? <ErrorView error={error} onRetry={reload} /> : <LoadingView />;
+    return (
+      <>
+        {error && !isWhole ? (
+          <Notice tone="warning" message={errorText(error)}>
+            <Button compact variant="secondary" label={t('common.retry')} onPress={reload} />
+          </Notice>
+        ) : null}
+        <ProfileSummary profile={profile} />
+      </>
+    );
+  }
+
+  return (
+    <Screen scroll width="narrow" header={<BackHeader title={t('profiles.title')} />}>
+      {content()}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { FactRow } from '../../../components/FactRow';
+import { Carousel } from '../../../components/photos/Carousel';
+import { showPhotoViewer } from '../../../components/photos/PhotoViewer';
+import { Text } from '../../../components/Text';
+
+/** A member's photos, name, status line and facts. `children` end the card. */
+export function ProfileSummary({ profile, children }) {
+  const { t } = useTranslation();
+  const { photos, nickname, statusMessage, ageBand, gender, regionCode } = profile;
+  return (
+    <Card flush>
+      {photos.length > 0 ? (
+        <Carousel
+          photos={photos}
+          className="aspect-square"
+          onPressPhoto={(index) => showPhotoViewer({ photos, index })}
+        />
+      ) : null}
+      <View className="gap-3 p-4">
+        <Text variant="title">{nickname}</Text>
+        <View className="flex-row flex-wrap gap-x-5 gap-y-2">
+          <FactRow
+            icon="calendar"
+            text={t('profiles.ageFact', { ageBand: t(`common.ageBands.${ageBand}`) })}
+          />
+          <FactRow icon="location" text={t(`common.regions.${regionCode}`)} />
+          <FactRow icon={gender} text={t(`common.genders.${gender}`)} />
+        </View>
+        {statusMessage ? (
+          <View className="rounded-2xl rounded-tl bg-field px-4 py-3">
+            <Text>{statusMessage}</Text>
+          </View>
+        ) : null}
+      </View>
+      {children}
+    </Card>
+  );
+}
