@@ -1,8 +1,10 @@
 import { Stack } from 'expo-router';
 import { useStackOptions } from '../../components/navigation/useStackOptions';
+import { usePurchaseRecovery } from '../../features/points/usePurchaseRecovery';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function MemberLayout() {
+  usePurchaseRecovery();
   return <Stack screenOptions={useStackOptions()} />;
 }

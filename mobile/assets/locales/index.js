@@ -2,5 +2,6 @@
 export const TRANSLATIONS = {
   common: { en: require('./en/common.json'), ko: require('./ko/common.json') },
   photos: { en: require('./en/photos.json'), ko: require('./ko/photos.json') },
+  points: { en: require('./en/points.json'), ko: require('./ko/points.json') },
   profiles: { en: require('./en/profiles.json'), ko: require('./ko/profiles.json') },
 };

@@ -1,0 +1,35 @@
+import { create } from 'zustand';
+import { confirm } from '../../components/overlays/Dialog';
+import { api } from '../../services/api';
+import { appEvents } from '../../services/appEvents';
+import { connectBilling } from '../../services/billing';
+import { i18n } from '../../services/i18n';
+import { createPagedStore } from '../../services/pagedStore';
+
+/** `billing` is null until the server has said which mode it runs in. */
+export const useBilling = create(() => ({ billing: null }));
+
+export const useProducts = createPagedStore(async () => {
+  const billing = await currentBilling();
+  return { items: await billing.listProducts(), nextCursor: null };
+});
+
+export const useHistory = createPagedStore((cursor) => api.get('/points/history', { cursor }));
+
+function confirmPayment(sku) {
+  const { points, priceLabel } = useProducts.getState().items.find((item) => item.storeSku === sku);
+  return confirm({
+    icon: 'card-outline',
+    title: i18n.t('points.amount', { count: points }),
+    message: i18n.t('points.demoPayment', { price: priceLabel }),
+    confirmLabel: i18n.t('points.buy'),
+  });
+}
+
+export async function currentBilling() {
+  const billing = useBilling.getState().billing ?? (await connectBilling({ confirmPayment }));
+  useBilling.setState({ billing });
+  return billing;
+}
+
+appEvents.on('signedOut', () => useBilling.setState({ billing: null }));
