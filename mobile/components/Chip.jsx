@@ -10,7 +10,7 @@ export function Chip({ label, selected = false, icon, opensChoices = false, ...p
   const tone = selected ? 'link' : 'body';
   return (
     <Touchable label={label} className="justify-center rounded-full" {...semantics} {...props}>
-      <View className={`flex-row items-center gap-1 rounded-full border px-3.5 py-2 ${frame}`}>
+      <View className={`flex-row items-center gap-1 rounded-full border px-3 py-2 ${frame}`}>
         {icon ? <Icon name={icon} size={16} /> : null}
         <Text variant="label" tone={tone}>
           {label}

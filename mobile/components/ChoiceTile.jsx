@@ -10,7 +10,7 @@ export function ChoiceTile({ label, icon, selected, className = '', ...props }) 
       role="radio"
       label={label}
       aria-checked={selected}
-      className={`flex-row items-center justify-center gap-2 rounded-xl border px-2 py-3 ${frame} ${className}`}
+      className={`flex-row items-center justify-center gap-2 rounded-xl border px-1 py-3 ${frame} ${className}`}
       {...props}
     >
       {icon ? <Icon name={icon} tone={selected ? 'accent' : 'muted'} /> : null}

@@ -13,7 +13,7 @@ const DISC_TONES = {
   primary: { fill: 'bg-primary', icon: 'onPrimary' },
   neutral: { fill: 'bg-field', icon: 'muted' },
   idle: { fill: 'bg-idle', icon: 'card' },
-  danger: { fill: 'bg-danger-fill', icon: 'danger' },
+  danger: { fill: 'bg-danger-line/50', icon: 'danger' },
   warning: { fill: 'bg-warning-fill', icon: 'warning' },
   success: { fill: 'bg-success-fill', icon: 'success' },
   onPhoto: { fill: 'bg-scrim/60', icon: 'onScrim' },

@@ -37,7 +37,13 @@ appEvents.on('signedOut', () => {
 /** Only the top layer takes touches, keys and the screen reader. */
 function Layer({ isCovered, children }) {
   return (
-    <View aria-hidden={isCovered} inert={isCovered} style={StyleSheet.absoluteFill}>
+    // Not collapsable, or a phone would move every screen to a new parent as an overlay opens.
+    <View
+      collapsable={false}
+      aria-hidden={isCovered}
+      inert={isCovered}
+      style={StyleSheet.absoluteFill}
+    >
       {children}
     </View>
   );

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { FLOATING_SHADOW } from '../../constants/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { appEvents } from '../../services/appEvents';
 import { haptics } from '../../services/haptics';
 import { FadeIn } from '../FadeIn';
 import { Icon } from '../Icon';
@@ -19,6 +20,8 @@ export function showToast(message, { tone = 'success' } = {}) {
   if (tone === 'danger') haptics.error();
   useToast.setState({ toast: { message, tone } });
 }
+
+appEvents.on('signedOut', () => useToast.setState({ toast: null }));
 
 export function ToastHost() {
   const { toast } = useToast();

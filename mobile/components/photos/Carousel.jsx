@@ -5,10 +5,11 @@ import { IconButton } from '../IconButton';
 import { Touchable } from '../Touchable';
 import { Pager } from './Pager';
 import { Photo } from './Photo';
+import { PinchToZoom } from './PinchToZoom';
 
 /**
  * Full-size photos to swipe through, with arrows for those who cannot swipe. It fills the box
- * that `className` or `style` gives it. `onPressPhoto` gets the photo's index.
+ * that `className` or `style` gives it. `onPressPhoto` gets the photo's index; without it, photos zoom.
  */
 export function Carousel({
   photos,
@@ -32,7 +33,13 @@ export function Carousel({
   function drawPage(photo, index) {
     const label = t('common.photoPosition', { position: index + 1, total: photos.length });
     const picture = { photo, fit, size: 'full', private: isPrivate, className: 'flex-1' };
-    if (!onPressPhoto) return <Photo key={photo.id} label={label} {...picture} />;
+    if (!onPressPhoto) {
+      return (
+        <PinchToZoom key={photo.id}>
+          <Photo label={label} {...picture} />
+        </PinchToZoom>
+      );
+    }
     return (
       <Touchable
         key={photo.id}

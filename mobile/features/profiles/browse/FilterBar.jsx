@@ -27,7 +27,7 @@ export function FilterBar() {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="items-center gap-2 px-4"
+        contentContainerClassName="items-center gap-3 px-4"
       >
         <Chip
           opensChoices
@@ -37,7 +37,6 @@ export function FilterBar() {
           selected={region !== null}
           onPress={chooseRegion}
         />
-        <View className="h-5 w-px bg-idle" />
         <View role="radiogroup" aria-label={t('profiles.gender')} className="flex-row gap-1.5">
           {[null, ...GENDERS].map((choice) => (
             <Chip

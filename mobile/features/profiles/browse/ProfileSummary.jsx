@@ -10,6 +10,8 @@ import { Text } from '../../../components/Text';
 export function ProfileSummary({ profile, children }) {
   const { t } = useTranslation();
   const { photos, nickname, statusMessage, ageBand, gender, regionCode } = profile;
+  const genderName = t(`common.genders.${gender}`);
+  const ageBandName = t(`common.ageBands.${ageBand}`);
   return (
     <Card flush>
       {photos.length > 0 ? (
@@ -22,12 +24,8 @@ export function ProfileSummary({ profile, children }) {
       <View className="gap-3 p-4">
         <Text variant="title">{nickname}</Text>
         <View className="flex-row flex-wrap gap-x-5 gap-y-2">
-          <FactRow
-            icon="calendar"
-            text={t('profiles.ageFact', { ageBand: t(`common.ageBands.${ageBand}`) })}
-          />
+          <FactRow icon="person" text={`${genderName} · ${ageBandName}`} />
           <FactRow icon="location" text={t(`common.regions.${regionCode}`)} />
-          <FactRow icon={gender} text={t(`common.genders.${gender}`)} />
         </View>
         {statusMessage ? (
           <View className="rounded-2xl rounded-tl bg-field px-4 py-3">

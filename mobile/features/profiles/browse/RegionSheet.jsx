@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { REGION_CODES } from '../../../../contract/choices';
 import { ChoiceTile } from '../../../components/ChoiceTile';
 import { Sheet } from '../../../components/overlays/Sheet';
 
+const NARROWEST_TILE = 104;
+
 /** Closes with `{ region }`, where null is all regions, or with nothing when dismissed. */
 export function RegionSheet({ region, close }) {
   const { t } = useTranslation();
+  const minWidth = NARROWEST_TILE * useWindowDimensions().fontScale;
   return (
     <Sheet title={t('profiles.region')} onClose={close}>
       <View
@@ -15,7 +18,7 @@ export function RegionSheet({ region, close }) {
         className="flex-row flex-wrap gap-2"
       >
         {[null, ...REGION_CODES].map((choice) => (
-          <View key={choice ?? 'all'} className="min-w-[30%] grow">
+          <View key={choice ?? 'all'} className="grow basis-[30%]" style={{ minWidth }}>
             <ChoiceTile
               label={choice ? t(`common.regions.${choice}`) : t('profiles.allRegions')}
               selected={choice === region}
