@@ -1,6 +1,9 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import { listen, openApp } from '../server/app.js';
+import { describeAccounts } from '../server/demo/accounts.js';
+import { seedDemo } from '../server/demo/seed.js';
+import { addProductCommand } from '../server/operator/productCommand.js';
 import { WEB_APP_PATH, servesWebApp } from '../server/pages/webApp.js';
 import { readConfig } from '../server/platform/config.js';
 import { OperatorError } from '../server/platform/errors.js';
@@ -20,7 +23,9 @@ program
   .description('start the server with the local stand-ins and sample members')
   .action(async () => {
     const ctx = await openApp(readConfig('demo', process.env));
+    await seedDemo(ctx);
     const url = await serveUntilStopped(ctx);
+    console.log(`${await describeAccounts(ctx)}\n`);
     console.log(`Profile Chat demo: ${url}${servesWebApp(ctx) ? WEB_APP_PATH : ''}`);
   });
 
@@ -31,6 +36,8 @@ program
     const ctx = await openApp(readConfig('production', process.env));
     ctx.log.info({ url: await serveUntilStopped(ctx) }, 'listening');
   });
+
+addProductCommand(program);
 
 try {
   await program.parseAsync();

@@ -1,6 +1,7 @@
 import { board } from './board/feature.js';
 import { chat } from './chat/feature.js';
 import { deletion } from './deletion/feature.js';
+import { demo } from './demo/seed.js';
 import { members } from './members/feature.js';
 import { admit } from './members/sessions.js';
 import { pages } from './pages/feature.js';
@@ -11,6 +12,7 @@ import { createHttpServer } from './platform/http.js';
 import { createLog } from './platform/log.js';
 import { mountRoute } from './platform/routes.js';
 import { points } from './points/feature.js';
+import { shop } from './points/shop.js';
 import { profiles } from './profiles/feature.js';
 import { push } from './push/feature.js';
 import { createLocalPushGateway } from './push/localGateway.js';
@@ -24,7 +26,19 @@ import { createLocalPushGateway } from './push/localGateway.js';
  *   fates, erase, purge               what account deletion does to its tables
  *   onSignUp, hasMet, describeMe …    hooks, called in this order by `ctx.runHook`
  */
-const FEATURES = [members, photos, points, profiles, board, chat, deletion, push, pages];
+const FEATURES = [
+  members,
+  photos,
+  points,
+  shop,
+  profiles,
+  board,
+  chat,
+  deletion,
+  push,
+  pages,
+  demo,
+];
 
 /** Opens the database and wires the features together, without serving anything. */
 export function openApp(config, options = {}) {

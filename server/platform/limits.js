@@ -11,6 +11,9 @@ export const MEMBER_RATES = {
   message: { perSecond: 20, burst: 200 },
   frame: { perSecond: 100, burst: 1000 },
   firstMessage: { perSecond: 1, burst: 100 },
+  receipt: { perSecond: 0.2, burst: 60 },
+  // Counted by the sender's address, since each one can make the server ask Apple.
+  storeNotification: { perSecond: 5, burst: 500 },
   post: { perSecond: 1 / 60, burst: 40 },
 };
 

@@ -1,0 +1,96 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { inBatches } from '../platform/jobs.js';
+import { DAY, MINUTE, SECOND } from '../platform/limits.js';
+import { findPurchaseRow, updatePurchaseRow } from './purchaseRows.js';
+import { recordRefundState } from './refunds.js';
+import { storesOf } from './stores/index.js';
+import { WHOLE_SHARE, unlessUnknown } from './stores/storeApi.js';
+
+const CONSUME_RETRY_MS = MINUTE;
+const POLL_OVERLAP_MS = DAY;
+const POLL_REACH_MS = 29 * DAY;
+// Google allows 30 requests for voided purchases in 30 seconds.
+const PAGE_GAP_MS = 1.1 * SECOND;
+
+const claimOf = (row) => ({ sku: row.storeSku, receipt: row.transactionId });
+
+/** Takes one due purchase and puts its next try off, so that other processes pass it by. */
+function takeDuePurchase(ctx, dueBy) {
+  const due = ctx.db
+    .selectFrom('purchases')
+    .select('id')
+    .where('consumeDueAt', '<=', dueBy)
+    .orderBy('consumeDueAt')
+    .limit(1);
+  return ctx.db
+    .updateTable('purchases')
+    .set({ consumeDueAt: ctx.clock.now() + CONSUME_RETRY_MS })
+    .where('id', '=', due)
+    .where('consumeDueAt', '<=', dueBy)
+    .returningAll()
+    .executeTakeFirst();
+}
+
+/** Google refunds a purchase that is not consumed within three days. */
+async function consumeCreditedPurchases(ctx) {
+  const { google } = storesOf(ctx);
+  if (!google) return;
+  const startedAt = ctx.clock.now();
+  await inBatches(ctx, async () => {
+    const row = await takeDuePurchase(ctx, startedAt);
+    if (!row) return 0;
+    try {
+      await unlessUnknown(google.consume(claimOf(row)));
+      await updatePurchaseRow(ctx, row.id, { consumeDueAt: null });
+    } catch (error) {
+      if (error.code !== 'unavailable') throw error;
+    }
+    return 1;
+  });
+}
+
+async function applyVoided(ctx, google, { transactionId, isPartial }) {
+  const row = await findPurchaseRow(ctx, 'google', transactionId);
+  if (row?.refundedShare === WHOLE_SHARE) return;
+  if (!isPartial) {
+    const wholeRefund = { transactionId, refundedShare: WHOLE_SHARE, statedAt: null };
+    return recordRefundState(ctx, 'google', wholeRefund);
+  }
+  // Partial refunds have no ids to count them by, but the purchase itself holds their total.
+  // One that is not credited yet has it read when its receipt arrives.
+  const purchase = row?.memberId && (await unlessUnknown(google.findPurchase(claimOf(row))));
+  if (purchase) await recordRefundState(ctx, 'google', purchase);
+}
+
+const createPollMemory = () => ({ completedFrom: 0 });
+
+/** A process first reads all 30 days that Google keeps, and then windows that overlap. */
+async function pollVoidedPurchases(ctx) {
+  const { google } = storesOf(ctx);
+  if (!google) return;
+  const memory = ctx.instance(createPollMemory);
+  const startedAt = ctx.clock.now();
+  const windowStart = memory.completedFrom - POLL_OVERLAP_MS;
+  const since = windowStart > startedAt - POLL_REACH_MS ? windowStart : null;
+
+  let pageToken;
+  do {
+    if (pageToken) await pause(PAGE_GAP_MS);
+    const page = await google.listVoided({ since, pageToken });
+    const waiting = [...page.voided];
+    await inBatches(ctx, async () => {
+      if (waiting.length === 0) return 0;
+      await applyVoided(ctx, google, waiting.shift());
+      return 1;
+    });
+    pageToken = page.nextPageToken;
+  } while (pageToken);
+  memory.completedFrom = startedAt;
+}
+
+export const consumeJob = {
+  name: 'google-consume',
+  everyMs: MINUTE,
+  run: consumeCreditedPurchases,
+};
+export const voidedJob = { name: 'google-refunds', everyMs: 15 * MINUTE, run: pollVoidedPurchases };

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { text } from '../platform/schemas.js';
+
+const MAX_PRODUCT_POINTS = 1_000_000;
+const POINTS_ERROR = { error: `must be a whole number from 1 to ${MAX_PRODUCT_POINTS}` };
+
+/** What both stores allow in a product id. */
+export const storeSku = z
+  .string()
+  .trim()
+  .regex(/^[a-z\d][a-z\d._]{0,99}$/, { error: 'takes small letters, digits, "." and "_"' });
+
+export const productFields = z.object({
+  storeSku,
+  points: z.coerce
+    .number(POINTS_ERROR)
+    .int(POINTS_ERROR)
+    .min(1, POINTS_ERROR)
+    .max(MAX_PRODUCT_POINTS, POINTS_ERROR),
+  priceLabel: text({ min: 1, max: 20, singleLine: true }),
+});
+
+const smallestFirst = (ctx) =>
+  ctx.db.selectFrom('products').selectAll().orderBy('points').orderBy('storeSku');
+
+/** A shop has a handful of products, so they all fit on the first page. */
+export async function listProductsOnSale(ctx) {
+  const products = await smallestFirst(ctx).where('active', '=', 1).execute();
+  const items = products.map(({ active, ...product }) => ({ id: product.storeSku, ...product }));
+  return { items, nextCursor: null };
+}
+
+export function listAllProducts(ctx) {
+  return smallestFirst(ctx).execute();
+}
+
+/** Finds a retired product too: whoever has paid for one still gets its points. */
+export function findProduct(ctx, sku) {
+  return ctx.db.selectFrom('products').selectAll().where('storeSku', '=', sku).executeTakeFirst();
+}
+
+export async function putOnSale(ctx, { storeSku, points, priceLabel }) {
+  const offer = { points, priceLabel, active: 1 };
+  await ctx.db
+    .insertInto('products')
+    .values({ storeSku, ...offer })
+    .onConflict((conflict) => conflict.column('storeSku').doUpdateSet(offer))
+    .execute();
+}
+
+/** Gives false when there is no such product. */
+export async function retireProduct(ctx, sku) {
+  const result = await ctx.db
+    .updateTable('products')
+    .set({ active: 0 })
+    .where('storeSku', '=', sku)
+    .executeTakeFirst();
+  return result.numUpdatedRows > 0;
+}

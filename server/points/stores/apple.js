@@ -1,0 +1,111 @@
+import { SignJWT, decodeJwt } from 'jose';
+import { z } from 'zod';
+import { SECOND } from '../../platform/limits.js';
+import {
+  WHOLE_SHARE,
+  callStore,
+  readAnswer,
+  receiptInvalid,
+  storeUnavailable,
+} from './storeApi.js';
+
+const TRANSACTION_ID = /^\d{1,32}$/;
+const TOKEN_LIFETIME_SECONDS = 300;
+const INVALID_TRANSACTION_ID = 4000006;
+const TRANSACTION_ID_NOT_FOUND = 4040010;
+
+/** The payload of a JWS, read without checking its signature. */
+const payloadOfJws = z.string().transform((jws, context) => {
+  try {
+    return decodeJwt(jws);
+  } catch {
+    context.addIssue({ code: 'custom', message: 'is not a JWS' });
+    return z.NEVER;
+  }
+});
+
+// This comes from Apple over TLS in answer to our own request, which vouches for it.
+const TRANSACTION_INFO = z.object({
+  signedTransactionInfo: payloadOfJws.pipe(
+    z.object({
+      transactionId: z.string(),
+      bundleId: z.string(),
+      productId: z.string(),
+      quantity: z.int().positive(),
+      environment: z.string(),
+      signedDate: z.int(),
+      appAccountToken: z.string().optional(),
+      revocationDate: z.int().optional(),
+      revocationPercentage: z.int().min(0).max(WHOLE_SHARE).optional(),
+    }),
+  ),
+});
+
+/** Anybody can post one of these, so it only ever names a transaction to ask Apple about. */
+export const appleNotification = z.object({
+  signedPayload: payloadOfJws.pipe(
+    z.object({
+      notificationType: z.string(),
+      data: z
+        .object({
+          signedTransactionInfo: payloadOfJws
+            .pipe(z.object({ transactionId: z.string() }))
+            .optional(),
+        })
+        .optional(),
+    }),
+  ),
+});
+
+const isMiss = ({ body }) =>
+  [INVALID_TRANSACTION_ID, TRANSACTION_ID_NOT_FOUND].includes(body?.errorCode);
+
+/** The App Store Server API. A receipt is a transaction id. */
+export function createAppleStore(ctx, { bundleId, issuerId, keyId, key, url, sandboxUrl }) {
+  async function ask(origin, transactionId) {
+    const now = Math.floor(ctx.clock.now() / SECOND);
+    const token = await new SignJWT({ bid: bundleId })
+      .setProtectedHeader({ alg: 'ES256', kid: keyId, typ: 'JWT' })
+      .setIssuer(issuerId)
+      .setAudience('appstoreconnect-v1')
+      .setIssuedAt(now)
+      .setExpirationTime(now + TOKEN_LIFETIME_SECONDS)
+      .sign(key);
+    return callStore(ctx, 'apple', `${origin}/inApps/v1/transactions/${transactionId}`, {
+      headers: { authorization: `Bearer ${token}` },
+    });
+  }
+
+  // App Review and TestFlight buy in the sandbox with the production build, and production
+  // answers 401 until the app's first release.
+  async function askEitherEnvironment(transactionId) {
+    const production = await ask(url, transactionId);
+    const wasRefused = production.status === 401;
+    if (!wasRefused && production.body?.errorCode !== TRANSACTION_ID_NOT_FOUND) return production;
+    const sandbox = await ask(sandboxUrl, transactionId);
+    return wasRefused && isMiss(sandbox) ? production : sandbox;
+  }
+
+  async function findPurchase({ receipt }) {
+    if (!TRANSACTION_ID.test(receipt)) throw receiptInvalid();
+    const reply = await askEitherEnvironment(receipt);
+    if (isMiss(reply)) throw receiptInvalid();
+    if (reply.status !== 200) throw storeUnavailable(ctx, 'apple', `status ${reply.status}`);
+
+    const found = readAnswer(ctx, 'apple', TRANSACTION_INFO, reply.body).signedTransactionInfo;
+    if (found.bundleId !== bundleId) throw receiptInvalid();
+    return {
+      transactionId: found.transactionId,
+      sku: found.productId,
+      quantity: found.quantity,
+      accountId: found.appAccountToken?.toLowerCase(),
+      state: 'paid',
+      isTest: found.environment !== 'Production',
+      needsConsuming: false,
+      refundedShare: found.revocationDate ? (found.revocationPercentage ?? WHOLE_SHARE) : 0,
+      statedAt: found.signedDate,
+    };
+  }
+
+  return { findPurchase };
+}
