@@ -9,6 +9,7 @@ export const FRAME = {
   messageAck: 'message.ack',
   messageRejected: 'message.rejected',
   messageNew: 'message.new',
+  receiptAck: 'receipt.ack',
   receiptUpdate: 'receipt.update',
   roomBlocked: 'room.blocked',
   roomChanged: 'room.changed',

@@ -40,6 +40,13 @@ async function sendMessage(ctx, connection, frame) {
   }
 }
 
+/** The ack tells the app from when on a room's unread count includes this read. */
+async function markRead(ctx, connection, frame) {
+  const read = parseInput(readFrame, frame);
+  await write(ctx, connection, read);
+  return { type: FRAME.receiptAck, roomId: read.roomId };
+}
+
 function readJson(data, isBinary) {
   if (isBinary) throw invalid(undefined, 'A frame must be text.');
   try {
@@ -49,7 +56,7 @@ function readJson(data, isBinary) {
   }
 }
 
-/** Acts on one frame from the app, and gives the frame to answer with, or null. Never rejects. */
+/** Acts on one frame from the app, and gives the frame to answer with. Never rejects. */
 export async function answerFrame(ctx, connection, data, isBinary) {
   try {
     const frame = readJson(data, isBinary);
@@ -57,7 +64,7 @@ export async function answerFrame(ctx, connection, data, isBinary) {
       case FRAME.messageSend:
         return await sendMessage(ctx, connection, frame);
       case FRAME.receiptRead:
-        return await write(ctx, connection, parseInput(readFrame, frame));
+        return await markRead(ctx, connection, frame);
       case FRAME.ping:
         return { type: FRAME.pong };
       default:

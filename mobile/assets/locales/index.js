@@ -1,5 +1,7 @@
 /** One line a feature. Its name here is the first part of its keys. */
 export const TRANSLATIONS = {
+  blocks: { en: require('./en/blocks.json'), ko: require('./ko/blocks.json') },
+  chat: { en: require('./en/chat.json'), ko: require('./ko/chat.json') },
   common: { en: require('./en/common.json'), ko: require('./ko/common.json') },
   photos: { en: require('./en/photos.json'), ko: require('./ko/photos.json') },
   points: { en: require('./en/points.json'), ko: require('./ko/points.json') },

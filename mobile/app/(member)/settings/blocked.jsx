@@ -1,0 +1,1 @@
+export { BlockedListScreen as default } from '../../../features/blocks/BlockedListScreen';

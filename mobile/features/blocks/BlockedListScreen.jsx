@@ -1,0 +1,66 @@
+import { useFocusEffect } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { BackHeader } from '../../components/Header';
+import { PagedList } from '../../components/PagedList';
+import { Avatar } from '../../components/photos/Avatar';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { api } from '../../services/api';
+import { appEvents } from '../../services/appEvents';
+import { createPagedStore } from '../../services/pagedStore';
+import { nameOf } from '../chat/wording';
+import { unblockMember } from './blockMember';
+
+const useBlockedMembers = createPagedStore((cursor) => api.get('/blocks', { cursor }));
+
+appEvents.on('memberUnblocked', ({ memberId }) => {
+  useBlockedMembers.getState().removeItems(({ id }) => id === memberId);
+});
+
+function bringUpToDate() {
+  const { status, revalidate } = useBlockedMembers.getState();
+  if (status === 'ready') revalidate();
+}
+
+export function BlockedListScreen() {
+  const { t } = useTranslation();
+  useFocusEffect(bringUpToDate);
+  return (
+    <Screen header={<BackHeader title={t('blocks.list.title')} />}>
+      <PagedList
+        store={useBlockedMembers}
+        renderItem={({ item }) => <BlockedRow member={item} />}
+        empty={{
+          icon: 'shield-checkmark-outline',
+          title: t('blocks.list.emptyTitle'),
+          message: t('blocks.list.emptyMessage'),
+        }}
+      />
+    </Screen>
+  );
+}
+
+function BlockedRow({ member }) {
+  const { t } = useTranslation();
+  const name = nameOf(member);
+  return (
+    <Card className="flex-row flex-wrap items-center justify-end gap-3">
+      <View className="min-w-36 flex-1 flex-row items-center gap-3">
+        <Avatar photo={member.photo} size={44} />
+        <Text variant="strong" className="shrink">
+          {name}
+        </Text>
+      </View>
+      <Button
+        compact
+        variant="tinted"
+        label={t('blocks.unblock')}
+        aria-label={t('blocks.unblockNamed', { name })}
+        onPress={() => unblockMember(member)}
+      />
+    </Card>
+  );
+}

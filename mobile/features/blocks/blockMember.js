@@ -1,0 +1,66 @@
+import { confirm } from '../../components/overlays/Dialog';
+import { showOverlay } from '../../components/overlays/OverlayHost';
+import { showToast } from '../../components/overlays/Toast';
+import { api } from '../../services/api';
+import { appEvents } from '../../services/appEvents';
+import { errorText } from '../../services/errorText';
+import { i18n } from '../../services/i18n';
+import { currentChat } from '../chat/chatSession';
+import { knownRoomWith } from '../chat/openConversation';
+import { nameOf } from '../chat/wording';
+import { BlockDialog } from './BlockDialog';
+
+/** Only the server knows of a room in the part of the list that has not been loaded. */
+async function hasListedRoom(member) {
+  const known = knownRoomWith(member.id);
+  if (known) return !known.left;
+  const { status, hasMore } = currentChat().roomList.store.getState();
+  if (status === 'ready' && !hasMore) return false;
+  const profile = await api.get(`/profiles/${member.id}`).catch(() => null);
+  return Boolean(profile?.roomId);
+}
+
+async function changeBlock(member, { request, event, doneText }) {
+  try {
+    await request(`/blocks/${member.id}`);
+  } catch (error) {
+    showToast(errorText(error), { tone: 'danger' });
+    return false;
+  }
+  appEvents.emit(event, { memberId: member.id });
+  showToast(doneText);
+  const room = knownRoomWith(member.id);
+  if (room) await currentChat().rooms.refresh(room.id);
+  return true;
+}
+
+/**
+ * The one way to block, from a profile, a post, a row or a room. `member` has an `id` and a
+ * `nickname`. It asks first, also whether to keep their room, and gives true once it is done.
+ */
+export async function blockMember(member) {
+  const name = nameOf(member);
+  const choice = await showOverlay(BlockDialog, { name, hasRoom: await hasListedRoom(member) });
+  if (!choice) return false;
+  return changeBlock(member, {
+    request: (path) => api.put(path, choice),
+    event: 'memberBlocked',
+    doneText: i18n.t('blocks.blocked', { name }),
+  });
+}
+
+export async function unblockMember(member) {
+  const name = nameOf(member);
+  const isSure = await confirm({
+    icon: 'lock-open-outline',
+    title: i18n.t('blocks.unblockTitle', { name }),
+    message: i18n.t('blocks.unblockMessage'),
+    confirmLabel: i18n.t('blocks.unblock'),
+  });
+  if (!isSure) return false;
+  return changeBlock(member, {
+    request: api.delete,
+    event: 'memberUnblocked',
+    doneText: i18n.t('blocks.unblocked', { name }),
+  });
+}

@@ -1,0 +1,92 @@
+import { randomUUID } from 'expo-crypto';
+import { AppState } from 'react-native';
+import { create, useStore } from 'zustand';
+import { SOCKET_PATH } from '../../../contract/events';
+import { announce } from '../../services/announce';
+import { api, reportTokenRefused, serverUrl, sessionToken } from '../../services/api';
+import { appEvents } from '../../services/appEvents';
+import { reportServerReachable, useConnectivity } from '../../services/connectivity';
+import { errorText } from '../../services/errorText';
+import { haptics } from '../../services/haptics';
+import { i18n } from '../../services/i18n';
+import { uploadPhoto } from '../../services/photos/uploadPhoto';
+import { openWebSocket } from '../../services/socket/openWebSocket';
+import { useSession } from '../session/useSession';
+import { createChat } from './engine/createChat';
+import { createOutboxStorage } from './storage/outboxStorage';
+
+function announceArrival({ roomId }) {
+  const name = currentChat().rooms.roomOf(roomId)?.partner.nickname;
+  announce(name ? i18n.t('chat.newMessageFrom', { name }) : i18n.t('chat.newMessage'));
+}
+
+function createChatFor(memberId) {
+  const token = sessionToken();
+  const { refreshMe, setBalance } = useSession.getState();
+  let hasConnected = false;
+  return createChat({
+    memberId,
+    api,
+    uploadPhoto,
+    newClientId: randomUUID,
+    storage: createOutboxStorage(memberId),
+    connect: () => openWebSocket(serverUrl(SOCKET_PATH).replace(/^http/, 'ws'), token),
+    host: {
+      connected() {
+        reportServerReachable(true);
+        // The balance or a suspension may have changed while no socket was there to say so.
+        if (hasConnected) refreshMe();
+        hasConnected = true;
+      },
+      sessionEnded: () => reportTokenRefused(token),
+      balanceChanged: setBalance,
+      meChanged: refreshMe,
+      messageArrived: announceArrival,
+      lostSightOf: (partnerId) => appEvents.emit('memberBlocked', { memberId: partnerId }),
+      messageFailed(error) {
+        haptics.error();
+        announce(`${i18n.t('chat.status.refused')}. ${errorText(error)}`);
+      },
+    },
+  });
+}
+
+// Signed out, it holds a chat that is never started, so that a closing screen finds empty stores.
+const useCurrentChat = create(() => ({ chat: createChatFor(null) }));
+
+export const currentChat = () => useCurrentChat.getState().chat;
+export const useChat = () => useCurrentChat((state) => state.chat);
+
+export const useRoom = (roomId) => useStore(useChat().rooms.store, ({ byId }) => byId[roomId]);
+export const useUnreadTotal = () => useStore(useChat().roomList.store, (list) => list.unreadTotal);
+
+/** How many messages signing out would throw away. */
+export const countUnsentMessages = () => currentChat().outbox.unsentCount();
+
+const isForeground = (appState) => appState === 'active';
+
+function followSession({ me }) {
+  const memberId = me?.stage === 'ready' ? me.id : null;
+  if (memberId === currentChat().memberId) return;
+  currentChat().stop();
+  const chat = createChatFor(memberId);
+  useCurrentChat.setState({ chat });
+  if (!memberId) return;
+  const { hasNetwork } = useConnectivity.getState();
+  chat.start({ hasNetwork, inForeground: isForeground(AppState.currentState) });
+}
+
+useSession.subscribe(followSession);
+followSession(useSession.getState());
+
+useConnectivity.subscribe(({ hasNetwork }, previous) => {
+  const chat = currentChat();
+  if (chat.memberId && hasNetwork !== previous.hasNetwork) chat.setNetwork(hasNetwork);
+});
+AppState.addEventListener('change', (state) => currentChat().setForeground(isForeground(state)));
+appEvents.on('reconnected', () => currentChat().wake());
+
+// An expired session keeps the outbox for that member's next sign-in.
+appEvents.on('signedOut', ({ memberId, reason }) => {
+  if (reason !== 'expired') createOutboxStorage(memberId).clear();
+});

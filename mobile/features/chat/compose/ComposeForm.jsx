@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { FIRST_MESSAGE_COST, TEXT_RULES } from '../../../../contract/limits';
+import { checkText } from '../../../../contract/text';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
+import { TextField } from '../../../components/TextField';
+import { useIsOffline } from '../../../services/connectivity';
+import { errorText } from '../../../services/errorText';
+import { haptics } from '../../../services/haptics';
+import { useSession } from '../../session/useSession';
+import { CostCard, RecipientCard } from './ComposeCards';
+
+const RULE = TEXT_RULES.firstMessage;
+
+/** What stands in the way of sending, if anything. */
+function obstacleFor({ me, isOffline, draft }) {
+  if (me.state === 'suspended') return 'suspended';
+  if (me.hidden) return 'hidden';
+  // An unconfirmed send may be what took the points, and trying it again costs none.
+  if (draft.unconfirmed || draft.sending) return null;
+  if (me.pointBalance < FIRST_MESSAGE_COST) return 'points';
+  return isOffline ? 'offline' : null;
+}
+
+export function ComposeForm({ header, draft, recipient, post, edit, send }) {
+  const { t } = useTranslation();
+  const { me, refreshMe } = useSession();
+  const isOffline = useIsOffline();
+  if (!me) return null;
+  const obstacle = obstacleFor({ me, isOffline, draft });
+
+  async function submit() {
+    const error = await send();
+    if (!error) return haptics.success();
+    haptics.error();
+    // A refusal may mean that the balance or the account's state is not what it was.
+    refreshMe();
+  }
+
+  const footer = (
+    <>
+      {obstacle ? <Obstacle obstacle={obstacle} me={me} /> : <SendProblem draft={draft} />}
+      <Button
+        icon="send"
+        label={t('chat.compose.send', { cost: FIRST_MESSAGE_COST })}
+        busy={draft.sending}
+        disabled={Boolean(obstacle || checkText(draft.text, RULE).problem)}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <Screen scroll header={header} footer={footer}>
+      <RecipientCard recipient={recipient} post={post} />
+      <TextField
+        multiline
+        label={t('chat.compose.field')}
+        placeholder={t('chat.compose.placeholder')}
+        rule={RULE}
+        value={draft.text}
+        onChangeText={edit}
+      />
+      <CostCard balance={me.pointBalance} />
+    </Screen>
+  );
+}
+
+function Obstacle({ obstacle, me }) {
+  const { t } = useTranslation();
+  if (obstacle === 'offline') {
+    return <Notice tone="warning" icon="cloud-offline" message={t('chat.compose.offline')} />;
+  }
+  if (obstacle === 'hidden') return <Notice tone="warning" message={t('chat.compose.hidden')} />;
+  if (obstacle === 'suspended') {
+    const message = errorText({ code: 'suspended', until: me.suspendedUntil });
+    return <Notice tone="warning" message={message} />;
+  }
+  return (
+    <Notice
+      tone="warning"
+      title={t('common.errors.not_enough_points')}
+      message={t('chat.compose.short', { missing: FIRST_MESSAGE_COST - me.pointBalance })}
+    >
+      <Button
+        compact
+        variant="secondary"
+        icon="storefront-outline"
+        label={t('chat.compose.shop')}
+        onPress={() => router.push('/shop')}
+      />
+    </Notice>
+  );
+}
+
+function SendProblem({ draft: { error, unconfirmed, sending } }) {
+  const { t } = useTranslation();
+  if (sending) return null;
+  if (unconfirmed) {
+    const title = t('chat.compose.unconfirmedTitle');
+    return <Notice tone="warning" title={title} message={t('chat.compose.unconfirmedMessage')} />;
+  }
+  // Being short of points is told by the balance, which may have been topped up since.
+  if (!error || error.code === 'not_enough_points') return null;
+  return <Notice tone="danger" title={errorText(error)} message={t('chat.compose.notCharged')} />;
+}

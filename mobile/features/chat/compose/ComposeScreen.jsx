@@ -1,0 +1,35 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { BackHeader, goBack } from '../../../components/Header';
+import { Screen } from '../../../components/Screen';
+import { EmptyView, ErrorView, LoadingView } from '../../../components/StateViews';
+import { ComposeForm } from './ComposeForm';
+import { useFirstMessage } from './useFirstMessage';
+
+export function ComposeScreen() {
+  const { t } = useTranslation();
+  const { recipientId, postId } = useLocalSearchParams();
+  const firstMessage = useFirstMessage({ recipientId, postId });
+  const header = <BackHeader title={t('chat.compose.title')} />;
+  if (firstMessage.recipient) return <ComposeForm header={header} {...firstMessage} />;
+  return (
+    <Screen header={header}>
+      <NoRecipient {...firstMessage} />
+    </Screen>
+  );
+}
+
+function NoRecipient({ recipient, loadError, reload }) {
+  const { t } = useTranslation();
+  if (recipient === undefined) {
+    return loadError ? <ErrorView error={loadError} onRetry={reload} /> : <LoadingView />;
+  }
+  return (
+    <EmptyView
+      icon="person-outline"
+      title={t('chat.compose.goneTitle')}
+      message={t('chat.compose.goneMessage')}
+      action={{ label: t('common.back'), variant: 'secondary', onPress: goBack }}
+    />
+  );
+}

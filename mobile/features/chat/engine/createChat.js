@@ -1,0 +1,150 @@
+import { createStore } from 'zustand/vanilla';
+import { FRAME } from '../../../../contract/events.js';
+import { createSocket } from '../../../services/socket/createSocket.js';
+import { createFirstMessages } from './firstMessages.js';
+import { createHistories } from './histories.js';
+import { createOutbox } from './outbox.js';
+import { TIMING } from './policy.js';
+import { createReceipts } from './receipts.js';
+import { createRoomList } from './roomList.js';
+import { createRooms } from './rooms.js';
+
+/**
+ * All the chat state of one member's session, kept in step with the server. It knows nothing of
+ * React or the phone, so it also runs in Node. `host` is told what matters outside it:
+ * `connected()`, `sessionEnded()`, `balanceChanged(balance)`, `meChanged()`,
+ * `messageArrived(message)`, `lostSightOf(memberId)` and `messageFailed(error)`.
+ */
+export function createChat(options) {
+  const { memberId, api, connect, storage, uploadPhoto, newClientId, host } = options;
+  const { timing = TIMING } = options;
+  let hasNetwork = false;
+
+  const socket = createSocket({
+    connect,
+    timing,
+    onOpen: catchUp,
+    onFrame: (frame) => frameHandlers[frame.type]?.(frame),
+    onSessionEnded: host.sessionEnded,
+  });
+  const rooms = createRooms({ api, memberId, timing });
+  const roomList = createRoomList({ api, rooms, timing });
+  const histories = createHistories({
+    api,
+    memberId,
+    rooms,
+    timing,
+    onFetched: (messages) => messages.forEach(settleIfOwn),
+  });
+  const receipts = createReceipts({ socket, rooms, histories });
+  const roomDrafts = createStore(() => ({}));
+  const outbox = createOutbox({
+    socket,
+    storage,
+    uploadPhoto,
+    newClientId,
+    timing,
+    onGivenUp({ roomId, error }) {
+      rooms.refresh(roomId);
+      host.messageFailed(error);
+    },
+  });
+  const firstMessages = createFirstMessages({
+    api,
+    rooms,
+    roomDrafts,
+    newClientId,
+    onSent({ message, balance }) {
+      receive(message);
+      host.balanceChanged(balance);
+    },
+  });
+
+  /** A stored copy of a message is as good as its ack. */
+  function settleIfOwn(message) {
+    if (message.senderId !== memberId) return;
+    outbox.remove(message.clientId);
+    firstMessages.noticeOwnMessage(message);
+  }
+
+  function receive(message) {
+    histories.addMessage(message);
+    rooms.addMessage(message);
+    settleIfOwn(message);
+  }
+
+  function catchUp() {
+    host.connected();
+    outbox.resumeOnNewConnection();
+    receipts.startAgain();
+    roomList.reload();
+    histories.openRoomIds().forEach(rooms.refresh);
+  }
+
+  const frameHandlers = {
+    [FRAME.messageAck]({ type, ...stored }) {
+      const entry = outbox.entryOf(stored.clientId);
+      if (!entry) return;
+      const { kind, text = null, uploadedPhoto: photo = null } = entry;
+      receive({ ...stored, senderId: memberId, kind, text, photo, hidden: false });
+    },
+    [FRAME.messageNew]({ message }) {
+      receive(message);
+      if (message.senderId !== memberId) host.messageArrived(message);
+    },
+    [FRAME.messageRejected]: ({ clientId, error }) => outbox.reject(clientId, error),
+    [FRAME.receiptAck]: ({ roomId }) => rooms.confirmRead(roomId),
+    [FRAME.receiptUpdate]: ({ roomId, lastReadSeq }) => rooms.markPartnerRead(roomId, lastReadSeq),
+    [FRAME.roomBlocked]({ roomId, blocked }) {
+      const room = rooms.roomOf(roomId);
+      rooms.setBlocked(roomId, blocked);
+      if (blocked && room) host.lostSightOf(room.partner.id);
+    },
+    [FRAME.roomChanged]: ({ roomId }) => rooms.refresh(roomId),
+    [FRAME.pointsChanged]: ({ balance }) => host.balanceChanged(balance),
+    [FRAME.meChanged]: () => host.meChanged(),
+  };
+
+  function wake() {
+    if (hasNetwork) socket.wake();
+  }
+
+  function setNetwork(isConnected) {
+    hasNetwork = isConnected;
+    if (hasNetwork) socket.wake();
+    else socket.hangUp();
+    outbox.setNetwork(hasNetwork);
+  }
+
+  function setForeground(inForeground) {
+    receipts.setForeground(inForeground);
+    if (inForeground) wake();
+  }
+
+  return {
+    memberId,
+    rooms,
+    roomList,
+    histories,
+    receipts,
+    roomDrafts,
+    outbox,
+    firstMessages,
+    setNetwork,
+    setForeground,
+    wake,
+
+    start(device) {
+      setNetwork(device.hasNetwork);
+      setForeground(device.inForeground);
+      // Not left to the socket's opening: the list must show where sockets cannot get through.
+      roomList.reload();
+      return outbox.restore();
+    },
+
+    stop() {
+      setNetwork(false);
+      for (const part of [outbox, histories, roomList, rooms]) part.stop();
+    },
+  };
+}

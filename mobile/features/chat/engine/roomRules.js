@@ -1,0 +1,43 @@
+// Each change gives the same room when applied twice, or to a room that already shows it.
+
+export function withMessage(room, message, memberId) {
+  if (message.seq <= room.lastSeq || room.blocked) return room;
+  return {
+    ...room,
+    lastSeq: message.seq,
+    lastKind: message.kind,
+    lastPreview: message.text ?? '',
+    lastMessageAt: message.createdAt,
+    unreadCount: room.unreadCount + (message.senderId === memberId ? 0 : 1),
+    left: false,
+  };
+}
+
+export function withOwnRead(room, seq) {
+  return seq >= room.lastSeq ? { ...room, unreadCount: 0 } : room;
+}
+
+export function withPartnerRead(room, seq) {
+  return seq > (room.partnerLastReadSeq ?? 0) ? { ...room, partnerLastReadSeq: seq } : room;
+}
+
+function inListOrder(first, second) {
+  if (first.favorite !== second.favorite) return first.favorite ? -1 : 1;
+  if (first.lastMessageAt === second.lastMessageAt) return first.id < second.id ? 1 : -1;
+  return first.lastMessageAt < second.lastMessageAt ? 1 : -1;
+}
+
+/** The member's list: favorites first, then by last message. */
+export function listedRooms(roomsById) {
+  return Object.values(roomsById)
+    .filter((room) => !room.left && !room.outdated)
+    .sort(inListOrder);
+}
+
+export function roomWith(roomsById, partnerId) {
+  return Object.values(roomsById).find(({ partner }) => partner.id === partnerId);
+}
+
+export function unreadIn(rooms) {
+  return rooms.reduce((sum, room) => sum + room.unreadCount, 0);
+}

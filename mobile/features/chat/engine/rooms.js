@@ -1,0 +1,127 @@
+import { createStore } from 'zustand/vanilla';
+import { createRefresher } from './refresher.js';
+import { withMessage, withOwnRead, withPartnerRead } from './roomRules.js';
+
+/**
+ * Every room that this session has met. Socket events change a room at once, and whatever they
+ * cannot settle is fetched. A reply and an event may overtake each other, so the changes made
+ * while a request was under way are applied to its reply again.
+ */
+export function createRooms({ api, memberId, timing }) {
+  const store = createStore(() => ({ byId: {}, errorById: {} }));
+  const roomOf = (roomId) => store.getState().byId[roomId];
+  const put = (rooms) => store.setState(({ byId }) => ({ byId: { ...byId, ...rooms } }));
+
+  const requestsUnderWay = new Set();
+  const lastRequestNumberOf = new Map();
+  let requestCount = 0;
+  // Rooms with a receipt that the server has yet to confirm.
+  const unconfirmedReads = new Map();
+
+  const refresher = createRefresher({
+    timing,
+    async refresh(roomId) {
+      await fetchRooms(async () => ({ items: [await api.get(`/rooms/${roomId}`)] }));
+      setError(roomId, null);
+    },
+    onError: setError,
+  });
+
+  function setError(roomId, error) {
+    const { errorById } = store.getState();
+    if (error || errorById[roomId])
+      store.setState({ errorById: { ...errorById, [roomId]: error } });
+  }
+
+  /** `send()` gives `{ items }` of rooms. With `isWholeList`, the rooms left out are outdated. */
+  async function fetchRooms(send, { isWholeList = false } = {}) {
+    const request = { number: (requestCount += 1), changes: [] };
+    requestsUnderWay.add(request);
+    const reply = await send().finally(() => requestsUnderWay.delete(request));
+    const isNews = ({ id }) => (lastRequestNumberOf.get(id) ?? 0) < request.number;
+
+    const fresh = {};
+    for (const room of reply.items.filter(isNews)) {
+      fresh[room.id] = room;
+      if (unconfirmedReads.has(room.id)) unconfirmedReads.get(room.id).overtaken = true;
+    }
+    for (const { roomId, apply } of request.changes) {
+      if (fresh[roomId]) fresh[roomId] = apply(fresh[roomId]);
+      // It may have moved to a page that was already fetched.
+      else if (isWholeList) refresher.request(roomId);
+    }
+    for (const roomId of Object.keys(fresh)) lastRequestNumberOf.set(roomId, request.number);
+    if (isWholeList) {
+      const leftOut = Object.values(store.getState().byId).filter(isNews);
+      for (const room of leftOut) fresh[room.id] = { ...room, outdated: true };
+    }
+    put(fresh);
+    return reply;
+  }
+
+  function change(roomId, apply) {
+    for (const request of requestsUnderWay) request.changes.push({ roomId, apply });
+    const room = roomOf(roomId);
+    if (room) put({ [roomId]: apply(room) });
+  }
+
+  const assign = (roomId, fields) => change(roomId, (room) => ({ ...room, ...fields }));
+
+  return {
+    store,
+    roomOf,
+    fetchRooms,
+    refresh: refresher.request,
+    stop: refresher.stop,
+
+    addMessage(message) {
+      const room = roomOf(message.roomId);
+      const followsOn = room && !room.outdated && !room.blocked && message.seq <= room.lastSeq + 1;
+      change(message.roomId, (current) => withMessage(current, message, memberId));
+      if (!followsOn) refresher.request(message.roomId);
+    },
+
+    markRead(roomId, seq) {
+      const reads = unconfirmedReads.get(roomId) ?? { count: 0, overtaken: false };
+      unconfirmedReads.set(roomId, { ...reads, count: reads.count + 1 });
+      change(roomId, (room) => withOwnRead(room, seq));
+    },
+
+    /** A reply made before the receipt was stored still counts those messages as unread. */
+    confirmRead(roomId) {
+      const reads = unconfirmedReads.get(roomId);
+      if (!reads) return;
+      reads.count -= 1;
+      if (reads.count === 0) unconfirmedReads.delete(roomId);
+      if (reads.overtaken || requestsUnderWay.size > 0) refresher.request(roomId);
+    },
+
+    forgetUnconfirmedReads: () => unconfirmedReads.clear(),
+
+    markPartnerRead: (roomId, seq) => change(roomId, (room) => withPartnerRead(room, seq)),
+
+    setBlocked(roomId, blocked) {
+      assign(roomId, { blocked });
+      refresher.request(roomId);
+    },
+
+    /** Shows at once, and is taken back if the server cannot be told. */
+    async setFavorite(roomId, favorite) {
+      assign(roomId, { favorite });
+      try {
+        await api.patch(`/rooms/${roomId}`, { favorite });
+      } catch (error) {
+        assign(roomId, { favorite: !favorite });
+        throw error;
+      } finally {
+        refresher.request(roomId);
+      }
+    },
+
+    async leave(roomId) {
+      await api.post(`/rooms/${roomId}/leave`);
+      assign(roomId, { left: true, favorite: false, unreadCount: 0 });
+      refresher.request(roomId);
+    },
+  };
+}

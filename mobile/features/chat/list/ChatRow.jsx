@@ -1,0 +1,75 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Badge } from '../../../components/Badge';
+import { Icon } from '../../../components/Icon';
+import { Avatar } from '../../../components/photos/Avatar';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useChat } from '../chatSession';
+import { showRoomMenu } from '../roomActions';
+import { nameOf, rowTime } from '../wording';
+
+function previewOf(room, t) {
+  if (room.blocked === 'by_me') return t('chat.preview.blocked');
+  if (room.lastKind === 'photo') return t('chat.photo');
+  return room.lastPreview || t('chat.preview.none');
+}
+
+const hasUndelivered = (queue = []) => queue.some(({ status }) => status !== 'sending');
+
+export const ChatRow = memo(function ChatRow({ room, isOpen, onOpen }) {
+  const { t } = useTranslation();
+  const isStuck = useStore(useChat().outbox.store, (queues) => hasUndelivered(queues[room.id]));
+  const isUnread = room.unreadCount > 0;
+  const name = nameOf(room.partner);
+  const preview = isStuck ? t('chat.preview.notSent') : previewOf(room, t);
+  const previewTone = isUnread ? 'title' : 'muted';
+  const time = rowTime(room.lastMessageAt);
+  const spoken = [
+    name,
+    room.favorite && t('chat.favorite'),
+    isUnread && t('chat.unread', { unread: room.unreadCount }),
+    preview,
+    time,
+  ];
+  const fill = isUnread || isOpen ? 'bg-chosen' : 'bg-card';
+
+  return (
+    <Touchable
+      testID="chat-row"
+      label={spoken.filter(Boolean).join(', ')}
+      aria-current={isOpen}
+      accessibilityActions={[{ name: 'longpress', label: t('chat.menu') }]}
+      onAccessibilityAction={() => showRoomMenu(room)}
+      className={`flex-row items-center gap-3 rounded-2xl border p-3.5 web:select-none ${fill} ${isOpen ? 'border-accent' : 'border-transparent'}`}
+      onPress={() => onOpen(room.id)}
+      onLongPress={() => showRoomMenu(room)}
+    >
+      <Avatar photo={room.partner.photo} />
+      <View className="flex-1 gap-1">
+        <View className="flex-row items-center gap-1.5">
+          <Text variant="strong" numberOfLines={1} className="shrink">
+            {name}
+          </Text>
+          {room.favorite ? <Icon name="star" size={14} /> : null}
+          <Text variant="caption" maxFontSizeMultiplier={1.4} className="ml-auto shrink-0 pl-1">
+            {time}
+          </Text>
+        </View>
+        <View className="flex-row items-center gap-2">
+          <Text
+            variant="secondary"
+            tone={isStuck ? 'danger' : previewTone}
+            numberOfLines={1}
+            className="flex-1"
+          >
+            {preview}
+          </Text>
+          <Badge count={room.unreadCount} />
+        </View>
+      </View>
+    </Touchable>
+  );
+});

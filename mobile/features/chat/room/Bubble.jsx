@@ -1,0 +1,79 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { clockTime } from '../wording';
+import { PhotoContent } from './PhotoContent';
+import { UndeliveredActions } from './UndeliveredActions';
+
+const LOOKS = {
+  own: { frame: 'rounded-tr bg-primary', text: 'onPrimary', detail: 'onPrimary' },
+  partner: { frame: 'rounded-tl bg-line', text: 'title', detail: 'body' },
+  undelivered: { frame: 'rounded-tr bg-danger-fill', text: 'title', detail: 'danger' },
+};
+const STATUS_ICONS = {
+  sending: 'time-outline',
+  sent: 'checkmark',
+  read: 'checkmark-done',
+  failed: 'alert-circle',
+  refused: 'alert-circle',
+};
+
+function standInFor(message, t) {
+  if (message.hidden) return t('chat.hiddenMessage');
+  const isPhotoGone = message.kind === 'photo' && !message.photo && !message.localPhoto;
+  return isPhotoGone ? t('chat.photoRemoved') : null;
+}
+
+/** `message` is a stored Message or an outbox entry. `status` is null for the partner's. */
+export const Bubble = memo(function Bubble({ message, time, status, partnerName }) {
+  const { t } = useTranslation();
+  const isOwn = status !== null;
+  const isUndelivered = status === 'failed' || status === 'refused';
+  const ownLook = isUndelivered ? LOOKS.undelivered : LOOKS.own;
+  const look = isOwn ? ownLook : LOOKS.partner;
+  const standIn = standInFor(message, t);
+  const showsPhoto = message.kind === 'photo' && !standIn;
+  const statusText = isOwn && t(`chat.status.${status}`);
+  const sender = isOwn ? t('chat.you') : partnerName;
+  const content = standIn ?? message.text ?? t('chat.photo');
+  const spoken = [`${sender}: ${content}`, clockTime(time), statusText].filter(Boolean).join(', ');
+
+  return (
+    <View className={`py-1 ${isOwn ? 'items-end' : 'items-start'}`}>
+      <View
+        testID="bubble"
+        role="group"
+        aria-label={spoken}
+        // A photo is a control of its own, which a screen reader must be able to reach.
+        accessible={!showsPhoto}
+        className={`max-w-[85%] rounded-[18px] ${look.frame} ${showsPhoto ? 'p-1' : 'px-3 pb-1.5 pt-2'}`}
+      >
+        {showsPhoto ? (
+          <PhotoContent message={message} label={spoken} />
+        ) : (
+          <Text tone={look.text} className={standIn ? 'italic' : ''}>
+            {content}
+          </Text>
+        )}
+        <View
+          className={`mt-0.5 flex-row flex-wrap items-center justify-end gap-x-1 ${showsPhoto ? 'px-2 py-0.5' : ''}`}
+        >
+          <Text variant="caption" tone={look.detail}>
+            {clockTime(time)}
+          </Text>
+          {isOwn ? (
+            <>
+              <Icon name={STATUS_ICONS[status]} size={14} tone={look.detail} />
+              <Text variant="caption" tone={look.detail}>
+                {statusText}
+              </Text>
+            </>
+          ) : null}
+        </View>
+      </View>
+      {isUndelivered ? <UndeliveredActions entry={message} /> : null}
+    </View>
+  );
+});

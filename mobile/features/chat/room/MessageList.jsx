@@ -1,0 +1,104 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { LoadingView } from '../../../components/StateViews';
+import { Text } from '../../../components/Text';
+import { FLOATING_SHADOW, GUTTER } from '../../../constants/layout';
+import { separatorDate } from '../wording';
+import { Bubble } from './Bubble';
+import { useFollowNewest } from './useFollowNewest';
+
+const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
+const PADDING = { paddingHorizontal: GUTTER };
+const SCREENS_TO_FETCH_AHEAD = 1;
+
+const keyOf = (row) => row.key;
+const typeOf = (row) => row.type;
+
+export function MessageList({ rows, history, partnerName, onLoadOlder }) {
+  const { listProps, isAway, hasNews, jumpToNewest } = useFollowNewest(rows);
+
+  const renderRow = useCallback(
+    ({ item: { type, message, time, status } }) =>
+      type === 'day' ? (
+        <DaySeparator time={time} />
+      ) : (
+        <Bubble message={message} time={time} status={status} partnerName={partnerName} />
+      ),
+    [partnerName],
+  );
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        testID="messages"
+        // Lets a keyboard scroll it.
+        tabIndex={0}
+        data={rows}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        renderItem={renderRow}
+        ListHeaderComponent={<OlderMessages history={history} onRetry={onLoadOlder} />}
+        maintainVisibleContentPosition={FROM_THE_BOTTOM}
+        onStartReached={history.error ? undefined : onLoadOlder}
+        onStartReachedThreshold={SCREENS_TO_FETCH_AHEAD}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={PADDING}
+        {...listProps}
+      />
+      {isAway ? <JumpButton hasNews={hasNews} onPress={jumpToNewest} /> : null}
+    </View>
+  );
+}
+
+/** Always as tall, so that nothing moves when loading starts or ends. */
+function OlderMessages({ history: { hasOlder, error, status }, onRetry }) {
+  const { t } = useTranslation();
+  const isWaiting = hasOlder ? !error : status === 'loading';
+  return (
+    <View className="h-14 items-center justify-center">
+      {isWaiting ? <LoadingView compact /> : null}
+      {hasOlder && error ? (
+        <Button
+          compact
+          variant="ghost"
+          icon="refresh"
+          label={t('chat.loadOlder')}
+          onPress={onRetry}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+function DaySeparator({ time }) {
+  // Draws it again when the language changes.
+  useTranslation();
+  return (
+    <View className="flex-row items-center gap-3 py-3">
+      <View className="h-px flex-1 bg-line" />
+      <View className="shrink rounded-full bg-field px-3 py-1">
+        <Text variant="caption" className="text-center font-medium">
+          {separatorDate(time)}
+        </Text>
+      </View>
+      <View className="h-px flex-1 bg-line" />
+    </View>
+  );
+}
+
+function JumpButton({ hasNews, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <View className="absolute bottom-2 right-4 rounded-full bg-card" style={FLOATING_SHADOW}>
+      {hasNews ? (
+        <Button compact icon="arrow-down" label={t('chat.newMessages')} onPress={onPress} />
+      ) : (
+        <IconButton icon="arrow-down" tone="plain" label={t('chat.jump')} onPress={onPress} />
+      )}
+    </View>
+  );
+}

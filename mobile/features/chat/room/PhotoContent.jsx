@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Photo } from '../../../components/photos/Photo';
+import { showPhotoViewer } from '../../../components/photos/PhotoViewer';
+import { Touchable } from '../../../components/Touchable';
+
+const WIDTH = 220;
+const HEIGHT = { min: 120, max: 290 };
+
+/** Known before the photo has loaded, so that no row moves when it does. */
+function boxFor({ width, height }) {
+  const fitted = Math.round((WIDTH * height) / width);
+  return { width: WIDTH, height: Math.min(Math.max(fitted, HEIGHT.min), HEIGHT.max) };
+}
+
+export function PhotoContent({ message, label }) {
+  const { photo, localPhoto, status, progress = 0, uploadedPhoto } = message;
+  const frame = { className: 'max-w-full rounded-[14px]', style: boxFor(photo ?? localPhoto) };
+
+  if (!photo) {
+    return (
+      <View>
+        <Photo private localUri={localPhoto.uri} label={label} {...frame} />
+        {status === 'sending' ? <UploadProgress share={uploadedPhoto ? 1 : progress} /> : null}
+      </View>
+    );
+  }
+  return (
+    <Touchable label={label} onPress={() => showPhotoViewer({ photos: [photo], private: true })}>
+      <Photo private photo={photo} {...frame} />
+    </Touchable>
+  );
+}
+
+function UploadProgress({ share }) {
+  const { t } = useTranslation();
+  const percent = Math.round(share * 100);
+  return (
+    <View
+      role="progressbar"
+      aria-label={t('chat.uploading')}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="absolute inset-x-3 bottom-3 h-1.5 overflow-hidden rounded-full bg-scrim/40"
+    >
+      <View className="h-full rounded-full bg-on-scrim" style={{ width: `${percent}%` }} />
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { BackHeader } from '../../../components/Header';
+import { Screen } from '../../../components/Screen';
+import { EmptyView, ErrorView, LoadingView } from '../../../components/StateViews';
+import { useChat, useRoom } from '../chatSession';
+import { RoomFooter } from './RoomFooter';
+import { RoomHeader } from './RoomHeader';
+import { Timeline } from './Timeline';
+
+export function Room({ roomId, isBesideList, onClose }) {
+  const chat = useChat();
+  const room = useRoom(roomId);
+
+  useEffect(() => (chat.memberId ? chat.histories.open(roomId) : undefined), [chat, roomId]);
+  useFocusEffect(useCallback(() => chat.receipts.show(roomId), [chat, roomId]));
+
+  if (!room) {
+    return (
+      <Screen ground="chatPage" header={<BackHeader onBack={onClose} />}>
+        <UnknownRoom roomId={roomId} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      ground="chatPage"
+      width="wide"
+      header={<RoomHeader room={room} isBesideList={isBesideList} onClose={onClose} />}
+      footer={<RoomFooter room={room} />}
+    >
+      <Timeline room={room} />
+    </Screen>
+  );
+}
+
+function UnknownRoom({ roomId }) {
+  const { t } = useTranslation();
+  const { rooms } = useChat();
+  const error = useStore(rooms.store, ({ errorById }) => errorById[roomId]);
+  if (!error) return <LoadingView />;
+  if (error.code !== 'not_found') {
+    return <ErrorView error={error} onRetry={() => rooms.refresh(roomId)} />;
+  }
+  return <EmptyView icon="chatbubbles-outline" title={t('chat.roomGone')} />;
+}

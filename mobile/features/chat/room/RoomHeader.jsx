@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BackHeader, TabHeader } from '../../../components/Header';
+import { IconButton } from '../../../components/IconButton';
+import { Avatar } from '../../../components/photos/Avatar';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { showRoomMenu } from '../roomActions';
+import { nameOf } from '../wording';
+
+export function RoomHeader({ room, isBesideList, onClose }) {
+  const { t } = useTranslation();
+  const Header = isBesideList ? TabHeader : BackHeader;
+  const menu = (
+    <IconButton
+      icon="ellipsis-vertical"
+      tone="neutral"
+      label={t('chat.menu')}
+      onPress={() => showRoomMenu(room, { onGone: onClose })}
+    />
+  );
+  return (
+    <View className="mb-1 border-b border-line">
+      <Header actions={menu} onBack={onClose}>
+        <Partner room={room} />
+      </Header>
+    </View>
+  );
+}
+
+function Partner({ room: { partner, blocked } }) {
+  const { t } = useTranslation();
+  const name = nameOf(partner);
+  const hasProfile = !partner.deleted && !blocked;
+  const identity = (
+    <View className="flex-row items-center gap-3">
+      <Avatar photo={partner.photo} size={40} />
+      <View className="flex-1">
+        <Text role="heading" variant="strong" numberOfLines={1}>
+          {name}
+        </Text>
+        {hasProfile ? (
+          <Text variant="caption" numberOfLines={1}>
+            {t('chat.viewProfile')}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+  if (!hasProfile) return identity;
+  return (
+    <Touchable
+      label={`${name}, ${t('chat.viewProfile')}`}
+      className="justify-center"
+      onPress={() => router.push(`/profile/${partner.id}`)}
+    >
+      {identity}
+    </Touchable>
+  );
+}

@@ -1,0 +1,3 @@
+export function openWebSocket(url, token) {
+  return new WebSocket(url, undefined, { headers: { Authorization: `Bearer ${token}` } });
+}
