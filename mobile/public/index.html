@@ -23,6 +23,18 @@
       #root {
         display: flex;
       }
+      /*
+       * The router takes a covered screen out of the layout. Its lists would then measure every
+       * row as 0 high, mount them all and lose their place, so it is only made invisible.
+       */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+      /* A tab behind the open one must not take keyboard focus. */
+      #root [style*='z-index: -1'] > [aria-hidden='true'] {
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

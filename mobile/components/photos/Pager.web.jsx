@@ -16,10 +16,7 @@ export function Pager({ ref, initialPage, onPageChange, children }) {
   useLayoutEffect(() => scrollToPage(scrollRef.current, initialPage, false), [initialPage]);
 
   function followScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
-    // A screen that has been covered by another has no width.
-    if (layoutMeasurement.width > 0) {
-      onPageChange(Math.round(contentOffset.x / layoutMeasurement.width));
-    }
+    onPageChange(Math.round(contentOffset.x / layoutMeasurement.width));
   }
 
   return (

@@ -17,9 +17,8 @@ export function useScrollMemory(list) {
       listInPlace.current = list;
       ref.current.scrollToOffset({ offset: list.scrollOffset, animated: false });
     },
-    onScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
-      const isOnScreen = listInPlace.current === list && layoutMeasurement.height > 0;
-      if (isOnScreen) rememberScrollOffset(list, contentOffset.y);
+    onScroll({ nativeEvent: { contentOffset } }) {
+      if (listInPlace.current === list) rememberScrollOffset(list, contentOffset.y);
     },
   };
 }
