@@ -6,6 +6,7 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { EmptyView, ErrorView, LoadingView } from '../../../components/StateViews';
 import { errorText } from '../../../services/errorText';
+import { MessageAction, SafetyActions } from './ProfileActions';
 import { ProfileSummary } from './ProfileSummary';
 import { useProfile } from './useProfile';
 
@@ -33,13 +34,20 @@ export function ProfileScreen() {
             <Button compact variant="secondary" label={t('common.retry')} onPress={reload} />
           </Notice>
         ) : null}
-        <ProfileSummary profile={profile} />
+        <ProfileSummary profile={profile}>
+          <SafetyActions profile={profile} />
+        </ProfileSummary>
       </>
     );
   }
 
   return (
-    <Screen scroll width="narrow" header={<BackHeader title={t('profiles.title')} />}>
+    <Screen
+      scroll
+      width="narrow"
+      header={<BackHeader title={t('profiles.title')} />}
+      footer={profile ? <MessageAction profile={profile} isWhole={isWhole} /> : null}
+    >
       {content()}
     </Screen>
   );

@@ -1,0 +1,54 @@
+import { useNavigation } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { FIRST_MESSAGE_COST } from '../../../../contract/limits';
+import { Button } from '../../../components/Button';
+import { CardFooter } from '../../../components/Card';
+import { goBack } from '../../../components/Header';
+import { Text } from '../../../components/Text';
+import { blockMember } from '../../blocks/blockMember';
+import { openConversation } from '../../chat/openConversation';
+
+/** Says what a message costs only once the server has said whether the pair has a room. */
+export function MessageAction({ profile, isWhole }) {
+  const { t } = useTranslation();
+  const cost = profile.roomId
+    ? t('profiles.alreadyChatting')
+    : t('profiles.firstMessageCost', { points: FIRST_MESSAGE_COST });
+  return (
+    <>
+      {isWhole ? (
+        <Text variant="secondary" className="text-center">
+          {cost}
+        </Text>
+      ) : null}
+      <Button
+        icon="chatbubble"
+        label={t('profiles.message')}
+        onPress={() => openConversation({ recipient: profile })}
+      />
+    </>
+  );
+}
+
+export function SafetyActions({ profile }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  async function block() {
+    const isBlocked = await blockMember(profile);
+    if (isBlocked && navigation.isFocused()) goBack();
+  }
+
+  return (
+    <CardFooter>
+      <Button
+        compact
+        variant="secondary"
+        icon="ban"
+        label={t('profiles.block')}
+        className="grow"
+        onPress={block}
+      />
+    </CardFooter>
+  );
+}
