@@ -13,5 +13,5 @@ export async function startServer(options) {
 }
 
 export async function stopServers() {
-  await Promise.all(running.splice(0).map((server) => server.close()));
+  await Promise.all(running.splice(0).map((server) => server.stop()));
 }

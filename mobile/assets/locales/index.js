@@ -3,6 +3,8 @@ export const TRANSLATIONS = {
   blocks: { en: require('./en/blocks.json'), ko: require('./ko/blocks.json') },
   chat: { en: require('./en/chat.json'), ko: require('./ko/chat.json') },
   common: { en: require('./en/common.json'), ko: require('./ko/common.json') },
+  account: { en: require('./en/account.json'), ko: require('./ko/account.json') },
+  settings: { en: require('./en/settings.json'), ko: require('./ko/settings.json') },
   photos: { en: require('./en/photos.json'), ko: require('./ko/photos.json') },
   points: { en: require('./en/points.json'), ko: require('./ko/points.json') },
   profiles: { en: require('./en/profiles.json'), ko: require('./ko/profiles.json') },

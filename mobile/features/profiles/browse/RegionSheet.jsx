@@ -7,8 +7,9 @@ import { Sheet } from '../../../components/overlays/Sheet';
 const NARROWEST_TILE = 104;
 
 /** Closes with `{ region }`, where null is all regions, or with nothing when dismissed. */
-export function RegionSheet({ region, close }) {
+export function RegionSheet({ region, offersAll = true, close }) {
   const { t } = useTranslation();
+  const choices = offersAll ? [null, ...REGION_CODES] : REGION_CODES;
   const minWidth = NARROWEST_TILE * useWindowDimensions().fontScale;
   return (
     <Sheet title={t('profiles.region')} onClose={close}>
@@ -17,7 +18,7 @@ export function RegionSheet({ region, close }) {
         aria-label={t('profiles.region')}
         className="flex-row flex-wrap gap-2"
       >
-        {[null, ...REGION_CODES].map((choice) => (
+        {choices.map((choice) => (
           <View key={choice ?? 'all'} className="grow basis-[30%]" style={{ minWidth }}>
             <ChoiceTile
               label={choice ? t(`common.regions.${choice}`) : t('profiles.allRegions')}

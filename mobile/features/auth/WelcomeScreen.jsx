@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { Wordmark } from '../../components/Wordmark';
+import { LanguageSwitch } from '../about/LanguageSwitch';
+import { useAbout } from '../about/useAbout';
+import { useSession } from '../session/useSession';
+import { WelcomeArt } from './WelcomeArt';
+
+const FAREWELL_TONES = { expired: 'warning', underAge: 'danger', deleted: 'success' };
+
+export function WelcomeScreen() {
+  const { t } = useTranslation();
+  const { minAge } = useAbout();
+  const { farewell, dismissFarewell } = useSession();
+
+  function open(route) {
+    router.navigate(route);
+    dismissFarewell();
+  }
+
+  return (
+    <Screen scroll width="narrow">
+      <View className="items-end pt-2">
+        <LanguageSwitch />
+      </View>
+      {farewell ? (
+        <Notice
+          tone={FAREWELL_TONES[farewell]}
+          title={t(`account.farewell.${farewell}.title`, { minAge })}
+          message={t(`account.farewell.${farewell}.message`)}
+        />
+      ) : null}
+      <View className="grow justify-center gap-6">
+        <View className="grow justify-center">
+          <WelcomeArt />
+        </View>
+        <Card flush className="gap-3 p-6">
+          <View className="mb-2 items-center gap-2">
+            <Wordmark />
+            <Text variant="strong" className="text-center">
+              {t('account.welcome.tagline')}
+            </Text>
+            <Text variant="secondary" className="text-center">
+              {t('account.welcome.pitch')}
+            </Text>
+          </View>
+          <Button label={t('account.signIn.title')} onPress={() => open('/sign-in')} />
+          <Button
+            variant="secondary"
+            label={t('account.signUp.title')}
+            onPress={() => open('/sign-up')}
+          />
+          <Text variant="caption" className="text-center">
+            {t('account.welcome.minAge', { minAge })}
+          </Text>
+        </Card>
+      </View>
+    </Screen>
+  );
+}

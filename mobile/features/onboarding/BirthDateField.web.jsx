@@ -1,0 +1,18 @@
+import { useColorScheme } from 'react-native';
+
+/** The browser's own date field, since the phones' picker draws nothing here. */
+export function BirthDateField({ label, value, onChange }) {
+  return (
+    <input
+      type="date"
+      autoComplete="bday"
+      aria-label={label}
+      value={value}
+      // Keeps the year to four digits.
+      max="9999-12-31"
+      className="min-h-12 rounded-lg border border-line bg-field px-3 text-[16px] text-title outline-none focus:border-accent"
+      style={{ colorScheme: useColorScheme() }}
+      onChange={(event) => onChange(event.target.value)}
+    />
+  );
+}

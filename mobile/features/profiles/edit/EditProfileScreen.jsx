@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '../../../components/Header';
+import { useDiscardGuard } from '../../../components/navigation/useDiscardGuard';
+import { showToast } from '../../../components/overlays/Toast';
+import { Screen } from '../../../components/Screen';
+import { StandingNotices } from '../../session/StandingNotices';
+import { AgeGroupNotice } from './AgeGroupNotice';
+import { ProfileFields, SaveProfileButton } from './ProfileFields';
+import { useProfileForm } from './useProfileForm';
+
+export function EditProfileScreen() {
+  const { t } = useTranslation();
+  const form = useProfileForm({ onSaved });
+  const leaveSaved = useDiscardGuard(form.isChanged);
+
+  function onSaved() {
+    showToast(t('account.profile.saved'));
+    leaveSaved();
+  }
+
+  return (
+    <Screen
+      scroll
+      width="narrow"
+      header={<BackHeader title={t('account.profile.edit')} />}
+      footer={<SaveProfileButton form={form} label={t('account.profile.save')} />}
+    >
+      <StandingNotices />
+      <ProfileFields form={form} />
+      <AgeGroupNotice />
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GENDERS } from '../../../../contract/choices';
+import { TEXT_RULES } from '../../../../contract/limits';
+import { Card } from '../../../components/Card';
+import { ChoiceTile } from '../../../components/ChoiceTile';
+import { showOverlay } from '../../../components/overlays/OverlayHost';
+import { SelectField } from '../../../components/SelectField';
+import { SubmitButton } from '../../../components/SubmitButton';
+import { Text } from '../../../components/Text';
+import { FieldError, TextField } from '../../../components/TextField';
+import { PhotoTiles } from '../../photos/PhotoTiles';
+import { RegionSheet } from '../browse/RegionSheet';
+
+export function ProfileFields({ form }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Card className="gap-3">
+        <Text variant="section">{t('account.profile.photos')}</Text>
+        <PhotoTiles hasMainPhoto photos={form.photos} error={form.errors.photos} />
+      </Card>
+      <Card className="gap-4">
+        <Text variant="section">{t('account.profile.about')}</Text>
+        <TextField
+          label={t('account.profile.nickname')}
+          hint={t('account.profile.nicknameHint', TEXT_RULES.nickname)}
+          rule={TEXT_RULES.nickname}
+          autoCapitalize="none"
+          autoCorrect={false}
+          {...form.textField('nickname')}
+        />
+        <GenderField form={form} />
+        <RegionField form={form} />
+        <TextField
+          multiline
+          label={t('account.profile.statusMessage')}
+          placeholder={t('account.profile.statusPlaceholder')}
+          hint={t('account.profile.optional')}
+          rule={TEXT_RULES.statusMessage}
+          {...form.textField('statusMessage')}
+        />
+      </Card>
+    </>
+  );
+}
+
+/** The form is taller than a phone, so the button also tells of faults that are out of view. */
+export function SaveProfileButton({ form, label }) {
+  const { t } = useTranslation();
+  const { form: refusal, ...fieldErrors } = form.errors;
+  const hasFaults = !refusal && Object.values(fieldErrors).some(Boolean);
+  return (
+    <>
+      {hasFaults ? (
+        <Text variant="secondary" tone="danger" className="text-center">
+          {t('account.profile.seeFaults')}
+        </Text>
+      ) : null}
+      <SubmitButton form={form} label={label} disabled={form.photos.resizing > 0} />
+    </>
+  );
+}
+
+function GenderField({ form }) {
+  const { t } = useTranslation();
+  const label = t('account.profile.gender');
+  return (
+    <View className="gap-1.5">
+      <Text variant="label">{label}</Text>
+      <View role="radiogroup" aria-label={label} className="flex-row gap-2">
+        {GENDERS.map((gender) => (
+          <ChoiceTile
+            key={gender}
+            icon={gender}
+            label={t(`common.genders.${gender}`)}
+            selected={gender === form.values.gender}
+            className="flex-1"
+            onPress={() => form.setValue('gender', gender)}
+          />
+        ))}
+      </View>
+      <FieldError text={form.errors.gender} />
+    </View>
+  );
+}
+
+function RegionField({ form }) {
+  const { t } = useTranslation();
+  const { regionCode } = form.values;
+
+  async function choose() {
+    const choice = await showOverlay(RegionSheet, { region: regionCode, offersAll: false });
+    if (choice) form.setValue('regionCode', choice.region);
+  }
+
+  return (
+    <View className="gap-1.5">
+      <Text variant="label">{t('account.profile.region')}</Text>
+      <SelectField
+        label={t('account.profile.region')}
+        icon="location-outline"
+        value={regionCode && t(`common.regions.${regionCode}`)}
+        placeholder={t('account.profile.chooseRegion')}
+        onPress={choose}
+      />
+      <FieldError text={form.errors.regionCode} />
+    </View>
+  );
+}

@@ -1,0 +1,80 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Paths } from 'expo-file-system';
+import { Linking } from 'react-native';
+import { MAX_PHOTO_BYTES } from '../../../../contract/limits';
+import { navigate, openAppAs, press, startServer, type, waitForPath } from '../../../testing/app';
+import { makePicture, picker } from '../../../testing/doubles/imagePicker';
+import { network } from '../../../testing/doubles/network';
+
+let member;
+
+beforeEach(async () => {
+  member = await (await startServer()).member();
+  await openAppAs(member, '/my');
+  await navigate('/edit-profile');
+});
+
+async function addPhoto(source, bytes) {
+  picker.willChoose(bytes ?? (await makePicture()));
+  await press('Add photo');
+  await press(source);
+}
+
+test.each([
+  ['Take a photo', 'Allow the camera'],
+  ['Choose from gallery', 'Allow access to photos'],
+])('a refused permission is explained, with a link to settings: %s', async (source, title) => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockClear().mockResolvedValue();
+  picker.setPermitted(false);
+  await addPhoto(source);
+
+  expect(await screen.findByText(title)).toBeOnTheScreen();
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a photo over 10 MB is refused with the reason', async () => {
+  await addPhoto('Choose from gallery', Buffer.concat([await makePicture()], MAX_PHOTO_BYTES + 1));
+  expect(await screen.findByText(/Photos can be up to 10 MB/)).toBeOnTheScreen();
+});
+
+test('saving with a failed upload loses nothing, and works once the upload does', async () => {
+  network.intercept(({ path }, send) =>
+    path === '/photos' ? Promise.reject(new Error()) : send(),
+  );
+  await type('Nickname', 'Renamed');
+  await addPhoto('Take a photo');
+  await screen.findByRole('button', { name: 'Upload photo 2 again' });
+
+  await press('Save');
+  await screen.findByText('No connection. Check your network and try again.');
+  expect(await member.read('/me')).toMatchObject({ nickname: member.nickname, photos: [{}] });
+
+  network.intercept(null);
+  await press('Save');
+  await waitForPath('/my');
+  expect(await member.read('/me')).toMatchObject({ nickname: 'Renamed', photos: [{}, {}] });
+  await waitFor(() => expect(Paths.cache.list()).toEqual([]));
+});
+
+test('saving waits for an upload that is under way, and uploads it once', async () => {
+  const heldUploads = [];
+  network.intercept(async ({ path }, send) => {
+    if (path === '/photos') await new Promise((release) => heldUploads.push(release));
+    return send();
+  });
+  await addPhoto('Choose from gallery');
+  await screen.findByRole('progressbar', { name: 'Uploading photo 2', value: { now: 50 } });
+
+  await press('Save');
+  heldUploads[0]();
+  await waitForPath('/my');
+  expect(heldUploads).toHaveLength(1);
+  expect((await member.read('/me')).photos).toHaveLength(2);
+});
+
+test('a profile cannot be saved without a photo', async () => {
+  await press('Remove photo 1');
+  await press('Save');
+  expect(screen.getByText('Add at least one photo.')).toBeOnTheScreen();
+});

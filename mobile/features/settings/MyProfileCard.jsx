@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ageBandOf, ageOn, dateInSeoul } from '../../../contract/age';
+import { Button } from '../../components/Button';
+import { Card, CardFooter } from '../../components/Card';
+import { FactRow } from '../../components/FactRow';
+import { Photo } from '../../components/photos/Photo';
+import { showPhotoViewer } from '../../components/photos/PhotoViewer';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+
+const ageBandToday = (birthDate) => ageBandOf(ageOn(birthDate, dateInSeoul(Date.now())));
+
+export function MyProfileCard({ me }) {
+  const { t } = useTranslation();
+  return (
+    <Card flush>
+      <View className="gap-4 p-5">
+        <View className="gap-1">
+          <Text variant="title">{me.nickname}</Text>
+          {me.statusMessage ? <Text tone="muted">{me.statusMessage}</Text> : null}
+        </View>
+        <View className="flex-row items-center gap-4">
+          <View className="flex-1 gap-3">
+            <FactRow icon="calendar" text={t(`common.ageBands.${ageBandToday(me.birthDate)}`)} />
+            <FactRow icon="location" text={t(`common.regions.${me.regionCode}`)} />
+            <FactRow icon={me.gender} text={t(`common.genders.${me.gender}`)} />
+          </View>
+          <Touchable
+            label={t('settings.viewPhotos')}
+            disabled={me.photos.length === 0}
+            onPress={() => showPhotoViewer({ photos: me.photos })}
+          >
+            <Photo photo={me.photos[0]} className="h-32 w-32 rounded-3xl" />
+          </Touchable>
+        </View>
+      </View>
+      <CardFooter>
+        <Button
+          icon="pencil"
+          label={t('account.profile.edit')}
+          className="grow"
+          disabled={me.state === 'suspended'}
+          onPress={() => router.navigate('/edit-profile')}
+        />
+      </CardFooter>
+    </Card>
+  );
+}

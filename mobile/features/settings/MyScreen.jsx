@@ -1,0 +1,58 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TabHeader } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { SettingsGroup, SettingsRow } from '../../components/SettingsRow';
+import { StandingNotices } from '../session/StandingNotices';
+import { useSession } from '../session/useSession';
+import { MyProfileCard } from './MyProfileCard';
+import { LanguageRow, LegalRows, ReadReceiptsRow, SignOutRow } from './SettingRows';
+
+export function MyScreen() {
+  const { t } = useTranslation();
+  const { me, refreshMe } = useSession();
+  // A suspension ends, and a birthday comes, without any word from the server.
+  useFocusEffect(
+    useCallback(() => {
+      refreshMe();
+    }, [refreshMe]),
+  );
+  if (!me) return null;
+
+  return (
+    <Screen scroll header={<TabHeader title={t('common.tabs.my')} />}>
+      <StandingNotices />
+      <MyProfileCard me={me} />
+      <SettingsRow
+        icon="diamond-outline"
+        label={t('settings.points')}
+        value={t('settings.balance', { count: me.pointBalance })}
+        onPress={() => router.navigate('/shop')}
+      />
+      <SettingsGroup title={t('settings.groups.chat')}>
+        <ReadReceiptsRow />
+        <SettingsRow
+          icon="ban-outline"
+          label={t('settings.blocked')}
+          onPress={() => router.navigate('/settings/blocked')}
+        />
+      </SettingsGroup>
+      <SettingsGroup title={t('settings.groups.general')}>
+        <LanguageRow />
+        <SettingsRow
+          icon="key-outline"
+          label={t('settings.password.title')}
+          detail={me.email}
+          onPress={() => router.navigate('/settings/password')}
+        />
+      </SettingsGroup>
+      <SettingsGroup title={t('settings.groups.legal')}>
+        <LegalRows />
+      </SettingsGroup>
+      <SettingsGroup title={t('settings.groups.account')}>
+        <SignOutRow />
+      </SettingsGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { openAppAs, press, startServer, type, waitForPath } from '../../testing/app';
+import { network } from '../../testing/doubles/network';
+
+let server, member;
+
+beforeEach(async () => {
+  server = await startServer();
+  member = await server.member({ points: 1200 });
+});
+
+const receiptsSwitch = () => screen.getByRole('switch', { name: 'Read receipts' });
+
+test('the read-receipts switch saves, and moves back when it cannot', async () => {
+  await openAppAs(member, '/my');
+  await press('Read receipts', 'switch');
+  expect(receiptsSwitch()).not.toBeChecked();
+  await waitFor(async () => expect((await member.read('/me')).readReceiptsOn).toBe(false));
+
+  network.setConnected(false);
+  await press('Read receipts', 'switch');
+  await screen.findByText(/No connection/);
+  await waitFor(() => expect(receiptsSwitch()).not.toBeChecked());
+});
+
+test('the language changes at once', async () => {
+  await openAppAs(member, '/my');
+  await press('Language');
+  await press('한국어');
+  expect(await screen.findByRole('button', { name: '포인트 및 내역' })).toHaveTextContent(/1,200/);
+});
+
+test('changing the password needs the current one, and keeps this device signed in', async () => {
+  await openAppAs(member, '/my');
+  await press('Change password');
+  await type('Current password', 'not the password');
+  await type('New password', 'a newer password');
+  await press('Change password');
+  expect(await screen.findByText('That is not your current password.')).toBeOnTheScreen();
+
+  await type('Current password', member.password);
+  await press('Change password');
+  await waitForPath('/my');
+  expect((await member.get('/me')).status).toBe(401);
+  expect((await server.signIn({ ...member, password: 'a newer password' })).token).toBeTruthy();
+});
+
+test('a suspended member sees the date, and cannot edit the profile', async () => {
+  await server.suspend(member, new Date(2090, 2, 14, 12).getTime());
+  await openAppAs(member, '/my');
+  expect(await screen.findByText(/suspended until March 14, 2090/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Edit profile' })).toBeDisabled();
+});
+
+test('signing out asks first, and then shows Welcome', async () => {
+  await openAppAs(member, '/my');
+  await press('Sign out');
+  await screen.findByText('Sign out?');
+  await press('Sign out');
+  await waitForPath('/welcome');
+  expect(screen.queryByText('Your session has ended')).toBeNull();
+});

@@ -1,0 +1,35 @@
+import { useRef, useState } from 'react';
+import { showToast } from '../../components/overlays/Toast';
+import { api } from '../../services/api';
+import { errorText } from '../../services/errorText';
+import { useSession } from '../session/useSession';
+
+/**
+ * One of the member's switches, 'readReceiptsOn' or 'pushOn', as `[value, change]`. It moves at
+ * once, and moves back with a reason if the server does not take the change.
+ */
+export function useSetting(name) {
+  const saved = useSession((session) => session.me?.[name]);
+  const [unsaved, setUnsaved] = useState(null);
+  const lastSave = useRef(null);
+
+  async function save(value) {
+    if (!useSession.getState().me) return;
+    try {
+      useSession.getState().setMe(await api.patch('/me/settings', { [name]: value }));
+    } catch (error) {
+      if (useSession.getState().me) showToast(errorText(error), { tone: 'danger' });
+    }
+  }
+
+  async function change(value) {
+    setUnsaved(value);
+    // One after another, so that quick taps cannot reach the server out of order.
+    const thisSave = Promise.resolve(lastSave.current).then(() => save(value));
+    lastSave.current = thisSave;
+    await thisSave;
+    if (lastSave.current === thisSave) setUnsaved(null);
+  }
+
+  return [unsaved ?? saved, change];
+}
