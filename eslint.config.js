@@ -62,7 +62,7 @@ export default [
     rules: { 'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }] },
   },
   {
-    files: ['mobile/**/*.test.{js,jsx}', 'mobile/testing/**'],
+    files: ['mobile/**/*.test.{js,jsx}', 'mobile/**/testing/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
 ];

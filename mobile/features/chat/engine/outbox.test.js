@@ -1,0 +1,154 @@
+import { pass, ROOM, startChat } from '../testing/chatOnEchoSocket';
+import { TIMING } from './policy';
+
+const LONG_ENOUGH_TO_FAIL = 3 * TIMING.answerMs + 3 * TIMING.firstPauseMs;
+const PICKED = { uri: 'file:///picked.jpg', width: 3, height: 4 };
+
+const statuses = (queue) => queue().map(({ status }) => status);
+const contents = (socket) => socket.stored.map(({ text, photoId }) => text ?? photoId);
+
+test('a message is "sending" on the tap, and joins the history on its ack', async () => {
+  const { chat, queue, shownSeqs, storage } = await startChat();
+  chat.histories.open(ROOM);
+  await pass();
+
+  chat.outbox.sendText(ROOM, 'Hello');
+  expect([statuses(queue), shownSeqs(), storage.kept.size]).toEqual([['sending'], [], 1]);
+  await pass();
+  expect([statuses(queue), shownSeqs(), storage.kept.size]).toEqual([[], [1], 0]);
+  expect(chat.rooms.roomOf(ROOM)).toMatchObject({ lastPreview: 'Hello', unreadCount: 0 });
+});
+
+test('after 3 tries a message fails and holds back later ones until it is retried', async () => {
+  const { chat, socket, queue, host } = await startChat();
+  socket.rejection = { code: 'unavailable' };
+  chat.outbox.sendText(ROOM, 'one');
+  chat.outbox.sendText(ROOM, 'two');
+  await pass(60_000);
+  expect(socket.received.map(({ text }) => text)).toEqual(['one', 'one', 'one']);
+  expect(statuses(queue)).toEqual(['failed', 'sending']);
+  expect(host.messageFailed).toHaveBeenCalledTimes(1);
+
+  socket.rejection = null;
+  chat.outbox.retry(queue()[0].clientId);
+  await pass();
+  expect(contents(socket)).toEqual(['one', 'two']);
+});
+
+test('removing a failed message lets the next go, and other rooms never waited', async () => {
+  const { chat, socket, queue } = await startChat();
+  socket.rejection = { code: 'internal' };
+  chat.outbox.sendText(ROOM, 'one');
+  chat.outbox.sendText(ROOM, 'two');
+  await pass(LONG_ENOUGH_TO_FAIL);
+  socket.rejection = null;
+  chat.outbox.sendText('another', 'elsewhere');
+  chat.outbox.remove(queue()[0].clientId);
+  await pass();
+  expect(contents(socket)).toEqual(['elsewhere', 'two']);
+});
+
+test('a server that is down uses up the tries, and its return retries by itself', async () => {
+  const { chat, socket, queue } = await startChat();
+  socket.behaviour = 'down';
+  socket.closeWith(1006);
+  chat.outbox.sendText(ROOM, 'Hello');
+  await pass(LONG_ENOUGH_TO_FAIL);
+  expect(statuses(queue)).toEqual(['failed']);
+
+  socket.behaviour = 'echo';
+  await pass(TIMING.longestPauseMs);
+  expect([contents(socket), queue()]).toEqual([['Hello'], []]);
+});
+
+test('being told to wait is obeyed', async () => {
+  const { chat, socket } = await startChat();
+  socket.rejection = { code: 'rate_limited', retryAfter: 10 };
+  chat.outbox.sendText(ROOM, 'Hello');
+  await pass(9999);
+  expect(socket.received).toHaveLength(1);
+  await pass(1);
+  expect(socket.received).toHaveLength(2);
+});
+
+test('text, a slow photo and text, queued offline, arrive in order even if retry is tapped', async () => {
+  const { chat, socket, queue, uploadPhoto } = await startChat({ hasNetwork: false });
+  uploadPhoto.mockImplementation(
+    () => new Promise((resolve) => setTimeout(() => resolve({ id: 'slow' }), 25_000)),
+  );
+  chat.outbox.sendText(ROOM, 'before');
+  chat.outbox.sendPhoto(ROOM, PICKED);
+  chat.outbox.sendText(ROOM, 'after');
+  await pass(3_600_000);
+  expect(statuses(queue)).toEqual(['sending', 'sending', 'sending']);
+
+  chat.setNetwork(true);
+  for (const { clientId } of [...queue()].reverse()) chat.outbox.retry(clientId);
+  await pass(25_000);
+  expect(contents(socket)).toEqual(['before', 'slow', 'after']);
+  expect(uploadPhoto).toHaveBeenCalledTimes(1);
+});
+
+test('a lost ack leaves one stored message and one bubble, marked sent', async () => {
+  const { chat, socket, queue, shownSeqs } = await startChat();
+  chat.histories.open(ROOM);
+  socket.behaviour = 'loseAcks';
+  chat.outbox.sendText(ROOM, 'Hello');
+  await pass(LONG_ENOUGH_TO_FAIL);
+  expect([contents(socket), queue(), shownSeqs()]).toEqual([['Hello'], [], [1]]);
+});
+
+test('a refusal is final, says why, and holds nothing back', async () => {
+  const { chat, socket, queue } = await startChat();
+  const error = { code: 'suspended', until: '2030-01-01T00:00:00.000Z' };
+  socket.rejection = error;
+  chat.outbox.sendText(ROOM, 'refused');
+  await pass();
+  socket.rejection = null;
+  chat.outbox.sendText(ROOM, 'later');
+  chat.outbox.retry(queue()[0].clientId);
+  socket.closeWith(1012);
+  await pass(60_000);
+  expect(queue()).toMatchObject([{ text: 'refused', status: 'refused', error }]);
+  expect([contents(socket), chat.outbox.unsentCount()]).toEqual([['later'], 0]);
+});
+
+test('what was unsent when the app closed goes first, in order, the next time', async () => {
+  const closed = await startChat({ hasNetwork: false });
+  closed.chat.outbox.sendText(ROOM, 'one');
+  jest.setSystemTime(Date.now() - 60_000);
+  closed.chat.outbox.sendText(ROOM, 'two');
+  closed.chat.stop();
+  const kept = await closed.storage.load();
+  const load = () => new Promise((resolve) => setTimeout(() => resolve(kept.reverse()), 100));
+
+  const { chat, socket } = await startChat({ storage: { ...closed.storage, load } });
+  chat.outbox.sendText(ROOM, 'three');
+  await pass(100);
+  expect(contents(socket)).toEqual(['one', 'two', 'three']);
+});
+
+test('a photo is uploaded again only when the server has dropped the first upload', async () => {
+  const { chat, socket, queue, uploadPhoto } = await startChat();
+  socket.rejection = { code: 'unavailable' };
+  chat.outbox.sendPhoto(ROOM, PICKED);
+  await pass(LONG_ENOUGH_TO_FAIL);
+  expect(uploadPhoto).toHaveBeenCalledTimes(1);
+
+  socket.rejection = { code: 'invalid', field: 'photoId' };
+  uploadPhoto.mockImplementation(async () => {
+    socket.rejection = null;
+    return { id: 'again' };
+  });
+  chat.outbox.retry(queue()[0].clientId);
+  await pass();
+  expect(contents(socket)).toEqual(['again']);
+});
+
+test('an upload that keeps being cut off fails after 3 tries', async () => {
+  const { chat, queue, uploadPhoto } = await startChat();
+  uploadPhoto.mockRejectedValue({ code: 'offline' });
+  chat.outbox.sendPhoto(ROOM, PICKED);
+  await pass(60_000);
+  expect([statuses(queue), uploadPhoto.mock.calls.length]).toEqual([['failed'], 3]);
+});

@@ -1,0 +1,11 @@
+/** A test double for the outbox's storage, which outlives the chat that it is given to. */
+export function createMemoryStorage() {
+  const kept = new Map();
+  return {
+    kept,
+    adoptPhoto: (picked) => picked,
+    load: async () => [...kept.values()].map((json) => JSON.parse(json)),
+    keep: (entry) => kept.set(entry.clientId, JSON.stringify(entry)),
+    discard: (entry) => kept.delete(entry.clientId),
+  };
+}
