@@ -1,12 +1,9 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
-import { assertRefused, startTestServer, succeed } from '../testing/index.js';
+import { test } from 'node:test';
+import { assertRefused, succeed } from '../testing/index.js';
+import { serverForFile } from '../testing/suite.js';
 
-let server;
-before(async () => {
-  server = await startTestServer();
-});
-after(() => server.stop());
+const server = serverForFile();
 
 const deltasOf = async (member) =>
   (await member.read('/points/history')).items.map((entry) => entry.delta);

@@ -1,0 +1,149 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY } from '../platform/limits.js';
+import { assertRefused, succeed } from '../testing/index.js';
+import { idsOf, readAll, serverForTest } from '../testing/suite.js';
+import { updateMember } from './members.js';
+
+const NOON = '2030-06-30T03:00:00Z';
+const SEVENTEEN = '2013-01-01';
+
+async function memberWithPost(server, fields) {
+  const member = await server.member({ points: 200, ...fields });
+  const post = await member.publish({ photoIds: [(await member.upload('post')).id] });
+  return { ...member, ownPost: post };
+}
+
+/** Everything that could lead the viewer to the other member, with all ids known. */
+function waysToReach(viewer, { id, ownPost: post, photoIds }) {
+  return [
+    () => viewer.get(`/profiles/${id}`),
+    () => viewer.get(`/posts/${post.id}`),
+    () => viewer.get(`/photos/${photoIds[0]}`),
+    () => viewer.get(`/photos/${post.photos[0].id}`),
+  ];
+}
+
+async function assertUnseen(viewer, other) {
+  assert.ok(!idsOf(await readAll(viewer, '/profiles')).includes(other.id));
+  assert.ok(!idsOf(await readAll(viewer, '/posts')).includes(other.ownPost.id));
+  const missing = (await viewer.get('/profiles/nobody')).body.error;
+  const attempts = [
+    ...waysToReach(viewer, other),
+    () => viewer.sendFirst(other),
+    () => viewer.sendFirst(other, { postId: other.ownPost.id }),
+  ];
+  for (const attempt of attempts) {
+    assert.deepEqual(await assertRefused(attempt(), 404, 'not_found'), missing);
+  }
+}
+
+async function assertSeen(viewer, other) {
+  assert.ok(idsOf(await readAll(viewer, '/profiles')).includes(other.id));
+  assert.ok(idsOf(await readAll(viewer, '/posts')).includes(other.ownPost.id));
+  for (const attempt of waysToReach(viewer, other)) await succeed(attempt());
+}
+
+test('an adult and a 17-year-old cannot see or reach each other, even knowing the ids', async (t) => {
+  const server = await serverForTest(t);
+  server.clock.set(NOON);
+  const adult = await memberWithPost(server, { role: 'moderator' });
+  const teenager = await memberWithPost(server, { birthDate: SEVENTEEN });
+  const classmate = await memberWithPost(server, { birthDate: '2015-03-03' });
+  const roomId = await classmate.openRoom(teenager);
+
+  await assertUnseen(adult, teenager);
+  await assertUnseen(teenager, adult);
+  await assertSeen(classmate, teenager);
+  await assertRefused(adult.put(`/blocks/${teenager.id}`, {}), 404, 'not_found');
+  assert.equal((await (await adult.connect()).say(roomId, 'Hi')).error.code, 'not_found');
+
+  const { photo } = await classmate.read(`/profiles/${teenager.id}`);
+  await assertRefused(adult.get(photo.url.replace(classmate.id, adult.id)), 404, 'not_found');
+  assert.deepEqual([await adult.balance(), await teenager.balance()], [200, 200]);
+});
+
+test('turning 19 changes sides at midnight in Seoul, and an existing room goes on', async (t) => {
+  const server = await serverForTest(t);
+  server.clock.set(NOON);
+  const birthday = await memberWithPost(server, { birthDate: '2011-07-01', photos: 2 });
+  const friend = await server.member({ birthDate: SEVENTEEN, points: 50 });
+  const teenager = await memberWithPost(server, { birthDate: SEVENTEEN });
+  const adult = await memberWithPost(server);
+  const roomId = await friend.openRoom(birthday);
+
+  server.clock.set('2030-06-30T14:58:00Z');
+  await assertSeen(teenager, birthday);
+  await assertUnseen(adult, birthday);
+  const { photo } = await teenager.read(`/profiles/${birthday.id}`);
+
+  server.clock.set('2030-06-30T15:00:00Z');
+  await assertRefused(teenager.get(photo.url), 404, 'not_found');
+  await assertUnseen(teenager, birthday);
+  await assertUnseen(birthday, teenager);
+  await assertSeen(adult, birthday);
+  assert.equal((await adult.read(`/profiles/${birthday.id}`)).ageBand, '19-24');
+
+  assert.equal((await (await birthday.connect()).say(roomId, 'Still here')).seq, 2);
+  const { partner } = await friend.read(`/rooms/${roomId}`);
+  await succeed(friend.get(partner.photo.url));
+  await assertRefused(friend.get(`/photos/${birthday.photoIds[1]}`), 404, 'not_found');
+});
+
+test('a block hides both members from each other until it is lifted', async (t) => {
+  const server = await serverForTest(t);
+  const [blocker, blocked] = [await memberWithPost(server), await memberWithPost(server)];
+  const { photo } = await blocked.read(`/profiles/${blocker.id}`);
+
+  await succeed(blocker.put(`/blocks/${blocked.id}`));
+  await succeed(blocker.put(`/blocks/${blocked.id}`));
+
+  await assertUnseen(blocker, blocked);
+  await assertUnseen(blocked, blocker);
+  await assertRefused(blocked.get(photo.url), 404, 'not_found');
+  const listed = { id: blocked.id, nickname: blocked.nickname, photo: null, deleted: false };
+  assert.deepEqual(await readAll(blocker, '/blocks'), [listed]);
+  assert.deepEqual(await readAll(blocked, '/blocks'), []);
+
+  await succeed(blocked.delete(`/blocks/${blocker.id}`));
+  await assertUnseen(blocked, blocker);
+  await succeed(blocker.delete(`/blocks/${blocked.id}`));
+  await assertSeen(blocked, blocker);
+});
+
+test('a suspension hides a member, stops their writing, and ends by itself', async (t) => {
+  const server = await serverForTest(t);
+  const [viewer, member] = [await memberWithPost(server), await memberWithPost(server)];
+  const until = server.clock.now() + 7 * DAY;
+  await server.suspend(member, until);
+
+  await assertUnseen(viewer, member);
+  const me = await (await server.signIn(member)).read('/me');
+  assert.deepEqual([me.state, Date.parse(me.suspendedUntil)], ['suspended', until]);
+  for (const attempt of [
+    member.post('/posts', { clientId: 'c', text: 'Hi' }),
+    member.put('/me/profile', member.profile),
+    member.post('/photos?context=chat', Buffer.from('bytes')),
+    member.sendFirst(viewer),
+  ]) {
+    assert.equal((await assertRefused(attempt, 403, 'suspended')).until, me.suspendedUntil);
+  }
+  await assertSeen(member, viewer);
+
+  server.clock.advance(7 * DAY);
+  await assertSeen(viewer, member);
+  assert.equal((await member.read('/me')).state, 'active');
+});
+
+test('a profile that a moderator hid starts no conversation, and returns by changing', async (t) => {
+  const server = await serverForTest(t);
+  const [viewer, member] = [await memberWithPost(server), await memberWithPost(server)];
+  await updateMember(server.ctx, member.id, { hiddenBy: 'moderator' });
+
+  await assertRefused(member.sendFirst(viewer), 403, 'forbidden');
+  assert.equal((await succeed(member.put('/me/profile', member.profile))).hidden, true);
+  await assertUnseen(viewer, member);
+
+  await succeed(member.put('/me/profile', { ...member.profile, statusMessage: 'Changed' }));
+  await assertSeen(viewer, member);
+});

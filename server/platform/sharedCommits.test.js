@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { notFound } from './errors.js';
+import { createSharedCommits } from './sharedCommits.js';
+
+const request = fc.record({
+  key: fc.constantFrom('a', 'b', 'c', 'd', 'e', 'f'),
+  fate: fc.constantFrom('stored', 'stored', 'stored', 'refused', 'fault'),
+});
+
+function createRecorder() {
+  const commits = [];
+  const ctx = { transaction: (work) => work(), dialect: { isOutage: () => false } };
+  const submit = createSharedCommits(ctx, {
+    exclusiveKeys: ({ key }) => [key],
+    async apply(_tx, requests) {
+      if (requests.some(({ fate }) => fate === 'fault')) throw new Error('A fault');
+      commits.push(requests);
+      return requests.map((each) => (each.fate === 'refused' ? notFound() : each));
+    },
+  });
+  return { commits, submit };
+}
+
+test('each request is committed once, in order for its key, whatever its neighbours do', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(request, { maxLength: 30 }), async (requests) => {
+      const { commits, submit } = createRecorder();
+      const outcomes = await Promise.allSettled(requests.map(submit));
+
+      requests.forEach((each, index) => {
+        assert.equal(outcomes[index].value, each.fate === 'stored' ? each : undefined);
+      });
+      for (const commit of commits) {
+        assert.equal(new Set(commit.map(({ key }) => key)).size, commit.length);
+      }
+      const byKey = (one, other) => one.key.localeCompare(other.key);
+      const expected = requests.filter(({ fate }) => fate !== 'fault');
+      assert.deepEqual(commits.flat().sort(byKey), expected.sort(byKey));
+    }),
+    { seed: 4, numRuns: 200 },
+  );
+});
+
+test('requests that arrive together share one commit', async () => {
+  const { commits, submit } = createRecorder();
+  await Promise.all(['a', 'b', 'c'].map((key) => submit({ key, fate: 'stored' })));
+  assert.equal(commits.length, 1);
+});
