@@ -5,10 +5,14 @@ import { Refusal, invalid } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { countAttempt } from './attempts.js';
 import { ageGroupToday } from './birthdays.js';
-import { findMember, lockCaller, lockMembers, today, updateMember } from './members.js';
+import { emailKeyOf, findMember, lockCaller, lockMembers, today, updateMember } from './members.js';
 import { checkCredentials, hashPassword, wrongCredentials } from './passwords.js';
 import { endSessions, startSession } from './sessions.js';
 import { isEmailHeld } from './suspension.js';
+
+// When a row outgrows its page, SQLite moves rows and can leave copies that secure_delete never
+// reaches. A new row holds this filler until its profile is saved, which leaves its page the space.
+const ROOM_TO_GROW = ' '.repeat(1500);
 
 export function createAccount(ctx, { email, passwordHash }) {
   return ctx.transaction(async (tx) => {
@@ -18,11 +22,13 @@ export function createAccount(ctx, { email, passwordHash }) {
       .values({
         id,
         email,
+        emailKey: emailKeyOf(tx, email),
         passwordHash,
+        roomToGrow: ROOM_TO_GROW,
         purchaseAccountId: randomUUID(),
         createdAt: tx.clock.now(),
       })
-      .onConflict((conflict) => conflict.column('email').doNothing())
+      .onConflict((conflict) => conflict.column('emailKey').doNothing())
       .returning('id')
       .executeTakeFirst();
     // A held email answers like a taken one, or anybody could learn who is suspended.
@@ -99,6 +105,7 @@ export function changeSettings(ctx, memberId, settings) {
 export async function eraseIdentity(tx, member) {
   await updateMember(tx, member.id, {
     email: null,
+    emailKey: null,
     passwordHash: null,
     role: 'member',
     birthDate: null,
@@ -109,6 +116,7 @@ export async function eraseIdentity(tx, member) {
     regionCode: null,
     statusMessage: null,
     listedAt: null,
+    roomToGrow: null,
     deletedAt: tx.clock.now(),
   });
   await endSessions(tx, member.id);

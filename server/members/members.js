@@ -29,8 +29,17 @@ export function findMember(ctx, id) {
   return ctx.db.selectFrom('members').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
+/** Emails are indexed by a keyed hash, since an index can keep stale copies of deleted entries. */
+export function emailKeyOf(ctx, email) {
+  return ctx.sign('email', email);
+}
+
 export function findMemberByEmail(ctx, email) {
-  return ctx.db.selectFrom('members').selectAll().where('email', '=', email).executeTakeFirst();
+  return ctx.db
+    .selectFrom('members')
+    .selectAll()
+    .where('emailKey', '=', emailKeyOf(ctx, email))
+    .executeTakeFirst();
 }
 
 export function updateMember(ctx, id, changes) {

@@ -1,7 +1,7 @@
 import { FRAME } from '../../contract/events.js';
 import { isoTime } from '../platform/clock.js';
 import { Refusal } from '../platform/errors.js';
-import { updateMember } from './members.js';
+import { emailKeyOf, updateMember } from './members.js';
 
 /** The `suspendedUntil` of a permanent suspension; 0 is that of none. */
 export const FOREVER = 8.64e15;
@@ -37,15 +37,13 @@ export async function setSuspension(tx, memberId, suspendedUntil) {
   tx.notify(memberId, { type: FRAME.meChanged });
 }
 
-const heldEmailId = (ctx, email) => ctx.sign('held-email', email);
-
 /** Keeps a keyed hash of the email, so that deleting the account is no way out of a suspension. */
 export async function holdEmailIfSuspended(tx, member) {
   if (!isSuspended(tx, member)) return;
   const hold = { memberId: member.id, expiresAt: member.suspendedUntil };
   await tx.db
     .insertInto('heldEmails')
-    .values({ id: heldEmailId(tx, member.email), ...hold })
+    .values({ id: member.emailKey, ...hold })
     .onConflict((conflict) => conflict.column('id').doUpdateSet(hold))
     .execute();
 }
@@ -54,7 +52,7 @@ export async function isEmailHeld(ctx, email) {
   const hold = await ctx.db
     .selectFrom('heldEmails')
     .select('id')
-    .where('id', '=', heldEmailId(ctx, email))
+    .where('id', '=', emailKeyOf(ctx, email))
     .where('expiresAt', '>', ctx.clock.now())
     .executeTakeFirst();
   return hold !== undefined;

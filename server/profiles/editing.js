@@ -31,6 +31,7 @@ export function saveProfile(ctx, memberId, profile) {
       statusMessage,
       // Set once: an edit that moved a card would repeat or skip it for someone paging the grid.
       listedAt: member.listedAt ?? tx.clock.now(),
+      roomToGrow: null,
       hiddenBy: comesBack ? null : member.hiddenBy,
     });
   });

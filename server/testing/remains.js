@@ -42,12 +42,21 @@ export async function furnishAccount(server, fields) {
 /** Names whatever is left of an account that a finished deletion would have removed. */
 export async function remainsOf(server, { member, photoIds }) {
   const row = await findMember(server.ctx, member.id);
-  const fields = ['email', 'passwordHash', 'birthDate', 'nickname', 'statusMessage', 'pointBalance'];
+  const fields = [
+    'email',
+    'passwordHash',
+    'birthDate',
+    'nickname',
+    'statusMessage',
+    'pointBalance',
+  ];
   const remains = fields.filter((field) => row[field]);
   for (const [table, column] of Object.entries(OWNED_BY)) {
     const rows = await server.rows(table);
     remains.push(...rows.filter((each) => each[column] === member.id).map(() => table));
   }
-  const files = photoIds.flatMap((id) => PHOTO_SIZES.map((size) => photoPath(server.ctx, id, size)));
+  const files = photoIds.flatMap((id) =>
+    PHOTO_SIZES.map((size) => photoPath(server.ctx, id, size)),
+  );
   return [...remains, ...files.filter(existsSync)];
 }

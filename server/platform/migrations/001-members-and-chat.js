@@ -22,7 +22,8 @@ async function createAccounts(db, text) {
   await db.schema
     .createTable('members')
     .addColumn('id', text, key)
-    .addColumn('email', text, (column) => column.unique())
+    .addColumn('email', text)
+    .addColumn('emailKey', text, (column) => column.unique())
     .addColumn('passwordHash', text)
     .addColumn('role', text, startsAt('member'))
     .addColumn('birthDate', text)
@@ -41,6 +42,7 @@ async function createAccounts(db, text) {
     .addColumn('purchaseAccountId', text, (column) => column.unique())
     .addColumn('createdAt', 'bigint', required)
     .addColumn('deletedAt', 'bigint')
+    .addColumn('roomToGrow', text)
     .addCheckConstraint('balanceIsNotNegative', sql`"pointBalance" >= 0`)
     .execute();
   const gridFilters = {

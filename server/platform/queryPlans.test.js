@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import Database from 'better-sqlite3';
+import { markRead, startConversation } from '../testing/conversation.js';
+import { onPostgres } from '../testing/index.js';
+import { furnishAccount } from '../testing/remains.js';
+import { serverForTest } from '../testing/suite.js';
+
+// Parameters, and tables that hold a handful of rows by design.
+const HARMLESS_SCAN = /^SCAN (jsonb?_each|CONSTANT|\(subquery|batch|installation|purges|products)/;
+
+async function useEveryFeature(server) {
+  const { a, b, roomId } = await startConversation(server, { role: 'moderator' });
+  await markRead(b.socket, roomId, (await a.socket.say(roomId, 'Hi')).id);
+  const lists = server.ctx.features
+    .flatMap((feature) => feature.routes ?? [])
+    .filter(({ method }) => method === 'GET');
+  for (const { url } of lists) await a.get(url.replace(':id', roomId));
+  for (const query of ['region=KR-11', 'gender=male', 'region=KR-11&gender=male']) {
+    await a.get(`/profiles?${query}`);
+  }
+  await a.get('/rooms?search=m');
+  await a.put(`/blocks/${b.id}`);
+  await a.delete(`/blocks/${b.id}`);
+  const { member } = await furnishAccount(server);
+  for (const leaving of [member, a, b])
+    await leaving.post('/me/delete', { confirmation: 'DELETE' });
+  await server.runJobs();
+}
+
+// One connection serves everybody, so a scan of a growing table would stall every socket.
+test('no query on SQLite scans a table', { skip: onPostgres }, async (t) => {
+  const prepare = t.mock.method(Database.prototype, 'prepare');
+  await useEveryFeature(await serverForTest(t));
+  const calls = prepare.mock.calls.filter(({ arguments: [text] }) =>
+    /^(select|insert.*select|update|delete)(?!.*(kysely_|sqlite_))/s.test(text),
+  );
+  prepare.mock.restore();
+
+  assert.ok(calls.length > 50);
+  for (const call of calls) {
+    const [text] = call.arguments;
+    const nulls = Array.from(text.matchAll(/\?/g), () => null);
+    const steps = call.this.prepare(`explain query plan ${text}`).all(nulls);
+    const scans = steps
+      .map(({ detail }) => detail)
+      .filter((detail) => /^SCAN|AUTOMATIC/.test(detail) && !HARMLESS_SCAN.test(detail));
+    assert.deepEqual(scans, [], text);
+  }
+});
