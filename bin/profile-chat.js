@@ -1,18 +1,14 @@
 #!/usr/bin/env node
 import { program } from 'commander';
-import { listen, openApp } from '../server/app.js';
+import { openApp } from '../server/app.js';
 import { describeAccounts } from '../server/demo/accounts.js';
 import { seedDemo } from '../server/demo/seed.js';
 import { addProductCommand } from '../server/operator/productCommand.js';
 import { WEB_APP_PATH, servesWebApp } from '../server/pages/webApp.js';
 import { readConfig } from '../server/platform/config.js';
 import { OperatorError } from '../server/platform/errors.js';
-
-async function serveUntilStopped(ctx) {
-  const server = await listen(ctx);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, server.stop);
-  return server.url;
-}
+import { addDataCommands, addMemberCommands } from './operatorCommands.js';
+import { serveUntilStopped } from './running.js';
 
 program
   .name('profile-chat')
@@ -39,9 +35,13 @@ program
 
 addProductCommand(program);
 
+addMemberCommands(program);
+addDataCommands(program);
+
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof OperatorError)) throw error;
+  // What the system or a database refuses has a code, and a stack would tell the operator nothing.
+  if (!(error instanceof OperatorError || error.code)) throw error;
   program.error(error.message);
 }

@@ -4,11 +4,12 @@ import { deletion } from './deletion/feature.js';
 import { demo } from './demo/seed.js';
 import { members } from './members/feature.js';
 import { admit } from './members/sessions.js';
+import { operator } from './operator/feature.js';
 import { pages } from './pages/feature.js';
 import { photos } from './photos/feature.js';
 import { systemClock } from './platform/clock.js';
 import { createContext } from './platform/context.js';
-import { createHttpServer } from './platform/http.js';
+import { createHttpServer, startHttpServer, stopHttpServer } from './platform/http.js';
 import { createLog } from './platform/log.js';
 import { mountRoute } from './platform/routes.js';
 import { points } from './points/feature.js';
@@ -37,6 +38,7 @@ const FEATURES = [
   deletion,
   push,
   pages,
+  operator,
   demo,
 ];
 
@@ -49,23 +51,29 @@ export function openApp(config, options = {}) {
 
 export async function closeApp(ctx) {
   await ctx.jobs.stop();
+  await ctx.events.close();
   await ctx.db.destroy();
 }
 
 /** Serves an opened app. `stop` finishes the requests in hand and closes it. */
 export async function listen(ctx) {
   const http = createHttpServer(ctx);
-  for (const feature of ctx.features) {
-    await feature.attach?.(ctx, http);
-    feature.routes?.forEach((route) => mountRoute(ctx, http, route, admit));
+  async function stop() {
+    await stopHttpServer(http);
+    await closeApp(ctx);
   }
-  const url = await http.listen({ host: ctx.config.host, port: ctx.config.port });
-  ctx.jobs.start();
-  return {
-    url,
-    async stop() {
-      await http.close();
-      await closeApp(ctx);
-    },
-  };
+
+  try {
+    await ctx.events.join();
+    for (const feature of ctx.features) {
+      await feature.attach?.(ctx, http);
+      feature.routes?.forEach((route) => mountRoute(ctx, http, route, admit));
+    }
+    const url = await startHttpServer(http, ctx.config);
+    ctx.jobs.start();
+    return { url, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
 }

@@ -53,5 +53,10 @@ export function createConnections(ctx) {
     }
   });
 
-  return { add, remove, close, all: () => [...byMember.values()].flat() };
+  const all = () => [...byMember.values()].flat();
+  /** Makes every app reconnect, which checks its session again and has it catch up. */
+  const restartAll = () => all().forEach((connection) => close(connection, CLOSE_CODE.restart));
+  ctx.events.onGap(restartAll);
+
+  return { add, remove, close, all, restartAll };
 }

@@ -1,12 +1,15 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { WebSocket, WebSocketServer } from 'ws';
 import { BEARER_SUBPROTOCOL, CLOSE_CODE, SOCKET_PATH } from '../../contract/events.js';
 import { MAX_FRAME_BYTES } from '../../contract/limits.js';
 import { bearerToken, findSession } from '../members/sessions.js';
 import { toRefusal } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
-import { SECOND, SOCKET_HEARTBEAT_MS } from '../platform/limits.js';
+import { SECOND, SOCKET_HEARTBEAT_MS, STOP_PATIENCE_MS } from '../platform/limits.js';
 import { createConnections, dropIfBehind, sendFrame } from './connections.js';
 import { answerFrame } from './frames.js';
+
+const DRAIN_POLL_MS = 10;
 
 // A failed socket also emits 'close', which is where it is forgotten.
 const ignoreError = () => {};
@@ -33,6 +36,9 @@ export function attachSocket(ctx, http) {
     handleProtocols: (offered) => offered.has(BEARER_SUBPROTOCOL) && BEARER_SUBPROTOCOL,
   });
 
+  let framesInHand = 0;
+  let isStopping = false;
+
   /** Notes a sign of life, and says whether the socket may go on. */
   function hear(connection) {
     connection.wasHeard = true;
@@ -48,7 +54,11 @@ export function attachSocket(ctx, http) {
   function serve(socket, { id: sessionId, expiresAt, member: { id: memberId } }) {
     const connection = { id: newId(), memberId, sessionId, expiresAt, socket, wasHeard: true };
     socket.on('message', async (data, isBinary) => {
-      const answer = hear(connection) && (await answerFrame(ctx, connection, data, isBinary));
+      // The app sends an unanswered message again after it reconnects.
+      if (isStopping || !hear(connection)) return;
+      framesInHand += 1;
+      const answer = await answerFrame(ctx, connection, data, isBinary);
+      framesInHand -= 1;
       if (answer) sendFrame(connection, answer);
     });
     socket.on('ping', () => hear(connection) && dropIfBehind(connection));
@@ -91,6 +101,9 @@ export function attachSocket(ctx, http) {
   http.addHook('preClose', async () => {
     clearInterval(heartbeat);
     server.close();
-    connections.all().forEach((connection) => connections.close(connection, CLOSE_CODE.restart));
+    isStopping = true;
+    const deadline = Date.now() + STOP_PATIENCE_MS;
+    while (framesInHand > 0 && Date.now() < deadline) await sleep(DRAIN_POLL_MS);
+    connections.restartAll();
   });
 }

@@ -2,6 +2,7 @@ import path from 'node:path';
 import { z } from 'zod';
 import { MAX_AGE, MIN_AGE } from '../../contract/limits.js';
 import { OperatorError } from './errors.js';
+import { MAX_GRANTED_POINTS } from './limits.js';
 
 const wholeNumber = (min, max) => {
   const error = `must be a whole number from ${min} to ${max}`;
@@ -20,16 +21,19 @@ const proxyCount = z
   .transform((text) => ({ true: 1, false: 0 })[text] ?? text)
   .pipe(wholeNumber(0, 10));
 
+const isPostgresUrl = (text) => /^postgres(ql)?:\/\//.test(text) && URL.canParse(text);
+
 const SETTINGS = z.object({
   PORT: wholeNumber(0, 65535).default(4000),
   HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: wholeNumber(0, 65535).optional(),
   DATA_DIR: z.string().default('./data'),
   DATABASE_URL: z
     .string()
-    .regex(/^postgres(ql)?:\/\//, { error: 'must be a postgres:// address' })
+    .refine(isPostgresUrl, { error: 'must be a postgres:// address' })
     .optional(),
   MIN_AGE: wholeNumber(MIN_AGE, MAX_AGE).default(MIN_AGE),
-  STARTING_POINTS: wholeNumber(0, 1_000_000).default(0),
+  STARTING_POINTS: wholeNumber(0, MAX_GRANTED_POINTS).default(0),
   TRUST_PROXY: proxyCount.default(0),
   RATE_LIMITS: oneOf('on', 'off').default('on'),
   CONTACT_EMAIL: z.email({ error: 'must be an email address' }).optional(),
@@ -55,6 +59,7 @@ export function readConfig(mode, env) {
     env,
     port: settings.PORT,
     host: settings.HOST,
+    metricsPort: settings.METRICS_PORT,
     dataDir: path.resolve(settings.DATA_DIR),
     databaseUrl: settings.DATABASE_URL,
     minAge: settings.MIN_AGE,

@@ -10,7 +10,7 @@ import { createRateLimiter } from './rateLimiter.js';
  */
 export async function createContext({ config, clock, log, features, createPushGateway }) {
   const { db, dialect, mode, secret } = await openDatabase(config, log);
-  const events = createEvents();
+  const events = createEvents(config, dialect, log);
   const signingKey = createSecretKey(secret, 'base64url');
   const instances = new Map();
 

@@ -1,31 +1,27 @@
 import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { pathToFileURL } from 'node:url';
-import { Kysely, Migrator } from 'kysely';
-import { dialectFor } from './dialects.js';
+import { Kysely } from 'kysely';
+import { SQLITE_FILE, dialectFor } from './dialects.js';
 import { OperatorError } from './errors.js';
+import { MIGRATIONS, appliedMigrations, migrate } from './migrator.js';
 
-const MIGRATIONS_DIR = path.join(import.meta.dirname, 'migrations');
 const COMMAND_OF_MODE = { demo: 'profile-chat demo', production: 'profile-chat serve' };
 
-async function loadMigrations(dialect) {
-  const migrations = {};
-  for (const file of await fs.readdir(MIGRATIONS_DIR)) {
-    const { up } = await import(pathToFileURL(path.join(MIGRATIONS_DIR, file)));
-    migrations[path.parse(file).name] = { up: (db) => up(db, dialect.textType) };
-  }
-  return migrations;
+/** Where the database is, in words for the operator and without a password. */
+export function describeDatabase({ databaseUrl, dataDir }) {
+  if (!databaseUrl) return `${path.join(dataDir, SQLITE_FILE)} (DATA_DIR)`;
+  const { host, pathname } = new URL(databaseUrl);
+  return `${host}${pathname} (DATABASE_URL)`;
 }
 
-async function migrate(db, dialect) {
-  const provider = { getMigrations: () => loadMigrations(dialect) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) throw error;
-}
+const neverUsed = (config) =>
+  new OperatorError(`No server has kept its data at ${describeDatabase(config)}.`);
 
 /** The mode and signing key of this database, which the first process to arrive decides. */
-async function readInstallation(db, mode) {
+async function readInstallation(db, config) {
+  const { mode } = config;
   if (mode) {
     await db
       .insertInto('installation')
@@ -34,9 +30,7 @@ async function readInstallation(db, mode) {
       .execute();
   }
   const installation = await db.selectFrom('installation').selectAll().executeTakeFirst();
-  if (!installation) {
-    throw new OperatorError('No server has used this database. Check DATA_DIR and DATABASE_URL.');
-  }
+  if (!installation) throw neverUsed(config);
   if (mode && installation.mode !== mode) {
     throw new OperatorError(
       `This database belongs to "${COMMAND_OF_MODE[installation.mode]}". ` +
@@ -46,13 +40,52 @@ async function readInstallation(db, mode) {
   return installation;
 }
 
-export async function openDatabase(config, log) {
-  await fs.mkdir(config.dataDir, { recursive: true, mode: 0o700 });
+/** Connects, making the folder and the SQLite file if need be. `applied` names its migrations. */
+export async function connectDatabase(config, log) {
+  await fs.mkdir(config.dataDir, { recursive: true, mode: 0o700 }).catch((error) => {
+    throw new OperatorError(`DATA_DIR cannot be used as a folder: ${error.message}`);
+  });
   const dialect = dialectFor(config);
-  const db = new Kysely({ dialect: dialect.connect(config, log) });
+  let db;
   try {
-    await migrate(db, dialect);
-    const { mode, secret } = await readInstallation(db, config.mode);
+    db = new Kysely({ dialect: dialect.connect(config, log) });
+    return { db, dialect, applied: await appliedMigrations(db) };
+  } catch (error) {
+    await db?.destroy();
+    if (error instanceof OperatorError) throw error;
+    const reason = error.message || error.code;
+    throw new OperatorError(`Cannot open the database at ${describeDatabase(config)}: ${reason}`);
+  }
+}
+
+/** For commands, which must leave nothing behind when a setting is mistyped. */
+export async function connectUsedDatabase(config, log) {
+  if (!config.databaseUrl && !existsSync(path.join(config.dataDir, SQLITE_FILE))) {
+    throw neverUsed(config);
+  }
+  if (!existsSync(config.dataDir)) {
+    throw new OperatorError(`There is no folder ${config.dataDir} (DATA_DIR).`);
+  }
+  const connection = await connectDatabase(config, log);
+  if (connection.applied.length > 0) return connection;
+  await connection.db.destroy();
+  throw neverUsed(config);
+}
+
+/** Only a server migrates: a command may be running beside one of an earlier release. */
+export async function openDatabase(config, log) {
+  const connect = config.mode ? connectDatabase : connectUsedDatabase;
+  const { db, dialect, applied } = await connect(config, log);
+  try {
+    if (applied.length < MIGRATIONS.length) {
+      if (!config.mode) {
+        throw new OperatorError(
+          "This database is from an earlier release. Start this release's server first.",
+        );
+      }
+      await migrate(db, dialect);
+    }
+    const { mode, secret } = await readInstallation(db, config);
     return { db, dialect, mode, secret };
   } catch (error) {
     await db.destroy();

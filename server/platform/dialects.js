@@ -24,6 +24,7 @@ import pg from 'pg';
 export const SQLITE_FILE = 'profile-chat.sqlite';
 
 const CACHED_STATEMENTS = 1000;
+const WRITE_LOCK_PATIENCE_MS = 5000;
 const DISK_OUTAGE = /^(ENOSPC|EDQUOT|EMFILE|EIO)$/;
 
 class WriteLockingDriver extends SqliteDriver {
@@ -40,7 +41,9 @@ class AtomicMigrationAdapter extends SqliteAdapter {
 }
 
 function openSqlite(config) {
-  const database = new Database(path.join(config.dataDir, SQLITE_FILE));
+  const database = new Database(path.join(config.dataDir, SQLITE_FILE), {
+    timeout: WRITE_LOCK_PATIENCE_MS,
+  });
   database.pragma('journal_mode = WAL');
   // Not kept in the file: a WAL database reopens at NORMAL, which can lose acknowledged commits.
   database.pragma('synchronous = FULL');
@@ -73,10 +76,17 @@ const sqlite = {
   // A transaction already holds the only write lock.
   lock: (query) => query,
   isOutage: ({ code }) => /^SQLITE_(BUSY|FULL|IOERR|CANTOPEN)/.test(code) || DISK_OUTAGE.test(code),
-  async scrubDeletedRows(db) {
-    const { rows } = await sql`pragma wal_checkpoint(truncate)`.execute(db);
-    return rows[0].busy === 0;
-  },
+  scrubDeletedRows: (db) =>
+    db.connection().execute(async (connection) => {
+      const pragma = (text) => sql.raw(`pragma ${text}`).execute(connection);
+      // Waiting for a backup's snapshot to end would stall the whole server.
+      await pragma('busy_timeout = 0');
+      try {
+        return (await pragma('wal_checkpoint(truncate)')).rows[0].busy === 0;
+      } finally {
+        await pragma(`busy_timeout = ${WRITE_LOCK_PATIENCE_MS}`);
+      }
+    }),
 };
 
 const statementNames = new Map();

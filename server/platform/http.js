@@ -1,7 +1,11 @@
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
-import { Refusal, notFound, toRefusal } from './errors.js';
-import { MAX_JSON_BYTES, REQUEST_TIMEOUT_MS } from './limits.js';
+import { OperatorError, Refusal, notFound, toRefusal } from './errors.js';
+import { MAX_JSON_BYTES, REQUEST_TIMEOUT_MS, STOP_PATIENCE_MS } from './limits.js';
+
+// Room for every phone to reconnect at once. The system may allow fewer (somaxconn).
+const CONNECTION_BACKLOG = 8192;
+const IDLE_SWEEP_MS = 20;
 
 const CONTENT_SECURITY_POLICY = {
   directives: {
@@ -31,6 +35,22 @@ function acceptEmptyJsonBodies(http) {
   });
 }
 
+/** The route's pattern stands for the address, which can hold a signed link or a search. */
+export function describeRequest(request, reply) {
+  const route = request.routeOptions.url ?? 'unknown';
+  return { method: request.method, route, status: reply.statusCode };
+}
+
+function logRequests(ctx, http) {
+  // The demo's terminal is for a person, and a load balancer asks for health all day.
+  const usualLevel = ctx.config.mode === 'demo' ? 'debug' : 'info';
+  http.addHook('onResponse', async (request, reply) => {
+    const described = describeRequest(request, reply);
+    const level = described.route === '/health' ? 'debug' : usualLevel;
+    ctx.log[level]({ ...described, ms: Math.round(reply.elapsedTime) }, 'request');
+  });
+}
+
 export function createHttpServer(ctx) {
   function sendError(error, _request, reply) {
     const refusal = toRefusal(ctx, fromFastify(error));
@@ -42,12 +62,38 @@ export function createHttpServer(ctx) {
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendError,
+    // While stopping, a request on an open connection is still served.
+    return503OnClosing: false,
     trustProxy: (_address, hop) => hop < ctx.config.trustedProxies,
   });
   http.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
   acceptEmptyJsonBodies(http);
+  logRequests(ctx, http);
   http.decorateRequest('session', null);
   http.setErrorHandler(sendError);
   http.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
   return http;
+}
+
+export function cannotListen(error, address) {
+  const reason = error.code === 'EADDRINUSE' ? 'the port is in use' : error.message;
+  return new OperatorError(`Cannot listen on ${address}: ${reason}.`);
+}
+
+/** Gives the address. */
+export async function startHttpServer(http, { host, port }) {
+  await http.ready();
+  return http.listen({ host, port, backlog: CONNECTION_BACKLOG }).catch((error) => {
+    throw cannotListen(error, `${host}:${port} (HOST and PORT)`);
+  });
+}
+
+/** Lets the requests in hand finish, but does not wait long for a caller who has stalled. */
+export async function stopHttpServer(http) {
+  // A kept-alive connection that is busy now would stay open after its answer.
+  const sweep = setInterval(() => http.server.closeIdleConnections(), IDLE_SWEEP_MS);
+  const deadline = setTimeout(() => http.server.closeAllConnections(), STOP_PATIENCE_MS);
+  await http.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
 }

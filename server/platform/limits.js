@@ -29,6 +29,8 @@ export const ATTEMPT_LIMITS = {
 export const MAX_JSON_BYTES = 128 * 1024;
 export const REQUEST_TIMEOUT_MS = 2 * MINUTE;
 export const SESSION_LIFETIME_MS = 30 * DAY;
+export const STOP_PATIENCE_MS = 8 * SECOND;
+export const MAX_GRANTED_POINTS = 1_000_000;
 
 export const PASSWORD_HASHING = { atOnce: 2, waiting: 200 };
 export const PHOTO_DECODING = { atOnce: 1, waiting: 100 };

@@ -1,0 +1,58 @@
+import { sql } from 'kysely';
+
+const isBlocked = sql`(rooms."blockedByA" = 1 or rooms."blockedByB" = 1)`;
+
+// The purge removes such a room's messages a batch at a time.
+const isDeserted = sql`not exists (select 1 from members
+  where members.id in (rooms."memberA", rooms."memberB") and "deletedAt" is null)`;
+
+const seats = sql`"roomMembers" as seat join rooms on rooms.id = seat."roomId"`;
+const firstMessageCharges = sql`ledger where reason = 'first_message'`;
+
+/** Each query selects the `id` of whatever has the fault that names it. */
+export const AUDITS = {
+  'Members whose balance is not the sum of their ledger': sql`
+    select id from members where "pointBalance" !=
+      (select coalesce(sum(delta), 0) from ledger where "memberId" = members.id)`,
+
+  'Purchases that were not credited exactly once': sql`
+    select id from (
+      select id, points as due from purchases where "memberId" is not null
+      union all select "refId", -delta from ledger where reason = 'purchase'
+    ) as entries group by id having sum(due) != 0`,
+
+  'Rooms that were charged for more than once': sql`
+    select "refId" as id from ${firstMessageCharges} group by "refId" having count(*) > 1`,
+
+  'Rooms that were never charged for': sql`
+    select id from rooms except select "refId" from ${firstMessageCharges}`,
+
+  'Charges for a room that does not exist': sql`
+    select id from ${firstMessageCharges}
+      and not exists (select 1 from rooms where rooms.id = ledger."refId")
+      and (select "deletedAt" from members where members.id = ledger."memberId") is null`,
+
+  'Rooms whose messages are not numbered from 1 to the last seq': sql`
+    select id from rooms where not ${isDeserted} and (1, "lastSeq", "lastSeq") != (
+      select coalesce(min(seq), 0), coalesce(max(seq), 0), count(*)
+      from messages where "roomId" = rooms.id)`,
+
+  'Rooms with a wrong unread count': sql`
+    select distinct rooms.id from ${seats} where not ${isDeserted} and seat."unreadCount" != (
+      select count(*) from messages where "roomId" = rooms.id and not ${isBlocked}
+        and seq > seat."lastReadSeq" and "senderId" != seat."memberId")`,
+
+  'Rooms whose preview is not of their last message': sql`
+    select distinct rooms.id from ${seats}
+    where not ${isBlocked} and seat."lastSeq" != rooms."lastSeq"`,
+
+  'Rooms that are gone but still have messages': sql`
+    select "roomId" as id from messages except select id from rooms`,
+
+  'Deleted members who still have photos, posts or sessions': sql`
+    select id from members where "deletedAt" is not null
+      and not exists (select 1 from purges where "memberId" = members.id)
+      and (exists (select 1 from photos where "ownerId" = members.id)
+        or exists (select 1 from posts where "authorId" = members.id)
+        or exists (select 1 from sessions where "memberId" = members.id))`,
+};

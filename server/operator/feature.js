@@ -1,0 +1,6 @@
+import { attachMetrics, countMessages } from './metrics.js';
+
+export const operator = {
+  attach: attachMetrics,
+  onMessagesStored: countMessages,
+};

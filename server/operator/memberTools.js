@@ -1,0 +1,52 @@
+import { randomInt } from 'node:crypto';
+import { checkEmail } from '../../contract/credentials.js';
+import { FRAME } from '../../contract/events.js';
+import { replacePassword } from '../members/accounts.js';
+import { forgetAttempts } from '../members/attempts.js';
+import { findMemberByEmail, lockCaller, updateMember } from '../members/members.js';
+import { OperatorError } from '../platform/errors.js';
+import { MAX_GRANTED_POINTS } from '../platform/limits.js';
+import { grantPoints } from '../points/ledger.js';
+
+// Without look-alikes, since a new password is read out or typed from a mail.
+const PASSWORD_LETTERS = 'abcdefghjkmnpqrstuvwxyz23456789';
+const NEW_PASSWORD_LENGTH = 16;
+
+async function memberWithEmail(ctx, typed) {
+  const { email, problem } = checkEmail(typed);
+  if (problem) throw new OperatorError(`${JSON.stringify(typed)} is not an email address.`);
+  const member = await findMemberByEmail(ctx, email);
+  if (!member) throw new OperatorError(`No account has the email ${email}.`);
+  return member;
+}
+
+// Each tool gives the line to print.
+
+export async function setRole(ctx, typedEmail, role) {
+  const { id, email } = await memberWithEmail(ctx, typedEmail);
+  await ctx.transaction(async (tx) => {
+    await lockCaller(tx, id);
+    await updateMember(tx, id, { role });
+    tx.notify(id, { type: FRAME.meChanged });
+  });
+  return `${email} is now a ${role}.`;
+}
+
+export async function grantPointsByEmail(ctx, typedEmail, typedPoints) {
+  const points = /^\d+$/.test(typedPoints.trim()) ? Number(typedPoints) : 0;
+  if (points < 1 || points > MAX_GRANTED_POINTS) {
+    throw new OperatorError(`The points must be a whole number from 1 to ${MAX_GRANTED_POINTS}.`);
+  }
+  const { id, email } = await memberWithEmail(ctx, typedEmail);
+  const balance = await grantPoints(ctx, id, points, 'operator');
+  return `Granted ${points} points to ${email}. The balance is now ${balance}.`;
+}
+
+export async function resetPassword(ctx, typedEmail) {
+  const { id, email } = await memberWithEmail(ctx, typedEmail);
+  const pickLetter = () => PASSWORD_LETTERS[randomInt(PASSWORD_LETTERS.length)];
+  const password = Array.from({ length: NEW_PASSWORD_LENGTH }, pickLetter).join('');
+  await replacePassword(ctx, id, password);
+  await forgetAttempts(ctx, ['passwordByEmail', email]);
+  return `${email} is signed out everywhere. The new password is: ${password}`;
+}
