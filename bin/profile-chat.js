@@ -3,11 +3,11 @@ import { program } from 'commander';
 import { openApp } from '../server/app.js';
 import { describeAccounts } from '../server/demo/accounts.js';
 import { seedDemo } from '../server/demo/seed.js';
-import { addProductCommand } from '../server/operator/productCommand.js';
 import { WEB_APP_PATH, servesWebApp } from '../server/pages/webApp.js';
 import { readConfig } from '../server/platform/config.js';
 import { OperatorError } from '../server/platform/errors.js';
 import { addDataCommands, addMemberCommands } from './operatorCommands.js';
+import { addProductCommand } from './productCommand.js';
 import { serveUntilStopped } from './running.js';
 
 program
@@ -33,9 +33,8 @@ program
     ctx.log.info({ url: await serveUntilStopped(ctx) }, 'listening');
   });
 
-addProductCommand(program);
-
 addMemberCommands(program);
+addProductCommand(program);
 addDataCommands(program);
 
 try {

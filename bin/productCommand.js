@@ -1,19 +1,21 @@
-import { closeApp, openApp } from '../app.js';
-import { readConfig } from '../platform/config.js';
-import { OperatorError } from '../platform/errors.js';
-import { listAllProducts, productFields, putOnSale, retireProduct } from '../points/products.js';
+import { OperatorError } from '../server/platform/errors.js';
+import {
+  listAllProducts,
+  productFields,
+  putOnSale,
+  retireProduct,
+} from '../server/points/products.js';
+import { runOnData } from './running.js';
+
+const describeProduct = ({ storeSku, points, priceLabel, active }) =>
+  [storeSku, points, priceLabel, active ? 'on sale' : 'retired'].join('\t');
 
 /** Makes the change beside any running server, then prints the products as they now stand. */
-async function changeProducts(change) {
-  const ctx = await openApp(readConfig(null, process.env));
-  try {
+function changeProducts(change) {
+  return runOnData(async (ctx) => {
     await change?.(ctx);
-    for (const { storeSku, points, priceLabel, active } of await listAllProducts(ctx)) {
-      console.log([storeSku, points, priceLabel, active ? 'on sale' : 'retired'].join('\t'));
-    }
-  } finally {
-    await closeApp(ctx);
-  }
+    return (await listAllProducts(ctx)).map(describeProduct).join('\n');
+  });
 }
 
 function setProduct(storeSku, points, priceLabel) {
