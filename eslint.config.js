@@ -38,7 +38,17 @@ const zones = [
 ];
 
 export default [
-  { ignores: ['data', 'web-build', 'test-results', 'screenshots', 'mobile/dist', '**/.expo'] },
+  {
+    ignores: [
+      'data',
+      'web-build',
+      'test-results',
+      'screenshots',
+      'mobile/dist',
+      '**/.expo',
+      '**/.cache',
+    ],
+  },
   js.configs.recommended,
   ...expo.map((config) => ({ files: ['mobile/**/*.{js,jsx}'], ...config })),
   {

@@ -15,11 +15,11 @@ async function runOnCluster(statement) {
 }
 
 /** An empty place for a server's data: `env` holds the settings that point at it. */
-export async function createStorage() {
+export async function createStorage({ postgres = onPostgres } = {}) {
   const dataDir = await fs.mkdtemp(path.join(os.tmpdir(), 'profile-chat-'));
   const database = `test_${randomBytes(8).toString('hex')}`;
   const env = { DATA_DIR: dataDir };
-  if (onPostgres) {
+  if (postgres) {
     await runOnCluster(`create database ${database}`);
     env.DATABASE_URL = Object.assign(new URL(clusterUrl), { pathname: database }).href;
   }
@@ -27,7 +27,7 @@ export async function createStorage() {
     env,
     async remove() {
       await fs.rm(dataDir, { recursive: true, force: true });
-      if (onPostgres) await runOnCluster(`drop database ${database} with (force)`);
+      if (postgres) await runOnCluster(`drop database ${database} with (force)`);
     },
   };
 }
