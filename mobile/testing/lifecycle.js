@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, configure } from '@testing-library/react-native/pure';
+import { act, cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { AppState } from 'react-native';
 import { useSession } from '../features/session/useSession';
 import { useConnectivity } from '../services/connectivity';
@@ -31,7 +31,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
   jest.useRealTimers();
-  cleanup();
+  await cleanupAsync();
   // With no network, nothing is left polling for the server.
   network.setConnected(false);
   await act(async () => {

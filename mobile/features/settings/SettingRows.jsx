@@ -4,6 +4,7 @@ import { confirm } from '../../components/overlays/Dialog';
 import { SettingsRow, SwitchRow } from '../../components/SettingsRow';
 import { chooseLanguage, LANGUAGES } from '../../services/i18n';
 import { LEGAL_PAGES, openLegalPage } from '../about/legalPages';
+import { countUnsentMessages } from '../chat/chatSession';
 import { useSession } from '../session/useSession';
 import { useSetting } from './useSetting';
 
@@ -57,7 +58,7 @@ export function SignOutRow() {
   const label = t('settings.signOut.label');
 
   async function askAndSignOut() {
-    const count = 0; // UNSENT
+    const count = countUnsentMessages();
     const isSure = await confirm({
       icon: 'log-out-outline',
       title: t('settings.signOut.title'),

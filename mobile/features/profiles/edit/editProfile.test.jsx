@@ -2,7 +2,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 import { MAX_PHOTO_BYTES } from '../../../../contract/limits';
-import { navigate, openAppAs, press, startServer, type, waitForPath } from '../../../testing/app';
+import {
+  chooseFromMenu,
+  navigate,
+  openAppAs,
+  press,
+  startServer,
+  type,
+  waitForPath,
+} from '../../../testing/app';
 import { makePicture, picker } from '../../../testing/doubles/imagePicker';
 import { network } from '../../../testing/doubles/network';
 
@@ -17,7 +25,7 @@ beforeEach(async () => {
 async function addPhoto(source, bytes) {
   picker.willChoose(bytes ?? (await makePicture()));
   await press('Add photo');
-  await press(source);
+  await chooseFromMenu(source);
 }
 
 test.each([
