@@ -89,10 +89,7 @@ test('a refused token returns to Welcome, which says why', async ({ page, server
   await button(page, 'Edit profile').click();
   await field(page, 'Nickname').fill('Unsaved');
 
-  server.clock.advance(31 * DAY_MS);
-  // The socket may be told first, and then there is no button left to press.
-  await button(page, 'Save').or(button(page, 'Create account')).hover();
-  await page.evaluate(() => globalThis.document.querySelector('[aria-label="Save"]')?.click());
+  await member.put('/me/password', { current: PASSWORD, next: 'changed on another device' });
 
   await expect(page.getByRole('alert')).toContainText('Your session has ended');
   await expect(page).toHaveURL(/\/welcome$/);

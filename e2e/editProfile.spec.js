@@ -114,7 +114,7 @@ test('going back asks before edits are lost', async ({ page, server }) => {
   await button(page, 'Keep editing').click();
   await expect(field(page, 'Nickname')).toHaveValue('After');
 
-  await page.goBack();
+  await page.evaluate(() => globalThis.history.back());
   await button(page, 'Keep editing').click();
   await expect(field(page, 'Nickname')).toHaveValue('After');
 

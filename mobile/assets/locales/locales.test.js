@@ -28,10 +28,10 @@ function capturesInSource(pattern) {
   return appSources().flatMap(({ text }) => [...text.matchAll(pattern)].map((match) => match[1]));
 }
 
-/** A key built in a template, such as `common.regions.${code}`, stands for all that it can be. */
+/** A template, such as `common.regions.${code}`, or a whole group stands for all its keys. */
 function matcherOf(usedKey) {
   const fixedParts = usedKey.split(/\$\{.*?\}/).map((part) => part.replace(/[.+]/g, '\\$&'));
-  return new RegExp(`^${fixedParts.join('.+')}$`);
+  return new RegExp(`^${fixedParts.join('.+')}($|\\.)`);
 }
 
 const keys = [...textsOf('en').keys()];

@@ -1,9 +1,10 @@
-import { useNavigation } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { goBack } from '../Header';
 import { confirm } from '../overlays/Dialog';
+import { holdBrowserBack } from './holdBrowserBack';
 
 /**
  * While `hasEdits`, asks before the screen is left by any way back. Gives a function that leaves
@@ -13,6 +14,8 @@ export function useDiscardGuard(hasEdits) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSaved = useRef(false);
+
+  useFocusEffect(useCallback(() => (hasEdits ? holdBrowserBack(goBack) : undefined), [hasEdits]));
 
   usePreventRemove(hasEdits, async ({ data }) => {
     const mayLeave =

@@ -59,6 +59,7 @@ test("a forgotten password leads to the operator's email", async () => {
   await press('Forgot password?');
   await press('Write an email');
   expect(openURL).toHaveBeenCalledWith('mailto:help@example.com');
+  await press('Close');
 });
 
 async function pickBirthDate(date) {

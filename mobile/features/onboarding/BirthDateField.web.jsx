@@ -10,7 +10,7 @@ export function BirthDateField({ label, value, onChange }) {
       value={value}
       // Keeps the year to four digits.
       max="9999-12-31"
-      className="min-h-12 rounded-lg border border-line bg-field px-3 text-[16px] text-title outline-none focus:border-accent"
+      className="min-h-12 rounded-lg border border-line bg-field px-3 font-sans text-[16px] text-title outline-none focus:border-accent"
       style={{ colorScheme: useColorScheme() }}
       onChange={(event) => onChange(event.target.value)}
     />

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   chooseFromMenu,
+  navigate,
   openAppAs,
   press,
   startServer,
@@ -66,4 +67,24 @@ test('signing out asks first, and then shows Welcome', async () => {
   await press('Sign out');
   await waitForPath('/welcome');
   expect(screen.queryByText('Your session has ended')).toBeNull();
+});
+
+test('a member whose profile is hidden is told so', async () => {
+  const hide = server.ctx.db.updateTable('members').set({ hiddenBy: 'moderator' });
+  await hide.where('id', '=', member.id).execute();
+  await openAppAs(member, '/my');
+  expect(await screen.findByText('Your profile is hidden')).toBeOnTheScreen();
+});
+
+test('signing out warns of a message that has not been sent', async () => {
+  const roomId = await member.openRoom(await server.member(), { text: 'The first one' });
+  await openAppAs(member, `/room/${roomId}`);
+  await screen.findByText('The first one');
+  network.setConnected(false);
+  await type('Message', 'Still waiting');
+  await press('Send');
+
+  await navigate('/my');
+  await press('Sign out');
+  expect(await screen.findByText(/1 message has not been sent yet/)).toBeOnTheScreen();
 });
