@@ -31,6 +31,16 @@ module.exports = {
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
+  locales: {
+    ko: {
+      ios: {
+        CFBundleDisplayName: '프로필챗',
+        NSPhotoLibraryUsageDescription: '프로필, 게시글, 채팅에 올릴 사진을 골라요.',
+        NSCameraUsageDescription: '프로필, 게시글, 채팅에 올릴 사진을 찍어요.',
+      },
+      android: { app_name: '프로필챗' },
+    },
+  },
   web: { output: 'single', favicon: './assets/images/favicon.png' },
   experiments: { baseUrl: '/app' },
   plugins: [

@@ -5,12 +5,11 @@ import { Icon, IconDisc } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-function Row({ icon, label, detail, destructive = false, children, ...props }) {
+function Row({ icon, label, detail, value, destructive = false, children, ...props }) {
   const frame = destructive ? 'border-danger-line bg-danger-fill' : 'border-transparent bg-card';
   return (
     <Touchable
-      label={label}
-      accessibilityHint={detail}
+      label={[label, detail, value].filter(Boolean).join(', ')}
       className={`flex-row items-center gap-3 rounded-2xl border px-4 py-3 ${frame}`}
       {...props}
     >
@@ -21,16 +20,16 @@ function Row({ icon, label, detail, destructive = false, children, ...props }) {
         </Text>
         {detail ? <Text variant="secondary">{detail}</Text> : null}
       </View>
+      {value ? <Text variant="secondary">{value}</Text> : null}
       {children}
     </Touchable>
   );
 }
 
 /** `detail` is a grey line under the label, and `value` a short text before the chevron. */
-export function SettingsRow({ value, ...props }) {
+export function SettingsRow(props) {
   return (
-    <Row {...(value && { accessibilityValue: { text: value } })} {...props}>
-      {value ? <Text variant="secondary">{value}</Text> : null}
+    <Row {...props}>
       <Icon name="chevron-forward" size={18} tone={props.destructive ? 'danger' : 'muted'} />
     </Row>
   );

@@ -17,25 +17,25 @@ beforeEach(async () => {
   member = await server.member({ points: 1200 });
 });
 
-const receiptsSwitch = () => screen.getByRole('switch', { name: 'Read receipts' });
+const receiptsSwitch = () => screen.getByRole('switch', { name: /^Read receipts/ });
 
 test('the read-receipts switch saves, and moves back when it cannot', async () => {
   await openAppAs(member, '/my');
-  await press('Read receipts', 'switch');
+  await press(/^Read receipts/, 'switch');
   expect(receiptsSwitch()).not.toBeChecked();
   await waitFor(async () => expect((await member.read('/me')).readReceiptsOn).toBe(false));
 
   network.setConnected(false);
-  await press('Read receipts', 'switch');
+  await press(/^Read receipts/, 'switch');
   await screen.findByText(/No connection/);
   await waitFor(() => expect(receiptsSwitch()).not.toBeChecked());
 });
 
 test('the language changes at once', async () => {
   await openAppAs(member, '/my');
-  await press('Language');
+  await press(/^Language/);
   await chooseFromMenu('한국어');
-  expect(await screen.findByRole('button', { name: '포인트 및 내역' })).toHaveTextContent(/1,200/);
+  expect(await screen.findByRole('button', { name: /^포인트 및 내역/ })).toHaveTextContent(/1,200/);
 });
 
 test('changing the password needs the current one, and keeps this device signed in', async () => {

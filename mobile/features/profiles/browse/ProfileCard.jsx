@@ -16,7 +16,7 @@ export const ProfileCard = memo(function ProfileCard({ card }) {
   return (
     <Touchable
       testID="profile-card"
-      label={[card.nickname, gender, ageBand, region].join(', ')}
+      label={[card.nickname, ageBand, region, gender].join(', ')}
       className="overflow-hidden rounded-2xl bg-card"
       onPress={() => router.navigate(`/profile/${card.id}`)}
     >
