@@ -1,11 +1,8 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
-import path from 'node:path';
 import { after, before, test } from 'node:test';
-import { promisify } from 'node:util';
-import { assertRefused, startTestServer, succeed } from '../testing/index.js';
+import { assertRefused, runCommand, startTestServer, succeed } from '../testing/index.js';
 
-const COMMAND = path.join(import.meta.dirname, '../../bin/profile-chat.js');
+const NO_KEY = import.meta.filename;
 
 let server, member;
 
@@ -15,8 +12,7 @@ before(async () => {
 });
 after(() => server.stop());
 
-const product = (...args) =>
-  promisify(execFile)(process.execPath, [COMMAND, 'product', ...args], { env: server.settings });
+const product = (...args) => runCommand(['product', ...args], server.settings);
 const verify = (client, fields) =>
   client.post('/points/verify', { store: 'local', sku: 'points_100', ...fields });
 
@@ -38,8 +34,15 @@ test('the operator changes products and prices beside a running server', async (
 });
 
 test('a mistaken product command names the mistake', async () => {
-  await assert.rejects(product('set', 'points_5', 'five', '₩100'), /POINTS must be a whole number/);
-  await assert.rejects(product('retire', 'nothing'), /There is no product "nothing"/);
+  const mistakes = [
+    [['set', 'points_5', 'five', '₩100'], /POINTS must be a whole number/],
+    [['retire', 'nothing'], /There is no product "nothing"/],
+  ];
+  for (const [args, message] of mistakes) {
+    const { status, stderr } = await product(...args);
+    assert.equal(status, 1);
+    assert.match(stderr, message);
+  }
 });
 
 test('the demo credits a local receipt once, to one member', async () => {
@@ -69,8 +72,8 @@ test('a store that is not set up is unavailable, so that its receipts are kept',
 test('a bad store setting stops the start, and is named', async () => {
   const mistakes = [
     [{ APPLE_BUNDLE_ID: 'com.example.app' }, /APPLE_KEY_FILE must be set when APPLE_BUNDLE_ID is/],
-    [{ APPLE_KEY_FILE: COMMAND }, /APPLE_KEY_FILE must name a readable file/],
-    [{ GOOGLE_KEY_FILE: `${COMMAND}.missing` }, /GOOGLE_KEY_FILE must name a readable file/],
+    [{ APPLE_KEY_FILE: NO_KEY }, /APPLE_KEY_FILE must name a readable file/],
+    [{ GOOGLE_KEY_FILE: `${NO_KEY}.missing` }, /GOOGLE_KEY_FILE must name a readable file/],
     [{ GOOGLE_API_URL: 'http://example.com' }, /GOOGLE_API_URL must be an https/],
     [{ SANDBOX_ACCOUNTS: 'tester' }, /SANDBOX_ACCOUNTS must be email addresses/],
   ];

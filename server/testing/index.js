@@ -2,3 +2,4 @@ export { PASSWORD, assertRefused, createClient, join, makeJpeg, succeed } from '
 export { runCommand, startServerProcess } from './commandLine.js';
 export { startTestServer } from './server.js';
 export { createStorage, onPostgres } from './storage.js';
+export { startServerWithStores } from './mockStores.js';
