@@ -27,9 +27,12 @@ function confirmPayment(sku) {
 }
 
 export async function currentBilling() {
-  const billing = useBilling.getState().billing ?? (await connectBilling({ confirmPayment }));
-  useBilling.setState({ billing });
-  return billing;
+  if (!useBilling.getState().billing) {
+    const connected = await connectBilling({ confirmPayment });
+    // Recovery and the shop may both be connecting; the first to finish serves both.
+    useBilling.setState(({ billing }) => ({ billing: billing ?? connected }));
+  }
+  return useBilling.getState().billing;
 }
 
 appEvents.on('signedOut', () => useBilling.setState({ billing: null }));
