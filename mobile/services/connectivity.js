@@ -38,7 +38,8 @@ async function serverAnswers() {
   const timer = setTimeout(() => controller.abort(), PROBE_TIMEOUT_MS);
   try {
     const response = await fetch(`${serverAddress()}/health`, { signal: controller.signal });
-    return response.ok;
+    // A Wi-Fi login page answers 200 to anything.
+    return (await response.json()).status === 'ok';
   } catch {
     return false;
   } finally {

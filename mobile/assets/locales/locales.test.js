@@ -8,7 +8,7 @@ import { TRANSLATIONS } from '.';
 
 const FEATURES = Object.keys(TRANSLATIONS);
 const PLURAL_ENDING = /_(zero|one|other)$/;
-const ANY_KEY = `(?:${FEATURES.join('|')})\\.[^'"\`\\s]+`;
+const KEY_START = `(?:${FEATURES.join('|')})\\.`;
 
 function flatten(tree, prefix) {
   return Object.entries(tree).flatMap(([name, value]) =>
@@ -35,8 +35,10 @@ function matcherOf(usedKey) {
 }
 
 const keys = [...textsOf('en').keys()];
-const templateKeys = capturesInSource(new RegExp(`\`((?:${FEATURES.join('|')})\\.[^\`]+)\``, 'g'));
-const quotedKeys = capturesInSource(new RegExp(`['"](${ANY_KEY})['"]`, 'g'));
+const quotedKeys = capturesInSource(new RegExp(`['"](${KEY_START}[^'"\\s]+)['"]`, 'g'));
+const templateKeys = capturesInSource(new RegExp(`\`(${KEY_START}[^\`]+)\``, 'g')).filter((key) =>
+  key.includes('${'),
+);
 const translatedKeys = capturesInSource(/\bt\(\s*'([^']+)'/g);
 
 test.each(LANGUAGES)('every %s locale file is registered', (language) => {
