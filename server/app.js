@@ -17,6 +17,7 @@ import { shop } from './points/shop.js';
 import { profiles } from './profiles/feature.js';
 import { push } from './push/feature.js';
 import { createLocalPushGateway } from './push/localGateway.js';
+import { reports } from './reports/feature.js';
 
 /**
  * A feature imports only from those before it. What it needs from a later one reaches it through
@@ -35,6 +36,7 @@ const FEATURES = [
   profiles,
   board,
   chat,
+  reports,
   deletion,
   push,
   pages,

@@ -15,6 +15,7 @@ export const MEMBER_RATES = {
   // Counted by the sender's address, since each one can make the server ask Apple.
   storeNotification: { perSecond: 5, burst: 500 },
   post: { perSecond: 1 / 60, burst: 40 },
+  report: { perSecond: 1 / 60, burst: 60 },
 };
 
 /** Attempts that involve a password, counted in the database so that all processes share them. */
@@ -39,6 +40,10 @@ export const UPLOAD_BYTES_IN_MEMORY = { total: 160 * 1024 * 1024, perMember: 40 
 export const SOCKETS_PER_MEMBER = 20;
 export const SOCKET_BUFFER_BYTES = 1024 * 1024;
 export const SOCKET_HEARTBEAT_MS = 30 * SECOND;
+
+export const REPORTERS_TO_HIDE = 3;
+export const COPIED_MESSAGES = 200;
+export const REPORT_RETENTION_MS = 90 * DAY;
 
 export const SHARED_COMMIT = { size: 500, waiting: 20_000 };
 export const JOB_BATCH_SIZE = 100;

@@ -18,8 +18,9 @@ export function saveProfile(ctx, memberId, profile) {
     if (stageOf(member) === 'age_gate') throw setupIncomplete();
     refuseIfSuspended(tx, member);
 
-    const comesBack =
-      member.hiddenBy === 'moderator' && (await changesContent(tx, member, profile));
+    if (member.hiddenBy === 'moderator' && (await changesContent(tx, member, profile))) {
+      await tx.runHook('onProfileMended', memberId);
+    }
     const { photoIds, nickname, gender, regionCode, statusMessage } = profile;
     await setPhotos(tx, { photoIds, ownerId: memberId, context: 'profile', targetId: memberId });
     tx.notify(memberId, { type: FRAME.meChanged });
@@ -32,7 +33,6 @@ export function saveProfile(ctx, memberId, profile) {
       // Set once: an edit that moved a card would repeat or skip it for someone paging the grid.
       listedAt: member.listedAt ?? tx.clock.now(),
       roomToGrow: null,
-      hiddenBy: comesBack ? null : member.hiddenBy,
     });
   });
 }

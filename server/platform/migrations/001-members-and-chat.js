@@ -1,14 +1,5 @@
 import { sql } from 'kysely';
-
-// Times are epoch milliseconds and flags are 0 or 1, which both engines store alike.
-const required = (column) => column.notNull();
-const key = (column) => column.primaryKey().notNull();
-const startsAt = (value) => (column) => column.notNull().defaultTo(value);
-const member = (column) => column.notNull().references('members.id');
-
-function index(db, table, name, columns) {
-  return db.schema.createIndex(name).on(table).columns(columns);
-}
+import { index, key, member, required, startsAt } from '../columns.js';
 
 async function createAccounts(db, text) {
   await db.schema

@@ -1,0 +1,92 @@
+import fs from 'node:fs/promises';
+import { PHOTO_SIZES, photoPath, removeFilesAfterCommit, storeFiles } from '../photos/files.js';
+import { loadPhotos, removePhotos } from '../photos/photos.js';
+import { newId } from '../platform/ids.js';
+import { anyOf, batchInsert } from '../platform/queries.js';
+
+// A photo is copied once, however many reports hold it. The copy is a photo with no owner that is
+// attached to its original's id. It is made and removed while the original's owner is locked.
+
+const insertPhotos = batchInsert('photos', {
+  id: 'text',
+  context: 'text',
+  width: 'integer',
+  height: 'integer',
+  attachedTo: 'text',
+  createdAt: 'bigint',
+});
+
+async function notYetCopied(ctx, originals) {
+  const copies = await loadPhotos(
+    ctx,
+    originals.map(({ id }) => id),
+  );
+  return originals.filter(({ id }) => copies.rowsOf(id).length === 0);
+}
+
+// Read only when its turn comes to be written, so a long chat's photos are never all in memory.
+async function* bytesOf(file) {
+  yield await fs.readFile(file);
+}
+
+function planCopy(ctx, original) {
+  const files = PHOTO_SIZES.map((size) => [size, bytesOf(photoPath(ctx, original.id, size))]);
+  return { id: newId(), original, files: Object.fromEntries(files) };
+}
+
+/** Keeps the copies that no other report has made in the meantime. */
+async function claimCopies(tx, copies) {
+  const originals = copies.map(({ original }) => original);
+  const wanted = new Set(await notYetCopied(tx, originals));
+  const rows = copies
+    .filter(({ original }) => wanted.has(original))
+    .map(({ id, original: { id: attachedTo, width, height } }) => ({
+      id,
+      context: 'report',
+      width,
+      height,
+      attachedTo,
+      createdAt: tx.clock.now(),
+    }));
+  await insertPhotos(tx, rows);
+  const spareIds = copies.filter(({ original }) => !wanted.has(original)).map(({ id }) => id);
+  await removeFilesAfterCommit(tx, spareIds);
+}
+
+/**
+ * Copies these photos in the transaction that runs `save(tx)`, and gives what that gives. `save`
+ * locks their owners. A photo that is removed before its turn is left out.
+ */
+export async function withCopiesOf(ctx, originals, save) {
+  const copies = (await notYetCopied(ctx, originals)).map((original) => planCopy(ctx, original));
+  try {
+    return await storeFiles(ctx, copies, async (tx) => {
+      const saved = await save(tx);
+      await claimCopies(tx, copies);
+      return saved;
+    });
+  } catch (error) {
+    const remaining = originals.filter(({ id }) => !error.path?.includes(id));
+    if (error.code !== 'ENOENT' || remaining.length === originals.length) throw error;
+    return withCopiesOf(ctx, remaining, save);
+  }
+}
+
+/** Lets go of a report's photos, and removes the copies that no other report holds. */
+export async function releaseCopies(tx, reportId) {
+  const released = await tx.db
+    .deleteFrom('reportPhotos')
+    .where('reportId', '=', reportId)
+    .returning('originalId')
+    .execute();
+  const originalIds = released.map(({ originalId }) => originalId);
+  const holders = tx.db
+    .selectFrom('reportPhotos')
+    .select('reportId')
+    .whereRef('originalId', '=', 'photos.attachedTo');
+  await removePhotos(tx, (photos) =>
+    photos
+      .where('attachedTo', 'in', anyOf(tx, originalIds))
+      .where((is) => is.not(is.exists(holders))),
+  );
+}

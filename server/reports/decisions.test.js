@@ -1,0 +1,232 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import fc from 'fast-check';
+import { DAY } from '../platform/limits.js';
+import { assertRefused, startTestServer, succeed } from '../testing/index.js';
+import { addModerator, report } from '../testing/reports.js';
+
+let server;
+let moderator;
+before(async () => {
+  server = await startTestServer();
+  moderator = await addModerator(server);
+});
+after(() => server.stop());
+
+const sees = async (member, path) => (await member.get(path)).status === 200;
+const daysLeft = ({ suspendedUntil }) =>
+  Math.round((Date.parse(suspendedUntil) - server.clock.now()) / DAY);
+
+async function reportByAll(reporters, ...target) {
+  const ids = [];
+  for (const reporter of reporters) ids.push(await report(reporter, ...target));
+  return ids[0];
+}
+
+test('every moderation route refuses a member', async () => {
+  const member = await server.member();
+  const routes = server.ctx.features
+    .flatMap((feature) => feature.routes ?? [])
+    .filter(({ url }) => url.startsWith('/moderation'));
+  assert.equal(routes.length, 6);
+  for (const { method, url } of routes) {
+    await assertRefused(member.call(method, url.replace(':id', 'any')), 403, 'forbidden');
+  }
+});
+
+test('underage and sexual-content reports lead the queue, then the longest wait', async () => {
+  const [author, reporter] = await server.members(2);
+  const urgentReasons = { 20: 'sexual_content', 33: 'underage' };
+  const postIds = [];
+  for (let turn = 0; turn < 35; turn += 1) {
+    postIds.push((await author.publish()).id);
+    server.clock.advance(10);
+    await report(reporter, 'post', postIds[turn], { reason: urgentReasons[turn] ?? 'harassment' });
+  }
+
+  const turns = (await moderator.queue()).map(({ targetId }) => postIds.indexOf(targetId));
+  const others = [...postIds.keys()].filter((turn) => !urgentReasons[turn]);
+  assert.deepEqual(turns, [20, 33, ...others]);
+});
+
+test("an adult moderator sees teenagers' reports, with each party's age band", async () => {
+  const birthDate = `${new Date().getFullYear() - 16}-01-01`;
+  const [subject, reporter] = await server.members(2, { birthDate });
+  await report(reporter, 'profile', subject.id);
+
+  const entry = await moderator.entryFor(subject.id);
+  assert.deepEqual(entry.subject, { id: subject.id, nickname: subject.nickname, ageBand: '14-18' });
+  assert.deepEqual(entry.reporter, { ageBand: '14-18' });
+  assert.ok(await sees(moderator, entry.preview.photos[0].url));
+  assert.ok(!(await sees(moderator, `/profiles/${subject.id}`)));
+});
+
+test('dismissing lifts the hiding, and those reporters do not count towards another', async () => {
+  const [author, ...reporters] = await server.members(7);
+  const { id } = await author.publish();
+  const [dismissed, fresh] = [reporters.slice(0, 3), reporters.slice(3)];
+
+  await moderator.decide(await reportByAll(dismissed, 'post', id), 'dismiss');
+  assert.equal(await moderator.entryFor(id), undefined);
+
+  await reportByAll([...dismissed, fresh[0], fresh[1]], 'post', id);
+  assert.ok(await sees(author, `/posts/${id}`));
+  await report(fresh[2], 'post', id);
+  assert.ok(!(await sees(author, `/posts/${id}`)));
+  assert.equal((await moderator.read(`/moderation/targets/${id}/reports`)).items.length, 9);
+});
+
+test('hiding a message or a chat photo revises the room for both, and undo restores it', async () => {
+  const [sender, victim] = await server.members(2, { points: 50 });
+  const { room, message } = await succeed(sender.sendFirst(victim, { text: 'Rude' }));
+  const photo = await sender.upload('chat');
+  await (await sender.connect()).say(room.id, { kind: 'photo', photoId: photo.id });
+  const socket = await victim.connect();
+  const shown = async () =>
+    (await victim.read(`/rooms/${room.id}/messages`)).items.map(
+      (each) => each.text ?? each.photo?.id,
+    );
+
+  const decisions = [
+    await moderator.decide(await report(victim, 'message', message.id), 'hide'),
+    await moderator.decide(await report(victim, 'photo', photo.id), 'hide'),
+  ];
+  assert.deepEqual(await shown(), [undefined, undefined]);
+  assert.ok(!(await sees(sender, photo.url)));
+  assert.equal((await socket.received('room.changed')).length, 2);
+
+  for (const decisionId of decisions) await moderator.undo(decisionId);
+  assert.deepEqual(await shown(), ['Rude', photo.id]);
+  assert.equal((await victim.read(`/rooms/${room.id}`)).revision, room.revision + 4);
+});
+
+test('a profile that a moderator hid returns by changing it, and stays back', async () => {
+  const [subject, reporter] = await server.members(2);
+  await moderator.decide(await report(reporter, 'profile', subject.id), 'hide');
+  const save = (fields) => succeed(subject.put('/me/profile', { ...subject.profile, ...fields }));
+
+  assert.equal((await save({})).hidden, true);
+  assert.equal((await save({ statusMessage: 'Mended' })).hidden, false);
+  await report(reporter, 'profile', subject.id);
+  assert.ok(await sees(reporter, `/profiles/${subject.id}`));
+});
+
+test('changing a profile does not lift the hiding of three newer reports', async () => {
+  const [subject, ...reporters] = await server.members(4);
+  await moderator.decide(await reportByAll(reporters, 'profile', subject.id), 'hide');
+  await reportByAll(reporters, 'profile', subject.id);
+
+  const me = await succeed(subject.put('/me/profile', { ...subject.profile, nickname: 'New' }));
+  assert.equal(me.hidden, true);
+});
+
+test('a suspension hides the post, stops an open socket at once, and ends by itself', async () => {
+  const [author, reporter] = await server.members(2, { points: 50 });
+  const roomId = await author.openRoom(reporter);
+  const socket = await author.connect();
+  const post = await author.publish();
+
+  await moderator.decide(await report(reporter, 'post', post.id), 'suspend', 7);
+
+  await socket.next('me.changed');
+  const me = await (await server.signIn(author)).read('/me');
+  assert.deepEqual([me.state, daysLeft(me)], ['suspended', 7]);
+  assert.equal((await socket.say(roomId, 'Hi')).error.until, me.suspendedUntil);
+  await assertRefused(author.post('/posts', { clientId: 'a', text: 'Hi' }), 403, 'suspended');
+  await report(author, 'profile', reporter.id);
+
+  server.clock.advance(7 * DAY);
+  await author.publish();
+  assert.ok(!(await sees(reporter, `/posts/${post.id}`)));
+});
+
+test("a suspension replaces a profile's automatic hiding, and undo brings that back", async () => {
+  const [subject, ...reporters] = await server.members(4);
+  const reportId = await reportByAll(reporters, 'profile', subject.id);
+  const standing = async () => {
+    const { state, suspendedUntil, hidden } = await subject.read('/me');
+    return [state, suspendedUntil, hidden];
+  };
+  const refusal = await assertRefused(moderator.resolve(reportId, 'suspend'), 400, 'invalid');
+  assert.equal(refusal.field, 'days');
+  await assertRefused(moderator.resolve(reportId, 'suspend', 3), 400, 'invalid');
+
+  const decisionId = await moderator.decide(reportId, 'suspend', null);
+  assert.deepEqual(await standing(), ['suspended', null, false]);
+
+  const other = await addModerator(server);
+  await Promise.all([other.undo(decisionId), other.undo(decisionId)]);
+  assert.deepEqual(await standing(), ['active', null, true]);
+  assert.equal((await moderator.entryFor(subject.id)).reportCount, 3);
+  const [decision] = await moderator.decisions();
+  assert.deepEqual(
+    [decision.action, decision.days, decision.moderator.id, decision.undoneBy.id],
+    ['suspend', null, moderator.id, other.id],
+  );
+  assert.ok(decision.undoneAt >= decision.createdAt);
+});
+
+test('of two moderators at once, one decides; only that one may repeat it', async () => {
+  const [author, ...reporters] = await server.members(3);
+  const other = await addModerator(server);
+  const { id } = await author.publish();
+  const [one, two] = await Promise.all(reporters.map((each) => report(each, 'post', id)));
+  const race = () => Promise.all([moderator.resolve(one, 'dismiss'), other.resolve(two, 'hide')]);
+
+  const statuses = (await race()).map(({ status }) => status);
+  assert.deepEqual(statuses.toSorted(), [204, 404]);
+  assert.deepEqual(
+    (await race()).map(({ status }) => status),
+    statuses,
+  );
+  assert.equal((await moderator.decisions()).filter(({ targetId }) => targetId === id).length, 1);
+  assert.equal(await sees(author, `/posts/${id}`), statuses[0] === 204);
+});
+
+test('a moderator cannot decide or undo their own case, or act while suspended', async () => {
+  const [accused, reporter] = [await addModerator(server), await server.member()];
+  const reportId = await report(reporter, 'profile', accused.id);
+  await assertRefused(accused.resolve(reportId, 'dismiss'), 403, 'forbidden');
+
+  const decisionId = await moderator.decide(reportId, 'hide');
+  await assertRefused(accused.post(`/moderation/decisions/${decisionId}/undo`), 403, 'forbidden');
+
+  const another = await report(moderator, 'profile', reporter.id);
+  await server.suspend(accused);
+  await assertRefused(accused.resolve(another, 'hide'), 403, 'suspended');
+});
+
+test('decisions can be undone in any order, leaving what the others decided', async () => {
+  const [reporter] = await server.members(1, { points: 5000 });
+  const verdict = fc.constantFrom(['dismiss'], ['hide'], ['suspend', 7], ['suspend', 30]);
+  const verdicts = fc.array(fc.record({ verdict, undoTurn: fc.nat() }), {
+    minLength: 2,
+    maxLength: 4,
+  });
+
+  async function undoesCleanly(steps) {
+    const subject = await server.member();
+    await reporter.openRoom(subject);
+    const standing = [];
+    for (const step of steps) {
+      const reportId = await report(reporter, 'profile', subject.id);
+      server.clock.advance(10);
+      standing.push({ ...step, id: await moderator.decide(reportId, ...step.verdict) });
+    }
+
+    standing.sort((a, b) => a.undoTurn - b.undoTurn);
+    while (standing.length > 0) {
+      await moderator.undo(standing.pop().id);
+      const me = await subject.read('/me');
+      const longest = Math.max(0, ...standing.map(({ verdict: [, days] }) => days ?? 0));
+      assert.equal(me.state === 'suspended' ? daysLeft(me) : 0, longest);
+      assert.equal(
+        me.hidden,
+        standing.some(({ verdict: [action] }) => action === 'hide'),
+      );
+      assert.equal((await moderator.entryFor(subject.id)).reportCount, 1);
+    }
+  }
+
+  await fc.assert(fc.asyncProperty(verdicts, undoesCleanly), { seed: 5, numRuns: 12 });
+});

@@ -1,0 +1,32 @@
+import { HOUR } from '../platform/limits.js';
+import { removeExpiredReports, startRetention } from './retention.js';
+import { routes } from './routes.js';
+import { endHidingOfProfile } from './standing.js';
+
+/** A report may hide the member whom it is about, and its reporter must still be able to block. */
+async function hasReported(ctx, reporterId, subjectId) {
+  const report = await ctx.db
+    .selectFrom('reports')
+    .select('id')
+    .where('reporterId', '=', reporterId)
+    .where('subjectId', '=', subjectId)
+    .limit(1)
+    .executeTakeFirst();
+  return report !== undefined;
+}
+
+export const reports = {
+  routes,
+  jobs: [{ name: 'expired-reports', everyMs: HOUR, run: removeExpiredReports }],
+  photoAccess: { report: (_ctx, viewer) => viewer.role === 'moderator' },
+  fates: {
+    reports: 'Those by or about the member go 90 days after the deletion.',
+    reportMessages: 'Go with their report.',
+    reportPhotos: 'Go with their report. A copy goes with the last report that holds it.',
+    reportQueue: 'An entry goes with the last open report on its target.',
+    decisions: 'Ids, times and the action stay, so that a suspension or a hiding can be undone.',
+  },
+  hasMet: hasReported,
+  onProfileMended: endHidingOfProfile,
+  purge: startRetention,
+};

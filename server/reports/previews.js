@@ -1,0 +1,86 @@
+import { loadPhotos } from '../photos/photos.js';
+import { isoTime } from '../platform/clock.js';
+import { COPIED_MESSAGES } from '../platform/limits.js';
+import { anyOf } from '../platform/queries.js';
+
+/** The newest of a report's copied messages before `beforeSeq`, as `{ items, hasMore }`, oldest first. */
+export async function readCopiedMessages(ctx, viewerId, reportId, beforeSeq) {
+  const found = await ctx.db
+    .selectFrom('reportMessages')
+    .selectAll()
+    .where('reportId', '=', reportId)
+    .$if(beforeSeq !== undefined, (query) => query.where('seq', '<', beforeSeq))
+    .orderBy('seq', 'desc')
+    .limit(COPIED_MESSAGES + 1)
+    .execute();
+  const messages = found.slice(0, COPIED_MESSAGES).toReversed();
+  const copies = await loadPhotos(
+    ctx,
+    messages.flatMap(({ originalPhotoId }) => originalPhotoId ?? []),
+  );
+  const items = messages.map(({ seq, senderId, kind, text, originalPhotoId, createdAt }) => ({
+    seq,
+    senderId,
+    kind,
+    text,
+    photo: copies.first(originalPhotoId, viewerId),
+    createdAt: isoTime(createdAt),
+  }));
+  return { items, hasMore: found.length > items.length };
+}
+
+/** Loads the copies of these reports' own photos; the result gives them by report. */
+async function loadCopiedPhotos(ctx, viewerId, reportIds) {
+  const held = await ctx.db
+    .selectFrom('reportPhotos')
+    .selectAll()
+    .where('reportId', 'in', anyOf(ctx, reportIds))
+    .where('position', 'is not', null)
+    .orderBy('position')
+    .execute();
+  const copies = await loadPhotos(
+    ctx,
+    held.map(({ originalId }) => originalId),
+  );
+  return (reportId) =>
+    held
+      .filter((photo) => photo.reportId === reportId)
+      .flatMap(({ originalId }) => copies.all(originalId, viewerId));
+}
+
+/** Reports as a moderator sees them: made of the copies alone, and never of what is live. */
+export async function presentReports(ctx, viewerId, reports) {
+  const photosOf = await loadCopiedPhotos(
+    ctx,
+    viewerId,
+    reports.map(({ id }) => id),
+  );
+  const presented = [];
+  for (const report of reports) {
+    const { id, targetType, targetId, reason, note, status, text } = report;
+    const chat = targetType === 'profile' ? await readCopiedMessages(ctx, viewerId, id) : null;
+    presented.push({
+      id,
+      targetType,
+      targetId,
+      reason,
+      urgent: Boolean(report.urgent),
+      note,
+      status,
+      reporter: { ageBand: report.reporterAgeBand },
+      subject: {
+        id: report.subjectId,
+        nickname: report.subjectNickname,
+        ageBand: report.subjectAgeBand,
+      },
+      preview: {
+        text,
+        photos: photosOf(id),
+        messages: chat?.items ?? [],
+        hasEarlierMessages: chat?.hasMore ?? false,
+      },
+      createdAt: isoTime(report.createdAt),
+    });
+  }
+  return presented;
+}

@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import { REPORT_REASONS, REPORT_TARGET_TYPES, SUSPENSION_DAYS } from '../../contract/choices.js';
+import { TEXT_RULES } from '../../contract/limits.js';
+import { pageQuery } from '../platform/paging.js';
+import { id, idParams, optionalParam, text } from '../platform/schemas.js';
+import { decide, undoDecision } from './decisions.js';
+import { fileReport } from './filing.js';
+import { listDecisions, listQueue, listReportsOn } from './lists.js';
+import { readCopiedMessages } from './previews.js';
+
+const verdict = z
+  .object({
+    action: z.enum(['dismiss', 'hide', 'suspend']),
+    days: z.literal(SUSPENSION_DAYS).optional(),
+  })
+  // A forgotten field must not suspend anybody for good.
+  .refine(({ action, days }) => action !== 'suspend' || days !== undefined, {
+    path: ['days'],
+    error: 'must be 7, 30, or null for a permanent suspension',
+  });
+
+const moderationRoutes = [
+  {
+    method: 'GET',
+    url: '/moderation/reports',
+    summary: 'The queue: one entry for each reported target, urgent ones first, then the oldest',
+    query: pageQuery,
+    handle: (ctx, { me, query }) => listQueue(ctx, me.id, query.cursor),
+  },
+  {
+    method: 'GET',
+    url: '/moderation/targets/:id/reports',
+    summary: 'Every report on one target, open or closed, newest first',
+    params: idParams,
+    query: pageQuery,
+    handle: (ctx, { me, params, query }) => listReportsOn(ctx, me.id, params.id, query.cursor),
+  },
+  {
+    method: 'GET',
+    url: '/moderation/reports/:id/messages',
+    summary: "The messages in a report's copy before a seq, or the newest; oldest first",
+    params: idParams,
+    query: z.object({ before: optionalParam(z.coerce.number().pipe(z.int32())) }),
+    handle: (ctx, { me, params, query }) => readCopiedMessages(ctx, me.id, params.id, query.before),
+  },
+  {
+    method: 'POST',
+    url: '/moderation/reports/:id/resolve',
+    summary: "Decide every open report on this report's target",
+    status: 204,
+    params: idParams,
+    body: verdict,
+    handle: (ctx, { me, params, body: { action, days } }) =>
+      decide(ctx, me.id, params.id, { action, days: action === 'suspend' ? days : null }),
+  },
+  {
+    method: 'GET',
+    url: '/moderation/decisions',
+    summary: 'Past decisions, newest first',
+    query: pageQuery,
+    handle: (ctx, { me, query }) => listDecisions(ctx, me.id, query.cursor),
+  },
+  {
+    method: 'POST',
+    url: '/moderation/decisions/:id/undo',
+    summary: 'Take back a decision and return its reports to the queue',
+    status: 204,
+    params: idParams,
+    handle: (ctx, { me, params }) => undoDecision(ctx, me.id, params.id),
+  },
+];
+
+export const routes = [
+  {
+    method: 'POST',
+    url: '/reports',
+    summary: 'Report a profile, post, photo or message; a repeat gives the same id',
+    status: 201,
+    rate: 'report',
+    body: z.object({
+      targetType: z.enum(REPORT_TARGET_TYPES),
+      targetId: id,
+      reason: z.enum(REPORT_REASONS),
+      note: text(TEXT_RULES.reportNote).nullish(),
+    }),
+    handle: async (ctx, { me, body }) => ({ id: await fileReport(ctx, me, body) }),
+  },
+  ...moderationRoutes.map((route) => ({ ...route, access: 'moderator' })),
+];

@@ -1,0 +1,40 @@
+import { succeed } from './clients.js';
+
+export const sendReport = (reporter, targetType, targetId, fields) =>
+  reporter.post('/reports', { targetType, targetId, reason: 'spam', ...fields });
+
+/** Files a report that must be taken, and gives its id. */
+export const report = async (...args) => (await succeed(sendReport(...args))).id;
+
+async function readAll(client, path) {
+  const items = [];
+  let cursor = '';
+  do {
+    const page = await client.read(`${path}?cursor=${cursor}`);
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return items;
+}
+
+/** A client for a new moderator, with the console's calls. */
+export async function addModerator(server) {
+  const client = await server.member({ role: 'moderator' });
+  const queue = () => readAll(client, '/moderation/reports');
+  const decisions = () => readAll(client, '/moderation/decisions');
+  const resolve = (reportId, action, days) =>
+    client.post(`/moderation/reports/${reportId}/resolve`, { action, days });
+  return {
+    ...client,
+    queue,
+    decisions,
+    resolve,
+    entryFor: async (targetId) => (await queue()).find((entry) => entry.targetId === targetId),
+    /** Makes a decision that must be taken, and gives its id. */
+    async decide(...verdict) {
+      await succeed(resolve(...verdict));
+      return (await client.read('/moderation/decisions')).items[0].id;
+    },
+    undo: (decisionId) => succeed(client.post(`/moderation/decisions/${decisionId}/undo`)),
+  };
+}
