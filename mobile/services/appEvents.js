@@ -9,6 +9,7 @@ const listenersByEvent = new Map();
  *   memberBlocked    { memberId }
  *   memberUnblocked  { memberId }
  *   profileSaved     { memberId }            the signed-in member's own profile
+ *   postPublished    { post }                by the signed-in member
  */
 export const appEvents = {
   /** Gives a function that stops listening. */

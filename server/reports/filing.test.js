@@ -163,8 +163,10 @@ test('a report on a partner keeps the last 200 messages, and a repeat adds newer
   const { preview } = await moderator.entryFor(sender.id);
   assert.deepEqual([seqRange(preview.messages), preview.hasEarlierMessages], [[12, 211], true]);
   assert.equal(await statusOf(moderator, preview.messages.at(-1).photo.url), 200);
-  const earlier = await moderator.read(`/moderation/reports/${id}/messages?before=12`);
-  assert.deepEqual([seqRange(earlier.items), earlier.hasMore], [[11, 11], false]);
+  const first = await moderator.read(`/moderation/reports/${id}/messages`);
+  assert.deepEqual([seqRange(first.items), first.hasMore], [[11, 210], true]);
+  const rest = await moderator.read(`/moderation/reports/${id}/messages?after=210`);
+  assert.deepEqual([seqRange(rest.items), rest.hasMore], [[211, 211], false]);
 });
 
 test('blocking the victim is no escape from a report', async () => {

@@ -3,17 +3,21 @@ import { isoTime } from '../platform/clock.js';
 import { COPIED_MESSAGES } from '../platform/limits.js';
 import { anyOf } from '../platform/queries.js';
 
-/** The newest of a report's copied messages before `beforeSeq`, as `{ items, hasMore }`, oldest first. */
-export async function readCopiedMessages(ctx, viewerId, reportId, beforeSeq) {
+/**
+ * A report's copied messages after `afterSeq`, or without it the newest, as `{ items, hasMore }`.
+ * The items are oldest first.
+ */
+export async function readCopiedMessages(ctx, viewerId, reportId, afterSeq) {
+  const forwards = afterSeq !== undefined;
   const found = await ctx.db
     .selectFrom('reportMessages')
     .selectAll()
     .where('reportId', '=', reportId)
-    .$if(beforeSeq !== undefined, (query) => query.where('seq', '<', beforeSeq))
-    .orderBy('seq', 'desc')
+    .$if(forwards, (query) => query.where('seq', '>', afterSeq))
+    .orderBy('seq', forwards ? 'asc' : 'desc')
     .limit(COPIED_MESSAGES + 1)
     .execute();
-  const messages = found.slice(0, COPIED_MESSAGES).toReversed();
+  const messages = found.slice(0, COPIED_MESSAGES).sort((one, other) => one.seq - other.seq);
   const copies = await loadPhotos(
     ctx,
     messages.flatMap(({ originalPhotoId }) => originalPhotoId ?? []),

@@ -38,10 +38,11 @@ const moderationRoutes = [
   {
     method: 'GET',
     url: '/moderation/reports/:id/messages',
-    summary: "The messages in a report's copy before a seq, or the newest; oldest first",
+    summary: "The messages in a report's copy, from its start or after a seq",
     params: idParams,
-    query: z.object({ before: optionalParam(z.coerce.number().pipe(z.int32())) }),
-    handle: (ctx, { me, params, query }) => readCopiedMessages(ctx, me.id, params.id, query.before),
+    query: z.object({ after: optionalParam(z.coerce.number().pipe(z.int32())) }),
+    handle: (ctx, { me, params, query }) =>
+      readCopiedMessages(ctx, me.id, params.id, query.after ?? 0),
   },
   {
     method: 'POST',

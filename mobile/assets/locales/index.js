@@ -1,6 +1,9 @@
 /** One line a feature. Its name here is the first part of its keys. */
 export const TRANSLATIONS = {
   blocks: { en: require('./en/blocks.json'), ko: require('./ko/blocks.json') },
+  board: { en: require('./en/board.json'), ko: require('./ko/board.json') },
+  reports: { en: require('./en/reports.json'), ko: require('./ko/reports.json') },
+  moderation: { en: require('./en/moderation.json'), ko: require('./ko/moderation.json') },
   chat: { en: require('./en/chat.json'), ko: require('./ko/chat.json') },
   common: { en: require('./en/common.json'), ko: require('./ko/common.json') },
   account: { en: require('./en/account.json'), ko: require('./ko/account.json') },

@@ -1,34 +1,34 @@
 import { useFocusEffect, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { i18n } from '../../services/i18n';
 import { goBack } from '../Header';
 import { confirm } from '../overlays/Dialog';
 import { holdBrowserBack } from './holdBrowserBack';
+
+export function confirmDiscard() {
+  return confirm({
+    icon: 'create-outline',
+    destructive: true,
+    title: i18n.t('account.discard.title'),
+    message: i18n.t('account.discard.message'),
+    confirmLabel: i18n.t('account.discard.confirm'),
+    cancelLabel: i18n.t('account.discard.keep'),
+  });
+}
 
 /**
  * While `hasEdits`, asks before the screen is left by any way back. Gives a function that leaves
  * without asking, for after a save.
  */
 export function useDiscardGuard(hasEdits) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isSaved = useRef(false);
 
   useFocusEffect(useCallback(() => (hasEdits ? holdBrowserBack(goBack) : undefined), [hasEdits]));
 
   usePreventRemove(hasEdits, async ({ data }) => {
-    const mayLeave =
-      isSaved.current ||
-      (await confirm({
-        icon: 'create-outline',
-        destructive: true,
-        title: t('account.discard.title'),
-        message: t('account.discard.message'),
-        confirmLabel: t('account.discard.confirm'),
-        cancelLabel: t('account.discard.keep'),
-      }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   return function leaveSaved() {

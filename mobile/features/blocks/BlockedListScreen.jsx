@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { BackHeader } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
 import { Avatar } from '../../components/photos/Avatar';
 import { Screen } from '../../components/Screen';
@@ -12,6 +13,7 @@ import { api } from '../../services/api';
 import { appEvents } from '../../services/appEvents';
 import { createPagedStore } from '../../services/pagedStore';
 import { nameOf } from '../chat/wording';
+import { report } from '../reports/report';
 import { unblockMember } from './blockMember';
 
 const useBlockedMembers = createPagedStore((cursor) => api.get('/blocks', { cursor }));
@@ -54,6 +56,11 @@ function BlockedRow({ member }) {
           {name}
         </Text>
       </View>
+      <IconButton
+        icon="flag-outline"
+        label={t('reports.reportNamed', { name })}
+        onPress={() => report({ member, isBlocked: true })}
+      />
       <Button
         compact
         variant="tinted"

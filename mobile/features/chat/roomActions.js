@@ -5,6 +5,7 @@ import { errorText } from '../../services/errorText';
 import { haptics } from '../../services/haptics';
 import { i18n } from '../../services/i18n';
 import { blockMember, unblockMember } from '../blocks/blockMember';
+import { report } from '../reports/report';
 import { currentChat } from './chatSession';
 import { nameOf } from './wording';
 
@@ -51,6 +52,11 @@ export async function showRoomMenu(room, { onGone } = {}) {
         label: i18n.t('chat.actions.leave'),
         icon: 'exit-outline',
         onPress: () => leave(room),
+      },
+      {
+        label: i18n.t('reports.report'),
+        icon: 'flag-outline',
+        onPress: () => report({ member: room.partner, isBlocked: room.blocked === 'by_me' }),
       },
       blockAction(room),
     ],

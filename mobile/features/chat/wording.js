@@ -16,6 +16,8 @@ function dayName(time, format) {
 
 export const separatorDate = (time) => dayName(time, 'chat.dates.withWeekday');
 
+export const dayAndTime = (time) => `${dayName(time, 'chat.dates.short')} ${clockTime(time)}`;
+
 export function rowTime(time) {
   return dayjs(time).isSame(dayjs(), 'day') ? clockTime(time) : dayName(time, 'chat.dates.short');
 }

@@ -1,23 +1,16 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { TabHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { SettingsGroup, SettingsRow } from '../../components/SettingsRow';
 import { StandingNotices } from '../session/StandingNotices';
-import { useSession } from '../session/useSession';
+import { useFreshMe } from '../session/useFreshMe';
 import { MyProfileCard } from './MyProfileCard';
 import { LanguageRow, LegalRows, ReadReceiptsRow, SignOutRow } from './SettingRows';
 
 export function MyScreen() {
   const { t } = useTranslation();
-  const { me, refreshMe } = useSession();
-  // A suspension ends, and a birthday comes, without any word from the server.
-  useFocusEffect(
-    useCallback(() => {
-      refreshMe();
-    }, [refreshMe]),
-  );
+  const me = useFreshMe();
   if (!me) return null;
 
   return (
@@ -30,6 +23,13 @@ export function MyScreen() {
         value={t('settings.balance', { count: me.pointBalance })}
         onPress={() => router.navigate('/shop')}
       />
+      {me.role === 'moderator' ? (
+        <SettingsRow
+          icon="shield-checkmark-outline"
+          label={t('moderation.title')}
+          onPress={() => router.navigate('/moderation')}
+        />
+      ) : null}
       <SettingsGroup title={t('settings.groups.chat')}>
         <ReadReceiptsRow />
         <SettingsRow

@@ -1,8 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { showMessageMenu } from '../../reports/reportMessage';
 import { clockTime } from '../wording';
 import { PhotoContent } from './PhotoContent';
 import { UndeliveredActions } from './UndeliveredActions';
@@ -39,11 +40,14 @@ export const Bubble = memo(function Bubble({ message, time, status, partnerName 
   const sender = isOwn ? t('chat.you') : partnerName;
   const content = standIn ?? message.text ?? t('chat.photo');
   const spoken = [`${sender}: ${content}`, clockTime(time), statusText].filter(Boolean).join(', ');
+  const openMenu = isOwn || standIn ? undefined : () => showMessageMenu(message);
 
   return (
     <View className={`py-1 ${isOwn ? 'items-end' : 'items-start'}`}>
-      <View
+      <Pressable
         testID="bubble"
+        tabIndex={-1}
+        onLongPress={openMenu}
         role="group"
         aria-label={spoken}
         // A photo is a control of its own, which a screen reader must be able to reach.
@@ -51,7 +55,7 @@ export const Bubble = memo(function Bubble({ message, time, status, partnerName 
         className={`max-w-[85%] rounded-[18px] ${look.frame} ${showsPhoto ? 'p-1' : 'px-3 pb-1.5 pt-2'}`}
       >
         {showsPhoto ? (
-          <PhotoContent message={message} label={spoken} />
+          <PhotoContent message={message} label={spoken} onReportMenu={openMenu} />
         ) : (
           <Text tone={look.text} className={standIn ? 'italic' : ''}>
             {content}
@@ -72,7 +76,7 @@ export const Bubble = memo(function Bubble({ message, time, status, partnerName 
             </>
           ) : null}
         </View>
-      </View>
+      </Pressable>
       {isUndelivered ? <UndeliveredActions entry={message} /> : null}
     </View>
   );

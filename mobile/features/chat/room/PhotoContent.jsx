@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Photo } from '../../../components/photos/Photo';
 import { showPhotoViewer } from '../../../components/photos/PhotoViewer';
 import { Touchable } from '../../../components/Touchable';
+import { reportChatPhotoAction } from '../../reports/reportMessage';
 
 const WIDTH = 220;
 const HEIGHT = { min: 120, max: 290 };
@@ -13,7 +14,8 @@ function boxFor({ width, height }) {
   return { width: WIDTH, height: Math.min(Math.max(fitted, HEIGHT.min), HEIGHT.max) };
 }
 
-export function PhotoContent({ message, label }) {
+/** Only a partner's photo has `onReportMenu`. */
+export function PhotoContent({ message, label, onReportMenu }) {
   const { photo, localPhoto, status, progress = 0, uploadedPhoto } = message;
   const frame = { className: 'max-w-full rounded-[14px]', style: boxFor(photo ?? localPhoto) };
 
@@ -25,8 +27,14 @@ export function PhotoContent({ message, label }) {
       </View>
     );
   }
+
+  function view() {
+    const action = onReportMenu && reportChatPhotoAction(message);
+    showPhotoViewer({ photos: [photo], private: true, action });
+  }
+
   return (
-    <Touchable label={label} onPress={() => showPhotoViewer({ photos: [photo], private: true })}>
+    <Touchable label={label} onPress={view} onLongPress={onReportMenu}>
       <Photo private photo={photo} {...frame} />
     </Touchable>
   );

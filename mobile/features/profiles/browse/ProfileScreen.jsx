@@ -6,7 +6,8 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { EmptyView, ErrorView, LoadingView } from '../../../components/StateViews';
 import { errorText } from '../../../services/errorText';
-import { MessageAction, SafetyActions } from './ProfileActions';
+import { SafetyActions } from '../../reports/SafetyActions';
+import { MessageAction } from './MessageAction';
 import { ProfileSummary } from './ProfileSummary';
 import { useProfile } from './useProfile';
 
@@ -35,7 +36,7 @@ export function ProfileScreen() {
           </Notice>
         ) : null}
         <ProfileSummary profile={profile}>
-          <SafetyActions profile={profile} />
+          <SafetyActions member={profile} />
         </ProfileSummary>
       </>
     );

@@ -5,6 +5,7 @@ import { FactRow } from '../../../components/FactRow';
 import { Carousel } from '../../../components/photos/Carousel';
 import { showPhotoViewer } from '../../../components/photos/PhotoViewer';
 import { Text } from '../../../components/Text';
+import { reportPhotoAction } from '../../reports/report';
 
 /** A member's photos, name, status line and facts. `children` end the card. */
 export function ProfileSummary({ profile, children }) {
@@ -18,7 +19,9 @@ export function ProfileSummary({ profile, children }) {
         <Carousel
           photos={photos}
           className="aspect-square"
-          onPressPhoto={(index) => showPhotoViewer({ photos, index })}
+          onPressPhoto={(index) =>
+            showPhotoViewer({ photos, index, action: reportPhotoAction(profile) })
+          }
         />
       ) : null}
       <View className="gap-3 p-4">

@@ -1,11 +1,7 @@
-import { useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { FIRST_MESSAGE_COST } from '../../../../contract/limits';
 import { Button } from '../../../components/Button';
-import { CardFooter } from '../../../components/Card';
-import { goBack } from '../../../components/Header';
 import { Text } from '../../../components/Text';
-import { blockMember } from '../../blocks/blockMember';
 import { openConversation } from '../../chat/openConversation';
 
 /** Says what a message costs only once the server has said whether the pair has a room. */
@@ -27,28 +23,5 @@ export function MessageAction({ profile, isWhole }) {
         onPress={() => openConversation({ recipient: profile })}
       />
     </>
-  );
-}
-
-export function SafetyActions({ profile }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  async function block() {
-    const isBlocked = await blockMember(profile);
-    if (isBlocked && navigation.isFocused()) goBack();
-  }
-
-  return (
-    <CardFooter>
-      <Button
-        compact
-        variant="secondary"
-        icon="ban"
-        label={t('profiles.block')}
-        className="grow"
-        onPress={block}
-      />
-    </CardFooter>
   );
 }

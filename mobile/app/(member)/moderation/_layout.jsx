@@ -1,0 +1,1 @@
+export { ModeratorsOnly as default } from '../../../features/moderation/ModeratorsOnly';

@@ -1,0 +1,1 @@
+export { ChatCopyScreen as default } from '../../../../features/moderation/ChatCopyScreen';

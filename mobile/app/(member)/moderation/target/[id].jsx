@@ -1,0 +1,1 @@
+export { TargetReportsScreen as default } from '../../../../features/moderation/TargetReportsScreen';

@@ -1,0 +1,1 @@
+export { WritePostScreen as default } from '../../features/board/WritePostScreen';

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar } from '../../components/photos/Avatar';
+import { Photo } from '../../components/photos/Photo';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { dayAndTime } from '../chat/wording';
+
+const LONE_PHOTO_RATIO = { min: 1, max: 2 };
+
+export function Byline({ post: { author, createdAt } }) {
+  // Draws the time again when the language changes.
+  useTranslation();
+  return (
+    <View className="flex-row items-center gap-3">
+      <Avatar photo={author.photo} size={44} />
+      <View className="flex-1">
+        <Text variant="strong" numberOfLines={1}>
+          {author.nickname}
+        </Text>
+        <Text variant="caption">{dayAndTime(createdAt)}</Text>
+      </View>
+    </View>
+  );
+}
+
+/** Photos go two to a row, under a first one that takes a whole row when their number is odd. */
+function boxOf(photos, index) {
+  if (photos.length === 1) {
+    const { min, max } = LONE_PHOTO_RATIO;
+    const ratio = photos[0].width / photos[0].height;
+    return { isWide: true, aspectRatio: Math.min(Math.max(ratio, min), max) };
+  }
+  const isWide = index === 0 && photos.length % 2 === 1;
+  return { isWide, aspectRatio: isWide ? 2 : 1 };
+}
+
+/** With `onPressPhoto`, which gets an index, each photo is a button. */
+export function PostPhotos({ photos, onPressPhoto }) {
+  const { t } = useTranslation();
+  if (photos.length === 0) return null;
+
+  function drawPhoto(photo, index) {
+    const { isWide, aspectRatio } = boxOf(photos, index);
+    const size = isWide ? 'full' : 'thumb';
+    const picture = (
+      <Photo photo={photo} size={size} className="rounded-xl" style={{ aspectRatio }} />
+    );
+    return (
+      <View key={photo.id} className={`p-0.5 ${isWide ? 'w-full' : 'w-1/2'}`}>
+        {onPressPhoto ? (
+          <Touchable
+            label={t('common.photoPosition', { position: index + 1, total: photos.length })}
+            onPress={() => onPressPhoto(index)}
+          >
+            {picture}
+          </Touchable>
+        ) : (
+          picture
+        )}
+      </View>
+    );
+  }
+
+  return <View className="-m-0.5 flex-row flex-wrap">{photos.map(drawPhoto)}</View>;
+}

@@ -1,0 +1,112 @@
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card, CardFooter } from '../../components/Card';
+import { BackHeader, goBack } from '../../components/Header';
+import { showPhotoViewer } from '../../components/photos/PhotoViewer';
+import { Screen } from '../../components/Screen';
+import { EmptyView, ErrorView, LoadingView } from '../../components/StateViews';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { openConversation } from '../chat/openConversation';
+import { reportPhotoAction } from '../reports/report';
+import { SafetyActions } from '../reports/SafetyActions';
+import { useSession } from '../session/useSession';
+import { Byline, PostPhotos } from './PostParts';
+import { deletePost } from './posts';
+import { usePost } from './usePost';
+
+export function PostScreen() {
+  const { id } = useLocalSearchParams();
+  // A link to another post may reuse this screen, which must then forget the first.
+  return <PostDetail key={id} postId={id} />;
+}
+
+function PostDetail({ postId }) {
+  const { t } = useTranslation();
+  const { post, error, reload } = usePost(postId);
+  const isOwn = useSession(({ me }) => me?.id === post?.author.id);
+
+  function content() {
+    if (post) return <WholePost post={post} isOwn={isOwn} />;
+    if (post === undefined) {
+      return error ? <ErrorView error={error} onRetry={reload} /> : <LoadingView />;
+    }
+    return (
+      <EmptyView
+        icon="newspaper-outline"
+        title={t('board.goneTitle')}
+        message={t('board.goneMessage')}
+        action={{ label: t('board.goBack'), variant: 'secondary', onPress: goBack }}
+      />
+    );
+  }
+
+  const talk = () => openConversation({ recipient: post.author, post });
+  return (
+    <Screen
+      scroll
+      width="narrow"
+      header={<BackHeader title={t('board.postTitle')} />}
+      footer={
+        post && !isOwn ? <Button icon="chatbubble" label={t('board.talk')} onPress={talk} /> : null
+      }
+    >
+      {content()}
+    </Screen>
+  );
+}
+
+function WholePost({ post, isOwn }) {
+  const { t } = useTranslation();
+  const { id, author, text, photos } = post;
+  const viewPhoto = (index) =>
+    showPhotoViewer({ photos, index, action: isOwn ? null : reportPhotoAction(author) });
+
+  return (
+    <Card flush>
+      <View className="gap-3 p-4">
+        {isOwn ? (
+          <Byline post={post} />
+        ) : (
+          <Touchable
+            label={`${author.nickname}, ${t('chat.viewProfile')}`}
+            onPress={() => router.navigate(`/profile/${author.id}`)}
+          >
+            <Byline post={post} />
+          </Touchable>
+        )}
+        {text ? <Text>{text}</Text> : null}
+        <PostPhotos photos={photos} onPressPhoto={viewPhoto} />
+      </View>
+      {isOwn ? (
+        <DeleteAction post={post} />
+      ) : (
+        <SafetyActions member={author} targetType="post" targetId={id} />
+      )}
+    </Card>
+  );
+}
+
+function DeleteAction({ post }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  async function deleteAndLeave() {
+    if ((await deletePost(post)) && navigation.isFocused()) goBack();
+  }
+
+  return (
+    <CardFooter>
+      <Button
+        compact
+        variant="dangerTinted"
+        icon="trash-outline"
+        label={t('board.delete.action')}
+        className="grow"
+        onPress={deleteAndLeave}
+      />
+    </CardFooter>
+  );
+}

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { TEXT_RULES } from '../../../contract/limits';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { BackHeader } from '../../components/Header';
+import { useDiscardGuard } from '../../components/navigation/useDiscardGuard';
+import { Notice } from '../../components/Notice';
+import { showToast } from '../../components/overlays/Toast';
+import { Screen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { haptics } from '../../services/haptics';
+import { PhotoTiles } from '../photos/PhotoTiles';
+import { StandingNotices } from '../session/StandingNotices';
+import { useFreshMe } from '../session/useFreshMe';
+import { usePostForm } from './usePostForm';
+
+export function WritePostScreen() {
+  const { t } = useTranslation();
+  const me = useFreshMe();
+  const form = usePostForm({ onPublished });
+  const leaveSaved = useDiscardGuard(form.isChanged);
+
+  function onPublished() {
+    haptics.success();
+    showToast(t('board.published'));
+    leaveSaved();
+  }
+
+  const footer = (
+    <>
+      {form.errors.form ? <Notice tone="danger" message={form.errors.form} /> : null}
+      <Button
+        label={t('board.publish')}
+        busy={form.isBusy}
+        disabled={me?.state === 'suspended' || form.photos.resizing > 0}
+        onPress={form.submit}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      scroll
+      width="narrow"
+      header={<BackHeader title={t('board.writeTitle')} />}
+      footer={footer}
+    >
+      <StandingNotices />
+      {form.wasOvertaken ? (
+        <Notice
+          tone="warning"
+          title={t('board.overtakenTitle')}
+          message={t('board.overtakenMessage')}
+        />
+      ) : null}
+      <Card className="gap-4">
+        <TextField
+          multiline
+          label={t('board.field')}
+          placeholder={t('board.placeholder')}
+          rule={TEXT_RULES.post}
+          readOnly={form.isBusy}
+          {...form.textField}
+        />
+        <PhotoTiles photos={form.photos} />
+      </Card>
+    </Screen>
+  );
+}

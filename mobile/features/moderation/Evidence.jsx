@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Photo } from '../../components/photos/Photo';
+import { showPhotoViewer } from '../../components/photos/PhotoViewer';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { dayAndTime } from '../chat/wording';
+
+const MESSAGES_ON_CARD = 3;
+
+/** The copy that a report kept. */
+export function Evidence({ report: { id, subject, preview } }) {
+  const { t } = useTranslation();
+  const { text, photos, messages } = preview;
+  const isEmpty = !text && photos.length === 0 && messages.length === 0;
+  const openChat = () =>
+    router.navigate({ pathname: '/moderation/chat/[id]', params: { id, subjectId: subject.id } });
+
+  return (
+    <View className="gap-2 rounded-xl bg-field p-3">
+      {isEmpty ? <Text variant="secondary">{t('moderation.nothingCopied')}</Text> : null}
+      {text ? <Text>{text}</Text> : null}
+      <CopiedPhotos photos={photos} />
+      {messages.slice(-MESSAGES_ON_CARD).map((message) => (
+        <CopiedMessage key={message.seq} message={message} subjectId={subject.id} lines={3} />
+      ))}
+      {messages.length > 0 ? (
+        <Button compact variant="ghost" label={t('moderation.readChat')} onPress={openChat} />
+      ) : null}
+    </View>
+  );
+}
+
+function CopiedPhotos({ photos }) {
+  const { t } = useTranslation();
+  if (photos.length === 0) return null;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {photos.map((photo, index) => (
+        <Touchable
+          key={photo.id}
+          label={t('common.photoPosition', { position: index + 1, total: photos.length })}
+          onPress={() => showPhotoViewer({ photos, index, private: true })}
+        >
+          <Photo private photo={photo} className="h-24 w-24 rounded-lg" />
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+/** The reported member's messages are at the left, as the reporter saw them. */
+export function CopiedMessage({ message, subjectId, lines }) {
+  const { t } = useTranslation();
+  const { senderId, kind, text, photo, createdAt } = message;
+  const isSubjects = senderId === subjectId;
+  const sender = t(isSubjects ? 'moderation.subject' : 'moderation.reporter');
+  const side = isSubjects ? 'self-start rounded-tl bg-card' : 'self-end rounded-tr bg-chosen';
+  return (
+    <View className={`max-w-[85%] gap-1 rounded-[18px] border border-line px-3 py-2 ${side}`}>
+      <Text variant="caption">{`${sender} · ${dayAndTime(createdAt)}`}</Text>
+      {photo ? (
+        <CopiedPhotos photos={[photo]} />
+      ) : (
+        <Text numberOfLines={lines}>{kind === 'photo' ? t('chat.photoRemoved') : text}</Text>
+      )}
+    </View>
+  );
+}

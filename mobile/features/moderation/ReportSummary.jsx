@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { IconDisc } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { dayAndTime } from '../chat/wording';
+import { Evidence } from './Evidence';
+import { subjectNameOf } from './verdicts';
+
+const TARGET_ICONS = {
+  profile: 'person',
+  post: 'newspaper',
+  photo: 'image',
+  message: 'chatbubble',
+};
+
+export function CardHeading({ icon, tone, title, detail }) {
+  return (
+    <View className="flex-row items-center gap-3">
+      <IconDisc name={icon} tone={tone} />
+      <View className="flex-1">
+        <Text role="heading" variant="strong" tone={tone === 'danger' ? 'danger' : 'title'}>
+          {title}
+        </Text>
+        <Text variant="caption">{detail}</Text>
+      </View>
+    </View>
+  );
+}
+
+function Fact({ label, text }) {
+  return (
+    <View className="flex-row gap-3">
+      <Text variant="secondary" className="w-1/3">
+        {label}
+      </Text>
+      <Text variant="secondary" tone="title" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** Why, about whom and by whom, then the evidence. `tag` joins the line under the reason. */
+export function ReportSummary({ report, tag }) {
+  const { t } = useTranslation();
+  const { targetType, reason, urgent, note, subject, reporter, createdAt } = report;
+  const ageOf = ({ ageBand }) =>
+    ageBand && t('moderation.age', { band: t(`common.ageBands.${ageBand}`) });
+  const line = (...parts) => parts.filter(Boolean).join(' · ');
+  return (
+    <>
+      <CardHeading
+        icon={TARGET_ICONS[targetType]}
+        tone={urgent ? 'danger' : 'accent'}
+        title={t(`reports.reasons.${reason}`)}
+        detail={line(t(`moderation.targets.${targetType}`), dayAndTime(createdAt), tag)}
+      />
+      <View className="gap-1">
+        <Fact label={t('moderation.subject')} text={line(subjectNameOf(report), ageOf(subject))} />
+        <Fact label={t('moderation.reporter')} text={ageOf(reporter)} />
+        {note ? <Fact label={t('moderation.note')} text={note} /> : null}
+      </View>
+      <Evidence report={report} />
+    </>
+  );
+}
+
+export function AllReportsButton({ targetId }) {
+  const { t } = useTranslation();
+  return (
+    <Button
+      compact
+      variant="ghost"
+      label={t('moderation.allReports')}
+      className="-my-2"
+      onPress={() => router.navigate(`/moderation/target/${targetId}`)}
+    />
+  );
+}

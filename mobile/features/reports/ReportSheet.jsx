@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { REPORT_REASONS } from '../../../contract/choices';
+import { TEXT_RULES } from '../../../contract/limits';
+import { checkText } from '../../../contract/text';
+import { Button } from '../../components/Button';
+import { ChoiceTile } from '../../components/ChoiceTile';
+import { IconDisc } from '../../components/Icon';
+import { confirmDiscard } from '../../components/navigation/useDiscardGuard';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/overlays/Sheet';
+import { Text } from '../../components/Text';
+import { FieldError, TextField } from '../../components/TextField';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useForm } from '../../hooks/useForm';
+import { api } from '../../services/api';
+import { textProblemText } from '../../services/errorText';
+import { haptics } from '../../services/haptics';
+
+const NOTE_RULE = TEXT_RULES.reportNote;
+
+/** Closes with true when the member takes up the offer to block `name`. */
+export function ReportSheet({ targetType, targetId, name, offersBlock, close }) {
+  const { t } = useTranslation();
+  const [isReceived, setReceived] = useState(false);
+  const form = useForm({
+    initialValues: { reason: null, note: '' },
+    check: ({ reason, note }) => ({
+      reason: !reason && t('reports.reasonMissing'),
+      note: textProblemText(checkText(note, NOTE_RULE).problem, NOTE_RULE),
+    }),
+    async send(values) {
+      await api.post('/reports', { targetType, targetId, ...values });
+      haptics.success();
+      setReceived(true);
+    },
+  });
+
+  async function dismiss() {
+    const losesNote = !isReceived && form.values.note.trim() !== '';
+    if (!losesNote || (await confirmDiscard())) close(false);
+  }
+
+  return (
+    <Sheet title={t(`reports.titles.${targetType}`)} onClose={dismiss}>
+      {isReceived ? (
+        <Receipt name={name} offersBlock={offersBlock} close={close} />
+      ) : (
+        <ReportForm form={form} targetType={targetType} name={name} />
+      )}
+    </Sheet>
+  );
+}
+
+function ReportForm({ form, targetType, name }) {
+  const { t } = useTranslation();
+  const question = t('reports.question');
+  return (
+    <>
+      <View className="gap-2">
+        <Text variant="label">{question}</Text>
+        <View role="radiogroup" aria-label={question} className="flex-row flex-wrap gap-2">
+          {REPORT_REASONS.map((reason) => (
+            <ChoiceTile
+              key={reason}
+              label={t(`reports.reasons.${reason}`)}
+              selected={form.values.reason === reason}
+              className="grow basis-[45%]"
+              onPress={() => form.setValue('reason', reason)}
+            />
+          ))}
+        </View>
+        <FieldError text={form.errors.reason} />
+      </View>
+      <TextField multiline label={t('reports.note')} rule={NOTE_RULE} {...form.textField('note')} />
+      <Text variant="secondary">
+        {t(targetType === 'profile' ? 'reports.sharesChat' : 'reports.sharesCopy', { name })}
+      </Text>
+      {form.errors.form ? <Notice tone="danger" message={form.errors.form} /> : null}
+      <Button label={t('reports.submit')} busy={form.isBusy} onPress={form.submit} />
+    </>
+  );
+}
+
+function Receipt({ name, offersBlock, close }) {
+  const { t } = useTranslation();
+  useAnnouncement(t('reports.received'));
+  return (
+    <>
+      <View className="items-center gap-2 py-2">
+        <IconDisc name="checkmark" size={56} tone="success" />
+        <Text variant="section" className="text-center">
+          {t('reports.received')}
+        </Text>
+        <Text className="text-center">
+          {t(offersBlock ? 'reports.thanksAndOffer' : 'reports.thanks')}
+        </Text>
+      </View>
+      {offersBlock ? (
+        <Button
+          variant="dangerTinted"
+          icon="ban"
+          label={t('reports.blockToo', { name })}
+          onPress={() => close(true)}
+        />
+      ) : null}
+      <Button variant="secondary" label={t('reports.done')} onPress={() => close(false)} />
+    </>
+  );
+}
