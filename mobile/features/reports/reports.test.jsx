@@ -1,0 +1,53 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { openAppAs, press, startServer, type } from '../../testing/app';
+import { network } from '../../testing/doubles/network';
+
+let server;
+let reporter;
+let subject;
+
+beforeEach(async () => {
+  server = await startServer();
+  [reporter, subject] = await server.members(2, { points: 50 });
+});
+
+test('a report that cannot be sent keeps its reason and note', async () => {
+  await openAppAs(reporter, `/profile/${subject.id}`);
+  await press('Report');
+  await press('Underage', 'radio');
+  await type('Note (optional)', '가'.repeat(301));
+  await press('Submit');
+  await screen.findByText('Use at most 300 characters.');
+
+  let isDown = true;
+  network.intercept(({ path }, send) =>
+    isDown && path === '/reports' ? Promise.reject(new Error()) : send(),
+  );
+  await type('Note (optional)', 'Says they are 12');
+  await press('Submit');
+  await screen.findByText('No connection. Check your network and try again.');
+
+  isDown = false;
+  await press('Submit');
+  await screen.findByText('Report received');
+  expect(await server.rows('reports')).toMatchObject([
+    { targetId: subject.id, reason: 'underage', note: 'Says they are 12' },
+  ]);
+});
+
+test("a long press on a partner's message reports that message", async () => {
+  const { body } = await subject.sendFirst(reporter, { text: 'Rude words' });
+  await openAppAs(reporter, `/room/${body.room.id}`);
+  const bubble = await screen.findByTestId('bubble');
+  await act(async () => {
+    fireEvent(bubble, 'longPress');
+  });
+  await press('Report message');
+  await press('Harassment', 'radio');
+  await press('Submit');
+
+  await screen.findByRole('button', { name: `Block ${subject.nickname}` });
+  expect(await server.rows('reports')).toMatchObject([
+    { targetType: 'message', targetId: body.message.id },
+  ]);
+});
