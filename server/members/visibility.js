@@ -18,13 +18,15 @@ export function visibilityRule({ viewerId, viewerBirthDate, now, adultsBornBy })
   const hasNotBlocked = (blockerId, blockedId) =>
     sql`(select 1 from blocks where "blockerId" = ${blockerId} and "blockedId" = ${blockedId}) is null`;
 
-  return sql`(members."listedAt" is not null and (members.id = ${viewerId} or (
+  // PostgreSQL does not look inside a CASE. As plain conditions it would guess that almost nobody
+  // passes them, and test and sort every member instead of reading one page in index order.
+  return sql`(members."listedAt" is not null and case when members.id = ${viewerId} then true else
     members."hiddenBy" is null
     and members."suspendedUntil" <= ${now}
     and ${isAdult(sql`members."birthDate"`)} = ${isAdult(viewerBirthDate)}
     and ${hasNotBlocked(viewerId, sql`members.id`)}
     and ${hasNotBlocked(sql`members.id`, viewerId)}
-  )))`;
+  end)`;
 }
 
 export function visibleTo(ctx, viewer) {
