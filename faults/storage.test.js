@@ -5,6 +5,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
 import { CLOSE_CODE } from '../contract/events.js';
+import { PROGRAM } from '../server/testing/commandLine.js';
 import { assertRefused, createClient, join, makeJpeg } from '../server/testing/index.js';
 import { afterTest, assertCleanCheck, storageFor } from '../server/testing/operating.js';
 import { startLoad, until } from './load.js';
@@ -82,6 +83,20 @@ test('a full disk refuses writes, serves reads, and recovers once there is room'
 
   await load.more('rooms');
   await load.finish();
+  await assertStopsCleanly(server);
+  await assertCleanCheck(env);
+});
+
+test('a log that cannot be written does not stop the server', async (t) => {
+  const env = await storageFor(t);
+  // Passes on the first line, which gives the address, and then stops reading.
+  const program = ['bash', '-c', 'exec "$@" > >(head -n 1)', 'bash', ...PROGRAM];
+  const server = await processFor(t, env, { command: 'serve', program });
+
+  const member = await join(server.url);
+
+  assert.equal(await member.balance(), 0);
+  assert.equal(server.lines.length, 1);
   await assertStopsCleanly(server);
   await assertCleanCheck(env);
 });

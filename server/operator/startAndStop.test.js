@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
+import { sql } from 'kysely';
 import { CLOSE_CODE } from '../../contract/events.js';
 import { SQLITE_FILE } from '../platform/dialects.js';
 import { join, onPostgres, startServerProcess } from '../testing/index.js';
@@ -70,6 +71,18 @@ test('a command leaves nothing behind where no server has been', async (t) => {
 test('SQLite takes one server', { skip: onPostgres && 'PostgreSQL takes many' }, async (t) => {
   const { settings } = await serverFor(t, { mode: 'production' });
   await assertCommandFails(['serve'], { ...settings, PORT: '0' }, /Another server is using/);
+});
+
+test('PostgreSQL must hold UTF-8', { skip: !onPostgres && 'SQLite always does' }, async (t) => {
+  const { ctx, settings } = await serverFor(t);
+  const name = `${new URL(settings.DATABASE_URL).pathname.slice(1)}_ascii`;
+  await sql`create database ${sql.id(name)} template template0 encoding 'SQL_ASCII' locale 'C'`.execute(
+    ctx.db,
+  );
+  afterTest(t, () => sql`drop database ${sql.id(name)} with (force)`.execute(ctx.db));
+
+  const env = { ...settings, DATABASE_URL: `${settings.DATABASE_URL}_ascii` };
+  await assertCommandFails(['serve'], env, /its encoding is SQL_ASCII, and must be UTF8/);
 });
 
 test('on SIGTERM every message that was stored is acknowledged before the close', async (t) => {

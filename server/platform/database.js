@@ -49,6 +49,9 @@ export async function connectDatabase(config, log) {
   let db;
   try {
     db = new Kysely({ dialect: dialect.connect(config, log) });
+    const encoding = await dialect.encodingOf(db);
+    // Any other would refuse Korean text, or cut a preview in the middle of a character.
+    if (encoding !== 'UTF8') throw new Error(`its encoding is ${encoding}, and must be UTF8`);
     return { db, dialect, applied: await appliedMigrations(db) };
   } catch (error) {
     await db?.destroy();

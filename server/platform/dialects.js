@@ -18,6 +18,7 @@ import pg from 'pg';
 //   rowsOf(json, columns)     a JSON array of objects as a table
 //   valuesOf(json)            a JSON array of strings as the right side of `in`
 //   lock(query, table)        holds the selected rows until the transaction ends
+//   encodingOf(db)            the name of the database's character encoding
 //   isOutage(error)           whether the same work may succeed later
 //   scrubDeletedRows(db)      removes deleted rows' bytes from the files, where that is possible
 
@@ -66,6 +67,7 @@ const sqlite = {
     });
   },
   textType: 'text',
+  encodingOf: async () => 'UTF8',
   rowsOf(json, columns) {
     const fields = Object.keys(columns).map(
       (name) => sql`value ->> ${sql.lit(name)} as ${sql.id(name)}`,
@@ -129,6 +131,7 @@ const postgres = {
   name: 'postgres',
   connect: (config, log) => new PostgresDialect({ pool: openPostgresPool(config, log) }),
   textType: sql`text collate "C"`,
+  encodingOf: async (db) => (await sql`show server_encoding`.execute(db)).rows[0].server_encoding,
   rowsOf(json, columns) {
     const fields = Object.entries(columns).map(
       ([name, type]) => sql`${sql.id(name)} ${sql.raw(type)}`,

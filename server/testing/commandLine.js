@@ -3,7 +3,10 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-const PROGRAM = [process.execPath, path.join(import.meta.dirname, '../../bin/profile-chat.js')];
+export const PROGRAM = [
+  process.execPath,
+  path.join(import.meta.dirname, '../../bin/profile-chat.js'),
+];
 const SERVER_URL = /http:\/\/127\.0\.0\.1:\d+/;
 
 // The child sees only the given settings, so a developer's own DATABASE_URL is never touched.
