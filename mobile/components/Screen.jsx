@@ -31,6 +31,7 @@ export function Screen({
   scroll = false,
   width = 'regular',
   ground = 'page',
+  showsOffline = true,
   children,
 }) {
   const insets = useSafeAreaInsets();
@@ -42,7 +43,7 @@ export function Screen({
     >
       <View className="w-full flex-1 self-center" style={{ maxWidth: CONTENT_WIDTH[width] }}>
         {header}
-        <OfflineBanner />
+        {showsOffline ? <OfflineBanner /> : null}
         <Body
           homeBarHeight={insets.bottom}
           footer={

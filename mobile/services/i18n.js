@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import dayjs from 'dayjs';
-import 'dayjs/locale/ko';
+import koreanDates from 'dayjs/locale/ko';
 import localizedFormat from 'dayjs/plugin/localizedFormat';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
@@ -25,6 +25,8 @@ function resourcesFor(language) {
 export const i18n = createInstance();
 
 dayjs.extend(localizedFormat);
+// By name, because the web build drops an import that is there only for its side effect.
+dayjs.locale(koreanDates, null, true);
 i18n.on('languageChanged', (language) => dayjs.locale(language));
 
 i18n.use(initReactI18next).init({

@@ -5,7 +5,7 @@ import { backoffMs } from './backoff.js';
  * One session's socket, which replaces itself whenever it closes or falls silent.
  * `connect()` gives a new WebSocket. It does nothing until `wake()`.
  */
-export function createSocket({ connect, timing, onOpen, onFrame, onSessionEnded }) {
+export function createSocket({ connect, timing, onOpen, onFrame, onUnreachable, onSessionEnded }) {
   let wire = null;
   let isOpen = false;
   let awaitingAnswer = false;
@@ -52,6 +52,7 @@ export function createSocket({ connect, timing, onOpen, onFrame, onSessionEnded 
   }
 
   function redialLater() {
+    if (!isOpen) onUnreachable();
     hangUp();
     failures += 1;
     schedule(dial, backoffMs(failures, timing));

@@ -41,7 +41,7 @@ export function ComposeForm({ header, draft, recipient, post, edit, send }) {
 
   const footer = (
     <>
-      {obstacle ? <Obstacle obstacle={obstacle} me={me} /> : <SendProblem draft={draft} />}
+      {obstacle ? null : <SendProblem draft={draft} />}
       <Button
         icon="send"
         label={t('chat.compose.send', { cost: FIRST_MESSAGE_COST })}
@@ -55,6 +55,7 @@ export function ComposeForm({ header, draft, recipient, post, edit, send }) {
   return (
     <Screen scroll header={header} footer={footer}>
       <RecipientCard recipient={recipient} post={post} />
+      {obstacle ? <Obstacle obstacle={obstacle} me={me} /> : null}
       <TextField
         multiline
         label={t('chat.compose.field')}

@@ -25,6 +25,8 @@ export function createChat(options) {
     timing,
     onOpen: catchUp,
     onFrame: (frame) => frameHandlers[frame.type]?.(frame),
+    // Finds out whether the server is away, and keeps up slowly where only sockets are shut out.
+    onUnreachable: fetchWhatIsShown,
     onSessionEnded: host.sessionEnded,
   });
   const rooms = createRooms({ api, memberId, timing });
@@ -73,20 +75,25 @@ export function createChat(options) {
     settleIfOwn(message);
   }
 
+  function fetchWhatIsShown() {
+    roomList.reload();
+    histories.openRoomIds().forEach(rooms.refresh);
+  }
+
   function catchUp() {
     host.connected();
     outbox.resumeOnNewConnection();
     receipts.startAgain();
-    roomList.reload();
-    histories.openRoomIds().forEach(rooms.refresh);
+    fetchWhatIsShown();
   }
 
   const frameHandlers = {
     [FRAME.messageAck]({ type, ...stored }) {
       const entry = outbox.entryOf(stored.clientId);
       if (!entry) return;
-      const { kind, text = null, uploadedPhoto: photo = null } = entry;
-      receive({ ...stored, senderId: memberId, kind, text, photo, hidden: false });
+      // The local photo is still on screen, and stays there while the server's copy loads.
+      const { kind, text = null, uploadedPhoto: photo = null, localPhoto } = entry;
+      receive({ ...stored, senderId: memberId, kind, text, photo, localPhoto, hidden: false });
     },
     [FRAME.messageNew]({ message }) {
       receive(message);
@@ -137,7 +144,6 @@ export function createChat(options) {
     start(device) {
       setNetwork(device.hasNetwork);
       setForeground(device.inForeground);
-      // Not left to the socket's opening: the list must show where sockets cannot get through.
       roomList.reload();
       return outbox.restore();
     },

@@ -3,12 +3,12 @@ import { FRAME } from '../../../../contract/events.js';
 /** Tells the server what the member has seen: only the room on screen, in the foreground. */
 export function createReceipts({ socket, rooms, histories }) {
   const lastSentSeqOf = new Map();
-  let shownRoomId = null;
+  let shown = null;
   let inForeground = true;
 
   function sendIfDue() {
-    const room = rooms.roomOf(shownRoomId);
-    const history = histories.historyOf(shownRoomId);
+    const room = rooms.roomOf(shown?.roomId);
+    const history = histories.historyOf(shown?.roomId);
     if (!inForeground || !room?.unreadCount || history?.status !== 'ready') return;
     const newest = history.messages.at(-1);
     const showsEverything = newest && history.syncedSeq >= room.lastSeq;
@@ -25,10 +25,12 @@ export function createReceipts({ socket, rooms, histories }) {
   return {
     /** Gives the function to call when the room is no longer on screen. */
     show(roomId) {
-      shownRoomId = roomId;
+      // Two screens of one room may come and go in either order.
+      const showing = { roomId };
+      shown = showing;
       sendIfDue();
       return () => {
-        if (shownRoomId === roomId) shownRoomId = null;
+        if (shown === showing) shown = null;
       };
     },
 

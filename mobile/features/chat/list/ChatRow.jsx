@@ -29,12 +29,12 @@ export const ChatRow = memo(function ChatRow({ room, isOpen, onOpen }) {
   const time = rowTime(room.lastMessageAt);
   const spoken = [
     name,
-    room.favorite && t('chat.favorite'),
-    isUnread && t('chat.unread', { unread: room.unreadCount }),
-    preview,
     time,
+    preview,
+    isUnread && t('chat.unread', { unread: room.unreadCount }),
+    room.favorite && t('chat.favorite'),
   ];
-  const fill = isUnread || isOpen ? 'bg-chosen' : 'bg-card';
+  const closedFrame = isUnread ? 'border-accent/30 bg-chosen' : 'border-transparent bg-card';
 
   return (
     <Touchable
@@ -43,7 +43,7 @@ export const ChatRow = memo(function ChatRow({ room, isOpen, onOpen }) {
       aria-current={isOpen}
       accessibilityActions={[{ name: 'longpress', label: t('chat.menu') }]}
       onAccessibilityAction={() => showRoomMenu(room)}
-      className={`flex-row items-center gap-3 rounded-2xl border p-3.5 web:select-none ${fill} ${isOpen ? 'border-accent' : 'border-transparent'}`}
+      className={`flex-row items-center gap-3 rounded-2xl border p-3.5 web:select-none ${isOpen ? 'border-accent bg-disc/60' : closedFrame}`}
       onPress={() => onOpen(room.id)}
       onLongPress={() => showRoomMenu(room)}
     >

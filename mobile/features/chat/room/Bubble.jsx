@@ -49,8 +49,8 @@ export const Bubble = memo(function Bubble({ message, time, status, partnerName 
         tabIndex={-1}
         onLongPress={openMenu}
         role="group"
-        aria-label={spoken}
         // A photo is a control of its own, which a screen reader must be able to reach.
+        aria-label={showsPhoto ? undefined : spoken}
         accessible={!showsPhoto}
         className={`max-w-[85%] rounded-[18px] ${look.frame} ${showsPhoto ? 'p-1' : 'px-3 pb-1.5 pt-2'}`}
       >

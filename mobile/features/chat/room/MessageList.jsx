@@ -41,7 +41,6 @@ export function MessageList({ rows, history, partnerName, onLoadOlder }) {
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderRow}
-        ListHeaderComponent={<OlderMessages history={history} onRetry={onLoadOlder} />}
         maintainVisibleContentPosition={FROM_THE_BOTTOM}
         onStartReached={history.error ? undefined : onLoadOlder}
         onStartReachedThreshold={SCREENS_TO_FETCH_AHEAD}
@@ -49,22 +48,25 @@ export function MessageList({ rows, history, partnerName, onLoadOlder }) {
         contentContainerStyle={PADDING}
         {...listProps}
       />
+      <OlderMessages history={history} onRetry={onLoadOlder} />
       {isAway ? <JumpButton hasNews={hasNews} onPress={jumpToNewest} /> : null}
     </View>
   );
 }
 
-/** Always as tall, so that nothing moves when loading starts or ends. */
-function OlderMessages({ history: { hasOlder, error, status }, onRetry }) {
+/**
+ * Floats over the list. As its header, it would leave room for an older row whose height is
+ * still a guess, and the list would then hold that one in place instead of the one being read.
+ */
+function OlderMessages({ history: { hasOlder, loadingOlder, error, status }, onRetry }) {
   const { t } = useTranslation();
-  const isWaiting = hasOlder ? !error : status === 'loading';
   return (
-    <View className="h-14 items-center justify-center">
-      {isWaiting ? <LoadingView compact /> : null}
+    <View pointerEvents="box-none" className="absolute inset-x-0 top-1 items-center">
+      {loadingOlder || status === 'loading' ? <LoadingView compact /> : null}
       {hasOlder && error ? (
         <Button
           compact
-          variant="ghost"
+          variant="secondary"
           icon="refresh"
           label={t('chat.loadOlder')}
           onPress={onRetry}

@@ -17,16 +17,6 @@ function boxFor({ width, height }) {
 /** Only a partner's photo has `onReportMenu`. */
 export function PhotoContent({ message, label, onReportMenu }) {
   const { photo, localPhoto, status, progress = 0, uploadedPhoto } = message;
-  const frame = { className: 'max-w-full rounded-[14px]', style: boxFor(photo ?? localPhoto) };
-
-  if (!photo) {
-    return (
-      <View>
-        <Photo private localUri={localPhoto.uri} label={label} {...frame} />
-        {status === 'sending' ? <UploadProgress share={uploadedPhoto ? 1 : progress} /> : null}
-      </View>
-    );
-  }
 
   function view() {
     const action = onReportMenu && reportChatPhotoAction(message);
@@ -34,9 +24,18 @@ export function PhotoContent({ message, label, onReportMenu }) {
   }
 
   return (
-    <Touchable label={label} onPress={view} onLongPress={onReportMenu}>
-      <Photo private photo={photo} {...frame} />
-    </Touchable>
+    <View>
+      <Touchable label={label} disabled={!photo} onPress={view} onLongPress={onReportMenu}>
+        <Photo
+          private
+          photo={photo}
+          localUri={localPhoto?.uri}
+          className="max-w-full rounded-[14px]"
+          style={boxFor(photo ?? localPhoto)}
+        />
+      </Touchable>
+      {status === 'sending' ? <UploadProgress share={uploadedPhoto ? 1 : progress} /> : null}
+    </View>
   );
 }
 

@@ -28,6 +28,7 @@ export function Room({ roomId, isBesideList, onClose }) {
     <Screen
       ground="chatPage"
       width="wide"
+      showsOffline={!isBesideList}
       header={<RoomHeader room={room} isBesideList={isBesideList} onClose={onClose} />}
       footer={<RoomFooter room={room} />}
     >

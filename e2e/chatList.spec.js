@@ -1,0 +1,161 @@
+import { cardOf } from './support/grid.js';
+import {
+  bubble,
+  bubbles,
+  button,
+  chatRow,
+  chatRows,
+  composer,
+  dialog,
+  expect,
+  field,
+  labelsInOrder,
+  longPress,
+  openRoomWith,
+  openTab,
+  pairInRoom,
+  shownText,
+  signIn,
+  test,
+} from './support/index.js';
+
+const namesInOrder = async (page) =>
+  (await labelsInOrder(chatRows(page))).map((label) => label.split(',')[0]);
+
+async function writtenToBy(server, recipient, nicknames) {
+  const senders = await Promise.all(
+    nicknames.map((nickname) => server.member({ nickname, points: 50 })),
+  );
+  for (const sender of senders) sender.roomId = await sender.openRoom(recipient);
+  return senders;
+}
+
+test('Acceptance check 9: Favorite pinning', async ({ page, server }) => {
+  const mina = await server.member();
+  const [oldest, middle] = await writtenToBy(server, mina, ['Oldest', 'Middle', 'Newest']);
+  await signIn(page, mina);
+  await openTab(page, 'Chats');
+  await expect.poll(() => namesInOrder(page)).toEqual(['Newest', 'Middle', 'Oldest']);
+
+  await longPress(page, chatRow(page, oldest));
+  await button(dialog(page), 'Favorite').click();
+  await expect.poll(() => namesInOrder(page)).toEqual(['Oldest', 'Newest', 'Middle']);
+
+  await test.step('a room that was left comes back with its next message', async () => {
+    await longPress(page, chatRow(page, middle));
+    await button(dialog(page), 'Leave').click();
+    await button(page.getByRole('dialog', { name: 'Leave this chat?' }), 'Leave').click();
+    await expect.poll(() => namesInOrder(page)).toEqual(['Oldest', 'Newest']);
+    await (await middle.connect()).say(middle.roomId, 'Come back');
+    await expect.poll(() => namesInOrder(page)).toEqual(['Oldest', 'Middle', 'Newest']);
+    await expect(page.getByRole('tab', { name: 'Chats, 3 unread' })).toBeVisible();
+  });
+});
+
+test('Acceptance check 10: Blocking', async ({ page, server, openAs }) => {
+  const { mina, joon, roomId } = await pairInRoom(server);
+  const joonsSocket = await joon.connect();
+  await joonsSocket.say(roomId, 'Unwelcome');
+  const joonsPage = await openAs(joon);
+  await openRoomWith(joonsPage, mina);
+  await signIn(page, mina);
+  const joonsCard = cardOf(page, joon);
+  await expect(joonsCard).toBeVisible();
+  await openRoomWith(page, joon);
+  await expect(bubbles(page)).toHaveCount(2);
+
+  await button(page, 'Chat menu').click();
+  await button(dialog(page), 'Block').click();
+  await button(page, 'Block and keep chat').click();
+
+  await expect(shownText(joonsPage, 'You can no longer send messages')).toBeVisible();
+  await expect(composer(joonsPage)).toHaveCount(0);
+  await expect(bubbles(joonsPage)).toHaveText([/Unwelcome/]);
+  expect((await joonsSocket.say(roomId, 'Anyway')).error.code).toBe('blocked');
+  await expect(bubbles(page)).toHaveText([/Hello/]);
+  await button(page, 'Back').click();
+  await expect(chatRow(page, joon)).toContainText('Blocked');
+  await openTab(page, 'Profiles');
+  await expect(joonsCard).toHaveCount(0);
+
+  await test.step('unblocking from settings restores everything', async () => {
+    await openTab(page, 'My');
+    await page.getByRole('button', { name: /^Blocked/ }).click();
+    await button(page, 'Unblock Joon').click();
+    await button(dialog(page), 'Unblock').click();
+    await expect(shownText(page, 'Nobody is blocked')).toBeVisible();
+    await expect(composer(joonsPage)).toBeVisible();
+    await expect(bubbles(joonsPage)).toHaveCount(2);
+  });
+
+  await test.step('blocking from a row can take the room out of the list', async () => {
+    await button(page, 'Back').click();
+    await openTab(page, 'Chats');
+    await longPress(page, chatRow(page, joon));
+    await button(dialog(page), 'Block').click();
+    await button(page, 'Block and remove chat').click();
+    await expect(shownText(page, 'Start from a profile or post')).toBeVisible();
+  });
+});
+
+test('search and the badge cover the rooms beyond the first page', async ({ page, server }) => {
+  const mina = await server.member();
+  const others = Array.from({ length: 61 }, (_, index) => `Other ${index}`);
+  await writtenToBy(server, mina, ['Seo하늘', ...others]);
+  await signIn(page, mina);
+  await page.getByRole('tab', { name: 'Chats, 62 unread' }).click();
+
+  await button(page, 'Search chats').click();
+  await field(page, 'Search by nickname').fill(' sEO하 '.normalize('NFD'));
+  await expect.poll(() => namesInOrder(page)).toEqual(['Seo하늘']);
+  await chatRows(page).click();
+  await expect(bubble(page, 'Hello')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('tab', { name: 'Chats, 61 unread' })).toBeVisible();
+
+  await field(page, 'Search by nickname').fill('nobody');
+  await expect(shownText(page, 'No chats match')).toBeVisible();
+});
+
+test('with the server away, chats show from the cache under "Offline"', async ({
+  page,
+  server,
+}) => {
+  const { mina, joon } = await pairInRoom(server);
+  await signIn(page, mina);
+  await openRoomWith(page, joon);
+  await expect(bubble(page, 'Hello')).toBeVisible();
+  await composer(page).fill('A draft');
+  await button(page, 'Back').click();
+
+  await server.pause();
+  await expect(shownText(page, /^Offline$/)).toBeVisible();
+  await chatRow(page, joon).click();
+  await expect(bubble(page, 'Hello')).toBeVisible();
+  await expect(composer(page)).toHaveValue('A draft');
+  await button(page, 'Send').click();
+
+  await server.resume();
+  await expect(bubble(page, 'A draft')).toContainText('Sent');
+  await expect(shownText(page, /^Offline$/)).toHaveCount(0);
+});
+
+test('in a wide window the list stands beside the open room', async ({ page, server }) => {
+  const { mina, joon } = await pairInRoom(server);
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await signIn(page, joon);
+  await openRoomWith(page, mina);
+  await expect(bubble(page, 'Hello')).toBeVisible();
+  await expect(chatRow(page, mina)).toHaveAttribute('aria-current', 'true');
+  await expect(page.getByRole('tab', { name: 'Chats', exact: true })).toBeVisible();
+});
+
+test('in Korean, times are written the Korean way', async ({ page, server }) => {
+  const { mina, joon } = await pairInRoom(server);
+  await signIn(page, mina);
+  await openTab(page, 'My');
+  await page.getByRole('button', { name: /^Language/ }).click();
+  await dialog(page).getByText('한국어').click();
+  await openTab(page, '채팅');
+  await expect(chatRow(page, joon)).toContainText(/오[전후] \d+:\d\d/);
+});

@@ -1,0 +1,155 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Directory, Paths } from 'expo-file-system';
+import { AccessibilityInfo, AppState } from 'react-native';
+import { chooseFromMenu, openAppAs, press, signIn, startServer, type } from '../../testing/app';
+import { makePicture, picker } from '../../testing/doubles/imagePicker';
+import { network } from '../../testing/doubles/network';
+import { useSession } from '../session/useSession';
+import { countUnsentMessages } from './chatSession';
+import * as wording from './wording';
+
+const appStateListeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+const setAppState = (state) => act(async () => appStateListeners.forEach((hear) => hear(state)));
+const findBubble = (label) => screen.findByLabelText(label);
+const keptKeys = async () => (await AsyncStorage.getAllKeys()).filter((key) => /^outbox/.test(key));
+
+async function minaInRoom() {
+  const server = await startServer();
+  const mina = await server.member({ nickname: 'Mina' });
+  const joon = await server.member({ nickname: 'Joon', points: 50 });
+  const roomId = await joon.openRoom(mina);
+  const joonsSocket = await joon.connect();
+  await openAppAs(mina, `/room/${roomId}`);
+  await joonsSocket.next('receipt.update');
+  const stored = async () =>
+    (await joon.read(`/rooms/${roomId}/messages`)).items.map(({ text, kind }) => text ?? kind);
+  return { server, mina, joon, roomId, joonsSocket, stored };
+}
+
+async function say(text) {
+  await type('Message', text);
+  await press('Send');
+}
+
+async function sendPhoto() {
+  picker.willChoose(await makePicture());
+  await press('Add a photo');
+  await chooseFromMenu('Choose from gallery');
+  await findBubble(/^You: Photo/);
+}
+
+test('typing redraws no bubbles, and a new message redraws no other', async () => {
+  const { roomId, joonsSocket } = await minaInRoom();
+  await joonsSocket.say(roomId, 'Second');
+  await findBubble(/^Joon: Second/);
+  await joonsSocket.next('receipt.update');
+  // Every drawing of a bubble asks for its time.
+  const drawings = jest.spyOn(wording, 'clockTime');
+
+  for (const text of ['안', '안녕', '안녕하']) await type('Message', text);
+  expect(drawings).not.toHaveBeenCalled();
+
+  const { createdAt } = await joonsSocket.say(roomId, 'Third');
+  await findBubble(/^Joon: Third/);
+  expect(new Set(drawings.mock.calls.flat())).toEqual(new Set([createdAt]));
+});
+
+test('the last syllable does not return after Send', async () => {
+  const { stored } = await minaInRoom();
+  await type('Message', '안녕하세요');
+  const stoppedClock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+  const sendButton = screen.getByRole('button', { name: 'Send' });
+  act(() => {
+    fireEvent.press(sendButton);
+    fireEvent.press(sendButton);
+  });
+  fireEvent.changeText(screen.getByLabelText('Message'), '요');
+  stoppedClock.mockRestore();
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  await findBubble(/^You: 안녕하세요, .*Sent$/);
+  expect(await stored()).toEqual(['Hello', '안녕하세요']);
+});
+
+test('a message is announced, and not marked read while the phone is locked', async () => {
+  const { mina, roomId, joonsSocket } = await minaInRoom();
+  await setAppState('background');
+  await joonsSocket.say(roomId, 'Are you there?');
+  await findBubble(/^Joon: Are you there/);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('New message from Joon');
+  // A receipt would have gone out on the same socket before this.
+  await say('From the outbox');
+  await findBubble(/^You: From the outbox, .*Sent$/);
+  expect((await mina.read(`/rooms/${roomId}`)).unreadCount).toBe(1);
+
+  await setAppState('active');
+  expect((await joonsSocket.next('receipt.update')).lastReadSeq).toBe(3);
+});
+
+test('an unsent photo is in private storage until its ack', async () => {
+  const { mina, stored } = await minaInRoom();
+  const unsentFiles = () => new Directory(Paths.document, 'outbox', mina.id).list();
+  act(() => network.setConnected(false));
+  await sendPhoto();
+  expect([unsentFiles().length, Paths.cache.list().length]).toEqual([1, 0]);
+
+  act(() => network.setConnected(true));
+  await waitFor(() => expect(unsentFiles()).toEqual([]));
+  expect([await stored(), await keptKeys()]).toEqual([['Hello', 'photo'], []]);
+});
+
+test('an expired session keeps the outbox for that member alone', async () => {
+  const { server, mina } = await minaInRoom();
+  act(() => network.setConnected(false));
+  await sendPhoto();
+  await say('Kept');
+  server.clock.advance(31 * 24 * 60 * 60 * 1000);
+  act(() => network.setConnected(true));
+  await waitFor(() => expect(useSession.getState().farewell).toBe('expired'));
+
+  await signIn(await server.member());
+  expect([(await keptKeys()).length, countUnsentMessages()]).toEqual([2, 0]);
+  await signIn(mina);
+  await waitFor(async () => expect(await keptKeys()).toEqual([]));
+  const texts = (await server.rows('messages')).sort((one, other) => one.seq - other.seq);
+  expect(texts.map(({ text, kind }) => text ?? kind)).toEqual(['Hello', 'photo', 'Kept']);
+});
+
+test('signing out counts the unsent messages and leaves none of them on the phone', async () => {
+  const { mina } = await minaInRoom();
+  act(() => network.setConnected(false));
+  await sendPhoto();
+  await say('Never sent');
+  expect(countUnsentMessages()).toBe(2);
+
+  await act(async () => useSession.getState().signOut());
+  await waitFor(async () => expect(await keptKeys()).toEqual([]));
+  expect(new Directory(Paths.document, 'outbox', mina.id).exists).toBe(false);
+});
+
+test('a suspension refuses the queued message and closes the composer, with its date', async () => {
+  const { server, mina, stored } = await minaInRoom();
+  act(() => network.setConnected(false));
+  await say('Too late');
+  await server.suspend(mina, Date.parse('2099-03-15T12:00:00Z'));
+  act(() => network.setConnected(true));
+
+  await findBubble(/^You: Too late, .*Not sent$/);
+  await waitFor(() => expect(screen.getAllByText(/until March 1\d, 2099/)).toHaveLength(2));
+  expect(screen.queryByLabelText('Message')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  await press('Remove');
+  expect([screen.queryByText('Too late'), await stored()]).toEqual([null, ['Hello']]);
+});
+
+test('a hidden message keeps its place and shows none of its text', async () => {
+  const { server } = await minaInRoom();
+  act(() => network.setConnected(false));
+  await server.ctx.db.updateTable('messages').set({ hidden: 1 }).execute();
+  await server.ctx.db.updateTable('rooms').set({ revision: 1 }).execute();
+  act(() => network.setConnected(true));
+
+  await screen.findByText('This message was hidden');
+  expect(screen.queryByText('Hello')).toBeNull();
+});
