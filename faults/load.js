@@ -7,7 +7,7 @@ import { afterTest } from '../server/testing/operating.js';
 
 const PATIENCE_MS = 120_000;
 const POLL_MS = 25;
-const MESSAGES_PER_ROOM = 10;
+const MESSAGES_PER_ROOM = 40;
 const PRODUCT = { sku: 'points_100', points: 100 };
 
 /** Calls `attempt` until it gives something, and gives that. */

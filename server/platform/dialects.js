@@ -54,7 +54,14 @@ function openSqlite(config) {
     max: CACHED_STATEMENTS,
     memoMethod: (text) => database.prepare(text),
   });
-  return { prepare: (text) => statements.memo(text), close: () => database.close() };
+  return {
+    prepare: (text) => statements.memo(text),
+    close: () => database.close(),
+    // SQLite rolls back by itself when the disk is full, and Kysely has to see that it has.
+    get inTransaction() {
+      return database.inTransaction;
+    },
+  };
 }
 
 const sqlite = {
