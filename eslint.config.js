@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import importPlugin from 'eslint-plugin-import';
 import globals from 'globals';
+import { privacyRules } from './scripts/privacy-rules.js';
 
 /** A server feature imports only from the layers before its own. */
 const SERVER_LAYERS = [
@@ -71,6 +72,7 @@ export default [
     ignores: TESTS,
     rules: { 'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }] },
   },
+  ...privacyRules(TESTS),
   {
     files: ['mobile/**/*.test.{js,jsx}', 'mobile/**/testing/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },

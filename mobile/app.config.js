@@ -63,6 +63,7 @@ module.exports = {
         microphonePermission: false,
       },
     ],
+    ['expo-notifications', { defaultChannel: 'messages', color: '#2563EB' }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
   ],
 };

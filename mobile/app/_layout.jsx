@@ -1,12 +1,24 @@
 import '../global.css';
 import { Stack } from 'expo-router';
+import { useEffect } from 'react';
 import { AppFrame } from '../components/AppFrame';
 import { useStackOptions } from '../components/navigation/useStackOptions';
+import { wipeDeletedAccounts } from '../features/deletion/deletedAccounts';
 import { useSession } from '../features/session/useSession';
+import { startCrashReports } from '../services/crashReports';
+
+export { CrashScreen as ErrorBoundary } from '../features/crashes/CrashScreen';
+
+startCrashReports();
 
 /** Every screen for signed-in members goes under (member)/, which guards it. */
 export default function RootLayout() {
   const stage = useSession((session) => session.me?.stage);
+
+  useEffect(() => {
+    wipeDeletedAccounts();
+  }, []);
+
   return (
     <AppFrame>
       <Stack screenOptions={useStackOptions()}>

@@ -7,12 +7,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useColors } from '../hooks/useColors';
 import { restoreLanguage } from '../services/i18n';
+import { CaptureGuard } from './capture/CaptureGuard';
 import { OverlayHost } from './overlays/OverlayHost';
 import { ToastHost } from './overlays/Toast';
 
 SplashScreen.preventAutoHideAsync();
 
-/** What every screen stands on: gestures, the keyboard, the scheme, overlays and toasts. */
+/** What every screen stands on: gestures, the keyboard, the scheme, capture blocking, overlays and toasts. */
 export function AppFrame({ children }) {
   const { page } = useColors();
   const theme = useMemo(
@@ -33,8 +34,10 @@ export function AppFrame({ children }) {
       <KeyboardProvider>
         <ThemeProvider value={theme}>
           <StatusBar style="auto" />
-          <OverlayHost>{children}</OverlayHost>
-          <ToastHost />
+          <CaptureGuard>
+            <OverlayHost>{children}</OverlayHost>
+            <ToastHost />
+          </CaptureGuard>
         </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

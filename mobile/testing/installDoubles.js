@@ -32,6 +32,11 @@ jest.mock('expo-linking', () => ({
 }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('expo-network', () => require('./doubles/network').expoNetwork);
+jest.mock('expo-notifications', () => require('./doubles/notifications').expoNotifications);
+jest.mock(
+  'expo-screen-capture/build/ExpoScreenCapture',
+  () => require('./doubles/screenCapture').nativeScreenCapture,
+);
 jest.mock('react-native-keyboard-controller', () => require('./doubles/keyboardController'));
 jest.mock('react-native-pager-view', () => require('react-native').View);
 jest.mock('react-native-reanimated', () => ({

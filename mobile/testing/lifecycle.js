@@ -7,6 +7,8 @@ import { i18n } from '../services/i18n';
 import { emptyStorage } from './doubles/fileSystem';
 import { picker } from './doubles/imagePicker';
 import { network } from './doubles/network';
+import { notifications } from './doubles/notifications';
+import { phoneWindow } from './doubles/screenCapture';
 import { stopServers } from './server';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -20,6 +22,8 @@ console.error = (message, ...details) => {
 beforeEach(async () => {
   AppState.currentState = 'active';
   emptyStorage();
+  notifications.reset();
+  phoneWindow.reset();
   picker.willChoose();
   picker.setPermitted(true);
   network.intercept(null);

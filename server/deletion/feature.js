@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { DELETION_WORDS } from '../../contract/choices.js';
 import { isDeletionWord } from '../../contract/credentials.js';
 import { deleteAccount, purgeJob } from './deletion.js';
+import { isDeletedRoute } from './isDeleted.js';
 
 export const deletion = {
   routes: [
@@ -19,6 +20,7 @@ export const deletion = {
       }),
       handle: (ctx, { me }) => deleteAccount(ctx, me.id),
     },
+    isDeletedRoute,
   ],
   jobs: [purgeJob],
   fates: { purges: "Holds the member's id until the purge is done." },

@@ -1,10 +1,16 @@
 import { Stack } from 'expo-router';
 import { useStackOptions } from '../../components/navigation/useStackOptions';
 import { usePurchaseRecovery } from '../../features/points/usePurchaseRecovery';
+import { PushWatcher } from '../../features/push/PushWatcher';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function MemberLayout() {
   usePurchaseRecovery();
-  return <Stack screenOptions={useStackOptions()} />;
+  return (
+    <>
+      <Stack screenOptions={useStackOptions()} />
+      <PushWatcher />
+    </>
+  );
 }

@@ -30,9 +30,11 @@ export function showOverlay(Component, props) {
   });
 }
 
-appEvents.on('signedOut', () => {
+export function closeAllOverlays() {
   for (const { close } of useOverlays.getState().overlays) close();
-});
+}
+
+appEvents.on('signedOut', closeAllOverlays);
 
 /** Only the top layer takes touches, keys and the screen reader. */
 function Layer({ isCovered, children }) {

@@ -82,6 +82,12 @@ export const useSession = create((set, get) => {
         end('deleted', 'deleted');
       }),
 
+    /** For a deletion that the app learns of by asking, while signed in or just after. */
+    endAsDeleted: () => end('deleted', 'deleted'),
+    explainExpiryAsDeletion() {
+      if (get().farewell === 'expired') set({ farewell: 'deleted' });
+    },
+
     setMe(me) {
       if (get().me?.id !== me.id) return;
       revision += 1;

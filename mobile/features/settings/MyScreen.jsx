@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TabHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { SettingsGroup, SettingsRow } from '../../components/SettingsRow';
+import { PushRow } from '../push/PushRow';
 import { StandingNotices } from '../session/StandingNotices';
 import { useFreshMe } from '../session/useFreshMe';
 import { MyProfileCard } from './MyProfileCard';
@@ -32,6 +33,7 @@ export function MyScreen() {
       ) : null}
       <SettingsGroup title={t('settings.groups.chat')}>
         <ReadReceiptsRow />
+        <PushRow />
         <SettingsRow
           icon="ban-outline"
           label={t('settings.blocked')}
@@ -52,6 +54,12 @@ export function MyScreen() {
       </SettingsGroup>
       <SettingsGroup title={t('settings.groups.account')}>
         <SignOutRow />
+        <SettingsRow
+          destructive
+          icon="trash-outline"
+          label={t('deletion.title')}
+          onPress={() => router.navigate('/settings/delete-account')}
+        />
       </SettingsGroup>
     </Screen>
   );

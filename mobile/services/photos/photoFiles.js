@@ -1,4 +1,7 @@
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+
+/** Where expo-image-picker and expo-image-manipulator write, on both platforms. */
+const TEMPORARY_FOLDERS = ['ImagePicker', 'ImageManipulator'];
 
 export function readPhotoBytes(uri) {
   return new File(uri).bytes();
@@ -7,6 +10,14 @@ export function readPhotoBytes(uri) {
 export function discardPhotoFile(uri) {
   const file = new File(uri);
   if (file.exists) file.delete();
+}
+
+/** For what a form left behind when the app was closed in the middle of it. */
+export function discardTemporaryPhotos() {
+  for (const name of TEMPORARY_FOLDERS) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
 }
 
 export function releaseImage(image) {

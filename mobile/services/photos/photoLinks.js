@@ -31,8 +31,9 @@ export function renewPhoto(photoId) {
   return renewals.get(photoId);
 }
 
-appEvents.on('signedOut', () => {
+export function clearPhotoCaches() {
   loadedLinks.clear();
-  Image.clearMemoryCache();
-  Image.clearDiskCache();
-});
+  return Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
+
+appEvents.on('signedOut', clearPhotoCaches);

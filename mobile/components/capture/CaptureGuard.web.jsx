@@ -1,0 +1,54 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { appEvents } from '../../services/appEvents';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+const SEEN_KEY = 'sawCaptureNotice';
+
+/** A browser cannot block captures. The app says so until that is acknowledged, or sign-in. */
+export function CaptureGuard({ children }) {
+  const { t } = useTranslation();
+  const [isSeen, setSeen] = useState(true);
+
+  useEffect(() => {
+    AsyncStorage.getItem(SEEN_KEY)
+      .catch(() => null)
+      .then((stored) => setSeen(stored !== null));
+  }, []);
+
+  useEffect(() => appEvents.on('signedIn', acknowledge), []);
+
+  function acknowledge() {
+    setSeen(true);
+    AsyncStorage.setItem(SEEN_KEY, 'yes').catch(() => {
+      // With storage switched off, the notice comes back on the next visit.
+    });
+  }
+
+  return (
+    <>
+      {isSeen ? null : (
+        <View
+          role="status"
+          className="flex-row items-center justify-center gap-2.5 bg-warning-fill py-1.5 pl-4 pr-2"
+        >
+          <Icon name="shield-outline" size={20} tone="warning" />
+          <Text variant="secondary" tone="body" className="shrink">
+            {t('capture.browser')}
+          </Text>
+          <Button
+            compact
+            variant="secondary"
+            label={t('capture.understood')}
+            onPress={acknowledge}
+          />
+        </View>
+      )}
+      <View className="flex-1">{children}</View>
+    </>
+  );
+}

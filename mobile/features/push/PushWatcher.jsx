@@ -1,0 +1,74 @@
+import { router, usePathname } from 'expo-router';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { closeAllOverlays } from '../../components/overlays/OverlayHost';
+import { api } from '../../services/api';
+import { appEvents } from '../../services/appEvents';
+import { dismissNotifications, onNotificationTapped, watchDeviceToken } from '../../services/push';
+import { useSession } from '../session/useSession';
+import { askPermissionOnce, checkPermission, usePushPermission } from './pushPermission';
+
+const CHAT_PATHS = /^\/(chats$|room\/)/;
+
+/** Tells the server of this phone's token, and again after a try that found no connection. */
+function keepDeviceRegistered() {
+  let device = null;
+  let registeredToken = null;
+
+  function register() {
+    if (!device || device.token === registeredToken) return;
+    registeredToken = device.token;
+    api.put('/me/device-token', device).catch(() => {
+      registeredToken = null;
+    });
+  }
+
+  const stopListening = appEvents.on('reconnected', register);
+  const stopWatching = watchDeviceToken((latest) => {
+    device = latest;
+    register();
+  });
+  return () => {
+    stopListening();
+    stopWatching();
+  };
+}
+
+function openRoomOf(payload) {
+  if (payload?.type !== 'message' || typeof payload.roomId !== 'string') return;
+  closeAllOverlays();
+  router.navigate({ pathname: '/room/[id]', params: { id: payload.roomId } });
+}
+
+/** Looks after push for as long as a member is signed in. It draws nothing. */
+export function PushWatcher() {
+  const isOn = useSession((session) => session.me?.pushOn);
+  const { permission } = usePushPermission();
+  // Among chats it is plain what notifications are for; right after sign-up it is not.
+  const isAmongChats = CHAT_PATHS.test(usePathname());
+
+  useEffect(() => {
+    checkPermission();
+    // The member may come back from the system's settings.
+    const foreground = AppState.addEventListener('change', (state) => {
+      if (state === 'active') checkPermission();
+    });
+    return () => foreground.remove();
+  }, []);
+
+  useEffect(() => {
+    if (isOn && isAmongChats && permission === 'askable') askPermissionOnce();
+  }, [isOn, isAmongChats, permission]);
+
+  useEffect(() => {
+    if (isOn && permission === 'granted') return keepDeviceRegistered();
+  }, [isOn, permission]);
+
+  useEffect(() => onNotificationTapped(openRoomOf), []);
+
+  return null;
+}
+
+appEvents.on('signedOut', ({ reason }) => {
+  if (reason !== 'expired') dismissNotifications();
+});
