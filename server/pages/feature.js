@@ -1,4 +1,6 @@
 import { sql } from 'kysely';
+import { deletionRoutes } from './deletionPage.js';
+import { legalRoutes } from './legalPages.js';
 import { attachWebApp } from './webApp.js';
 
 export const pages = {
@@ -21,5 +23,7 @@ export const pages = {
       access: 'public',
       handle: ({ config: { mode, minAge, contactEmail } }) => ({ mode, minAge, contactEmail }),
     },
+    ...legalRoutes,
+    ...deletionRoutes,
   ],
 };

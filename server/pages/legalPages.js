@@ -1,0 +1,19 @@
+import { html } from './html.js';
+import { LEGAL_PAGES, card, renderPage, textsFor } from './layout.js';
+
+export const legalRoutes = LEGAL_PAGES.map((name) => {
+  const path = `/legal/${name}`;
+  return {
+    method: 'GET',
+    url: path,
+    summary: `The ${name} page, in English or Korean`,
+    access: 'public',
+    handle(ctx, { request, reply }) {
+      const texts = textsFor(ctx, request);
+      const { title, intro, sections } = texts.legal[name];
+      const content = html`<p>${intro}</p>
+        ${sections.map(card)}`;
+      return renderPage(ctx, reply, { texts, path, title, content });
+    },
+  };
+});
