@@ -24,9 +24,10 @@ module.exports = {
       backgroundColor: '#2563EB',
     },
     allowBackup: false,
-    // Libraries ask for these; the system photo picker and capture blocking need none of them.
+    // Libraries ask for these; the system photo picker, capture blocking and push need none of them.
     blockedPermissions: [
       'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
