@@ -16,7 +16,7 @@ const SERVER_LAYERS = [
   ['demo', 'operator'],
 ];
 const APP_LAYERS = [['constants'], ['services'], ['hooks'], ['components'], ['features'], ['app']];
-const TESTS = ['**/*.test.js', '**/*.test.jsx', '**/testing/**'];
+const TESTS = ['**/*.test.*', '**/testing/**'];
 
 function layerZones(root, layers) {
   return layers.flatMap((layer, depth) =>
@@ -74,7 +74,7 @@ export default [
   },
   ...privacyRules(TESTS),
   {
-    files: ['mobile/**/*.test.{js,jsx}', 'mobile/**/testing/**'],
+    files: ['mobile/**/*.test.*', 'mobile/**/testing/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
 ];

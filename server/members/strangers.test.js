@@ -6,7 +6,7 @@ import { serverForFile } from '../testing/suite.js';
 // Walks the routes that the features declare, so a new route is covered without being listed.
 
 const PUBLIC_ROUTES = [
-  /^POST \/auth\/sign-(up|in)$/,
+  /^POST \/auth\/(sign-up|sign-in|deleted)$/,
   /^GET \/(health|about|openapi\.json)$/,
   /^GET \/media\//,
   /^GET \/legal\//,
