@@ -16,7 +16,18 @@ const ID_MAKERS = {
   compose: ({ other }) => other.id,
   room: ({ me, other }) => me.openRoom(other),
   post: async ({ other }) => (await other.publish()).id,
+  async moderation({ me, other, path }) {
+    const report = { targetType: 'profile', targetId: other.id, reason: 'spam' };
+    const { body } = await me.post('/reports', report);
+    return path.includes('/target/') ? other.id : body.id;
+  },
 };
+
+/** The address at which `me` can open a route's `path`, about `other` if it takes a parameter. */
+export async function urlOf(path, { me, other }) {
+  const id = PARAMETER.test(path) && (await ID_MAKERS[path.split('/')[1]]({ me, other, path }));
+  return path.replace(PARAMETER, id);
+}
 
 async function accountAt(path, server) {
   const account = await server.signUp();
@@ -29,8 +40,7 @@ async function openMemberRoute(path, server) {
   const [other, contact] = await server.members(2);
   await me.openRoom(contact);
 
-  const id = PARAMETER.test(path) && (await ID_MAKERS[path.split('/')[1]]({ me, other }));
-  const url = path.replace(PARAMETER, id);
+  const url = await urlOf(path, { me, other });
   await openAppAs(me);
   await navigate(url);
   await waitForPath(url);
