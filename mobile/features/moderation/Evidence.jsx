@@ -44,7 +44,7 @@ function CopiedPhotos({ photos }) {
           label={t('common.photoPosition', { position: index + 1, total: photos.length })}
           onPress={() => showPhotoViewer({ photos, index, private: true })}
         >
-          <Photo private photo={photo} className="h-24 w-24 rounded-lg" />
+          <Photo private photo={photo} className="h-20 w-20 rounded-lg" />
         </Touchable>
       ))}
     </View>
