@@ -1,5 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { openAppAs, press, startServer, type, waitForPath } from '../../testing/app';
+import {
+  chooseFromMenu,
+  openAppAs,
+  press,
+  startServer,
+  type,
+  waitForPath,
+} from '../../testing/app';
 import { makePicture, picker } from '../../testing/doubles/imagePicker';
 import { network } from '../../testing/doubles/network';
 
@@ -51,7 +58,7 @@ test('a photo alone is enough for a post', async () => {
   await press('Write');
   picker.willChoose(await makePicture());
   await press('Add photo');
-  await press('Take a photo');
+  await chooseFromMenu('Take a photo');
   await screen.findByRole('button', { name: 'Remove photo 1' });
   await press('Publish');
 
