@@ -35,10 +35,12 @@ export function findMessage(ctx, id) {
 
 /** In a blocked room each member sees only their own messages. */
 export function messagesSeenBy(ctx, room, memberId) {
+  // Asked for `senderId = memberId`, PostgreSQL may fetch and sort all that the member ever sent.
+  const partnerId = room.memberA === memberId ? room.memberB : room.memberA;
   return ctx.db
     .selectFrom('messages')
     .where('roomId', '=', room.id)
-    .$if(isBlocked(room), (query) => query.where('senderId', '=', memberId));
+    .$if(isBlocked(room), (query) => query.where('senderId', '!=', partnerId));
 }
 
 export async function readHistory(ctx, viewerId, roomId, { before, after }) {
