@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { CLOSE_CODE } from '../contract/events.js';
 import { MAX_PHOTO_BYTES } from '../contract/limits.js';
@@ -13,6 +14,8 @@ import { assertStopsCleanly, processFor } from './servers.js';
 
 const SOCKETS = 5000;
 const MEMORY_CAP_MB = 1024;
+const CHAT_PAUSE_MS = 25;
+const FLOOD_PATIENCE_MS = 600_000;
 const PRODUCTION = { command: 'serve' };
 
 const times = (count, make) => Promise.all(Array.from({ length: count }, (_, n) => make(n)));
@@ -72,11 +75,11 @@ async function assertChatSurvives(t, flood) {
   let isFlooding = true;
   const flooding = flood(server.url).finally(() => (isFlooding = false));
   let acks = 0;
-  await until(async () => {
+  while (isFlooding) {
     assert.equal((await socket.say(roomId, 'Still here')).type, 'message.ack');
     acks += 1;
-    return !isFlooding;
-  });
+    await sleep(CHAT_PAUSE_MS);
+  }
 
   const statuses = {};
   for (const { status } of await flooding) statuses[status] = (statuses[status] ?? 0) + 1;
@@ -90,8 +93,9 @@ async function assertChatSurvives(t, flood) {
 }
 
 const skip = !fs.existsSync('/proc/self/status') && "a process's peak memory is read from /proc";
+const floodOptions = { skip, timeout: FLOOD_PATIENCE_MS };
 
-test('a flood of sign-ins is queued or refused while chat goes on', { skip }, async (t) => {
+test('a flood of sign-ins is queued or refused while chat goes on', floodOptions, async (t) => {
   const statuses = await assertChatSurvives(t, async (url) => {
     const { email, password } = await join(url);
     return times(2000, () => createClient(url).post('/auth/sign-in', { email, password }));
@@ -116,7 +120,7 @@ async function make48Megapixels() {
   return bytes;
 }
 
-test('a flood of 48-megapixel uploads is queued or refused likewise', { skip }, async (t) => {
+test('a flood of 48-megapixel uploads is queued or refused likewise', floodOptions, async (t) => {
   const photo = await make48Megapixels();
   const statuses = await assertChatSurvives(t, async (url) => {
     const members = await times(10, () => join(url));

@@ -61,9 +61,10 @@ test('every route has its reply described, and real replies have exactly that sh
   const samples = await sampleCalls(server, community);
   const answering = routesOf(server.ctx).filter((route) => route.status !== 204);
 
+  assert.deepEqual(new Set(Object.keys(REPLIES)), new Set(answering.map(nameOf)));
+
   for (const route of answering) {
     const name = nameOf(route);
-    assert.ok(REPLIES[name], `${name} needs an entry in openapi/replies.js`);
     if (typeof REPLIES[name] === 'string') continue;
     const usualCaller = route.access === 'moderator' ? community.moderator : community.member;
     const [client, path, sent] = samples[name] ?? [usualCaller, route.url];

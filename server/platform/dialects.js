@@ -19,6 +19,7 @@ import pg from 'pg';
 //   valuesOf(json)            a JSON array of strings as the right side of `in`
 //   lock(query, table)        holds the selected rows until the transaction ends
 //   encodingOf(db)            the name of the database's character encoding
+//   inTurn(db, work)          runs `work` while no other server is running any through this
 //   isOutage(error)           whether the same work may succeed later
 //   scrubDeletedRows(db)      removes deleted rows' bytes from the files, where that is possible
 
@@ -84,6 +85,8 @@ const sqlite = {
   valuesOf: (json) => sql`(select value from json_each(${json}))`,
   // A transaction already holds the only write lock.
   lock: (query) => query,
+  // There is only one server.
+  inTurn: (_db, work) => work(),
   isOutage: ({ code }) => /^SQLITE_(BUSY|FULL|IOERR|CANTOPEN)/.test(code) || DISK_OUTAGE.test(code),
   scrubDeletedRows: (db) =>
     db.connection().execute(async (connection) => {
@@ -134,6 +137,9 @@ const POSTGRES_OUTAGE = /^((08|40|53|57|58)\w{3}|ECONN\w+|EPIPE|ETIMEDOUT|ENOTFO
 // node-postgres gives these failures no code.
 const LOST_CONNECTION = /Connection terminated|not queryable|when trying to connect/;
 
+// Any number that no other advisory lock in this database uses.
+const TURN_LOCK = 1_886_546_288;
+
 const postgres = {
   name: 'postgres',
   connect: (config, log) => new PostgresDialect({ pool: openPostgresPool(config, log) }),
@@ -148,6 +154,11 @@ const postgres = {
   valuesOf: (json) => sql`(select json_array_elements_text(${json}))`,
   // NO KEY lets other transactions go on inserting rows that refer to the locked one.
   lock: (query, table) => query.modifyEnd(sql`for no key update of ${sql.id(table)}`),
+  inTurn: (db, work) =>
+    db.transaction().execute(async (trx) => {
+      await sql`select pg_advisory_xact_lock(${sql.lit(TURN_LOCK)})`.execute(trx);
+      return work();
+    }),
   isOutage: ({ code, message }) =>
     POSTGRES_OUTAGE.test(code) || DISK_OUTAGE.test(code) || LOST_CONNECTION.test(message),
   // Old row versions go with autovacuum, and from the write-ahead log as it is recycled.
