@@ -19,6 +19,11 @@ async function sampleCalls(server, community) {
   return {
     'POST /auth/sign-up': [server.client(), '/auth/sign-up', credentials],
     'POST /auth/sign-in': [server.client(), '/auth/sign-in', member],
+    'POST /auth/deleted': [
+      server.client(),
+      '/auth/deleted',
+      { memberId: member.id, purchaseAccountId: 'another' },
+    ],
     'PUT /me/birth-date': [member, '/me/birth-date', member],
     'PUT /me/profile': [member, '/me/profile', member.profile],
     'PATCH /me/settings': [member, '/me/settings', { pushOn: false }],

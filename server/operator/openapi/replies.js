@@ -19,6 +19,7 @@ export const REPLIES = {
 
   'POST /auth/sign-up': session,
   'POST /auth/sign-in': session,
+  'POST /auth/deleted': z.object({ deleted: z.boolean() }),
   'GET /me': shape.me,
   'PUT /me/birth-date': shape.me,
   'PUT /me/profile': shape.me,
