@@ -5,7 +5,7 @@ import { presentPhoto } from '../photos/links.js';
 import { attachPhoto, unusablePhoto } from '../photos/photos.js';
 import { Refusal, notFound, unauthorized } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
-import { batchInsert, batchQuery } from '../platform/queries.js';
+import { batchInsert, batchWrite } from '../platform/queries.js';
 import { findMessage, presentMessage } from './messages.js';
 import { isBlocked } from './pairs.js';
 
@@ -20,7 +20,7 @@ const insertMessages = batchInsert('messages', {
   createdAt: 'bigint',
 });
 
-const advanceRooms = batchQuery({ roomId: 'text', lastSeq: 'integer' }, ({ db, batch }) =>
+const advanceRooms = batchWrite({ roomId: 'text', lastSeq: 'integer' }, ({ db, batch }) =>
   db
     .updateTable('rooms')
     .from(batch)
@@ -28,7 +28,7 @@ const advanceRooms = batchQuery({ roomId: 'text', lastSeq: 'integer' }, ({ db, b
     .whereRef('rooms.id', '=', 'batch.roomId'),
 );
 
-const advanceRoomMembers = batchQuery(
+const advanceRoomMembers = batchWrite(
   { roomId: 'text', memberId: 'text', lastSeq: 'integer', received: 'integer' },
   ({ db, batch, param }) =>
     db

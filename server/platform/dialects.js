@@ -10,6 +10,7 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import pg from 'pg';
+import { PipeliningClient, SEND_AHEAD } from './postgresClient.js';
 
 // Everything in which SQLite and PostgreSQL differ. Both give the same helpers:
 //
@@ -18,6 +19,7 @@ import pg from 'pg';
 //   rowsOf(json, columns)     a JSON array of objects as a table
 //   valuesOf(json)            a JSON array of strings as the right side of `in`
 //   lock(query, table)        holds the selected rows until the transaction ends
+//   withoutResult(query)      a write that a transaction need not wait for
 //   encodingOf(db)            the name of the database's character encoding
 //   inTurn(db, work)          runs `work` while no other server is running any through this
 //   isOutage(error)           whether the same work may succeed later
@@ -87,6 +89,7 @@ const sqlite = {
   lock: (query) => query,
   // There is only one server.
   inTurn: (_db, work) => work(),
+  withoutResult: (query) => query,
   isOutage: ({ code }) => /^SQLITE_(BUSY|FULL|IOERR|CANTOPEN)/.test(code) || DISK_OUTAGE.test(code),
   scrubDeletedRows: (db) =>
     db.connection().execute(async (connection) => {
@@ -101,24 +104,11 @@ const sqlite = {
     }),
 };
 
-const statementNames = new Map();
-
-/** Names each statement, so that a connection plans it once. */
-class PreparingClient extends pg.Client {
-  query(text, values) {
-    if (!values?.length) return super.query(text, values);
-    if (!statementNames.has(text) && statementNames.size < CACHED_STATEMENTS) {
-      statementNames.set(text, `s${statementNames.size}`);
-    }
-    return super.query({ name: statementNames.get(text), text, values });
-  }
-}
-
 function openPostgresPool(config, log) {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({
-    Client: PreparingClient,
+    Client: PipeliningClient,
     connectionString: config.databaseUrl,
     connectionTimeoutMillis: 5000,
     types,
@@ -159,6 +149,7 @@ const postgres = {
       await sql`select pg_advisory_xact_lock(${sql.lit(TURN_LOCK)})`.execute(trx);
       return work();
     }),
+  withoutResult: (query) => query.modifyEnd(sql.raw(SEND_AHEAD)),
   isOutage: ({ code, message }) =>
     POSTGRES_OUTAGE.test(code) || DISK_OUTAGE.test(code) || LOST_CONNECTION.test(message),
   // Old row versions go with autovacuum, and from the write-ahead log as it is recycled.

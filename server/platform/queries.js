@@ -45,9 +45,14 @@ export function batchQuery(columns, build) {
   return async (ctx, rows, values) => (rows.length === 0 ? [] : query(ctx, { ...values, rows }));
 }
 
+/** A batch that gives nothing back. In a transaction its failure may show only at a later statement. */
+export function batchWrite(columns, build) {
+  return batchQuery(columns, (tools) => tools.dialect.withoutResult(build(tools)));
+}
+
 export function batchInsert(table, columns) {
   const names = Object.keys(columns);
-  return batchQuery(columns, ({ db, batch }) =>
+  return batchWrite(columns, ({ db, batch }) =>
     db.insertInto(table).columns(names).expression(db.selectFrom(batch).select(names)),
   );
 }

@@ -4,7 +4,7 @@ import { lockCaller } from '../members/members.js';
 import { isoTime } from '../platform/clock.js';
 import { newId } from '../platform/ids.js';
 import { readPage } from '../platform/paging.js';
-import { batchQuery } from '../platform/queries.js';
+import { batchQuery, batchWrite } from '../platform/queries.js';
 
 const ENTRY = {
   id: 'text',
@@ -24,7 +24,7 @@ const addToBalances = batchQuery(ENTRY, ({ db, batch }) =>
     .returning(['members.id', 'pointBalance']),
 );
 
-const insertEntries = batchQuery(ENTRY, ({ db, batch }) => {
+const insertEntries = batchWrite(ENTRY, ({ db, batch }) => {
   const nextPosition = sql`(
     select coalesce(max(position), 0) + 1 from ledger where ledger."memberId" = batch."memberId"
   )`;
