@@ -5,28 +5,30 @@ import { reviseRoom } from './pairs.js';
 const ROOMS_PER_COMMIT = 20;
 const MESSAGES_PER_COMMIT = 500;
 
-function removeSeats(tx, roomIds, narrow) {
-  return narrow(
-    tx.db.deleteFrom('roomMembers').where('roomId', 'in', anyOf(tx, roomIds)),
-  ).execute();
+function removeSeats(tx, memberId, roomIds) {
+  return tx.db
+    .deleteFrom('roomMembers')
+    .where('memberId', '=', memberId)
+    .where('roomId', 'in', anyOf(tx, roomIds))
+    .execute();
 }
 
 /** The partner keeps the room and its text, and can send no more. */
 function closeRooms(ctx, memberId, roomIds) {
   return ctx.transaction(async (tx) => {
     for (const roomId of roomIds.toSorted()) await reviseRoom(tx, roomId, { closed: 1 });
-    await removeSeats(tx, roomIds, (seats) => seats.where('memberId', '=', memberId));
+    await removeSeats(tx, memberId, roomIds);
   });
 }
 
 /** The room goes last, so that a purge that was cut short finds it again. */
-async function removeRoom(ctx, roomId) {
+async function removeRoom(ctx, { roomId, memberId, partnerId }) {
   await reviseRoom(ctx, roomId, { closed: 1 });
   const inRoom = (messages) => messages.where('roomId', '=', roomId);
   await deleteInBatches(ctx, 'messages', 'id', inRoom, MESSAGES_PER_COMMIT);
   await ctx.transaction(async (tx) => {
     await tx.db.deleteFrom('rooms').where('id', '=', roomId).execute();
-    await removeSeats(tx, [roomId], (seats) => seats);
+    for (const id of [memberId, partnerId]) await removeSeats(tx, id, [roomId]);
   });
 }
 
@@ -35,14 +37,14 @@ export function purgeRooms(ctx, memberId) {
     const seats = await ctx.db
       .selectFrom('roomMembers')
       .innerJoin('members as partner', 'partner.id', 'roomMembers.partnerId')
-      .select(['roomId', 'partner.deletedAt'])
+      .select(['roomId', 'memberId', 'partnerId', 'partner.deletedAt'])
       .where('memberId', '=', memberId)
       .limit(limit)
       .execute();
     const shared = seats.filter((seat) => seat.deletedAt === null).map((seat) => seat.roomId);
-    const deserted = seats.filter((seat) => seat.deletedAt !== null).map((seat) => seat.roomId);
+    const deserted = seats.filter((seat) => seat.deletedAt !== null);
     if (shared.length > 0) await closeRooms(ctx, memberId, shared);
-    for (const roomId of deserted) await removeRoom(ctx, roomId);
+    for (const seat of deserted) await removeRoom(ctx, seat);
     return seats.length;
   }
   return inBatches(ctx, purgeSome, ROOMS_PER_COMMIT);

@@ -6,6 +6,8 @@ import { readPage } from '../platform/paging.js';
 import { lockRoom, roomOfMember, updateRoomMember } from './pairs.js';
 import { presentRooms } from './roomViews.js';
 
+// The literals in these queries let the planner tell that a partial index applies.
+
 function partnerNicknameHas(search) {
   const pattern = `%${searchKey(search).replace(/[!%_]/g, '!$&')}%`;
   return sql`(select "nicknameKey" from members where id = "partnerId") like ${pattern} escape '!'`;
@@ -16,7 +18,7 @@ export async function listRooms(ctx, memberId, { search, cursor }) {
     .selectFrom('roomMembers')
     .select(['roomId', 'memberId'])
     .where('memberId', '=', memberId)
-    .where('placement', '=', 'listed')
+    .where('placement', '=', sql.lit('listed'))
     .$if(Boolean(search), (query) => query.where(partnerNicknameHas(search)));
   const order = ['favorite', 'lastMessageAt', 'roomId'];
   const { rows, nextCursor } = await readPage(listed, order, cursor);
@@ -30,15 +32,12 @@ export async function readRoom(ctx, memberId, roomId) {
 }
 
 export function countUnread(ctx, memberId) {
-  return (
-    ctx.db
-      .selectFrom('roomMembers')
-      .select(sql`coalesce(sum("unreadCount"), 0)`.as('count'))
-      .where('memberId', '=', memberId)
-      // A literal, so that the planner can tell that the partial index applies.
-      .where('unreadCount', '>', sql.lit(0))
-      .executeTakeFirstOrThrow()
-  );
+  return ctx.db
+    .selectFrom('roomMembers')
+    .select(sql`coalesce(sum("unreadCount"), 0)`.as('count'))
+    .where('memberId', '=', memberId)
+    .where('unreadCount', '>', sql.lit(0))
+    .executeTakeFirstOrThrow();
 }
 
 function changeOwnView(ctx, memberId, roomId, changesFor) {

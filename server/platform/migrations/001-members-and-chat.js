@@ -182,10 +182,12 @@ async function createChat(db, text) {
     .addColumn('lastReadSeq', 'integer', startsAt(0))
     .addColumn('sharedReadSeq', 'integer')
     .addColumn('unreadCount', 'integer', startsAt(0))
-    .addPrimaryKeyConstraint('roomMembersKey', ['roomId', 'memberId'])
+    .addPrimaryKeyConstraint('roomMembersKey', ['memberId', 'roomId'])
     .execute();
-  const listOrder = ['memberId', 'placement', 'favorite', 'lastMessageAt', 'roomId'];
-  await index(db, 'roomMembers', 'roomList', listOrder).execute();
+  // Partial, so that a look-up of one room cannot be planned as a walk through all of a member's.
+  await index(db, 'roomMembers', 'roomList', ['memberId', 'favorite', 'lastMessageAt', 'roomId'])
+    .where('placement', '=', 'listed')
+    .execute();
   await index(db, 'roomMembers', 'unreadRooms', ['memberId', 'unreadCount'])
     .where('unreadCount', '>', 0)
     .execute();

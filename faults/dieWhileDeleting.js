@@ -1,6 +1,6 @@
-import { closeApp, openApp } from '../app.js';
-import { deleteAccount, purgeJob } from '../deletion/deletion.js';
-import { readConfig } from '../platform/config.js';
+import { closeApp, openApp } from '../server/app.js';
+import { deleteAccount, purgeJob } from '../server/deletion/deletion.js';
+import { readConfig } from '../server/platform/config.js';
 
 // A program: deletes an account, and kills itself right after the given number of statements.
 const [memberId, statements] = process.argv.slice(2);

@@ -1,14 +1,11 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { test } from 'node:test';
-import { runCommand } from '../testing/commandLine.js';
-import { furnishAccount, remainsOf } from '../testing/remains.js';
-import { serverForTest } from '../testing/suite.js';
+import { runCommand } from '../server/testing/commandLine.js';
+import { furnishAccount, remainsOf } from '../server/testing/remains.js';
+import { serverForTest } from '../server/testing/suite.js';
 
-const DYING_PROGRAM = [
-  process.execPath,
-  path.join(import.meta.dirname, '../testing/dieWhileDeleting.js'),
-];
+const DYING_PROGRAM = [process.execPath, path.join(import.meta.dirname, 'dieWhileDeleting.js')];
 const MORE_STEPS_THAN_A_DELETION_HAS = 200;
 
 test('a kill at any step of a deletion leaves the account whole or, after a restart, gone', async (t) => {
