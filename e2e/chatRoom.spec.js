@@ -100,8 +100,8 @@ test('a long chat opens at the newest, and nothing moves the row being read', as
 
   const beingRead = bubble(page, '#152.');
   const top = async () => Math.round((await beingRead.boundingBox()).y);
-  async function scrollUp() {
-    await page.mouse.wheel(0, -700);
+  async function scrollUp(distance = 700) {
+    await page.mouse.wheel(0, -distance);
     return page.getByTestId('messages').evaluate((list) => list.scrollTop);
   }
   await page.mouse.move(195, 400);
@@ -121,6 +121,11 @@ test('a long chat opens at the newest, and nothing moves the row being read', as
   await expect(bubble(page, 'While you were reading')).toBeInViewport({ ratio: 1 });
   await sockets[1].say(roomId, 'Followed by itself');
   await expect(bubble(page, 'Followed by itself')).toBeInViewport({ ratio: 1 });
+
+  await page.mouse.move(195, 400);
+  const reachesFirst = async () =>
+    (await scrollUp(3000)) === 0 && bubble(page, 'Hello').isVisible();
+  await expect.poll(reachesFirst, { intervals: [100], timeout: 60_000 }).toBe(true);
   expect(await bubbles(page).count()).toBeLessThan(50);
 });
 

@@ -4,9 +4,9 @@ import { createMemoryStorage } from '../mobile/features/chat/testing/memoryStora
 
 /** The app's waits, shortened so that hours of bad luck fit into seconds. */
 const TIMING = {
-  connectMs: 1000,
-  quietMs: 300,
-  answerMs: 250,
+  connectMs: 2000,
+  quietMs: 500,
+  answerMs: 750,
   firstPauseMs: 20,
   longestPauseMs: 200,
   recountMs: 50,
@@ -51,7 +51,9 @@ export function createDevice({ name, memberId, roomIds, link, onChat }) {
       closeRoom = () => endings.forEach((end) => end());
     },
 
-    tapEveryRetry() {
+    /** Finds a network, and taps every retry. */
+    tryAgain() {
+      device.chat.setNetwork(true);
       const { store, retry } = device.chat.outbox;
       for (const { clientId } of Object.values(store.getState()).flat()) retry(clientId);
     },

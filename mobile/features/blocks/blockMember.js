@@ -14,6 +14,7 @@ import { BlockDialog } from './BlockDialog';
 async function hasListedRoom(member) {
   const known = knownRoomWith(member.id);
   if (known) return !known.left;
+  if (member.roomId !== undefined) return member.roomId !== null;
   const { status, hasMore } = currentChat().roomList.store.getState();
   if (status === 'ready' && !hasMore) return false;
   const profile = await api.get(`/profiles/${member.id}`).catch(() => null);

@@ -2,7 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { AccessibilityInfo, AppState } from 'react-native';
-import { chooseFromMenu, openAppAs, press, signIn, startServer, type } from '../../testing/app';
+import {
+  chooseFromMenu,
+  navigate,
+  openAppAs,
+  press,
+  signIn,
+  startServer,
+  type,
+} from '../../testing/app';
 import { makePicture, picker } from '../../testing/doubles/imagePicker';
 import { network } from '../../testing/doubles/network';
 import { useSession } from '../session/useSession';
@@ -141,6 +149,17 @@ test('a suspension refuses the queued message and closes the composer, with its 
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
   await press('Remove');
   expect([screen.queryByText('Too late'), await stored()]).toEqual([null, ['Hello']]);
+});
+
+test('a suspension that has run out gives the composer back', async () => {
+  const { server, mina, roomId } = await minaInRoom();
+  await server.suspend(mina, server.clock.now() + 3_600_000);
+  await screen.findByText(/suspended until/);
+  await press('Back');
+  server.clock.advance(3_600_001);
+
+  await navigate(`/room/${roomId}`);
+  expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
 });
 
 test('a hidden message keeps its place and shows none of its text', async () => {

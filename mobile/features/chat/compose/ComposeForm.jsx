@@ -10,6 +10,7 @@ import { useIsOffline } from '../../../services/connectivity';
 import { errorText } from '../../../services/errorText';
 import { haptics } from '../../../services/haptics';
 import { useSession } from '../../session/useSession';
+import { SuspensionNotice } from '../SuspensionNotice';
 import { CostCard, RecipientCard } from './ComposeCards';
 
 const RULE = TEXT_RULES.firstMessage;
@@ -75,10 +76,7 @@ function Obstacle({ obstacle, me }) {
     return <Notice tone="warning" icon="cloud-offline" message={t('chat.compose.offline')} />;
   }
   if (obstacle === 'hidden') return <Notice tone="warning" message={t('chat.compose.hidden')} />;
-  if (obstacle === 'suspended') {
-    const message = errorText({ code: 'suspended', until: me.suspendedUntil });
-    return <Notice tone="warning" message={message} />;
-  }
+  if (obstacle === 'suspended') return <SuspensionNotice />;
   return (
     <Notice
       tone="warning"

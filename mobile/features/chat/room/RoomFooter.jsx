@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
-import { errorText } from '../../../services/errorText';
 import { unblockMember } from '../../blocks/blockMember';
 import { useSession } from '../../session/useSession';
+import { SuspensionNotice } from '../SuspensionNotice';
 import { Composer } from './Composer';
 
 /** The composer, or in its place why nothing can be sent. */
 export function RoomFooter({ room }) {
   const { t } = useTranslation();
   const isSuspended = useSession(({ me }) => me?.state === 'suspended');
-  const until = useSession(({ me }) => me?.suspendedUntil);
 
   if (room.partner.deleted) {
     return <Notice tone="warning" icon="person-remove" message={t('chat.closed.deleted')} />;
@@ -30,9 +29,5 @@ export function RoomFooter({ room }) {
       </Notice>
     );
   }
-  if (isSuspended) {
-    const title = errorText({ code: 'suspended', until });
-    return <Notice tone="warning" title={title} message={t('chat.closed.suspended')} />;
-  }
-  return <Composer roomId={room.id} />;
+  return isSuspended ? <SuspensionNotice /> : <Composer roomId={room.id} />;
 }
