@@ -13,6 +13,9 @@ import { useFollowNewest } from './useFollowNewest';
 
 const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
 const PADDING = { paddingHorizontal: GUTTER };
+// At the very top the list's edge would lie between two rows once older ones have loaded, and
+// rounding could make it hold the wrong one in place. This puts the edge inside the first row.
+const INSIDE_FIRST_ROW = { marginTop: -2 };
 const SCREENS_TO_FETCH_AHEAD = 1;
 
 const keyOf = (row) => row.key;
@@ -41,6 +44,8 @@ export function MessageList({ rows, history, partnerName, onLoadOlder }) {
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderRow}
+        ListHeaderComponent={View}
+        ListHeaderComponentStyle={INSIDE_FIRST_ROW}
         maintainVisibleContentPosition={FROM_THE_BOTTOM}
         onStartReached={history.error ? undefined : onLoadOlder}
         onStartReachedThreshold={SCREENS_TO_FETCH_AHEAD}
