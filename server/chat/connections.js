@@ -11,11 +11,20 @@ export function dropIfBehind({ socket }) {
   return isBehind;
 }
 
-export function sendFrame(connection, frame) {
-  if (!dropIfBehind(connection)) connection.socket.send(JSON.stringify(frame));
+/** The frames that one commit brings a socket leave in one system call. */
+function holdUntilNextTick(stream) {
+  if (stream.writableCorked) return;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
 }
 
-/** This process's open sockets by member, each `{ id, memberId, sessionId, expiresAt, socket }`. */
+export function sendFrame(connection, frame) {
+  if (dropIfBehind(connection)) return;
+  holdUntilNextTick(connection.stream);
+  connection.socket.send(JSON.stringify(frame));
+}
+
+/** This process's open sockets by member, each `{ id, memberId, sessionId, expiresAt, socket, stream }`. */
 export function createConnections(ctx) {
   const byMember = new Map();
   // A session can end while its socket is still being admitted.

@@ -13,7 +13,7 @@ const messageFrame = z.discriminatedUnion('kind', [
 const readFrame = z.object({ roomId: id, messageId: id });
 
 function write(ctx, connection, request) {
-  return writeToRoom(ctx, { ...request, memberId: connection.memberId, socketId: connection.id });
+  return writeToRoom(ctx, { memberId: connection.memberId, socketId: connection.id, ...request });
 }
 
 async function sendMessage(ctx, connection, frame) {

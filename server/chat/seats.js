@@ -55,5 +55,5 @@ export async function takeSeats(tx, requests) {
     messageId,
   }));
   const seats = byKey(await selectSeats(tx, rows), 'position');
-  return requests.map((request, position) => ({ ...request, seat: seats.get(position) }));
+  return requests.map((request, position) => ({ seat: seats.get(position), ...request }));
 }

@@ -51,8 +51,16 @@ export function attachSocket(ctx, http) {
     return connection.socket.readyState === WebSocket.OPEN;
   }
 
-  function serve(socket, { id: sessionId, expiresAt, member: { id: memberId } }) {
-    const connection = { id: newId(), memberId, sessionId, expiresAt, socket, wasHeard: true };
+  function serve(socket, stream, { id: sessionId, expiresAt, member: { id: memberId } }) {
+    const connection = {
+      id: newId(),
+      memberId,
+      sessionId,
+      expiresAt,
+      socket,
+      stream,
+      wasHeard: true,
+    };
     socket.on('message', async (data, isBinary) => {
       // The app sends an unanswered message again after it reconnects.
       if (isStopping || !hear(connection)) return;
@@ -79,7 +87,7 @@ export function attachSocket(ctx, http) {
     server.handleUpgrade(request, stream, head, (socket) => {
       socket.on('error', ignoreError);
       // A browser cannot read the status of a refused handshake, but it can read a close code.
-      if (session) serve(socket, session);
+      if (session) serve(socket, stream, session);
       else socket.close(CLOSE_CODE.sessionEnded);
     });
   }

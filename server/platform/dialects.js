@@ -52,7 +52,10 @@ function openSqlite(config) {
   // Not kept in the file: a WAL database reopens at NORMAL, which can lose acknowledged commits.
   database.pragma('synchronous = FULL');
   database.pragma('secure_delete = ON');
-  database.pragma('wal_autocheckpoint = 4000');
+  // Otherwise a statement that writes many rows spills its undo log to a temporary file.
+  database.pragma('temp_store = MEMORY');
+  // A checkpoint holds up the commit that triggers it; at 64 MB under 1% of messages meet one.
+  database.pragma('wal_autocheckpoint = 16000');
   const statements = new LRUCache({
     max: CACHED_STATEMENTS,
     memoMethod: (text) => database.prepare(text),
