@@ -95,3 +95,15 @@ test("one socket too many closes the member's oldest", async () => {
   for (let more = 0; more < SOCKETS_PER_MEMBER; more += 1) await member.connect();
   assert.equal(await oldest.closed, 4429);
 });
+
+test('a read is acknowledged to the reader once it is stored', async () => {
+  const [sender, reader] = await server.members(2, { points: 50 });
+  const roomId = await sender.openRoom(reader);
+  const [message] = (await reader.read(`/rooms/${roomId}/messages`)).items;
+  const socket = await reader.connect();
+
+  socket.send({ type: 'receipt.read', roomId, messageId: message.id });
+
+  assert.deepEqual(await socket.next('receipt.ack'), { type: 'receipt.ack', roomId });
+  assert.equal((await reader.read(`/rooms/${roomId}`)).unreadCount, 0);
+});

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback } from 'react';
+import { useCallback, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -21,7 +21,12 @@ const SCREENS_TO_FETCH_AHEAD = 1;
 const keyOf = (row) => row.key;
 const typeOf = (row) => row.type;
 
-export function MessageList({ rows, history, partnerName, onLoadOlder }) {
+export function MessageList({ rows: latestRows, history, partnerName, onLoadOlder }) {
+  // The list notes which row to hold in place when it is drawn, not as it scrolls. Drawing it
+  // once more before its rows change makes that the row which is really at the top.
+  const [rows, setRows] = useState(latestRows);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- the list cannot take a deferred draw
+  useLayoutEffect(() => setRows(latestRows), [latestRows]);
   const { listProps, isAway, hasNews, jumpToNewest } = useFollowNewest(rows);
 
   const renderRow = useCallback(
