@@ -1,3 +1,4 @@
+import { IncomingMessage } from 'node:http';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { OperatorError, Refusal, notFound, toRefusal } from './errors.js';
@@ -17,22 +18,44 @@ const CONTENT_SECURITY_POLICY = {
   },
 };
 
+/**
+ * Node keeps every request with an Upgrade header from the routes once the socket listens for them.
+ * Some HTTP clients offer HTTP/2 that way on each request, so only a WebSocket's counts as one.
+ */
+class RequestWithWebSocketUpgrade extends IncomingMessage {
+  set upgrade(isOffered) {
+    this.offersUpgrade = isOffered;
+  }
+
+  get upgrade() {
+    return this.offersUpgrade && this.headers.upgrade?.toLowerCase() === 'websocket';
+  }
+}
+
+const notJson = () => new Refusal('invalid', 'Send the body as application/json.');
+
 /** Fastify's own complaints about a request, in the contract's terms. */
 function fromFastify(error) {
   if (error instanceof Refusal || !(error.statusCode < 500)) return error;
   if (error.statusCode === 413) return new Refusal('too_large', 'The request is too large.');
-  if (error.statusCode === 415) return new Refusal('invalid', 'Send the body as application/json.');
+  if (error.statusCode === 415) return notJson();
   if (['FST_ERR_BAD_URL', 'FST_ERR_MAX_PARAM_LENGTH'].includes(error.code)) return notFound();
   return new Refusal('invalid', 'The request could not be read.');
 }
 
-function acceptEmptyJsonBodies(http) {
-  const parseJson = http.getDefaultJsonParser('error', 'error');
+/** HTTP clients label an empty body as they please, so its label counts for nothing. */
+function acceptJsonOrNothing(http) {
+  const parsers = {
+    'application/json': http.getDefaultJsonParser('error', 'error'),
+    '*': (_request, _body, done) => done(notJson()),
+  };
   http.removeAllContentTypeParsers();
-  http.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) => {
-    if (body === '') done(null, undefined);
-    else parseJson(request, body, done);
-  });
+  for (const [type, parse] of Object.entries(parsers)) {
+    http.addContentTypeParser(type, { parseAs: 'string' }, (request, body, done) => {
+      if (body === '') done(null, undefined);
+      else parse(request, body, done);
+    });
+  }
 }
 
 /** The route's pattern stands for the address, which can hold a signed link or a search. */
@@ -59,6 +82,7 @@ export function createHttpServer(ctx) {
   }
 
   const http = Fastify({
+    http: { IncomingMessage: RequestWithWebSocketUpgrade },
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendError,
@@ -67,7 +91,7 @@ export function createHttpServer(ctx) {
     trustProxy: (_address, hop) => hop < ctx.config.trustedProxies,
   });
   http.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
-  acceptEmptyJsonBodies(http);
+  acceptJsonOrNothing(http);
   logRequests(ctx, http);
   http.decorateRequest('session', null);
   http.setErrorHandler(sendError);
