@@ -2,6 +2,7 @@ import { MESSAGE_PAGE_SIZE } from '../../contract/limits.js';
 import { loadPhotos } from '../photos/photos.js';
 import { isoTime } from '../platform/clock.js';
 import { notFound } from '../platform/errors.js';
+import { readRun } from '../platform/paging.js';
 import { isBlocked, roomOfMember } from './pairs.js';
 
 export function presentMessage(message, photo) {
@@ -43,21 +44,11 @@ export function messagesSeenBy(ctx, room, memberId) {
     .$if(isBlocked(room), (query) => query.where('senderId', '!=', partnerId));
 }
 
-export async function readHistory(ctx, viewerId, roomId, { before, after }) {
+export async function readHistory(ctx, viewerId, roomId, place) {
   const room = await roomOfMember(ctx, viewerId, roomId).executeTakeFirst();
   if (!room) throw notFound();
 
-  const forwards = after !== undefined;
-  const found = await messagesSeenBy(ctx, room, viewerId)
-    .selectAll()
-    .$if(forwards, (query) => query.where('seq', '>', after))
-    .$if(before !== undefined, (query) => query.where('seq', '<', before))
-    .orderBy('seq', forwards ? 'asc' : 'desc')
-    .limit(MESSAGE_PAGE_SIZE + 1)
-    .execute();
-  const page = found.slice(0, MESSAGE_PAGE_SIZE);
-  return {
-    items: await presentMessages(ctx, viewerId, forwards ? page : page.toReversed()),
-    hasMore: found.length > page.length,
-  };
+  const seen = messagesSeenBy(ctx, room, viewerId);
+  const { rows, hasMore } = await readRun(seen, place, MESSAGE_PAGE_SIZE);
+  return { items: await presentMessages(ctx, viewerId, rows), hasMore };
 }

@@ -1,22 +1,13 @@
 import { z } from 'zod';
 import { TEXT_RULES } from '../../contract/limits.js';
-import { pageQuery } from '../platform/paging.js';
+import { pageQuery, seqParam } from '../platform/paging.js';
 import { clientId, id, idParams, optionalParam, text } from '../platform/schemas.js';
 import { sendFirstMessage } from './firstMessage.js';
 import { readHistory } from './messages.js';
 import { countUnread, leaveRoom, listRooms, readRoom, setFavorite } from './rooms.js';
 
-const MAX_SEQ = 2 ** 31 - 1;
-const seq = optionalParam(
-  z.coerce
-    .number()
-    .int()
-    .min(0)
-    .transform((value) => Math.min(value, MAX_SEQ)),
-);
-
 const historyQuery = z
-  .object({ before: seq, after: seq })
+  .object({ before: seqParam, after: seqParam })
   .refine(({ before, after }) => before === undefined || after === undefined, {
     path: ['after'],
     error: 'cannot be combined with before',

@@ -2,7 +2,8 @@ import { hash, randomBytes } from 'node:crypto';
 import { Refusal, unauthorized } from '../platform/errors.js';
 import { SESSION_LIFETIME_MS } from '../platform/limits.js';
 import { prepared } from '../platform/queries.js';
-import { stageOf } from './members.js';
+import { lockCaller, lockMembers, stageOf } from './members.js';
+import { refuseIfSuspended } from './suspension.js';
 
 const BEARER = /^bearer +(\S+)$/i;
 
@@ -40,17 +41,27 @@ export async function findSession(ctx, token) {
   return { id, expiresAt, member };
 }
 
+/** Locks the session's member, and refuses a session that has ended since it was admitted. */
+export async function lockSession(tx, { id, member }) {
+  await lockCaller(tx, member.id);
+  const [stillThere] = await selectSession(tx, { id });
+  if (!stillThere) throw unauthorized();
+}
+
 /** Ends all of a member's sessions, or `only` one, or all `except` one, and closes their sockets. */
-export async function endSessions(ctx, memberId, { only, except } = {}) {
-  const ended = await ctx.db
-    .deleteFrom('sessions')
-    .where('memberId', '=', memberId)
-    .$if(only !== undefined, (query) => query.where('id', '=', only))
-    .$if(except !== undefined, (query) => query.where('id', '!=', except))
-    .returning('id')
-    .execute();
-  const endedSessionIds = ended.map((session) => session.id);
-  ctx.afterCommit(() => ctx.events.publish({ memberId, endedSessionIds }));
+export function endSessions(ctx, memberId, { only, except } = {}) {
+  return ctx.transaction(async (tx) => {
+    await lockMembers(tx, [memberId]);
+    const ended = await tx.db
+      .deleteFrom('sessions')
+      .where('memberId', '=', memberId)
+      .$if(only !== undefined, (query) => query.where('id', '=', only))
+      .$if(except !== undefined, (query) => query.where('id', '!=', except))
+      .returning('id')
+      .execute();
+    const endedSessionIds = ended.map((session) => session.id);
+    tx.afterCommit(() => tx.events.publish({ memberId, endedSessionIds }));
+  });
 }
 
 export const setupIncomplete = () =>
@@ -60,11 +71,12 @@ export const setupIncomplete = () =>
 export async function admit(ctx, access, request) {
   const session = await findSession(ctx, bearerToken(request.headers));
   if (!session) throw unauthorized();
-  if (access === 'session') return session;
+  if (access === 'ready' && stageOf(session.member) !== 'ready') throw setupIncomplete();
   if (access === 'moderator') {
-    if (session.member.role === 'moderator') return session;
-    throw new Refusal('forbidden', 'Only moderators may do this.');
+    if (session.member.role !== 'moderator') {
+      throw new Refusal('forbidden', 'Only moderators may do this.');
+    }
+    refuseIfSuspended(ctx, session.member);
   }
-  if (stageOf(session.member) !== 'ready') throw setupIncomplete();
   return session;
 }

@@ -6,6 +6,16 @@ import { optionalParam } from './schemas.js';
 
 export const pageQuery = z.object({ cursor: optionalParam(z.string().max(200)) });
 
+const MAX_SEQ = 2 ** 31 - 1;
+
+export const seqParam = optionalParam(
+  z.coerce
+    .number()
+    .int()
+    .min(0)
+    .transform((value) => Math.min(value, MAX_SEQ)),
+);
+
 const SEPARATOR = '.';
 const WHOLE_NUMBER = /^\d{1,15}$/;
 const ID = /^[\w-]{1,64}$/;
@@ -39,4 +49,18 @@ export async function readPage(query, order, cursor) {
   const rows = found.slice(0, PAGE_SIZE);
   const place = order.map((_column, index) => rows.at(-1)[`order${index}`]);
   return { rows, nextCursor: Buffer.from(place.join(SEPARATOR)).toString('base64url') };
+}
+
+/** Up to `size` rows of `query` next to a `seq`, or without one the newest; oldest first. */
+export async function readRun(query, { before, after }, size) {
+  const forwards = after !== undefined;
+  const found = await query
+    .selectAll()
+    .$if(forwards, (run) => run.where('seq', '>', after))
+    .$if(before !== undefined, (run) => run.where('seq', '<', before))
+    .orderBy('seq', forwards ? 'asc' : 'desc')
+    .limit(size + 1)
+    .execute();
+  const nearest = found.slice(0, size);
+  return { rows: forwards ? nearest : nearest.toReversed(), hasMore: found.length > size };
 }

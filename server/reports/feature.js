@@ -1,3 +1,4 @@
+import { isSuspended } from '../members/suspension.js';
 import { HOUR } from '../platform/limits.js';
 import { removeExpiredReports, startRetention } from './retention.js';
 import { routes } from './routes.js';
@@ -18,7 +19,9 @@ async function hasReported(ctx, reporterId, subjectId) {
 export const reports = {
   routes,
   jobs: [{ name: 'expired-reports', everyMs: HOUR, run: removeExpiredReports }],
-  photoAccess: { report: (_ctx, viewer) => viewer.role === 'moderator' },
+  photoAccess: {
+    report: (ctx, viewer) => viewer.role === 'moderator' && !isSuspended(ctx, viewer),
+  },
   fates: {
     reports: 'Those by or about the member go 90 days after the deletion.',
     reportMessages: 'Go with their report.',

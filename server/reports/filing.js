@@ -8,7 +8,7 @@ import { withCopiesOf } from './copies.js';
 import { isUrgent, openReportsOn, settleTarget } from './standing.js';
 import { findTarget, readChatOfPair } from './targets.js';
 
-const MAX_JOINED_NOTES = 5 * TEXT_RULES.reportNote.max;
+const MAX_JOINED_LENGTH = 5 * TEXT_RULES.reportNote.max;
 
 function findOpenReport(ctx, reporterId, { targetType, targetId }) {
   return openReportsOn(ctx, targetId)
@@ -56,18 +56,22 @@ async function insertReport(tx, reporter, request, { subject, text }) {
   return report;
 }
 
-function joinNotes(earlier, later) {
+function joinTexts(earlier, later) {
   if (!later || earlier?.includes(later)) return earlier;
   const joined = earlier ? `${earlier}\n${later}` : later;
-  return countCharacters(joined) > MAX_JOINED_NOTES ? earlier : joined;
+  return countCharacters(joined) > MAX_JOINED_LENGTH ? earlier : joined;
 }
 
-/** A repeat adds its note, and its reason if that is the more urgent one. */
-function amendReport(tx, report, { reason, note }) {
+/** A repeat adds its note and any changed text, and its reason if that is the more urgent one. */
+function amendReport(tx, report, { reason, note }, { text }) {
   const escalates = isUrgent(reason) && !report.urgent;
   return tx.db
     .updateTable('reports')
-    .set({ note: joinNotes(report.note, note), ...(escalates && { reason, urgent: 1 }) })
+    .set({
+      note: joinTexts(report.note, note),
+      text: joinTexts(report.text, text),
+      ...(escalates && { reason, urgent: 1 }),
+    })
     .where('id', '=', report.id)
     .returningAll()
     .executeTakeFirstOrThrow();
@@ -116,7 +120,7 @@ export async function fileReport(ctx, reporter, request) {
     await lockCaller(tx, reporter.id);
     const earlier = await findOpenReport(tx, reporter.id, request);
     const report = earlier
-      ? await amendReport(tx, earlier, request)
+      ? await amendReport(tx, earlier, request, evidence)
       : await insertReport(tx, reporter, request, evidence);
     await keepEvidence(tx, report.id, evidence);
     await settleTarget(tx, report);

@@ -1,17 +1,22 @@
 import { presentPerson } from '../members/members.js';
 import { isoTime } from '../platform/clock.js';
+import { notFound } from '../platform/errors.js';
 import { readPage } from '../platform/paging.js';
 import { anyOf, byKey } from '../platform/queries.js';
-import { presentReports } from './previews.js';
+import { presentReports, readCopiedMessages } from './previews.js';
 
-async function rowsById(ctx, table, ids) {
-  return ctx.db.selectFrom(table).selectAll().where('id', 'in', anyOf(ctx, ids)).execute();
+/** A report gives its reporter away, so no moderator is shown a case about themselves. */
+function casesShownTo(ctx, viewerId, table) {
+  return ctx.db.selectFrom(table).selectAll().where('subjectId', '!=', viewerId);
 }
+
+const withIds = (ctx, query, ids) => query.where('id', 'in', anyOf(ctx, ids)).execute();
 
 /** The reports that these queue entries or decisions name, by id. */
 async function leadReportsOf(ctx, viewerId, rows) {
   const reportIds = rows.map(({ reportId }) => reportId);
-  return byKey(await presentReports(ctx, viewerId, await rowsById(ctx, 'reports', reportIds)));
+  const reports = await withIds(ctx, casesShownTo(ctx, viewerId, 'reports'), reportIds);
+  return byKey(await presentReports(ctx, viewerId, reports));
 }
 
 /** One entry for each target with open reports: urgent ones first, then by longest wait. */
@@ -26,17 +31,23 @@ export async function listQueue(ctx, viewerId, cursor) {
 }
 
 export async function listReportsOn(ctx, viewerId, targetId, cursor) {
-  const reports = ctx.db.selectFrom('reports').selectAll().where('targetId', '=', targetId);
+  const reports = casesShownTo(ctx, viewerId, 'reports').where('targetId', '=', targetId);
   const { rows, nextCursor } = await readPage(reports, ['createdAt', 'id'], cursor);
   return { items: await presentReports(ctx, viewerId, rows), nextCursor };
 }
 
+export async function listCopiedMessages(ctx, viewerId, reportId, after) {
+  const [report] = await withIds(ctx, casesShownTo(ctx, viewerId, 'reports'), [reportId]);
+  if (!report) throw notFound();
+  return readCopiedMessages(ctx, viewerId, reportId, after);
+}
+
 export async function listDecisions(ctx, viewerId, cursor) {
-  const decisions = ctx.db.selectFrom('decisions').selectAll();
+  const decisions = casesShownTo(ctx, viewerId, 'decisions');
   const { rows, nextCursor } = await readPage(decisions, ['createdAt', 'id'], cursor);
   const reports = await leadReportsOf(ctx, viewerId, rows);
   const memberIds = rows.flatMap((row) => [row.moderatorId, row.undoneBy ?? row.moderatorId]);
-  const moderators = byKey(await rowsById(ctx, 'members', memberIds));
+  const moderators = byKey(await withIds(ctx, ctx.db.selectFrom('members').selectAll(), memberIds));
 
   const items = rows.map((decision) => ({
     id: decision.id,

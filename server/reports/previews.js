@@ -1,23 +1,13 @@
 import { loadPhotos } from '../photos/photos.js';
 import { isoTime } from '../platform/clock.js';
 import { COPIED_MESSAGES } from '../platform/limits.js';
+import { readRun } from '../platform/paging.js';
 import { anyOf } from '../platform/queries.js';
 
-/**
- * A report's copied messages after `afterSeq`, or without it the newest, as `{ items, hasMore }`.
- * The items are oldest first.
- */
-export async function readCopiedMessages(ctx, viewerId, reportId, afterSeq) {
-  const forwards = afterSeq !== undefined;
-  const found = await ctx.db
-    .selectFrom('reportMessages')
-    .selectAll()
-    .where('reportId', '=', reportId)
-    .$if(forwards, (query) => query.where('seq', '>', afterSeq))
-    .orderBy('seq', forwards ? 'asc' : 'desc')
-    .limit(COPIED_MESSAGES + 1)
-    .execute();
-  const messages = found.slice(0, COPIED_MESSAGES).sort((one, other) => one.seq - other.seq);
+/** A report's copied messages after a seq, or without one the newest, as `{ items, hasMore }`. */
+export async function readCopiedMessages(ctx, viewerId, reportId, after) {
+  const copied = ctx.db.selectFrom('reportMessages').where('reportId', '=', reportId);
+  const { rows: messages, hasMore } = await readRun(copied, { after }, COPIED_MESSAGES);
   const copies = await loadPhotos(
     ctx,
     messages.flatMap(({ originalPhotoId }) => originalPhotoId ?? []),
@@ -30,7 +20,7 @@ export async function readCopiedMessages(ctx, viewerId, reportId, afterSeq) {
     photo: copies.first(originalPhotoId, viewerId),
     createdAt: isoTime(createdAt),
   }));
-  return { items, hasMore: found.length > items.length };
+  return { items, hasMore };
 }
 
 /** Loads the copies of these reports' own photos; the result gives them by report. */

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 import { REPORT_REASONS, REPORT_TARGET_TYPES, SUSPENSION_DAYS } from '../../contract/choices.js';
 import { TEXT_RULES } from '../../contract/limits.js';
-import { pageQuery } from '../platform/paging.js';
-import { id, idParams, optionalParam, text } from '../platform/schemas.js';
+import { pageQuery, seqParam } from '../platform/paging.js';
+import { id, idParams, text } from '../platform/schemas.js';
 import { decide, undoDecision } from './decisions.js';
 import { fileReport } from './filing.js';
-import { listDecisions, listQueue, listReportsOn } from './lists.js';
-import { readCopiedMessages } from './previews.js';
+import { listCopiedMessages, listDecisions, listQueue, listReportsOn } from './lists.js';
 
 const verdict = z
   .object({
@@ -40,9 +39,9 @@ const moderationRoutes = [
     url: '/moderation/reports/:id/messages',
     summary: "The messages in a report's copy, from its start or after a seq",
     params: idParams,
-    query: z.object({ after: optionalParam(z.coerce.number().pipe(z.int32())) }),
+    query: z.object({ after: seqParam }),
     handle: (ctx, { me, params, query }) =>
-      readCopiedMessages(ctx, me.id, params.id, query.after ?? 0),
+      listCopiedMessages(ctx, me.id, params.id, query.after ?? 0),
   },
   {
     method: 'POST',

@@ -149,7 +149,7 @@ export const report = named('Report', {
   reason: z.enum(REPORT_REASONS),
   urgent: z.boolean(),
   note: z.string().nullable(),
-  status: z.enum(['open', 'dismissed', 'actioned']),
+  status: z.enum(['open', 'dismissed', 'actioned', 'superseded']),
   reporter: z.object({ ageBand }),
   subject: z.object({ id, nickname: z.string().nullable(), ageBand: ageBand.nullable() }),
   preview: z.object({
