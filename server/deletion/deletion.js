@@ -1,5 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { lockCaller } from '../members/members.js';
-import { inBatches } from '../platform/jobs.js';
 import { SECOND } from '../platform/limits.js';
 
 /** One small transaction: each feature's `erase` puts the member out of sight, and a purge is queued. */
@@ -12,17 +12,22 @@ export function deleteAccount(ctx, memberId) {
 }
 
 /** The queue's row goes last, so a purge that is cut short starts again; each step is safe to repeat. */
-async function purgeNext(ctx) {
-  const next = await ctx.db.selectFrom('purges').select('memberId').limit(1).executeTakeFirst();
-  if (!next) return 0;
-  await ctx.runHook('purge', next.memberId);
-  if (!(await ctx.dialect.scrubDeletedRows(ctx.db))) return 0;
-  await ctx.db.deleteFrom('purges').where('memberId', '=', next.memberId).execute();
-  return 1;
+async function purge(ctx, memberId) {
+  await ctx.runHook('purge', memberId);
+  const isScrubbed = await ctx.dialect.scrubDeletedRows(ctx.db);
+  if (isScrubbed) await ctx.db.deleteFrom('purges').where('memberId', '=', memberId).execute();
 }
 
-export const purgeJob = {
-  name: 'account-purges',
-  everyMs: 5 * SECOND,
-  run: (ctx) => inBatches(ctx, () => purgeNext(ctx)),
-};
+/** A purge that cannot finish yet stays in the queue, and holds up no other. */
+async function purgeQueued(ctx) {
+  const queued = await ctx.db.selectFrom('purges').select('memberId').execute();
+  for (const { memberId } of queued) {
+    if (ctx.jobs.stopped) return;
+    await purge(ctx, memberId).catch((error) => {
+      ctx.log.error({ err: error, memberId }, 'a purge failed and will run again');
+    });
+    await nextTurn();
+  }
+}
+
+export const purgeJob = { name: 'account-purges', everyMs: 5 * SECOND, run: purgeQueued };
