@@ -7,7 +7,7 @@ import { countAttempt } from './attempts.js';
 import { ageGroupToday } from './birthdays.js';
 import { emailKeyOf, findMember, lockCaller, lockMembers, today, updateMember } from './members.js';
 import { checkCredentials, hashPassword, wrongCredentials } from './passwords.js';
-import { endSessions, startSession } from './sessions.js';
+import { endSessions, lockSession, startSession } from './sessions.js';
 import { isEmailHeld } from './suspension.js';
 
 // When a row outgrows its page, SQLite moves rows and can leave copies that secure_delete never
@@ -59,13 +59,13 @@ export async function signIn(ctx, credentials) {
   });
 }
 
-/** Sets the password and ends every session but the one to keep. */
-export async function replacePassword(ctx, memberId, password, keptSessionId) {
+/** Sets the password and ends every session, except the one that asked for it if one did. */
+export async function replacePassword(ctx, memberId, password, askingSession) {
   const passwordHash = await hashPassword(password);
   await ctx.transaction(async (tx) => {
-    await lockCaller(tx, memberId);
+    await (askingSession ? lockSession(tx, askingSession) : lockCaller(tx, memberId));
     await updateMember(tx, memberId, { passwordHash });
-    await endSessions(tx, memberId, { except: keptSessionId });
+    await endSessions(tx, memberId, { except: askingSession?.id });
   });
 }
 

@@ -3,7 +3,7 @@ import { readPage } from '../platform/paging.js';
 import { lockCaller, lockMembers, presentPerson } from './members.js';
 import { findVisibleMember } from './visibility.js';
 
-export async function hasBlocked(ctx, blockerId, blockedId) {
+async function hasBlocked(ctx, blockerId, blockedId) {
   const block = await ctx.db
     .selectFrom('blocks')
     .select('blockerId')

@@ -24,15 +24,18 @@ async function isPasswordOf(member, password) {
 
 /** Gives the member with this email and password. Every way to try a password goes through here. */
 export async function checkCredentials(ctx, { email, password, address }) {
-  // The narrow counter comes first, so one address cannot use up an account's attempts.
-  const counters = [
-    ['passwordByEmailAndAddress', email, address],
-    ['passwordByEmail', email],
-  ];
   await countAttempt(ctx, ['signInByAddress', address]);
+  const member = await findMemberByEmail(ctx, email);
+
+  // Guesses count against the password that they missed, so a reset one starts afresh.
+  // The narrow counter comes first, so one address cannot use up an account's attempts.
+  const guessed = [email, member?.passwordHash];
+  const counters = [
+    ['passwordByEmailAndAddress', ...guessed, address],
+    ['passwordByEmail', ...guessed],
+  ];
   for (const counter of counters) await countAttempt(ctx, counter);
 
-  const member = await findMemberByEmail(ctx, email);
   if (!(await isPasswordOf(member, password))) throw wrongCredentials();
 
   for (const counter of counters) await forgetAttempts(ctx, counter);

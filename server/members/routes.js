@@ -74,7 +74,7 @@ export const routes = [
     body: z.object({ current: typedPassword, next: newPassword }),
     async handle(ctx, { me, session, body, request }) {
       await checkCredentials(ctx, { email: me.email, password: body.current, address: request.ip });
-      await replacePassword(ctx, me.id, body.next, session.id);
+      await replacePassword(ctx, me.id, body.next, session);
     },
   },
   {

@@ -2,10 +2,10 @@ import { randomInt } from 'node:crypto';
 import { checkEmail } from '../../contract/credentials.js';
 import { FRAME } from '../../contract/events.js';
 import { replacePassword } from '../members/accounts.js';
-import { forgetAttempts } from '../members/attempts.js';
 import { findMemberByEmail, lockCaller, updateMember } from '../members/members.js';
 import { OperatorError } from '../platform/errors.js';
 import { MAX_GRANTED_POINTS } from '../platform/limits.js';
+import { wholeNumber } from '../platform/schemas.js';
 import { grantPoints } from '../points/ledger.js';
 
 // Without look-alikes, since a new password is read out or typed from a mail.
@@ -33,10 +33,8 @@ export async function setRole(ctx, typedEmail, role) {
 }
 
 export async function grantPointsByEmail(ctx, typedEmail, typedPoints) {
-  const points = /^\d+$/.test(typedPoints.trim()) ? Number(typedPoints) : 0;
-  if (points < 1 || points > MAX_GRANTED_POINTS) {
-    throw new OperatorError(`The points must be a whole number from 1 to ${MAX_GRANTED_POINTS}.`);
-  }
+  const { data: points, error } = wholeNumber(1, MAX_GRANTED_POINTS).safeParse(typedPoints);
+  if (error) throw new OperatorError(`The points ${error.issues[0].message}.`);
   const { id, email } = await memberWithEmail(ctx, typedEmail);
   const balance = await grantPoints(ctx, id, points, 'operator');
   return `Granted ${points} points to ${email}. The balance is now ${balance}.`;
@@ -47,6 +45,5 @@ export async function resetPassword(ctx, typedEmail) {
   const pickLetter = () => PASSWORD_LETTERS[randomInt(PASSWORD_LETTERS.length)];
   const password = Array.from({ length: NEW_PASSWORD_LENGTH }, pickLetter).join('');
   await replacePassword(ctx, id, password);
-  await forgetAttempts(ctx, ['passwordByEmail', email]);
   return `${email} is signed out everywhere. The new password is: ${password}`;
 }

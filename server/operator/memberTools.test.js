@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { CLOSE_CODE } from '../../contract/events.js';
+import { ATTEMPT_LIMITS } from '../platform/limits.js';
 import { assertRefused, startTestServer } from '../testing/index.js';
 import { assertCommandFails, operate } from '../testing/operating.js';
+import { serverForTest } from '../testing/suite.js';
 
 let server;
 before(async () => {
@@ -58,4 +60,18 @@ test('a wrong email or amount is explained and changes nothing', async () => {
   await grant(member.email, '-5', /whole number from 1 to 1000000/);
   await grant(member.email, '1000001', /whole number from 1 to 1000000/);
   assert.equal(await member.balance(), 0);
+});
+
+test('a reset password works at once for somebody who had run out of guesses', async (t) => {
+  const own = await serverForTest(t, { env: { RATE_LIMITS: 'on' } });
+  const member = await own.signUp();
+  const guess = () => own.signIn({ ...member, password: 'a wrong guess' });
+  for (let tries = 0; tries < ATTEMPT_LIMITS.passwordByEmailAndAddress.attempts; tries += 1) {
+    await assert.rejects(guess(), /wrong_credentials/);
+  }
+  await assert.rejects(guess(), /rate_limited/);
+
+  const printed = await operate(['password', 'reset', member.email], own.settings);
+
+  await own.signIn({ ...member, password: printed.trim().split(' ').at(-1) });
 });

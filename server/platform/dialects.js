@@ -23,6 +23,7 @@ import { PipeliningClient, SEND_AHEAD } from './postgresClient.js';
 //   encodingOf(db)            the name of the database's character encoding
 //   inTurn(db, work)          runs `work` while no other server is running any through this
 //   isOutage(error)           whether the same work may succeed later
+//   lostRace(error)           whether another transaction stored the same row first
 //   scrubDeletedRows(db)      removes deleted rows' bytes from the files, where that is possible
 
 export const SQLITE_FILE = 'profile-chat.sqlite';
@@ -94,6 +95,7 @@ const sqlite = {
   inTurn: (_db, work) => work(),
   withoutResult: (query) => query,
   isOutage: ({ code }) => /^SQLITE_(BUSY|FULL|IOERR|CANTOPEN)/.test(code) || DISK_OUTAGE.test(code),
+  lostRace: () => false,
   scrubDeletedRows: (db) =>
     db.connection().execute(async (connection) => {
       const pragma = (text) => sql.raw(`pragma ${text}`).execute(connection);
@@ -127,6 +129,7 @@ function openPostgresPool(config, log) {
 
 // Connection, rollback, resource, operator and system classes of SQLSTATE, then the network's.
 const POSTGRES_OUTAGE = /^((08|40|53|57|58)\w{3}|ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)$/;
+const UNIQUE_VIOLATION = '23505';
 // node-postgres gives these failures no code.
 const LOST_CONNECTION = /Connection terminated|not queryable|when trying to connect/;
 
@@ -155,6 +158,7 @@ const postgres = {
   withoutResult: (query) => query.modifyEnd(sql.raw(SEND_AHEAD)),
   isOutage: ({ code, message }) =>
     POSTGRES_OUTAGE.test(code) || DISK_OUTAGE.test(code) || LOST_CONNECTION.test(message),
+  lostRace: ({ code }) => code === UNIQUE_VIOLATION,
   // Old row versions go with autovacuum, and from the write-ahead log as it is recycled.
   scrubDeletedRows: async () => true,
 };

@@ -68,7 +68,9 @@ export async function inBatches(ctx, step, limit = JOB_BATCH_SIZE) {
 /** Deletes the rows of `table` that `narrow` selects, a batch at a time. */
 export function deleteInBatches(ctx, table, key, narrow, batchSize) {
   async function deleteSome(limit) {
-    const batch = narrow(ctx.db.selectFrom(table).select(key)).limit(limit);
+    // Locked, so that rows which another server has just taken do not pass for the end of them.
+    const rows = narrow(ctx.db.selectFrom(table).select(key));
+    const batch = ctx.dialect.lock(rows.limit(limit), table);
     const result = await ctx.db.deleteFrom(table).where(key, 'in', batch).executeTakeFirst();
     return Number(result.numDeletedRows);
   }

@@ -18,6 +18,12 @@ export const distinctIds = (min, max) =>
     .max(max)
     .refine((ids) => new Set(ids).size === ids.length, { error: 'lists an id twice' });
 
+/** For settings and command arguments, which arrive as text. */
+export function wholeNumber(min, max) {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
+}
+
 /** A query parameter that may be left out or left empty. */
 export const optionalParam = (schema) =>
   z.preprocess((value) => (value === '' ? undefined : value), schema.optional());

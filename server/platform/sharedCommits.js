@@ -29,18 +29,20 @@ export function createSharedCommits(ctx, { apply, exclusiveKeys }) {
     return batch;
   }
 
-  async function commit(batch) {
+  async function commit(batch, isSecondTry = false) {
     try {
       const requests = batch.map((entry) => entry.request);
       const outcomes = await ctx.transaction((tx) => apply(tx, requests));
       batch.forEach((entry, index) => settle(entry, outcomes[index]));
     } catch (error) {
-      if (batch.length === 1 || ctx.dialect.isOutage(error)) {
+      // One bad request must not fail its neighbours. A repeat that raced its original through
+      // another server finds that one stored when it tries again.
+      const mayDoBetter = batch.length > 1 || ctx.dialect.lostRace(error);
+      if (isSecondTry || !mayDoBetter || ctx.dialect.isOutage(error)) {
         batch.forEach((entry) => entry.reject(error));
         return;
       }
-      // One bad request must not fail its neighbours.
-      for (const entry of batch) await commit([entry]);
+      for (const entry of batch) await commit([entry], batch.length === 1);
     }
   }
 

@@ -11,7 +11,8 @@ const request = fc.record({
 
 function createRecorder() {
   const commits = [];
-  const ctx = { transaction: (work) => work(), dialect: { isOutage: () => false } };
+  const dialect = { isOutage: () => false, lostRace: () => false };
+  const ctx = { transaction: (work) => work(), dialect };
   const submit = createSharedCommits(ctx, {
     exclusiveKeys: ({ key }) => [key],
     async apply(_tx, requests) {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { lockCaller } from '../members/members.js';
+import { lockSession } from '../members/sessions.js';
 
 const MAX_TOKEN_LENGTH = 1024;
 
@@ -15,7 +15,7 @@ async function callGateway(ctx, call) {
 async function registerDevice(ctx, session, { token, platform }) {
   const memberId = session.member.id;
   await ctx.transaction(async (tx) => {
-    await lockCaller(tx, memberId);
+    await lockSession(tx, session);
     await tx.db.deleteFrom('deviceTokens').where('sessionId', '=', session.id).execute();
     const owner = { memberId, sessionId: session.id, platform, updatedAt: tx.clock.now() };
     // A phone belongs to whoever signed in on it last.

@@ -1,0 +1,66 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { appendMessages } from '../chat/append.js';
+import { takeSeats } from '../chat/seats.js';
+import { endSessions } from '../members/sessions.js';
+import { startConversation, textsOf } from '../testing/conversation.js';
+import { assertRefused, onPostgres } from '../testing/index.js';
+import { raceBehind } from '../testing/locks.js';
+import { serverForTest } from '../testing/suite.js';
+import { deleteInBatches } from './jobs.js';
+
+const skip = !onPostgres && 'SQLite runs one transaction at a time: set TEST_DATABASE_URL';
+
+describe('a transaction that has waited for another', { skip }, () => {
+  test('acks a repeat of the message that another server was still storing', async (t) => {
+    const server = await serverForTest(t);
+    const { a, b, roomId } = await startConversation(server);
+    const content = { clientId: 'twice', kind: 'text', text: 'Once' };
+    const draft = { roomId, memberId: a.id, ...content };
+
+    const answer = await raceBehind(
+      server.ctx,
+      async (tx) => appendMessages(tx, await takeSeats(tx, [draft])),
+      () => a.socket.say(roomId, content),
+    );
+
+    assert.deepEqual([answer.type, answer.seq], ['message.ack', 2]);
+    assert.deepEqual(textsOf(await b.history()), ['Hello', 'Once']);
+  });
+
+  test('goes on deleting when another server has taken the same batch', async (t) => {
+    const server = await serverForTest(t);
+    const author = await server.member();
+    const first = await author.publish({ clientId: 'a' });
+    await author.publish({ clientId: 'b' });
+    const inOrder = (posts) => posts.where('authorId', '=', author.id).orderBy('clientId');
+
+    await raceBehind(
+      server.ctx,
+      (tx) => tx.db.deleteFrom('posts').where('id', '=', first.id).execute(),
+      () => deleteInBatches(server.ctx, 'posts', 'id', inOrder, 1),
+    );
+
+    assert.deepEqual(await server.rows('posts'), []);
+  });
+
+  const lateRequests = {
+    'registers no phone': (member) =>
+      member.put('/me/device-token', { token: 'phone', platform: 'ios' }),
+    'changes no password': (member) =>
+      member.put('/me/password', { current: member.password, next: 'taken over again' }),
+  };
+  for (const [outcome, send] of Object.entries(lateRequests)) {
+    test(`${outcome} for a session that has just ended`, async (t) => {
+      const server = await serverForTest(t);
+      const member = await server.signUp();
+      const answer = raceBehind(
+        server.ctx,
+        (tx) => endSessions(tx, member.id),
+        () => send(member),
+      );
+      await assertRefused(answer, 401, 'unauthorized');
+      await server.signIn(member);
+    });
+  }
+});

@@ -1,0 +1,21 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
+
+const POLL_MS = 10;
+
+const waitingQueries = sql`select pid from pg_stat_activity
+  where datname = current_database() and wait_event_type = 'Lock'`;
+
+/**
+ * Stages a race on PostgreSQL. `lead(tx)` runs in a transaction, which commits only once
+ * `follow()` is waiting for one of its locks. Gives what `follow` gives.
+ */
+export async function raceBehind(ctx, lead, follow) {
+  let following;
+  await ctx.transaction(async (tx) => {
+    await lead(tx);
+    following = follow();
+    while ((await waitingQueries.execute(ctx.db)).rows.length === 0) await sleep(POLL_MS);
+  });
+  return following;
+}
