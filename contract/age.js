@@ -11,7 +11,7 @@ export function dateInSeoul(epochMs) {
   return new Date(epochMs + SEOUL_OFFSET_MS).toISOString().slice(0, 10);
 }
 
-export function isCalendarDate(text) {
+function isCalendarDate(text) {
   if (!CALENDAR_DATE.test(text)) return false;
   const midnight = Date.parse(`${text}T00:00:00Z`);
   return !Number.isNaN(midnight) && new Date(midnight).toISOString().startsWith(text);

@@ -145,34 +145,40 @@ function undeliverable(refusal, isNewRoom) {
   return ['blocked', 'partner_deleted'].includes(refusal.code) ? notFound() : refusal;
 }
 
+async function replyTo(tx, { sender, isNewRoom }, { stored, room, balance }) {
+  if (stored instanceof Refusal) return undeliverable(stored, isNewRoom);
+  const [message] = await presentMessages(tx, sender.id, [stored]);
+  return {
+    room,
+    message,
+    charged: isNewRoom ? FIRST_MESSAGE_COST : 0,
+    balance: balance ?? sender.pointBalance,
+  };
+}
+
+const withRoom = (attempt) => ({
+  ...attempt,
+  isNewRoom: !attempt.roomId,
+  roomId: attempt.roomId ?? newId(),
+});
+
 async function apply(tx, requests) {
   const outcomes = new Map();
   const allowed = [];
   for (const attempt of await investigate(tx, requests)) {
     const refusal = await refusalFor(tx, attempt);
     if (refusal) outcomes.set(attempt.senderId, refusal);
-    else
-      allowed.push({ ...attempt, isNewRoom: !attempt.roomId, roomId: attempt.roomId ?? newId() });
+    else allowed.push(withRoom(attempt));
   }
 
-  const balances = await openRooms(
-    tx,
-    allowed.filter((attempt) => attempt.isNewRoom),
-  );
+  const paying = allowed.filter((attempt) => attempt.isNewRoom);
+  const balances = await openRooms(tx, paying);
   const { stored, rooms } = await deliver(tx, allowed);
 
-  for (const [index, { sender, isNewRoom }] of allowed.entries()) {
-    if (stored[index] instanceof Refusal) {
-      outcomes.set(sender.id, undeliverable(stored[index], isNewRoom));
-      continue;
-    }
-    const [message] = await presentMessages(tx, sender.id, [stored[index]]);
-    outcomes.set(sender.id, {
-      room: rooms[index],
-      message,
-      charged: isNewRoom ? FIRST_MESSAGE_COST : 0,
-      balance: balances.get(sender.id) ?? sender.pointBalance,
-    });
+  for (const [index, attempt] of allowed.entries()) {
+    const { senderId } = attempt;
+    const result = { stored: stored[index], room: rooms[index], balance: balances.get(senderId) };
+    outcomes.set(senderId, await replyTo(tx, attempt, result));
   }
   return requests.map(({ senderId }) => outcomes.get(senderId));
 }

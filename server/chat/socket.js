@@ -67,7 +67,7 @@ export function attachSocket(ctx, http) {
       framesInHand += 1;
       const answer = await answerFrame(ctx, connection, data, isBinary);
       framesInHand -= 1;
-      if (answer) sendFrame(connection, answer);
+      sendFrame(connection, answer);
     });
     socket.on('ping', () => hear(connection) && dropIfBehind(connection));
     socket.on('pong', () => hear(connection));

@@ -3,11 +3,7 @@ import { z } from 'zod';
 import { MAX_AGE, MIN_AGE } from '../../contract/limits.js';
 import { OperatorError } from './errors.js';
 import { MAX_GRANTED_POINTS } from './limits.js';
-
-const wholeNumber = (min, max) => {
-  const error = `must be a whole number from ${min} to ${max}`;
-  return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
-};
+import { wholeNumber } from './schemas.js';
 
 const oneOf = (...words) =>
   z

@@ -1,8 +1,7 @@
 import { z } from 'zod';
-import { text } from '../platform/schemas.js';
+import { text, wholeNumber } from '../platform/schemas.js';
 
 const MAX_PRODUCT_POINTS = 1_000_000;
-const POINTS_ERROR = { error: `must be a whole number from 1 to ${MAX_PRODUCT_POINTS}` };
 
 /** What both stores allow in a product id. */
 export const storeSku = z
@@ -12,11 +11,7 @@ export const storeSku = z
 
 export const productFields = z.object({
   storeSku,
-  points: z.coerce
-    .number(POINTS_ERROR)
-    .int(POINTS_ERROR)
-    .min(1, POINTS_ERROR)
-    .max(MAX_PRODUCT_POINTS, POINTS_ERROR),
+  points: wholeNumber(1, MAX_PRODUCT_POINTS),
   priceLabel: text({ min: 1, max: 20, singleLine: true }),
 });
 

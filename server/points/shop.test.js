@@ -46,7 +46,7 @@ test('a mistaken product command names the mistake', async () => {
 });
 
 test('the demo credits a local receipt once, to one member', async () => {
-  const claim = { receipt: 'local:one' };
+  const claim = { receipt: 'local:b25l+/=' };
   assert.deepEqual(await succeed(verify(member, claim)), { credited: 100, balance: 100 });
   assert.deepEqual(await succeed(verify(member, claim)), { credited: 0, balance: 100 });
   await assertRefused(verify(await server.member(), claim), 409, 'receipt_used');

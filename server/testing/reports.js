@@ -1,21 +1,11 @@
 import { succeed } from './clients.js';
+import { readAll } from './suite.js';
 
 export const sendReport = (reporter, targetType, targetId, fields) =>
   reporter.post('/reports', { targetType, targetId, reason: 'spam', ...fields });
 
 /** Files a report that must be taken, and gives its id. */
 export const report = async (...args) => (await succeed(sendReport(...args))).id;
-
-async function readAll(client, path) {
-  const items = [];
-  let cursor = '';
-  do {
-    const page = await client.read(`${path}?cursor=${cursor}`);
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return items;
-}
 
 /** A client for a new moderator, with the console's calls. */
 export async function addModerator(server) {

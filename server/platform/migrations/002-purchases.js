@@ -1,5 +1,4 @@
-const required = (column) => column.notNull();
-const startsAtZero = (column) => column.notNull().defaultTo(0);
+import { index, key, required, startsAt } from '../columns.js';
 
 // What a new installation sells, until the operator's `product` command says otherwise.
 const FIRST_PRODUCTS = [
@@ -12,38 +11,31 @@ const FIRST_PRODUCTS = [
 export async function up(db, text) {
   await db.schema
     .createTable('products')
-    .addColumn('storeSku', text, (column) => column.primaryKey().notNull())
+    .addColumn('storeSku', text, key)
     .addColumn('points', 'integer', required)
     .addColumn('priceLabel', text, required)
-    .addColumn('active', 'integer', (column) => column.notNull().defaultTo(1))
+    .addColumn('active', 'integer', startsAt(1))
     .execute();
-  await db.schema
-    .createIndex('productsOnSale')
-    .on('products')
-    .columns(['active', 'points', 'storeSku'])
-    .execute();
+  await index(db, 'products', 'productsOnSale', ['active', 'points', 'storeSku']).execute();
   await db.insertInto('products').values(FIRST_PRODUCTS).execute();
 
   // A row without a member is a refund that was announced before anybody brought its receipt.
   await db.schema
     .createTable('purchases')
-    .addColumn('id', text, (column) => column.primaryKey().notNull())
+    .addColumn('id', text, key)
     .addColumn('store', text, required)
     .addColumn('transactionId', text, required)
     .addColumn('memberId', text, (column) => column.references('members.id'))
     .addColumn('storeSku', text)
-    .addColumn('points', 'bigint', startsAtZero)
-    .addColumn('refundedShare', 'integer', startsAtZero)
-    .addColumn('refundStatedAt', 'bigint', startsAtZero)
-    .addColumn('pointsTakenBack', 'bigint', startsAtZero)
+    .addColumn('points', 'bigint', startsAt(0))
+    .addColumn('refundedShare', 'integer', startsAt(0))
+    .addColumn('refundStatedAt', 'bigint', startsAt(0))
+    .addColumn('pointsTakenBack', 'bigint', startsAt(0))
     .addColumn('consumeDueAt', 'bigint')
     .addColumn('createdAt', 'bigint', required)
     .addUniqueConstraint('onePurchasePerTransaction', ['store', 'transactionId'])
     .execute();
-  await db.schema
-    .createIndex('purchasesToConsume')
-    .on('purchases')
-    .column('consumeDueAt')
+  await index(db, 'purchases', 'purchasesToConsume', ['consumeDueAt'])
     .where('consumeDueAt', 'is not', null)
     .execute();
 }

@@ -1,6 +1,6 @@
 import { receiptInvalid } from './storeApi.js';
 
-const LOCAL_RECEIPT = /^local:(?:(?<buyer>[\da-f-]{36})\/)?[\w.:-]{1,128}$/;
+const LOCAL_RECEIPT = /^local:(?:(?<buyer>[\da-f-]{36})\/)?.+$/;
 
 /**
  * The demo's stand-in for a store: any `local:ID` counts as paid. `local:ACCOUNT/ID` also names
