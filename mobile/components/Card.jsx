@@ -9,7 +9,7 @@ export function Card({ flush = false, className = '', ...props }) {
 /** The grey strip of pills at the foot of a flush card. */
 export function CardFooter({ children }) {
   return (
-    <View className="flex-row flex-wrap gap-3 border-t border-line bg-chat-page p-4">
+    <View className="flex-row flex-wrap gap-3 border-t border-line bg-field/50 p-4">
       {children}
     </View>
   );

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BAR_TEXT_SCALE } from '../constants/layout';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -29,7 +30,7 @@ export function BackHeader({ title, actions, onBack = goBack, children }) {
       <View className="flex-1">
         {children}
         {title ? (
-          <Text variant="section" numberOfLines={2}>
+          <Text variant="section" numberOfLines={2} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
             {title}
           </Text>
         ) : null}

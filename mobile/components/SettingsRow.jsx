@@ -15,12 +15,14 @@ function Row({ icon, label, detail, value, destructive = false, children, ...pro
     >
       <IconDisc name={icon} tone={destructive ? 'danger' : 'accent'} />
       <View className="flex-1">
-        <Text variant="strong" tone={destructive ? 'danger' : 'title'}>
-          {label}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="strong" tone={destructive ? 'danger' : 'title'} className="shrink">
+            {label}
+          </Text>
+          {value ? <Text variant="secondary">{value}</Text> : null}
+        </View>
         {detail ? <Text variant="secondary">{detail}</Text> : null}
       </View>
-      {value ? <Text variant="secondary">{value}</Text> : null}
       {children}
     </Touchable>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../hooks/useColors';
 import { errorText } from '../services/errorText';
 import { Button } from './Button';
@@ -7,9 +8,9 @@ import { IconDisc } from './Icon';
 import { Text } from './Text';
 
 /** `action` is a Button's props: `{ label, onPress }`. */
-export function EmptyView({ icon, tone, title, message, action }) {
+export function EmptyView({ icon, tone, title, message, action, ...props }) {
   return (
-    <View className="grow items-center justify-center gap-2 px-6 py-12">
+    <View className="grow items-center justify-center gap-2 px-6 py-12" {...props}>
       <IconDisc name={icon} size={72} tone={tone} />
       <Text variant="section" className="mt-2 text-center">
         {title}
@@ -43,7 +44,9 @@ export function LoadingView({ compact = false }) {
 export function ErrorView({ error, onRetry }) {
   const { t } = useTranslation();
   const action = { label: t('common.retry'), icon: 'refresh', onPress: () => onRetry() };
-  if (error.code === 'offline') {
+  const isOffline = error.code === 'offline';
+  useAnnouncement(!isOffline && t('common.loadFailed'));
+  if (isOffline) {
     return (
       <EmptyView
         icon="cloud-offline-outline"
@@ -56,6 +59,7 @@ export function ErrorView({ error, onRetry }) {
   }
   return (
     <EmptyView
+      role="alert"
       icon="alert-circle-outline"
       tone="danger"
       title={t('common.loadFailed')}

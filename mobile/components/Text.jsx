@@ -1,8 +1,9 @@
 import { Text as NativeText } from 'react-native';
 
+// With the largest text, headings grow only to the size of body text, so that a word fits a line.
 const VARIANTS = {
-  title: { classes: 'text-2xl font-bold', tone: 'title', role: 'heading' },
-  section: { classes: 'text-xl font-bold', tone: 'title', role: 'heading' },
+  title: { classes: 'text-2xl font-bold', tone: 'title', role: 'heading', maxScale: 1.4 },
+  section: { classes: 'text-xl font-bold', tone: 'title', role: 'heading', maxScale: 1.6 },
   strong: { classes: 'text-base font-semibold', tone: 'title' },
   body: { classes: 'text-base', tone: 'body' },
   label: { classes: 'text-sm font-semibold', tone: 'body' },
@@ -29,6 +30,7 @@ export function Text({ variant = 'body', tone, className = '', ...props }) {
   return (
     <NativeText
       role={style.role}
+      maxFontSizeMultiplier={style.maxScale}
       lineBreakStrategyIOS="hangul-word"
       className={`${style.classes} ${TONES[tone ?? style.tone]} ${className}`}
       {...props}

@@ -58,7 +58,7 @@ export function TextField({
           multiline={multiline}
           textAlignVertical={multiline ? 'top' : 'center'}
           placeholderTextColor={colors.muted}
-          className={`min-w-0 flex-1 py-3 pr-3 text-[16px] text-title web:outline-none ${icon ? 'pl-2' : 'pl-0'} ${multiline ? 'min-h-28' : 'min-h-12'}`}
+          className={`min-w-0 flex-1 py-3 pr-3 text-[16px] text-title web:outline-none ${icon ? 'pl-2' : 'pl-0'} ${multiline ? 'max-h-60 min-h-28 web:[field-sizing:content]' : 'min-h-12'}`}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
@@ -84,8 +84,8 @@ export function TextField({
         ) : null}
       </View>
       {shownError || hint || rule ? (
-        <View className="flex-row gap-3">
-          <View className="flex-1">
+        <View className="flex-row flex-wrap justify-end gap-x-3">
+          <View className="shrink grow basis-44">
             <FieldError text={shownError} />
             {hint && !shownError ? <Text variant="secondary">{hint}</Text> : null}
           </View>

@@ -23,6 +23,10 @@
       #root {
         display: flex;
       }
+      /* A word wider than its line breaks, as it does on a phone, instead of widening its box. */
+      #root [dir='auto'] {
+        overflow-wrap: anywhere;
+      }
       /*
        * The router takes a covered screen out of the layout. Its lists would then measure every
        * row as 0 high, mount them all and lose their place, so it is only made invisible.

@@ -6,6 +6,7 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { TRANSLATIONS } from '../assets/locales';
+import { setPageLanguage } from './pageLanguage';
 
 const STORAGE_KEY = 'language';
 
@@ -28,6 +29,7 @@ dayjs.extend(localizedFormat);
 // By name, because the web build drops an import that is there only for its side effect.
 dayjs.locale(koreanDates, null, true);
 i18n.on('languageChanged', (language) => dayjs.locale(language));
+i18n.on('languageChanged', setPageLanguage);
 
 i18n.use(initReactI18next).init({
   lng: deviceLanguage(),

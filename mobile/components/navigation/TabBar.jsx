@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FLOATING_SHADOW, SIDEBAR_WIDTH } from '../../constants/layout';
+import { BAR_TEXT_SCALE, FLOATING_SHADOW, SIDEBAR_WIDTH } from '../../constants/layout';
 import { useIsWide } from '../../hooks/useIsWide';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
@@ -68,12 +68,15 @@ function Tab({ tab: { title, icon, badge }, isActive, isWide, onPress }) {
         variant={isWide ? 'strong' : 'caption'}
         tone={tone}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
         className={isWide ? 'flex-1' : 'font-medium'}
       >
         {title}
       </Text>
-      <Badge count={badge} className={isWide ? '' : 'absolute left-1/2 top-0.5 ml-1'} />
+      <Badge
+        count={badge}
+        className={isWide ? '' : 'absolute left-1/2 top-0 ml-1.5 border border-card'}
+      />
     </Touchable>
   );
 }

@@ -1,19 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { CONTENT_WIDTH } from '../../constants/layout';
 import { Button } from '../Button';
 import { IconDisc } from '../Icon';
 import { Text } from '../Text';
 import { CentredPanel, OverlayFrame, Scrim } from './OverlayFrame';
 import { showOverlay } from './OverlayHost';
 
-const DIALOG_WIDTH = 380;
-
 /** For a dialog of a feature's own, drawn through `showOverlay`; `children` end in its buttons. */
 export function Dialog({ icon, destructive = false, title, message, onDismiss, children }) {
   return (
     <OverlayFrame label={title} onDismiss={onDismiss}>
       <Scrim onPress={onDismiss}>
-        <CentredPanel maxWidth={DIALOG_WIDTH}>
+        <CentredPanel maxWidth={CONTENT_WIDTH.dialog}>
           <ScrollView contentContainerClassName="gap-2 p-6" keyboardShouldPersistTaps="handled">
             <View className="mb-3 items-center gap-2">
               {icon ? (

@@ -51,7 +51,7 @@ export function Scrim({ onPress, children }) {
 
 export function CentredPanel({ maxWidth, children }) {
   return (
-    <View pointerEvents="box-none" className="flex-1 items-center justify-center p-6">
+    <View pointerEvents="box-none" className="flex-1 items-center justify-center px-4 py-6">
       <View
         className="w-full shrink overflow-hidden rounded-[20px] border border-line bg-card"
         style={{ maxWidth }}

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTENT_WIDTH, GUTTER } from '../../constants/layout';
+import { BAR_TEXT_SCALE, CONTENT_WIDTH, GUTTER } from '../../constants/layout';
 import { useColors } from '../../hooks/useColors';
 import { useIsWide } from '../../hooks/useIsWide';
 import { Button } from '../Button';
@@ -40,7 +40,12 @@ function SheetHeader({ title, action, onClose }) {
       <View className="min-w-11 flex-1 items-start">
         <IconButton icon="close" tone="plain" label={t('common.close')} onPress={() => onClose()} />
       </View>
-      <Text role="heading" variant="strong" className="shrink text-center">
+      <Text
+        role="heading"
+        variant="strong"
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        className="shrink text-center"
+      >
         {title}
       </Text>
       <View className="min-w-11 flex-1 items-end">

@@ -1,8 +1,3 @@
-import { BackHandler } from 'react-native';
-
-// The action sheet always listens for Android's back button, which logs an error in a browser.
-BackHandler.addEventListener = () => ({ remove() {} });
-
 const dismissers = [];
 
 document.addEventListener('keydown', (event) => {

@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler, Modal } from 'react-native';
 import { appEvents } from '../../services/appEvents';
 import { press } from '../../testing/app';
@@ -58,6 +58,14 @@ test('the back button closes the top overlay first, and then is free again', asy
   await pressBack();
   expect(screen.queryByText('First')).toBeNull();
   expect(await pressBack()).toBe(false);
+});
+
+test('a menu takes a tap as soon as it is drawn', async () => {
+  const actions = [{ label: 'Favorite', icon: 'star', onPress: () => 'chosen' }];
+  const { answer } = await open(() => showActionMenu({ actions }));
+  await act(async () => fireEvent.press(screen.getByText('Favorite')));
+  expect(screen.queryByText('Favorite')).toBeNull();
+  expect(await answer).toBe('chosen');
 });
 
 test('a menu is drawn in the app’s own window, and the end of the session closes it', async () => {

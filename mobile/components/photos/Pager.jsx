@@ -1,11 +1,13 @@
 import { Children, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 import PagerView from 'react-native-pager-view';
+import { useReducedMotion } from 'react-native-reanimated';
 
 /** Shows one child at a time, to be swiped. Its `ref` has `showPage(index)`. */
 export function Pager({ ref, initialPage, onPageChange, children }) {
   const pagerRef = useRef(null);
-  useImperativeHandle(ref, () => ({ showPage: (index) => pagerRef.current.setPage(index) }));
+  const turn = useReducedMotion() ? 'setPageWithoutAnimation' : 'setPage';
+  useImperativeHandle(ref, () => ({ showPage: (index) => pagerRef.current[turn](index) }));
   return (
     <PagerView
       ref={pagerRef}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
+import { BAR_TEXT_SCALE } from '../../constants/layout';
 
 const STEPS = ['account', 'age', 'profile'];
 
@@ -20,6 +21,7 @@ export function SignUpSteps({ step }) {
           <Text
             variant="caption"
             tone={index === reached ? 'link' : 'muted'}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
             className="font-semibold"
           >
             {`${index + 1}. ${t(`account.steps.${name}`)}`}

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import {
   currentPath,
   openAppAs,
@@ -62,9 +62,21 @@ test("a forgotten password leads to the operator's email", async () => {
   await press('Close');
 });
 
-async function pickBirthDate(date) {
+async function turnWheelsTo(date) {
   if (!screen.queryByTestId('date-picker')) await press(/^Birth date/);
   fireEvent(screen.getByTestId('date-picker'), 'valueChange', {}, new Date(`${date}T12:00:00Z`));
+}
+
+/** As people type it: with no leading zeros. */
+function typeDate(date) {
+  const parts = date.split('-').map(Number);
+  ['Year', 'Month', 'Day'].forEach((label, index) =>
+    fireEvent.changeText(screen.getByLabelText(label), String(parts[index])),
+  );
+}
+
+async function pickBirthDate(date) {
+  await Platform.select({ ios: turnWheelsTo, android: typeDate })(date);
   await press('Continue');
 }
 

@@ -50,24 +50,26 @@ function BlockedRow({ member }) {
   const name = nameOf(member);
   return (
     <Card className="flex-row flex-wrap items-center justify-end gap-3">
-      <View className="min-w-36 flex-1 flex-row items-center gap-3">
+      <View className="shrink grow flex-row items-center gap-3">
         <Avatar photo={member.photo} size={44} />
         <Text variant="strong" className="shrink">
           {name}
         </Text>
       </View>
-      <IconButton
-        icon="flag-outline"
-        label={t('reports.reportNamed', { name })}
-        onPress={() => report({ member, isBlocked: true })}
-      />
-      <Button
-        compact
-        variant="tinted"
-        label={t('blocks.unblock')}
-        aria-label={t('blocks.unblockNamed', { name })}
-        onPress={() => unblockMember(member)}
-      />
+      <View className="flex-row items-center gap-2">
+        <IconButton
+          icon="flag-outline"
+          label={t('reports.reportNamed', { name })}
+          onPress={() => report({ member, isBlocked: true })}
+        />
+        <Button
+          compact
+          variant="tinted"
+          label={t('blocks.unblock')}
+          aria-label={t('blocks.unblockNamed', { name })}
+          onPress={() => unblockMember(member)}
+        />
+      </View>
     </Card>
   );
 }

@@ -12,7 +12,7 @@ export const PostCard = memo(function PostCard({ post }) {
   const { t } = useTranslation();
   const { id, author, text, photos, createdAt } = post;
   const photoCount = photos.length > 0 && t('board.photoCount', { count: photos.length });
-  const spoken = [author.nickname, text, photoCount, dayAndTime(createdAt)];
+  const spoken = [author.nickname, dayAndTime(createdAt), text, photoCount];
   return (
     <Touchable
       label={spoken.filter(Boolean).join(', ')}

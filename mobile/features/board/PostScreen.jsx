@@ -10,6 +10,7 @@ import { EmptyView, ErrorView, LoadingView } from '../../components/StateViews';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { openConversation } from '../chat/openConversation';
+import { dayAndTime } from '../chat/wording';
 import { reportPhotoAction } from '../reports/report';
 import { SafetyActions } from '../reports/SafetyActions';
 import { useSession } from '../session/useSession';
@@ -38,7 +39,7 @@ function PostDetail({ postId }) {
         icon="newspaper-outline"
         title={t('board.goneTitle')}
         message={t('board.goneMessage')}
-        action={{ label: t('board.goBack'), variant: 'secondary', onPress: goBack }}
+        action={{ label: t('common.goBack'), variant: 'secondary', onPress: goBack }}
       />
     );
   }
@@ -71,7 +72,7 @@ function WholePost({ post, isOwn }) {
           <Byline post={post} />
         ) : (
           <Touchable
-            label={`${author.nickname}, ${t('chat.viewProfile')}`}
+            label={`${author.nickname}, ${dayAndTime(post.createdAt)}, ${t('chat.viewProfile')}`}
             onPress={() => router.navigate(`/profile/${author.id}`)}
           >
             <Byline post={post} />

@@ -16,15 +16,14 @@ const useIsSideBySide = () => useWindowDimensions().width >= SIDE_BY_SIDE_FROM;
 const pushRoom = (roomId) => router.navigate(roomRoute(roomId));
 const switchRoom = (id) => router.setParams({ id });
 
+/** Either part may be left out. The other keeps its state, so turning a tablet loses nothing. */
 function SideBySide({ list, children }) {
+  const listWidth = children ? { width: LIST_WIDTH } : { flex: 1 };
   return (
     <View className="flex-1 flex-row">
-      {list ? (
-        <View className="border-r border-line" style={{ width: LIST_WIDTH }}>
-          {list}
-        </View>
-      ) : null}
-      <View className="flex-1 bg-chat-page">{children}</View>
+      {list ? <View style={listWidth}>{list}</View> : null}
+      {list && children ? <View className="w-px bg-line" /> : null}
+      {children ? <View className="flex-1 bg-chat-page">{children}</View> : null}
     </View>
   );
 }
@@ -32,16 +31,14 @@ function SideBySide({ list, children }) {
 export function ChatsScreen() {
   const { t } = useTranslation();
   const [roomId, setRoomId] = useState(null);
-  if (!useIsSideBySide()) return <ChatList onOpen={pushRoom} />;
-  return (
-    <SideBySide list={<ChatList openRoomId={roomId} onOpen={setRoomId} />}>
-      {roomId ? (
-        <Room key={roomId} roomId={roomId} isBesideList onClose={() => setRoomId(null)} />
-      ) : (
-        <EmptyView icon="chatbubble-ellipses-outline" title={t('chat.chooseRoom')} />
-      )}
-    </SideBySide>
+  const isSideBySide = useIsSideBySide();
+  const opening = isSideBySide ? { openRoomId: roomId, onOpen: setRoomId } : { onOpen: pushRoom };
+  const room = roomId ? (
+    <Room key={roomId} roomId={roomId} isBesideList onClose={() => setRoomId(null)} />
+  ) : (
+    <EmptyView icon="chatbubble-ellipses-outline" title={t('chat.chooseRoom')} />
   );
+  return <SideBySide list={<ChatList {...opening} />}>{isSideBySide && room}</SideBySide>;
 }
 
 export function RoomScreen() {

@@ -15,7 +15,7 @@ export function DecisionCard({ decision }) {
   const byWhom = (person, time) => ({ name: nameOf(person), time: dayAndTime(time) });
   return (
     <Card flush testID="decision">
-      <View className="gap-3 border-b border-line bg-chat-page p-4">
+      <View className="gap-3 border-b border-line bg-field/50 p-4">
         <CardHeading
           icon={ACTION_ICONS[action]}
           tone={undoneAt ? 'neutral' : 'primary'}

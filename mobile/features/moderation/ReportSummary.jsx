@@ -31,11 +31,11 @@ export function CardHeading({ icon, tone, title, detail }) {
 
 function Fact({ label, text }) {
   return (
-    <View className="flex-row gap-3">
-      <Text variant="secondary" className="w-1/3">
+    <View className="flex-row flex-wrap gap-x-3">
+      <Text variant="secondary" className="min-w-20">
         {label}
       </Text>
-      <Text variant="secondary" tone="title" className="flex-1">
+      <Text variant="secondary" tone="title" className="shrink grow basis-36">
         {text}
       </Text>
     </View>

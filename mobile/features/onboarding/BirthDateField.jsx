@@ -3,23 +3,21 @@ import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '../../components/SelectField';
-import { PICKER_IS_DIALOG } from './pickerStyle';
 
 const WHEELS_START_AT = '2000-01-01';
 
-/** `value` is 'YYYY-MM-DD' or ''. */
+/** iOS draws its wheels inside the screen. `value` is 'YYYY-MM-DD' or ''. */
 export function BirthDateField({ label, value, onChange }) {
   const { t, i18n } = useTranslation();
   const [isOpen, setOpen] = useState(false);
 
   function choose(_event, date) {
-    if (PICKER_IS_DIALOG) setOpen(false);
     onChange(date.toISOString().slice(0, 10));
   }
 
   function toggle() {
     // Wheels report only when turned, so the date that they open on has to count as chosen.
-    if (!PICKER_IS_DIALOG && !value) onChange(WHEELS_START_AT);
+    if (!value) onChange(WHEELS_START_AT);
     setOpen(!isOpen);
   }
 
@@ -42,7 +40,6 @@ export function BirthDateField({ label, value, onChange }) {
           value={new Date(`${value || WHEELS_START_AT}T12:00:00Z`)}
           style={{ alignSelf: 'center' }}
           onValueChange={choose}
-          onDismiss={() => setOpen(false)}
         />
       ) : null}
     </>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { TabHeader } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
 import { confirm } from '../../components/overlays/Dialog';
 import { Wordmark } from '../../components/Wordmark';
 import { useSession } from '../session/useSession';
@@ -17,7 +17,7 @@ export function SetupHeader() {
   }
 
   return (
-    <TabHeader actions={<Button compact variant="ghost" label={label} onPress={leave} />}>
+    <TabHeader actions={<IconButton icon="log-out-outline" label={label} onPress={leave} />}>
       <Wordmark compact />
     </TabHeader>
   );

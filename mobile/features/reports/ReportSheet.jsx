@@ -5,7 +5,7 @@ import { REPORT_REASONS } from '../../../contract/choices';
 import { TEXT_RULES } from '../../../contract/limits';
 import { checkText } from '../../../contract/text';
 import { Button } from '../../components/Button';
-import { ChoiceTile } from '../../components/ChoiceTile';
+import { ChoiceTile, TWO_TO_A_ROW } from '../../components/ChoiceTile';
 import { IconDisc } from '../../components/Icon';
 import { confirmDiscard } from '../../components/navigation/useDiscardGuard';
 import { Notice } from '../../components/Notice';
@@ -66,7 +66,7 @@ function ReportForm({ form, targetType, name }) {
               key={reason}
               label={t(`reports.reasons.${reason}`)}
               selected={form.values.reason === reason}
-              className="grow basis-[45%]"
+              style={TWO_TO_A_ROW}
               onPress={() => form.setValue('reason', reason)}
             />
           ))}

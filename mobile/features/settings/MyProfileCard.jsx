@@ -16,13 +16,13 @@ export function MyProfileCard({ me }) {
   const { t } = useTranslation();
   return (
     <Card flush>
-      <View className="gap-4 p-5">
+      <View className="gap-4 p-4">
         <View className="gap-1">
           <Text variant="title">{me.nickname}</Text>
           {me.statusMessage ? <Text tone="muted">{me.statusMessage}</Text> : null}
         </View>
-        <View className="flex-row items-center gap-4">
-          <View className="flex-1 gap-3">
+        <View className="flex-row flex-wrap items-center gap-3">
+          <View className="shrink grow gap-2">
             <FactRow icon="calendar" text={t(`common.ageBands.${ageBandToday(me.birthDate)}`)} />
             <FactRow icon="location" text={t(`common.regions.${me.regionCode}`)} />
             <FactRow icon={me.gender} text={t(`common.genders.${me.gender}`)} />
@@ -32,7 +32,7 @@ export function MyProfileCard({ me }) {
             disabled={me.photos.length === 0}
             onPress={() => showPhotoViewer({ photos: me.photos })}
           >
-            <Photo photo={me.photos[0]} className="h-32 w-32 rounded-3xl" />
+            <Photo photo={me.photos[0]} className="h-28 w-28 rounded-3xl" />
           </Touchable>
         </View>
       </View>

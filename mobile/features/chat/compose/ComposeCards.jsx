@@ -6,7 +6,8 @@ import { Avatar } from '../../../components/photos/Avatar';
 import { Photo } from '../../../components/photos/Photo';
 import { Text } from '../../../components/Text';
 
-export function RecipientCard({ recipient, post }) {
+/** `children` are the message to them. */
+export function RecipientCard({ recipient, post, children }) {
   const { t } = useTranslation();
   const { nickname, photo, ageBand, regionCode } = recipient;
   return (
@@ -23,6 +24,7 @@ export function RecipientCard({ recipient, post }) {
         </View>
       </View>
       {post ? <QuotedPost post={post} /> : null}
+      {children}
     </Card>
   );
 }

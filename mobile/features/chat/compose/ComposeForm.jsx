@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { FIRST_MESSAGE_COST, TEXT_RULES } from '../../../../contract/limits';
 import { checkText } from '../../../../contract/text';
 import { Button } from '../../../components/Button';
@@ -36,35 +37,36 @@ export function ComposeForm({ header, draft, recipient, post, edit, send }) {
     const error = await send();
     if (!error) return haptics.success();
     haptics.error();
+    // The reason is shown under the field, where the keyboard may be.
+    Keyboard.dismiss();
     // A refusal may mean that the balance or the account's state is not what it was.
     refreshMe();
   }
 
   const footer = (
-    <>
-      {obstacle ? null : <SendProblem draft={draft} />}
-      <Button
-        icon="send"
-        label={t('chat.compose.send', { cost: FIRST_MESSAGE_COST })}
-        busy={draft.sending}
-        disabled={Boolean(obstacle || checkText(draft.text, RULE).problem)}
-        onPress={submit}
-      />
-    </>
+    <Button
+      icon="send"
+      label={t('chat.compose.send', { cost: FIRST_MESSAGE_COST })}
+      busy={draft.sending}
+      disabled={Boolean(obstacle || checkText(draft.text, RULE).problem)}
+      onPress={submit}
+    />
   );
 
   return (
-    <Screen scroll header={header} footer={footer}>
-      <RecipientCard recipient={recipient} post={post} />
+    <Screen scroll width="narrow" header={header} footer={footer}>
       {obstacle ? <Obstacle obstacle={obstacle} me={me} /> : null}
-      <TextField
-        multiline
-        label={t('chat.compose.field')}
-        placeholder={t('chat.compose.placeholder')}
-        rule={RULE}
-        value={draft.text}
-        onChangeText={edit}
-      />
+      <RecipientCard recipient={recipient} post={post}>
+        <TextField
+          multiline
+          label={t('chat.compose.field')}
+          placeholder={t('chat.compose.placeholder')}
+          rule={RULE}
+          value={draft.text}
+          onChangeText={edit}
+        />
+        {obstacle ? null : <SendProblem draft={draft} />}
+      </RecipientCard>
       <CostCard balance={me.pointBalance} />
     </Screen>
   );

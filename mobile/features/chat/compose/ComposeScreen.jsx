@@ -13,7 +13,7 @@ export function ComposeScreen() {
   const header = <BackHeader title={t('chat.compose.title')} />;
   if (firstMessage.recipient) return <ComposeForm header={header} {...firstMessage} />;
   return (
-    <Screen header={header}>
+    <Screen width="narrow" header={header}>
       <NoRecipient {...firstMessage} />
     </Screen>
   );
@@ -29,7 +29,7 @@ function NoRecipient({ recipient, loadError, reload }) {
       icon="person-outline"
       title={t('chat.compose.goneTitle')}
       message={t('chat.compose.goneMessage')}
-      action={{ label: t('common.back'), variant: 'secondary', onPress: goBack }}
+      action={{ label: t('common.goBack'), variant: 'secondary', onPress: goBack }}
     />
   );
 }

@@ -7,6 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { Avatar } from '../../../components/photos/Avatar';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { BAR_TEXT_SCALE } from '../../../constants/layout';
 import { useChat } from '../chatSession';
 import { showRoomMenu } from '../roomActions';
 import { nameOf, rowTime } from '../wording';
@@ -54,7 +55,11 @@ export const ChatRow = memo(function ChatRow({ room, isOpen, onOpen }) {
             {name}
           </Text>
           {room.favorite ? <Icon name="star" size={14} /> : null}
-          <Text variant="caption" maxFontSizeMultiplier={1.4} className="ml-auto shrink-0 pl-1">
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            className="ml-auto shrink-0 pl-1"
+          >
             {time}
           </Text>
         </View>

@@ -20,7 +20,7 @@ export function Room({ roomId, isBesideList, onClose }) {
   if (!room) {
     return (
       <Screen ground="chatPage" header={<BackHeader onBack={onClose} />}>
-        <UnknownRoom roomId={roomId} />
+        <UnknownRoom roomId={roomId} onClose={onClose} />
       </Screen>
     );
   }
@@ -37,7 +37,7 @@ export function Room({ roomId, isBesideList, onClose }) {
   );
 }
 
-function UnknownRoom({ roomId }) {
+function UnknownRoom({ roomId, onClose }) {
   const { t } = useTranslation();
   const { rooms } = useChat();
   const error = useStore(rooms.store, ({ errorById }) => errorById[roomId]);
@@ -45,5 +45,11 @@ function UnknownRoom({ roomId }) {
   if (error.code !== 'not_found') {
     return <ErrorView error={error} onRetry={() => rooms.refresh(roomId)} />;
   }
-  return <EmptyView icon="chatbubbles-outline" title={t('chat.roomGone')} />;
+  return (
+    <EmptyView
+      icon="chatbubbles-outline"
+      title={t('chat.roomGone')}
+      action={{ label: t('common.goBack'), variant: 'secondary', onPress: () => onClose() }}
+    />
+  );
 }

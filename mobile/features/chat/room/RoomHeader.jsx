@@ -6,6 +6,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Avatar } from '../../../components/photos/Avatar';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { BAR_TEXT_SCALE } from '../../../constants/layout';
 import { showRoomMenu } from '../roomActions';
 import { nameOf } from '../wording';
 
@@ -15,7 +16,7 @@ export function RoomHeader({ room, isBesideList, onClose }) {
   const menu = (
     <IconButton
       icon="ellipsis-vertical"
-      tone="neutral"
+
       label={t('chat.menu')}
       onPress={() => showRoomMenu(room, { onGone: onClose })}
     />
@@ -37,11 +38,16 @@ function Partner({ room: { partner, blocked } }) {
     <View className="flex-row items-center gap-3">
       <Avatar photo={partner.photo} size={40} />
       <View className="flex-1">
-        <Text role="heading" variant="strong" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="strong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        >
           {name}
         </Text>
         {hasProfile ? (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
             {t('chat.viewProfile')}
           </Text>
         ) : null}

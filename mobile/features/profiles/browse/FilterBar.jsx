@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { GENDERS } from '../../../../contract/choices';
 import { Chip } from '../../../components/Chip';
 import { showOverlay } from '../../../components/overlays/OverlayHost';
@@ -23,31 +23,25 @@ export function FilterBar() {
   }
 
   return (
-    <View className="pb-1">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="items-center gap-3 px-4"
-      >
-        <Chip
-          opensChoices
-          icon="location"
-          label={regionName}
-          aria-label={t('profiles.chosenRegion', { region: regionName })}
-          selected={region !== null}
-          onPress={chooseRegion}
-        />
-        <View role="radiogroup" aria-label={t('profiles.gender')} className="flex-row gap-1.5">
-          {[null, ...GENDERS].map((choice) => (
-            <Chip
-              key={choice ?? 'all'}
-              label={choice ? t(`common.genders.${choice}`) : t('profiles.allGenders')}
-              selected={choice === gender}
-              onPress={() => changeFilter({ gender: choice })}
-            />
-          ))}
-        </View>
-      </ScrollView>
+    <View className="flex-row flex-wrap gap-x-2 px-4 pb-1">
+      <Chip
+        opensChoices
+
+        label={regionName}
+        aria-label={t('profiles.chosenRegion', { region: regionName })}
+        selected={region !== null}
+        onPress={chooseRegion}
+      />
+      <View role="radiogroup" aria-label={t('profiles.gender')} className="flex-row gap-1">
+        {[null, ...GENDERS].map((choice) => (
+          <Chip
+            key={choice ?? 'all'}
+            label={choice ? t(`common.genders.${choice}`) : t('profiles.allGenders')}
+            selected={choice === gender}
+            onPress={() => changeFilter({ gender: choice })}
+          />
+        ))}
+      </View>
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Photo } from '../../../components/photos/Photo';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { BAR_TEXT_SCALE } from '../../../constants/layout';
 
 const PLACEHOLDER_ROWS = 3;
 
@@ -21,13 +22,11 @@ export const ProfileCard = memo(function ProfileCard({ card }) {
       onPress={() => router.navigate(`/profile/${card.id}`)}
     >
       <Photo photo={card.photo} className="aspect-square" />
-      <View className="px-3 py-2.5">
-        <Text variant="strong" numberOfLines={1}>
+      <View className="p-3">
+        <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {card.nickname}
         </Text>
-        <Text variant="secondary" numberOfLines={1}>
-          {`${ageBand} · ${region}`}
-        </Text>
+        <Text variant="caption">{`${ageBand} · ${region}`}</Text>
       </View>
     </Touchable>
   );

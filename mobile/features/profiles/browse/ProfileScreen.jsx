@@ -23,7 +23,7 @@ export function ProfileScreen() {
           icon="person-outline"
           title={t('profiles.unavailable')}
           message={t('profiles.unavailableHint')}
-          action={{ label: t('profiles.goBack'), variant: 'secondary', onPress: goBack }}
+          action={{ label: t('common.goBack'), variant: 'secondary', onPress: goBack }}
         />
       );
     }

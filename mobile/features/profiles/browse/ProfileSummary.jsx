@@ -5,12 +5,15 @@ import { FactRow } from '../../../components/FactRow';
 import { Carousel } from '../../../components/photos/Carousel';
 import { showPhotoViewer } from '../../../components/photos/PhotoViewer';
 import { Text } from '../../../components/Text';
+import { useIsWide } from '../../../hooks/useIsWide';
 import { reportPhotoAction } from '../../reports/report';
 
 /** A member's photos, name, status line and facts. `children` end the card. */
 export function ProfileSummary({ profile, children }) {
   const { t } = useTranslation();
   const { photos, nickname, statusMessage, ageBand, gender, regionCode } = profile;
+  // A wide window is seldom tall, and Report and Block should not be out of sight.
+  const photoShape = useIsWide() ? 'aspect-[4/3]' : 'aspect-square';
   const genderName = t(`common.genders.${gender}`);
   const ageBandName = t(`common.ageBands.${ageBand}`);
   return (
@@ -18,7 +21,7 @@ export function ProfileSummary({ profile, children }) {
       {photos.length > 0 ? (
         <Carousel
           photos={photos}
-          className="aspect-square"
+          className={photoShape}
           onPressPhoto={(index) =>
             showPhotoViewer({ photos, index, action: reportPhotoAction(profile) })
           }

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { REGION_CODES } from '../../../../contract/choices';
 import { ChoiceTile } from '../../../components/ChoiceTile';
 import { Sheet } from '../../../components/overlays/Sheet';
 
-const NARROWEST_TILE = 104;
+// Three to a row where they fit, and fewer on a small phone or with large text.
+const NARROWEST_TILE = { minWidth: 104 };
 
 /** Closes with `{ region }`, where null is all regions, or with nothing when dismissed. */
 export function RegionSheet({ region, offersAll = true, close }) {
   const { t } = useTranslation();
   const choices = offersAll ? [null, ...REGION_CODES] : REGION_CODES;
-  const minWidth = NARROWEST_TILE * useWindowDimensions().fontScale;
   return (
     <Sheet title={t('profiles.region')} onClose={close}>
       <View
@@ -19,10 +19,11 @@ export function RegionSheet({ region, offersAll = true, close }) {
         className="flex-row flex-wrap gap-2"
       >
         {choices.map((choice) => (
-          <View key={choice ?? 'all'} className="grow basis-[30%]" style={{ minWidth }}>
+          <View key={choice ?? 'all'} className="min-w-[30%] grow">
             <ChoiceTile
               label={choice ? t(`common.regions.${choice}`) : t('profiles.allRegions')}
               selected={choice === region}
+              style={NARROWEST_TILE}
               onPress={() => close({ region: choice })}
             />
           </View>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { GENDERS } from '../../../../contract/choices';
 import { TEXT_RULES } from '../../../../contract/limits';
 import { Card } from '../../../components/Card';
-import { ChoiceTile } from '../../../components/ChoiceTile';
+import { ChoiceTile, TWO_TO_A_ROW } from '../../../components/ChoiceTile';
 import { showOverlay } from '../../../components/overlays/OverlayHost';
 import { SelectField } from '../../../components/SelectField';
 import { SubmitButton } from '../../../components/SubmitButton';
@@ -68,14 +68,14 @@ function GenderField({ form }) {
   return (
     <View className="gap-1.5">
       <Text variant="label">{label}</Text>
-      <View role="radiogroup" aria-label={label} className="flex-row gap-2">
+      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
         {GENDERS.map((gender) => (
           <ChoiceTile
             key={gender}
             icon={gender}
             label={t(`common.genders.${gender}`)}
             selected={gender === form.values.gender}
-            className="flex-1"
+            style={TWO_TO_A_ROW}
             onPress={() => form.setValue('gender', gender)}
           />
         ))}
