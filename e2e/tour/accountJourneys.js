@@ -1,0 +1,111 @@
+import { expect } from './patience.js';
+import { addLongestCast } from './cast.js';
+
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+
+async function joining({ page, server, scene, ...go }) {
+  await page.goto('welcome');
+  await go.see('capture.browser');
+  await scene('welcome');
+  await go.press('capture.understood');
+  await go.press('account.signIn.title');
+  await go.see('account.signIn.heading');
+  await scene('sign-in');
+  await go.press('account.forgot.title');
+  await go.overlay('forgot-password');
+  await go.press('account.signIn.toSignUp');
+  await go.press('account.signUp.submit');
+  await go.see('account.emailProblems.empty');
+  await scene('sign-up');
+
+  await go.signIn(await server.signUp());
+  await go.see('account.age.title');
+  await scene('age-gate');
+  await go.type('account.age.birthDate', `${new Date().getFullYear() - 10}-01-01`);
+  await go.press('account.age.submit');
+  await go.overlay('age-dialog');
+  await go.press('account.age.submit');
+  await go.press('account.age.confirm');
+  await go.see('account.farewell.underAge.message');
+  await scene('under-age');
+
+  const newcomer = await server.signUp();
+  await newcomer.put('/me/birth-date', { birthDate: '1996-05-17' });
+  await go.signIn(newcomer);
+  await go.see('account.profile.photos');
+  await scene('profile-setup');
+  await go.press('account.profile.finish');
+  await go.see('account.profile.seeFaults');
+  await scene('profile-setup-faults');
+}
+
+async function settings({ server, scene, t, ...go }) {
+  const { me } = await addLongestCast(server);
+  await go.signIn(me);
+  await go.tab('my');
+  await go.see('account.profile.edit');
+  await scene('my');
+  await go.pressRow(t('settings.language'));
+  await go.overlay('language-menu');
+  await go.press('settings.signOut.label');
+  await go.overlay('sign-out-dialog');
+
+  await go.press('account.profile.edit');
+  await go.see('account.profile.photos');
+  await scene('edit-profile');
+  await go.type('account.profile.nickname', 'Changed');
+  await go.press('common.back');
+  await go.see('account.discard.title');
+  await scene('discard-dialog');
+  await go.press('account.discard.confirm');
+
+  for (const [name, row, landmark] of [
+    ['shop', 'settings.points', 'points.demoStore'],
+    ['blocked', 'settings.blocked', 'blocks.unblock'],
+    ['password', 'settings.password.title', 'settings.password.otherDevices'],
+    ['delete-account', 'deletion.title', 'deletion.final'],
+  ]) {
+    await go.pressRow(t(row));
+    await go.see(landmark);
+    await scene(name);
+    await go.press('common.back');
+  }
+
+  await server.suspend(me, Date.now() + WEEK_MS);
+  await go.see('settings.suspended.message');
+  await go.tab('my');
+  await scene('suspended');
+}
+
+async function moderating({ page, server, scene, t, ...go }) {
+  await addLongestCast(server);
+  await go.signIn(await server.member({ role: 'moderator', nickname: 'Moderator' }));
+  await go.visit('moderation');
+  const pressFirst = (key) =>
+    page
+      .getByRole('button', { name: t(key), exact: true })
+      .first()
+      .click();
+  await go.see('moderation.allReports');
+  await scene('queue');
+
+  for (const [name, action, landmark] of [
+    ['chat-copy', 'moderation.readChat', 'moderation.chatCopy'],
+    ['all-reports', 'moderation.allReports', 'moderation.statuses.open'],
+  ]) {
+    await pressFirst(action);
+    await go.see(landmark);
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    await scene(name);
+    await go.press('common.back');
+  }
+
+  await pressFirst('moderation.actions.suspend');
+  await go.overlay('suspend-menu');
+  await pressFirst('moderation.actions.dismiss');
+  await page.getByRole('radio', { name: t('moderation.lists.decisions.name') }).click();
+  await go.see('moderation.undo');
+  await scene('decisions');
+}
+
+export const accountJourneys = { joining, settings, moderating };

@@ -1,0 +1,156 @@
+import { expect } from './patience.js';
+import { FIRST_MESSAGE_COST } from '../../contract/limits.js';
+import { bubbles, chatRow, longPress } from '../support/chatSteps.js';
+import { cardOf } from '../support/grid.js';
+import { addEverydayCast, addLongestCast, longest } from './cast.js';
+
+async function everyday({ page, server, language, scene, t, ...go }) {
+  const { me, friend, stranger, greeting } = await addEverydayCast(server, language);
+  await go.signIn(me);
+  await expect(cardOf(page, stranger).first()).toBeVisible();
+  await scene('grid');
+  await go.press('profiles.chosenRegion', { region: t('profiles.allRegions') });
+  await go.overlay('region-sheet');
+
+  await go.pressRow(stranger.nickname);
+  await go.see('profiles.firstMessageCost', { points: FIRST_MESSAGE_COST });
+  await scene('profile');
+  await go.press('profiles.message');
+  await go.type('chat.compose.field', greeting);
+  await scene('compose');
+  await go.press('common.back');
+  await go.press('common.back');
+
+  await go.tab('board');
+  await expect(page.getByTestId('feed').getByRole('button').first()).toBeVisible();
+  await scene('board');
+  await go.pressRow(stranger.nickname);
+  await go.see('board.talk');
+  await scene('post');
+  await go.press('common.back');
+
+  await go.tab('chats');
+  await expect(chatRow(page, friend)).toBeVisible();
+  await scene('chats');
+  await go.pressRow(friend.nickname);
+  await expect(bubbles(page)).toHaveCount(5);
+  await scene('room');
+  await go.setOffline(true);
+  await go.type('chat.composer.field', greeting);
+  await go.press('chat.send');
+  await go.see('chat.status.sending');
+  await scene('room-offline');
+  await go.press('common.back');
+  await go.tab('profiles');
+  await scene('grid-offline');
+}
+
+async function browsing({ page, server, scene, t, ...go }) {
+  const { me, stranger, ownPost } = await addLongestCast(server);
+  await go.signIn(me);
+  await expect(cardOf(page, stranger).first()).toBeVisible();
+  await scene('grid');
+  await go.pressRow(stranger.nickname);
+  await go.see('profiles.firstMessageCost', { points: FIRST_MESSAGE_COST });
+  await scene('profile');
+  await go.press('common.photoPosition', { position: 1, total: 2 });
+  await go.overlay('photo-viewer');
+  await go.press('blocks.block');
+  await go.overlay('block-dialog');
+  await go.press('reports.report');
+  await go.press('reports.submit');
+  await go.see('reports.reasonMissing');
+  await scene('report-sheet');
+  await page.getByRole('radio', { name: t('reports.reasons.spam') }).click();
+  await go.press('reports.submit');
+  await go.see('reports.received');
+  await go.overlay('report-received');
+  await go.press('common.back');
+
+  await go.tab('board');
+  await expect(page.getByTestId('feed').getByRole('button').first()).toBeVisible();
+  await scene('board');
+  await go.pressRow(stranger.nickname);
+  await go.see('board.talk');
+  await scene('post');
+  await go.press('board.talk');
+  await go.type('chat.compose.field', `${longest('firstMessage')}!`);
+  await scene('compose-too-long');
+  await go.press('common.back');
+  await go.press('common.back');
+
+  await go.press('board.write');
+  await go.press('board.publish');
+  await go.see('board.nothingToPublish');
+  await scene('write-post');
+  await go.press('photos.add');
+  await go.overlay('photo-menu');
+  await go.visit(`post/${ownPost.id}`);
+  await go.see('board.delete.action');
+  await scene('own-post');
+  await go.press('board.delete.action');
+  await go.overlay('delete-post-dialog');
+}
+
+async function chatting({ page, server, scene, t, ...go }) {
+  const { me, friend, blocked } = await addLongestCast(server);
+  await go.signIn(me);
+  await go.tab('chats');
+  await expect(chatRow(page, friend)).toBeVisible();
+  await scene('chats');
+  await go.press('chat.search.open');
+  await go.type('chat.search.field', 'zzz');
+  await go.see('chat.search.emptyTitle');
+  await scene('no-match');
+  await go.press('chat.search.close');
+
+  for (const [name, title, notice] of [
+    ['blocked', blocked.nickname, 'chat.closed.byMe'],
+    ['deleted', t('chat.deletedUser'), 'chat.closed.deleted'],
+  ]) {
+    await go.pressRow(title);
+    await go.see(notice);
+    await scene(`room-${name}`);
+    await go.press('common.back');
+  }
+
+  await go.pressRow(friend.nickname);
+  await expect(bubbles(page)).toHaveCount(3);
+  await scene('room');
+  await longPress(page, bubbles(page).last());
+  await go.overlay('message-menu');
+  await go.press('chat.menu');
+  await go.overlay('room-menu');
+  for (const [name, action] of [
+    ['leave', 'chat.actions.leave'],
+    ['block', 'blocks.block'],
+  ]) {
+    await go.press('chat.menu');
+    await go.press(action);
+    await go.overlay(`${name}-dialog`);
+  }
+}
+
+async function paying({ page, server, scene, ...go }) {
+  const me = await server.member({ points: 30 });
+  const stranger = await server.member({ nickname: 'Sora' });
+  await go.signIn(me);
+  await go.visit(`compose/${stranger.id}`);
+  await go.see('common.errors.not_enough_points');
+  await scene('not-enough-points');
+  await go.press('chat.compose.shop');
+  await go.see('points.demoStore');
+  await scene('shop');
+  await page.getByRole('button', { name: /₩/ }).first().click();
+  await go.overlay('payment-dialog');
+
+  await server.grant(me, 100);
+  await go.visit(`compose/${stranger.id}`);
+  await go.type('chat.compose.field', 'Hello');
+  await page.route('**/rooms/first', (route) => route.abort());
+  await go.press('chat.compose.send', { cost: FIRST_MESSAGE_COST });
+  await go.see('chat.compose.unconfirmedTitle');
+  await scene('unconfirmed');
+}
+
+export const memberJourneys = { everyday, browsing, chatting, paying };
