@@ -107,3 +107,9 @@ test('a read is acknowledged to the reader once it is stored', async () => {
   assert.deepEqual(await socket.next('receipt.ack'), { type: 'receipt.ack', roomId });
   assert.equal((await reader.read(`/rooms/${roomId}`)).unreadCount, 0);
 });
+
+test('a frame cannot name its own sender', async () => {
+  const { a, b, roomId } = await startConversation(server);
+  await a.socket.say(roomId, { kind: 'text', text: 'Mine', memberId: b.id, senderId: b.id });
+  assert.equal((await b.history()).at(-1).senderId, a.id);
+});
