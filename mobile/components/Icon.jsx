@@ -1,12 +1,13 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useColors } from '../hooks/useColors';
 
 /** An Ionicons glyph; `tone` is a colour's role. It is decoration: its control has the label. */
-export function Icon({ name, size = 22, tone = 'accent' }) {
+export const Icon = memo(function Icon({ name, size = 22, tone = 'accent' }) {
   const colors = useColors();
   return <Ionicons aria-hidden name={name} size={size} color={colors[tone]} />;
-}
+});
 
 const DISC_TONES = {
   accent: { fill: 'bg-disc', icon: 'accent' },
@@ -20,7 +21,7 @@ const DISC_TONES = {
   plain: { fill: '', icon: 'accent' },
 };
 
-export function IconDisc({ name, size = 40, tone = 'accent' }) {
+export const IconDisc = memo(function IconDisc({ name, size = 40, tone = 'accent' }) {
   const { fill, icon } = DISC_TONES[tone];
   return (
     <View
@@ -30,4 +31,4 @@ export function IconDisc({ name, size = 40, tone = 'accent' }) {
       <Icon name={name} size={Math.round(size * 0.52)} tone={icon} />
     </View>
   );
-}
+});

@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useCallback, useEffect, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
-import { GUTTER, LIST_GAP } from '../constants/layout';
+import { useShallow } from 'zustand/react/shallow';
+import { DRAW_DISTANCE, GUTTER, LIST_GAP } from '../constants/layout';
 import { useBottomClearance } from '../hooks/useBottomClearance';
 import { useColors } from '../hooks/useColors';
 import { errorText } from '../services/errorText';
@@ -22,7 +23,7 @@ const idOf = (item) => item.id;
 /**
  * Loads and draws a store from `createPagedStore`, with pull to refresh and endless scroll.
  *
- *   renderItem  ({ item }) => a row, with no margins of its own
+ *   renderItem  ({ item }) => a row, with no margins of its own; a new function redraws all rows
  *   empty       EmptyView's props
  *   header      scrolls away with the rows
  *   loading     stands in for the spinner on the first load
@@ -38,7 +39,7 @@ export function PagedList({
   loading = <LoadingView />,
   ...listProps
 }) {
-  const list = useList();
+  const list = useList(useShallow((state) => state));
   const listRef = useRef(null);
   const colors = useColors();
   const paddingBottom = useBottomClearance();
@@ -55,6 +56,11 @@ export function PagedList({
     if (isRunningDry) useList.getState().loadMore();
   }, [isRunningDry, useList]);
 
+  const renderCell = useCallback(
+    (row) => <View style={CELL}>{renderItem(row)}</View>,
+    [renderItem],
+  );
+
   function whenEmpty() {
     if (list.status === 'loading' || isRunningDry) return loading;
     if (list.error) return <ErrorView error={list.error} onRetry={list.refresh} />;
@@ -66,7 +72,8 @@ export function PagedList({
       ref={listRef}
       data={list.items}
       keyExtractor={idOf}
-      renderItem={(row) => <View style={CELL}>{renderItem(row)}</View>}
+      renderItem={renderCell}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={header ? <View style={CELL}>{header}</View> : null}
       ListEmptyComponent={whenEmpty()}
       ListFooterComponent={<ListEnd list={list} />}

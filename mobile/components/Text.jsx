@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 
 // With the largest text, headings grow only to the size of body text, so that a word fits a line.
@@ -25,7 +26,7 @@ const TONES = {
 };
 
 /** Size comes from `variant` and colour from `tone`; `className` is for layout. */
-export function Text({ variant = 'body', tone, className = '', ...props }) {
+export const Text = memo(function Text({ variant = 'body', tone, className = '', ...props }) {
   const style = VARIANTS[variant];
   return (
     <NativeText
@@ -36,4 +37,4 @@ export function Text({ variant = 'body', tone, className = '', ...props }) {
       {...props}
     />
   );
-}
+});

@@ -16,3 +16,6 @@ export const BAR_TEXT_SCALE = 1.4;
 
 export const FADE_MS = 180;
 export const FLOATING_SHADOW = { boxShadow: '0 6px 24px rgba(15, 23, 42, 0.14)' };
+
+/** How far beyond its edges a list keeps rows drawn. FlashList's own is twice this on the web. */
+export const DRAW_DISTANCE = 250;

@@ -29,15 +29,16 @@
       }
       /*
        * The router takes a covered screen out of the layout. Its lists would then measure every
-       * row as 0 high, mount them all and lose their place, so it is only made invisible.
+       * row as 0 high, mount them all and lose their place, so it is only left undrawn.
+       * Unlike `visibility`, this property is not inherited, so no row is styled again.
        */
       #root [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
       }
       /* A tab behind the open one must not take keyboard focus. */
       #root [style*='z-index: -1'] > [aria-hidden='true'] {
-        visibility: hidden;
+        content-visibility: hidden;
       }
     </style>
   </head>

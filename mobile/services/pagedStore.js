@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { appEvents } from './appEvents';
 
 const UNLOADED = {
@@ -13,6 +14,16 @@ const UNLOADED = {
 function withoutRepeats(items) {
   const seenIds = new Set();
   return items.filter(({ id }) => !seenIds.has(id) && seenIds.add(id));
+}
+
+/** A row that comes back unchanged stays the same object, and so is not drawn again. */
+function reusing(known, items) {
+  const knownById = new Map(known.map((item) => [item.id, item]));
+  const reused = items.map((item) => {
+    const twin = knownById.get(item.id);
+    return twin === item || JSON.stringify(twin) === JSON.stringify(item) ? twin : item;
+  });
+  return shallow(known, reused) ? known : reused;
 }
 
 /**
@@ -44,7 +55,11 @@ export function createPagedStore(fetchPage) {
         const combined = combine(page);
         const items = request.changes.reduce((list, change) => change(list), combined.items);
         nextCursor = combined.nextCursor;
-        outcome = { items: withoutRepeats(items), status: 'ready', hasMore: Boolean(nextCursor) };
+        outcome = {
+          items: reusing(get().items, withoutRepeats(items)),
+          status: 'ready',
+          hasMore: Boolean(nextCursor),
+        };
       } catch (error) {
         if (pending !== request) return;
         outcome = { error, status: status === 'ready' ? 'ready' : 'error' };

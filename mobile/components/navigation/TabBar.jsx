@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BAR_TEXT_SCALE, FLOATING_SHADOW, SIDEBAR_WIDTH } from '../../constants/layout';
@@ -15,14 +16,9 @@ export function TabBar({ tabs, state, navigation, insets }) {
   const isWide = useIsWide();
 
   const items = state.routes.map((route, index) => {
-    const isActive = index === state.index;
-    function open() {
-      // Lists listen for this, to go to the top when their tab is pressed again.
-      navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-      if (!isActive) navigation.navigate(route.name);
-    }
     const tab = tabs.find(({ name }) => name === route.name);
-    return <Tab key={route.key} tab={tab} isActive={isActive} isWide={isWide} onPress={open} />;
+    const place = { routeKey: route.key, isActive: index === state.index, isWide, navigation };
+    return <Tab key={route.key} {...tab} {...place} />;
   });
 
   if (isWide) {
@@ -51,17 +47,33 @@ export function TabBar({ tabs, state, navigation, insets }) {
   );
 }
 
-function Tab({ tab: { title, icon, badge }, isActive, isWide, onPress }) {
+const Tab = memo(function Tab({
+  name,
+  title,
+  icon,
+  badge,
+  routeKey,
+  isActive,
+  isWide,
+  navigation,
+}) {
   const { t } = useTranslation();
   const shape = isWide ? 'flex-row gap-3 rounded-xl p-3' : 'flex-1 gap-0.5 rounded-3xl py-2';
   const tone = isActive ? 'link' : 'muted';
+
+  function open() {
+    // Lists listen for this, to go to the top when their tab is pressed again.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isActive) navigation.navigate(name);
+  }
+
   return (
     <Touchable
       role="tab"
       label={badge ? t('common.tabWithUnread', { tab: title, unread: badge }) : title}
       aria-selected={isActive}
       className={`items-center ${shape} ${isActive ? 'bg-chosen' : 'bg-transparent'}`}
-      onPress={onPress}
+      onPress={open}
     >
       <Icon name={isActive ? icon : `${icon}-outline`} size={24} tone={tone} />
       <Text
@@ -79,4 +91,4 @@ function Tab({ tab: { title, icon, badge }, isActive, isWide, onPress }) {
       />
     </Touchable>
   );
-}
+});

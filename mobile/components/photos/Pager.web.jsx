@@ -13,7 +13,10 @@ export function Pager({ ref, initialPage, onPageChange, children }) {
   useImperativeHandle(ref, () => ({
     showPage: (index) => scrollToPage(scrollRef.current, index, !isMotionReduced),
   }));
-  useLayoutEffect(() => scrollToPage(scrollRef.current, initialPage, false), [initialPage]);
+  useLayoutEffect(() => {
+    // Reading the width forces a layout, which the first page can do without.
+    if (initialPage > 0) scrollToPage(scrollRef.current, initialPage, false);
+  }, [initialPage]);
 
   function followScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
     onPageChange(Math.round(contentOffset.x / layoutMeasurement.width));

@@ -1,8 +1,9 @@
-import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { View } from 'react-native';
 import { serverUrl } from '../../services/api';
 import { photoCacheKey } from '../../services/photos/photoLinks';
 import { Icon } from '../Icon';
+import { Picture } from './Picture';
 import { usePhotoLink } from './usePhotoLink';
 
 /**
@@ -14,7 +15,7 @@ import { usePhotoLink } from './usePhotoLink';
  *   private   keeps it off the disk: for every photo from a chat
  *   label     what a screen reader says; leave it out inside a labelled control
  */
-export function Photo({
+export const Photo = memo(function Photo({
   photo,
   localUri,
   size = 'thumb',
@@ -44,22 +45,7 @@ export function Photo({
         : null}
     </View>
   );
-}
-
-function Picture(props) {
-  return (
-    <Image
-      accessible={false}
-      accessibilityLabel=""
-      draggable={false}
-      pointerEvents="none"
-      // Lists mount only the rows that are about to be seen.
-      loading="eager"
-      style={StyleSheet.absoluteFill}
-      {...props}
-    />
-  );
-}
+});
 
 function ServerPicture({ photo, size, showsFailure, ...props }) {
   const { link, attempt, hasFailed, onLoad, onError } = usePhotoLink(photo, size);

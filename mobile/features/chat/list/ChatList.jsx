@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader, TabHeader } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
@@ -16,6 +16,11 @@ export function ChatList({ openRoomId, onOpen, canGoBack = false }) {
   const isSearching = typed !== null;
   const { store, search } = useRoomSearch(typed ?? '');
   const Header = canGoBack ? BackHeader : TabHeader;
+
+  const drawRoom = useCallback(
+    ({ item }) => <ChatRow room={item} isOpen={item.id === openRoomId} onOpen={onOpen} />,
+    [openRoomId, onOpen],
+  );
 
   const header = (
     <>
@@ -65,9 +70,7 @@ export function ChatList({ openRoomId, onOpen, canGoBack = false }) {
         key={search}
         store={store}
         empty={search ? noMatches : noRooms}
-        renderItem={({ item }) => (
-          <ChatRow room={item} isOpen={item.id === openRoomId} onOpen={onOpen} />
-        )}
+        renderItem={drawRoom}
       />
     </Screen>
   );

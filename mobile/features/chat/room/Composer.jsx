@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -19,7 +19,7 @@ const RULE = TEXT_RULES.message;
 const PHOTOS_AT_ONCE = 10;
 
 /** It alone follows the draft, so typing redraws nothing else. */
-export function Composer({ roomId }) {
+export const Composer = memo(function Composer({ roomId }) {
   const { t } = useTranslation();
   const colors = useColors();
   const chat = useChat();
@@ -97,4 +97,4 @@ export function Composer({ roomId }) {
       </View>
     </>
   );
-}
+});

@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { LoadingView } from '../../../components/StateViews';
 import { Text } from '../../../components/Text';
-import { FLOATING_SHADOW, GUTTER } from '../../../constants/layout';
+import { DRAW_DISTANCE, FLOATING_SHADOW, GUTTER } from '../../../constants/layout';
 import { separatorDate } from '../wording';
 import { Bubble } from './Bubble';
 import { useFollowNewest } from './useFollowNewest';
@@ -19,7 +19,8 @@ const INSIDE_FIRST_ROW = { marginTop: -2 };
 const SCREENS_TO_FETCH_AHEAD = 1;
 
 const keyOf = (row) => row.key;
-const typeOf = (row) => row.type;
+// Only the member's own bubbles have a status, so the two sides are recycled apart.
+const typeOf = ({ type, status }) => (status ? `own ${type}` : type);
 
 export function MessageList({ rows: latestRows, history, partnerName, onLoadOlder }) {
   // The list notes which row to hold in place when it is drawn, not as it scrolls. Drawing it
@@ -49,6 +50,7 @@ export function MessageList({ rows: latestRows, history, partnerName, onLoadOlde
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderRow}
+        drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={View}
         ListHeaderComponentStyle={INSIDE_FIRST_ROW}
         maintainVisibleContentPosition={FROM_THE_BOTTOM}

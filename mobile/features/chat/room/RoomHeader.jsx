@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BackHeader, TabHeader } from '../../../components/Header';
@@ -10,7 +11,7 @@ import { BAR_TEXT_SCALE } from '../../../constants/layout';
 import { showRoomMenu } from '../roomActions';
 import { nameOf } from '../wording';
 
-export function RoomHeader({ room, isBesideList, onClose }) {
+export const RoomHeader = memo(function RoomHeader({ room, isBesideList, onClose }) {
   const { t } = useTranslation();
   const Header = isBesideList ? TabHeader : BackHeader;
   const menu = (
@@ -28,7 +29,7 @@ export function RoomHeader({ room, isBesideList, onClose }) {
       </Header>
     </View>
   );
-}
+});
 
 function Partner({ room: { partner, blocked } }) {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { ErrorView, LoadingView } from '../../../components/StateViews';
 import { useSession } from '../../session/useSession';
@@ -12,7 +12,7 @@ const NOT_OPENED = emptyHistory(null);
 const NOTHING_QUEUED = [];
 
 /** A room's messages, or why there are none to show yet. */
-export function Timeline({ room }) {
+export const Timeline = memo(function Timeline({ room }) {
   const { memberId, rooms, histories, outbox } = useChat();
   const history = useStore(histories.store, (byRoom) => byRoom[room.id] ?? NOT_OPENED);
   const queue = useStore(outbox.store, (queues) => queues[room.id] ?? NOTHING_QUEUED);
@@ -40,4 +40,4 @@ export function Timeline({ room }) {
       onLoadOlder={() => histories.loadOlder(room.id)}
     />
   );
-}
+});

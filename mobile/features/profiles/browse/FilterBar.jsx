@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GENDERS } from '../../../../contract/choices';
@@ -12,7 +13,7 @@ function changeFilter(change) {
   useProfileFilter.setState(change);
 }
 
-export function FilterBar() {
+export const FilterBar = memo(function FilterBar() {
   const { t } = useTranslation();
   const { region, gender } = useProfileFilter();
   const regionName = region ? t(`common.regions.${region}`) : t('profiles.allRegions');
@@ -44,4 +45,4 @@ export function FilterBar() {
       </View>
     </View>
   );
-}
+});
