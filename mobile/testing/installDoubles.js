@@ -4,6 +4,11 @@ import { installNetwork } from './doubles/network';
 
 installNetwork();
 
+// Node has these and Hermes does not, so a test must not pass by leaning on them.
+for (const name of ['ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter']) {
+  delete Intl[name];
+}
+
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),

@@ -1,4 +1,7 @@
-/** One line a feature. Its name here is the first part of its keys. */
+/**
+ * One line a feature. Its name here is the first part of its keys. A Korean key takes no plural
+ * ending: Hermes lacks plural rules, so `_other` would not be found for a count of 1.
+ */
 export const TRANSLATIONS = {
   blocks: { en: require('./en/blocks.json'), ko: require('./ko/blocks.json') },
   board: { en: require('./en/board.json'), ko: require('./ko/board.json') },

@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { GENDERS, REGION_CODES } from '../../../contract/choices';
 import { ERROR_STATUS } from '../../../contract/errors';
-import { LANGUAGES } from '../../services/i18n';
+import { i18n, LANGUAGES } from '../../services/i18n';
 import { appSources } from '../../testing/sources';
 import { TRANSLATIONS } from '.';
 
@@ -57,6 +57,15 @@ test('a Korean text fills in the same values as its English one', () => {
     [],
   );
 });
+
+test.each([0, 1, 2])(
+  'a count of %i is told in Korean, though phones lack plural rules',
+  (count) => {
+    const counted = keys.filter((key) => i18n.exists(`${key}_one`, { lng: 'en' }));
+    expect(counted).not.toEqual([]);
+    expect(counted.filter((key) => !/[가-힣]/.test(i18n.t(key, { count, lng: 'ko' })))).toEqual([]);
+  },
+);
 
 test('every key that the code uses exists', () => {
   const missing = [...translatedKeys, ...templateKeys].filter((used) => {
