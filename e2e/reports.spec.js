@@ -170,3 +170,18 @@ test('a deleted partner and a blocked one can be reported, and the moderator rea
   await button(desk, 'Read the chat').click();
   await expect(shownText(desk, 'The very first line')).toBeVisible();
 });
+
+test('Escape closes the sheet from inside its note, after asking about what was typed', async ({
+  page,
+  server,
+}) => {
+  const [subject, reporter] = await server.members(2);
+  await signIn(page, reporter);
+  await named(page, subject.nickname).click();
+  await button(page, 'Report').click();
+  await field(page, 'Note (optional)').fill('Half a thought');
+
+  await page.keyboard.press('Escape');
+  await button(dialog(page), 'Discard').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

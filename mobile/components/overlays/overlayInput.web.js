@@ -1,8 +1,11 @@
 const dismissers = [];
 
-document.addEventListener('keydown', (event) => {
+function dismissOnEscape(event) {
   if (event.key === 'Escape' && !event.isComposing) dismissers.at(-1)?.();
-});
+}
+
+// On the way down, since a text field keeps its keys from bubbling.
+document.addEventListener('keydown', dismissOnEscape, { capture: true });
 
 /** Escape dismisses the overlay that opened last. */
 export function onDismissKey(dismiss) {
