@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openAppAs, press, startServer, type, waitForPath } from '../../testing/app';
+import { navigate, openAppAs, press, startServer, type, waitForPath } from '../../testing/app';
 import { network } from '../../testing/doubles/network';
 import { useSession } from '../session/useSession';
 
@@ -67,4 +67,15 @@ test('a member who is suspended while writing sees until when, and cannot send',
   await server.suspend(mina, Date.parse('2099-03-15T12:00:00Z'));
   await screen.findByText(/suspended until March 1\d, 2099/);
   expect(screen.getByRole('button', { name: SEND })).toBeDisabled();
+});
+
+test('a draft left in Compose waits in the room that the recipient opens later', async () => {
+  const { server, mina, joon } = await minaWritesToJoon();
+  await press('Back');
+  await server.grant(joon, 50);
+  await navigate(`/room/${await joon.openRoom(mina, { text: 'Hello first' })}`);
+
+  await screen.findByText('Hello first');
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Where is that?');
+  expect(await mina.balance()).toBe(120);
 });

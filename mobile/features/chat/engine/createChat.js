@@ -90,7 +90,11 @@ export function createChat(options) {
   const frameHandlers = {
     [FRAME.messageAck]({ type, ...stored }) {
       const entry = outbox.entryOf(stored.clientId);
-      if (!entry) return;
+      if (!entry) {
+        // The member may have removed it as failed, and must see that it arrived after all.
+        if (stored.seq > rooms.roomOf(stored.roomId)?.lastSeq) rooms.refresh(stored.roomId);
+        return;
+      }
       // The local photo is still on screen, and stays there while the server's copy loads.
       const { kind, text = null, uploadedPhoto: photo = null, localPhoto } = entry;
       receive({ ...stored, senderId: memberId, kind, text, photo, localPhoto, hidden: false });

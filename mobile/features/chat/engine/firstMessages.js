@@ -22,7 +22,8 @@ export function createFirstMessages({ api, rooms, roomDrafts, newClientId, onSen
   function finish(recipientId, { roomId, text: sentText = '' }) {
     const draft = draftOf(recipientId);
     if (draft.roomId) return;
-    if (cleanText(draft.text) !== sentText) roomDrafts.setState({ [roomId]: draft.text });
+    if (draft.text && cleanText(draft.text) !== sentText)
+      roomDrafts.setState({ [roomId]: draft.text });
     update(recipientId, { ...NEW_DRAFT, roomId });
   }
 

@@ -1,4 +1,4 @@
-import { pass, ROOM, startChat } from '../testing/chatOnEchoSocket';
+import { ME, pass, ROOM, startChat } from '../testing/chatOnEchoSocket';
 import { TIMING } from './policy';
 
 const LONG_ENOUGH_TO_FAIL = 3 * TIMING.answerMs + 3 * TIMING.firstPauseMs;
@@ -92,10 +92,26 @@ test('text, a slow photo and text, queued offline, arrive in order even if retry
 test('a lost ack leaves one stored message and one bubble, marked sent', async () => {
   const { chat, socket, queue, shownSeqs } = await startChat();
   chat.histories.open(ROOM);
+  await pass();
   socket.behaviour = 'loseAcks';
   chat.outbox.sendText(ROOM, 'Hello');
   await pass(LONG_ENOUGH_TO_FAIL);
   expect([contents(socket), queue(), shownSeqs()]).toEqual([['Hello'], [], [1]]);
+});
+
+test('a failed message that is removed still shows if it turns out to have arrived', async () => {
+  const { chat, socket, queue, shownSeqs } = await startChat();
+  chat.histories.open(ROOM);
+  socket.rejection = { code: 'unavailable' };
+  chat.outbox.sendText(ROOM, 'Hello');
+  await pass(LONG_ENOUGH_TO_FAIL);
+  const [{ clientId, roomId, kind, text }] = queue();
+  chat.outbox.remove(clientId);
+
+  const { id, seq, createdAt } = socket.store({ clientId, roomId, kind, text, senderId: ME });
+  socket.push({ type: 'message.ack', clientId, id, roomId, seq, createdAt });
+  await pass();
+  expect(shownSeqs()).toEqual([1]);
 });
 
 test('a refusal is final, says why, and holds nothing back', async () => {

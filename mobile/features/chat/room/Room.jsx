@@ -17,6 +17,12 @@ export function Room({ roomId, isBesideList, onClose }) {
   useEffect(() => (chat.memberId ? chat.histories.open(roomId) : undefined), [chat, roomId]);
   useFocusEffect(useCallback(() => chat.receipts.show(roomId), [chat, roomId]));
 
+  // What was written to this partner in Compose, and never sent, becomes the room's draft.
+  const partnerId = room?.partner.id;
+  useEffect(() => {
+    if (partnerId) chat.firstMessages.moveToRoom(partnerId, roomId);
+  }, [chat, partnerId, roomId]);
+
   if (!room) {
     return (
       <Screen ground="chatPage" header={<BackHeader onBack={onClose} />}>
