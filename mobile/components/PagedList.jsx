@@ -7,9 +7,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { DRAW_DISTANCE, GUTTER, LIST_GAP } from '../constants/layout';
 import { useBottomClearance } from '../hooks/useBottomClearance';
 import { useColors } from '../hooks/useColors';
-import { errorText } from '../services/errorText';
 import { Button } from './Button';
-import { showToast } from './overlays/Toast';
+import { showFailure } from './overlays/Toast';
 import { EmptyView, ErrorView, LoadingView } from './StateViews';
 
 const SCREENS_TO_FETCH_AHEAD = 2;
@@ -101,7 +100,7 @@ export function PagedList({
 export async function refreshList(store) {
   await store.getState().refresh();
   const { items, error } = store.getState();
-  if (error && items.length > 0) showToast(errorText(error), { tone: 'danger' });
+  if (error && items.length > 0) showFailure(error);
 }
 
 function ListEnd({ list }) {

@@ -1,3 +1,4 @@
+import { appEvents } from './appEvents';
 import { reportServerReachable } from './connectivity';
 import { serverAddress } from './serverAddress';
 import { sendJson, sendJpeg } from './transport';
@@ -36,6 +37,28 @@ export function reportTokenRefused(token) {
   if (session?.token === token) session.onUnauthorized();
 }
 
+/**
+ * Has the server end the current session, and with it this phone's pushes. With no answer it is
+ * asked again each time the connection returns, for as long as the app stays open.
+ */
+export function revokeSession() {
+  if (!session) return;
+  const url = serverUrl('/auth/sign-out');
+  const options = { method: 'POST', headers: headersFor(session) };
+  const stopAsking = appEvents.on('reconnected', ask);
+
+  async function ask() {
+    const { error } = readReply(await sendJson(url, options).catch(() => null));
+    if (!error || error.code === 'unauthorized') stopAsking();
+    else if (error.code === 'offline') reportServerReachable(false);
+  }
+  ask();
+}
+
+function headersFor(asker) {
+  return asker ? { Authorization: `Bearer ${asker.token}` } : {};
+}
+
 /** The full address of a path on the server, such as a photo's link. */
 export function serverUrl(path) {
   return `${serverAddress()}${path}`;
@@ -70,7 +93,7 @@ function readReply(reply) {
 
 async function request(send, path, options) {
   const asker = session;
-  const headers = asker ? { Authorization: `Bearer ${asker.token}` } : {};
+  const headers = headersFor(asker);
   const reply = await send(serverUrl(path), { ...options, headers }).catch(() => null);
   const { value, error } = readReply(reply);
 

@@ -36,11 +36,17 @@ beforeEach(async () => {
 afterEach(async () => {
   jest.useRealTimers();
   await cleanupAsync();
-  // With no network, nothing is left polling for the server.
-  network.setConnected(false);
+  // Answered here, or the app would go on asking this test's server during the next test.
+  network.intercept(async ({ path }) => {
+    if (path !== '/auth/sign-out') throw new Error('The test has ended');
+    return { status: 204, text: async () => '' };
+  });
+  network.setConnected(true);
   await act(async () => {
     useSession.getState().signOut();
     useSession.getState().dismissFarewell();
   });
+  // With no network, nothing is left polling for the server.
+  network.setConnected(false);
   await stopServers();
 });

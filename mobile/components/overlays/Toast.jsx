@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import { FLOATING_SHADOW } from '../../constants/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { appEvents } from '../../services/appEvents';
+import { errorText } from '../../services/errorText';
 import { haptics } from '../../services/haptics';
 import { FadeIn } from '../FadeIn';
 import { Icon } from '../Icon';
@@ -19,6 +20,12 @@ const useToast = create(() => ({ toast: null }));
 export function showToast(message, { tone = 'success' } = {}) {
   if (tone === 'danger') haptics.error();
   useToast.setState({ toast: { message, tone } });
+}
+
+/** Tells of a failed call, unless its member has gone: Welcome, or someone else, is on screen. */
+export function showFailure(error) {
+  if (['session_ended', 'unauthorized'].includes(error.code)) return;
+  showToast(errorText(error), { tone: 'danger' });
 }
 
 appEvents.on('signedOut', () => useToast.setState({ toast: null }));

@@ -1,9 +1,8 @@
 import { confirm } from '../../components/overlays/Dialog';
 import { showOverlay } from '../../components/overlays/OverlayHost';
-import { showToast } from '../../components/overlays/Toast';
+import { showFailure, showToast } from '../../components/overlays/Toast';
 import { api } from '../../services/api';
 import { appEvents } from '../../services/appEvents';
-import { errorText } from '../../services/errorText';
 import { i18n } from '../../services/i18n';
 import { currentChat } from '../chat/chatSession';
 import { knownRoomWith } from '../chat/openConversation';
@@ -25,7 +24,7 @@ async function changeBlock(member, { request, event, doneText }) {
   try {
     await request(`/blocks/${member.id}`);
   } catch (error) {
-    showToast(errorText(error), { tone: 'danger' });
+    showFailure(error);
     return false;
   }
   appEvents.emit(event, { memberId: member.id });
@@ -41,7 +40,11 @@ async function changeBlock(member, { request, event, doneText }) {
  */
 export async function blockMember(member) {
   const name = nameOf(member);
-  const choice = await showOverlay(BlockDialog, { name, hasRoom: await hasListedRoom(member) });
+  const chat = currentChat();
+  const hasRoom = await hasListedRoom(member);
+  // The session may have ended while the server was being asked.
+  if (currentChat() !== chat) return false;
+  const choice = await showOverlay(BlockDialog, { name, hasRoom });
   if (!choice) return false;
   return changeBlock(member, {
     request: (path) => api.put(path, choice),

@@ -1,8 +1,7 @@
 import { confirm } from '../../components/overlays/Dialog';
-import { showToast } from '../../components/overlays/Toast';
+import { showFailure, showToast } from '../../components/overlays/Toast';
 import { api } from '../../services/api';
 import { appEvents } from '../../services/appEvents';
-import { errorText } from '../../services/errorText';
 import { i18n } from '../../services/i18n';
 import { createPagedStore } from '../../services/pagedStore';
 
@@ -25,7 +24,7 @@ export async function deletePost(post) {
   try {
     await api.delete(`/posts/${post.id}`);
   } catch (error) {
-    showToast(errorText(error), { tone: 'danger' });
+    showFailure(error);
     return false;
   }
   removeFromFeed(post.id);

@@ -1,15 +1,12 @@
 import { showActionMenu } from '../../components/overlays/ActionMenu';
 import { confirm } from '../../components/overlays/Dialog';
-import { showToast } from '../../components/overlays/Toast';
-import { errorText } from '../../services/errorText';
+import { showFailure } from '../../components/overlays/Toast';
 import { haptics } from '../../services/haptics';
 import { i18n } from '../../services/i18n';
 import { blockMember, unblockMember } from '../blocks/blockMember';
 import { report } from '../reports/report';
 import { currentChat } from './chatSession';
 import { nameOf } from './wording';
-
-const showFailure = (error) => showToast(errorText(error), { tone: 'danger' });
 
 function toggleFavorite(room) {
   haptics.tap();

@@ -1,9 +1,8 @@
 import { SUSPENSION_DAYS } from '../../../contract/choices';
 import { showActionMenu } from '../../components/overlays/ActionMenu';
 import { confirm } from '../../components/overlays/Dialog';
-import { showToast } from '../../components/overlays/Toast';
+import { showFailure, showToast } from '../../components/overlays/Toast';
 import { api } from '../../services/api';
-import { errorText } from '../../services/errorText';
 import { i18n } from '../../services/i18n';
 import { bringListsUpToDate, useQueue } from './lists';
 
@@ -21,8 +20,8 @@ async function send(path, body, { doneText, onDone }) {
     onDone();
     showToast(doneText);
   } catch (error) {
-    const isTaken = error.code === 'not_found';
-    showToast(isTaken ? i18n.t('moderation.alreadyDecided') : errorText(error), { tone: 'danger' });
+    if (error.code !== 'not_found') showFailure(error);
+    else showToast(i18n.t('moderation.alreadyDecided'), { tone: 'danger' });
   }
   bringListsUpToDate();
 }

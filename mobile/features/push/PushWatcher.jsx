@@ -60,9 +60,10 @@ export function PushWatcher() {
     if (isOn && isAmongChats && permission === 'askable') askPermissionOnce();
   }, [isOn, isAmongChats, permission]);
 
+  // With push off too: it takes the phone from an earlier session that was never signed out.
   useEffect(() => {
-    if (isOn && permission === 'granted') return keepDeviceRegistered();
-  }, [isOn, permission]);
+    if (permission === 'granted') return keepDeviceRegistered();
+  }, [permission]);
 
   useEffect(() => onNotificationTapped(openRoomOf), []);
 

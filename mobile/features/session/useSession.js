@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { api, setApiSession } from '../../services/api';
+import { api, revokeSession, setApiSession } from '../../services/api';
 import { appEvents } from '../../services/appEvents';
 import { forgetEmail, rememberEmail } from './rememberedEmail';
 
@@ -59,9 +59,7 @@ export const useSession = create((set, get) => {
 
     /** Takes effect at once, offline too. */
     signOut() {
-      api.post('/auth/sign-out').catch(() => {
-        // The token is forgotten here either way, and runs out on the server by itself.
-      });
+      revokeSession();
       end('signOut', null);
     },
 

@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
-import { showToast } from '../../components/overlays/Toast';
+import { showFailure } from '../../components/overlays/Toast';
 import { api } from '../../services/api';
-import { errorText } from '../../services/errorText';
 import { useSession } from '../session/useSession';
 
 /**
@@ -10,15 +9,17 @@ import { useSession } from '../session/useSession';
  */
 export function useSetting(name) {
   const saved = useSession((session) => session.me?.[name]);
+  const memberId = useSession((session) => session.me?.id);
   const [unsaved, setUnsaved] = useState(null);
   const lastSave = useRef(null);
 
   async function save(value) {
-    if (!useSession.getState().me) return;
+    // It may have waited its turn until someone else signed in.
+    if (useSession.getState().me?.id !== memberId) return;
     try {
       useSession.getState().setMe(await api.patch('/me/settings', { [name]: value }));
     } catch (error) {
-      if (useSession.getState().me) showToast(errorText(error), { tone: 'danger' });
+      showFailure(error);
     }
   }
 

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { appEvents } from '../appEvents';
 
 /** Where expo-image-picker and expo-image-manipulator write, on both platforms. */
 const TEMPORARY_FOLDERS = ['ImagePicker', 'ImageManipulator'];
@@ -19,6 +20,8 @@ export function discardTemporaryPhotos() {
     if (folder.exists) folder.delete();
   }
 }
+
+appEvents.on('signedOut', discardTemporaryPhotos);
 
 export function releaseImage(image) {
   image.release();
