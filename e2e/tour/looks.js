@@ -25,7 +25,10 @@ function scaleText(scale) {
   const texts = [...document.querySelectorAll('#root :is([dir="auto"], input, textarea)')].filter(
     (element) => !element.style.fontFamily.includes('ionicons'),
   );
-  for (const { style } of texts) Object.assign(style, { fontSize: '', lineHeight: '' });
+  for (const text of texts) {
+    text.ownSizes ??= { fontSize: text.style.fontSize, lineHeight: text.style.lineHeight };
+    Object.assign(text.style, text.ownSizes);
+  }
   if (scale === 1) return;
 
   const enlarged = texts.map((element) => {

@@ -79,6 +79,8 @@ export function PagedList({
       onEndReached={list.loadMore}
       onEndReachedThreshold={SCREENS_TO_FETCH_AHEAD}
       maintainVisibleContentPosition={LET_ROWS_MOVE}
+      // Lets a keyboard scroll it, also while it holds no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingHorizontal: GUTTER - CELL.padding, paddingBottom }}

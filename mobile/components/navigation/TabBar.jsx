@@ -39,7 +39,7 @@ export function TabBar({ tabs, state, navigation, insets }) {
   return (
     <View
       role="tablist"
-      className="absolute inset-x-5 flex-row rounded-[30px] border border-line/60 bg-card p-1.5"
+      className="absolute inset-x-5 flex-row rounded-[30px] border border-line bg-card p-1.5"
       style={{ ...FLOATING_SHADOW, bottom: Math.max(insets.bottom, CAPSULE_MARGIN) }}
     >
       {items}

@@ -14,8 +14,6 @@ export function ChatCopyScreen() {
     <Screen header={<BackHeader title={t('moderation.chatCopy')} />}>
       <PagedList
         key={id}
-        // Lets a keyboard scroll it.
-        tabIndex={0}
         store={useChatCopy(id)}
         renderItem={({ item }) => <CopiedMessage message={item} subjectId={subjectId} />}
         empty={{ icon: 'chatbubbles-outline', title: t('moderation.nothingCopied') }}
