@@ -20,8 +20,6 @@ export default {
   content: { relative: true, files: ['./{app,components,features}/**/*.{js,jsx}'] },
   presets: [nativewind],
   darkMode: 'media',
-  // Otherwise a browser works out fifty unused variables for every element.
-  experimental: { optimizeUniversalDefaults: process.env.NATIVEWIND_OS === 'web' },
   // Replaces Tailwind's palette, so that a colour with no dark twin cannot be used.
   theme: { colors: { transparent: 'transparent', ...colors } },
   plugins: [

@@ -4,10 +4,10 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useColors } from '../hooks/useColors';
 import { restoreLanguage } from '../services/i18n';
 import { CaptureGuard } from './capture/CaptureGuard';
+import { KeyboardProvider } from './keyboard';
 import { OverlayHost } from './overlays/OverlayHost';
 import { ToastHost } from './overlays/Toast';
 

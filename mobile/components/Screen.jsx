@@ -1,14 +1,10 @@
 import { useScrollToTop } from 'expo-router';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, GUTTER } from '../constants/layout';
 import { useBottomClearance } from '../hooks/useBottomClearance';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { OfflineBanner } from './OfflineBanner';
 
 const FILL = { flex: 1 };

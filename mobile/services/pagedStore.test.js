@@ -36,6 +36,19 @@ test('pages join up without repeats, and end', async () => {
   expect(list.state()).toMatchObject({ status: 'ready', hasMore: false, loadingMore: false });
 });
 
+test('rows that come back unchanged stay the same objects, and a changed one is replaced', async () => {
+  const list = makeList();
+  await list.run('load', page('ab'));
+  const before = list.state().items;
+
+  await list.run('revalidate', page('ab'));
+  expect(list.state().items).toBe(before);
+
+  await list.run('revalidate', { items: [{ id: 'a' }, { id: 'b', text: 'edited' }] });
+  expect(list.state().items[0]).toBe(before[0]);
+  expect(list.state().items[1]).toEqual({ id: 'b', text: 'edited' });
+});
+
 test('a failed first load is an error, and a failed refresh keeps the items', async () => {
   const list = makeList();
   const error = new Error('offline');

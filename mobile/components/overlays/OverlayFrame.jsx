@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { Pressable, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FadeIn } from '../FadeIn';
+import { KeyboardAvoidingView } from '../keyboard';
 import { onDismissKey, takeInput } from './overlayInput';
 
 const FILL = { flex: 1 };

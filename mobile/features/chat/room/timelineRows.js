@@ -1,5 +1,16 @@
 const dayOf = (time) => new Date(time).toDateString();
 
+// A row that stays the same object is not drawn again when another message arrives.
+const rowsByMessage = new WeakMap();
+
+function rowFor(message, { key, time, status }) {
+  const known = rowsByMessage.get(message);
+  if (known && known.key === key && known.status === status) return known;
+  const row = { key, type: message.kind, message, time, status };
+  rowsByMessage.set(message, row);
+  return row;
+}
+
 /**
  * What a room shows, oldest first: stored messages, then the outbox's, split into days. A message
  * keeps its key when it leaves the outbox, so its bubble stays in place.
@@ -11,13 +22,13 @@ export function timelineRows({ messages, hasOlder, queue, memberId, isBlocked, r
       const isOwn = message.senderId === memberId;
       const ownStatus = message.seq <= readSeq ? 'read' : 'sent';
       const key = isOwn ? `own:${message.clientId}` : message.id;
-      return { key, message, time: message.createdAt, status: isOwn ? ownStatus : null };
+      return rowFor(message, { key, time: message.createdAt, status: isOwn ? ownStatus : null });
     });
   const storedKeys = new Set(stored.map(({ key }) => key));
   const unsent = queue
     .map((entry) => {
       const key = `own:${entry.clientId}`;
-      return { key, message: entry, time: entry.queuedAt, status: entry.status };
+      return rowFor(entry, { key, time: entry.queuedAt, status: entry.status });
     })
     .filter(({ key }) => !storedKeys.has(key));
 
@@ -28,7 +39,7 @@ export function timelineRows({ messages, hasOlder, queue, memberId, isBlocked, r
     const day = dayOf(row.time);
     if (!days.has(day)) rows.push({ key: day, type: 'day', time: row.time });
     days.add(day);
-    rows.push({ ...row, type: row.message.kind });
+    rows.push(row);
   }
   return rows;
 }
