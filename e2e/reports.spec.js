@@ -1,17 +1,18 @@
 import { succeed } from '../server/testing/index.js';
 import { addModerator, report } from '../server/testing/reports.js';
 import {
+  bubble,
   button,
   dialog,
   expect,
   field,
+  longPress,
   openTab,
   shownText,
   signIn,
   test,
 } from './support/index.js';
 
-const LONG_PRESS = { delay: 900 };
 const named = (page, text) => page.getByRole('button', { name: text }).first();
 
 async function submitReport(page, reason) {
@@ -118,10 +119,10 @@ test('a long press reports a message or a photo, and hiding it shows in the open
   await openTab(page, 'Chats');
   await named(page, sender.nickname).click();
 
-  await page.getByTestId('bubble').filter({ hasText: 'Rude words' }).click(LONG_PRESS);
+  await longPress(page, bubble(page, 'Rude words'));
   await button(dialog(page), 'Report message').click();
   await reportAndClose(page, 'Harassment');
-  await named(page, `${sender.nickname}: Photo`).click(LONG_PRESS);
+  await longPress(page, named(page, `${sender.nickname}: Photo`));
   await button(dialog(page), 'Report photo').click();
   await reportAndClose(page, 'Other');
   expect(await targetsIn(moderator)).toEqual([

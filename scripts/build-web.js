@@ -5,8 +5,8 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { ROOT } from './dependencies.js';
 
-const ROOT = path.resolve(import.meta.dirname, '..');
 const APP = path.join(ROOT, 'mobile');
 const OUTPUT = path.join(ROOT, 'web-build');
 const STAGING = path.join(APP, 'dist', 'web');

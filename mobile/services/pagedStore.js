@@ -106,12 +106,6 @@ export function createPagedStore(fetchPage) {
         set({ items: withoutRepeats(change(get().items)) });
       },
 
-      updateItem(id, fields) {
-        get().changeItems((items) =>
-          items.map((item) => (item.id === id ? { ...item, ...fields } : item)),
-        );
-      },
-
       prependItem(item) {
         get().changeItems((items) => [item, ...items]);
       },

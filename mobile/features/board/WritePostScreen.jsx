@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { TEXT_RULES } from '../../../contract/limits';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { BackHeader } from '../../components/Header';
 import { useDiscardGuard } from '../../components/navigation/useDiscardGuard';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/overlays/Toast';
 import { Screen } from '../../components/Screen';
+import { SubmitButton } from '../../components/SubmitButton';
 import { TextField } from '../../components/TextField';
 import { haptics } from '../../services/haptics';
 import { PhotoTiles } from '../photos/PhotoTiles';
@@ -27,15 +27,11 @@ export function WritePostScreen() {
   }
 
   const footer = (
-    <>
-      {form.errors.form ? <Notice tone="danger" message={form.errors.form} /> : null}
-      <Button
-        label={t('board.publish')}
-        busy={form.isBusy}
-        disabled={me?.state === 'suspended' || form.photos.resizing > 0}
-        onPress={form.submit}
-      />
-    </>
+    <SubmitButton
+      form={form}
+      label={t('board.publish')}
+      disabled={me?.state === 'suspended' || form.photos.resizing > 0}
+    />
   );
 
   return (

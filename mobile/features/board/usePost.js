@@ -1,6 +1,6 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
-import { api } from '../../services/api';
+import { useFreshData } from '../../hooks/useFreshData';
+import { getIfVisible } from '../../services/api';
 import { appEvents } from '../../services/appEvents';
 import { removeFromFeed, useFeed } from './posts';
 
@@ -10,25 +10,13 @@ import { removeFromFeed, useFeed } from './posts';
  */
 export function usePost(postId) {
   const [post, setPost] = useState(() => useFeed.getState().items.find(({ id }) => id === postId));
-  const [error, setError] = useState(null);
 
-  const reload = useCallback(() => {
-    let isWanted = true;
-    setError(null);
-    api.get(`/posts/${encodeURIComponent(postId)}`).then(
-      (fresh) => isWanted && setPost(fresh),
-      (failure) => {
-        if (failure.code !== 'not_found') return setError(failure);
-        setPost(null);
-        removeFromFeed(postId);
-      },
-    );
-    return () => {
-      isWanted = false;
-    };
+  const load = useCallback(async () => {
+    const fresh = await getIfVisible('posts', postId);
+    setPost(fresh);
+    if (!fresh) removeFromFeed(postId);
   }, [postId]);
-  useFocusEffect(reload);
-  useEffect(() => appEvents.on('reconnected', reload), [reload]);
+  const { error, reload } = useFreshData(load);
 
   const authorId = post?.author.id;
   useEffect(

@@ -2,11 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_POST_PHOTOS, TEXT_RULES } from '../../../contract/limits';
-import { checkText, cleanText } from '../../../contract/text';
+import { cleanText } from '../../../contract/text';
 import { useForm } from '../../hooks/useForm';
 import { api } from '../../services/api';
 import { appEvents } from '../../services/appEvents';
-import { textProblemText } from '../../services/errorText';
+import { problemWithText } from '../../services/errorText';
 import { usePhotoDrafts } from '../photos/usePhotoDrafts';
 
 const idsOf = (photos) => photos.map(({ id }) => id);
@@ -22,9 +22,8 @@ export function usePostForm({ onPublished }) {
   const photos = usePhotoDrafts({ context: 'post', max: MAX_POST_PHOTOS });
 
   function problemWith(typed) {
-    const { text, problem } = checkText(typed, TEXT_RULES.post);
-    if (text === '' && photos.drafts.length === 0) return t('board.nothingToPublish');
-    return textProblemText(problem, TEXT_RULES.post);
+    const isEmpty = cleanText(typed) === '' && photos.drafts.length === 0;
+    return isEmpty ? t('board.nothingToPublish') : problemWithText(typed, TEXT_RULES.post);
   }
 
   /** The edit stays, as a new post, without the photos that the published one has taken. */

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { appEvents } from '../../services/appEvents';
+import { onForeground } from '../../services/foreground';
 import { recoverPurchases } from './purchases';
 
 /** Looks for unfinished purchases after sign-in, and whenever the app or the connection returns. */
@@ -8,12 +8,10 @@ export function usePurchaseRecovery() {
   useEffect(() => {
     recoverPurchases();
     const stopListening = appEvents.on('reconnected', recoverPurchases);
-    const foreground = AppState.addEventListener('change', (state) => {
-      if (state === 'active') recoverPurchases();
-    });
+    const stopWatching = onForeground(recoverPurchases);
     return () => {
       stopListening();
-      foreground.remove();
+      stopWatching();
     };
   }, []);
 }

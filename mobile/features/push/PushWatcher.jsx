@@ -1,10 +1,11 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { closeAllOverlays } from '../../components/overlays/OverlayHost';
 import { api } from '../../services/api';
 import { appEvents } from '../../services/appEvents';
+import { onForeground } from '../../services/foreground';
 import { dismissNotifications, onNotificationTapped, watchDeviceToken } from '../../services/push';
+import { roomRoute } from '../chat/openConversation';
 import { useSession } from '../session/useSession';
 import { askPermissionOnce, checkPermission, usePushPermission } from './pushPermission';
 
@@ -37,7 +38,7 @@ function keepDeviceRegistered() {
 function openRoomOf(payload) {
   if (payload?.type !== 'message' || typeof payload.roomId !== 'string') return;
   closeAllOverlays();
-  router.navigate({ pathname: '/room/[id]', params: { id: payload.roomId } });
+  router.navigate(roomRoute(payload.roomId));
 }
 
 /** Looks after push for as long as a member is signed in. It draws nothing. */
@@ -50,10 +51,7 @@ export function PushWatcher() {
   useEffect(() => {
     checkPermission();
     // The member may come back from the system's settings.
-    const foreground = AppState.addEventListener('change', (state) => {
-      if (state === 'active') checkPermission();
-    });
-    return () => foreground.remove();
+    return onForeground(checkPermission);
   }, []);
 
   useEffect(() => {

@@ -3,19 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { REPORT_REASONS } from '../../../contract/choices';
 import { TEXT_RULES } from '../../../contract/limits';
-import { checkText } from '../../../contract/text';
 import { Button } from '../../components/Button';
 import { ChoiceTile, TWO_TO_A_ROW } from '../../components/ChoiceTile';
 import { IconDisc } from '../../components/Icon';
 import { confirmDiscard } from '../../components/navigation/useDiscardGuard';
-import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/overlays/Sheet';
+import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
 import { FieldError, TextField } from '../../components/TextField';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useForm } from '../../hooks/useForm';
 import { api } from '../../services/api';
-import { textProblemText } from '../../services/errorText';
+import { problemWithText } from '../../services/errorText';
 import { haptics } from '../../services/haptics';
 
 const NOTE_RULE = TEXT_RULES.reportNote;
@@ -28,7 +27,7 @@ export function ReportSheet({ targetType, targetId, name, offersBlock, close }) 
     initialValues: { reason: null, note: '' },
     check: ({ reason, note }) => ({
       reason: !reason && t('reports.reasonMissing'),
-      note: textProblemText(checkText(note, NOTE_RULE).problem, NOTE_RULE),
+      note: problemWithText(note, NOTE_RULE),
     }),
     async send(values) {
       await api.post('/reports', { targetType, targetId, ...values });
@@ -77,8 +76,7 @@ function ReportForm({ form, targetType, name }) {
       <Text variant="secondary">
         {t(targetType === 'profile' ? 'reports.sharesChat' : 'reports.sharesCopy', { name })}
       </Text>
-      {form.errors.form ? <Notice tone="danger" message={form.errors.form} /> : null}
-      <Button label={t('reports.submit')} busy={form.isBusy} onPress={form.submit} />
+      <SubmitButton form={form} label={t('reports.submit')} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { sessionToken } from '../../services/api';
 import { openAppAs, press, signIn, startServer, waitForPath } from '../../testing/app';
 import { network } from '../../testing/doubles/network';
 import { notifications } from '../../testing/doubles/notifications';
+import { blockMember } from '../blocks/blockMember';
 import { useSession } from './useSession';
 
 let server, first, next;
@@ -63,6 +64,23 @@ test("a switch that was waiting to be saved never changes the next member's sett
   await next.read('/me');
   expect(saves).toHaveLength(1);
   expect(screen.queryByText(/signed out/)).toBeNull();
+});
+
+test('a question about blocking that was slow to open is not put to whoever comes next', async () => {
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  // Without the list of rooms, blocking first asks the server whether the pair has one.
+  network.intercept(async ({ path }, send) => {
+    if (path === '/rooms' || path.startsWith('/profiles/')) await held;
+    return send();
+  });
+  await openAppAs(first);
+  const blocking = blockMember({ id: next.id, nickname: next.nickname });
+
+  await signOut();
+  await act(async () => release());
+  expect(await blocking).toBe(false);
+  expect(screen.queryByText(new RegExp(next.nickname))).toBeNull();
 });
 
 test('signing out removes the photos that a closed form left behind', async () => {

@@ -1,5 +1,5 @@
 import { preventScreenCaptureAsync } from 'expo-screen-capture';
-import { AppState } from 'react-native';
+import { onForeground } from '../foreground';
 import { coverInAppSwitcher } from './platformDefences';
 
 const FIRST_RETRY_MS = 50;
@@ -38,13 +38,11 @@ export function keepCapturesBlocked(onResult) {
   }
 
   tryToBlock();
-  const foreground = AppState.addEventListener('change', (state) => {
-    if (state === 'active') tryToBlock();
-  });
+  const stopWatching = onForeground(tryToBlock);
 
   return () => {
     latestTry = null;
     clearTimeout(retryTimer);
-    foreground.remove();
+    stopWatching();
   };
 }

@@ -1,37 +1,25 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { api } from '../../../services/api';
-import { appEvents } from '../../../services/appEvents';
+import { useFreshData } from '../../../hooks/useFreshData';
+import { getIfVisible } from '../../../services/api';
 import { useChat } from '../chatSession';
 import { NEW_DRAFT } from '../engine/firstMessages';
 import { roomWith } from '../engine/roomRules';
 import { roomRoute } from '../openConversation';
 
-/** Gives null for what the member may not see, or no longer. */
-function fetchIfVisible(collection, id) {
-  return api.get(`/${collection}/${encodeURIComponent(id)}`).catch((error) => {
-    if (error.code === 'not_found') return null;
-    throw error;
-  });
-}
-
 function useSubject(recipientId, postId) {
   const [subject, setSubject] = useState(null);
-  const [error, setError] = useState(null);
 
-  const reload = useCallback(() => {
-    Promise.all([
-      fetchIfVisible('profiles', recipientId),
-      postId ? fetchIfVisible('posts', postId) : null,
-    ]).then(([recipient, post]) => {
-      setSubject({ recipient, post: post?.author.id === recipientId ? post : null });
-    }, setError);
+  const load = useCallback(async () => {
+    const [recipient, post] = await Promise.all([
+      getIfVisible('profiles', recipientId),
+      postId ? getIfVisible('posts', postId) : null,
+    ]);
+    setSubject({ recipient, post: post?.author.id === recipientId ? post : null });
   }, [recipientId, postId]);
-  useFocusEffect(reload);
-  useEffect(() => appEvents.on('reconnected', reload), [reload]);
 
-  return { subject, error, reload };
+  return { subject, ...useFreshData(load) };
 }
 
 /**

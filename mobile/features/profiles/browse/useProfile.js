@@ -1,7 +1,7 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { create } from 'zustand';
-import { api } from '../../../services/api';
+import { useFreshData } from '../../../hooks/useFreshData';
+import { getIfVisible } from '../../../services/api';
 import { appEvents } from '../../../services/appEvents';
 import { findCachedCard, removeCachedCard } from './profileLists';
 
@@ -12,15 +12,10 @@ let blockCount = 0;
 
 async function fetchProfile(memberId) {
   const blocksWhenAsked = blockCount;
-  try {
-    const profile = await api.get(`/profiles/${encodeURIComponent(memberId)}`);
-    if (blocksWhenAsked === blockCount) useProfiles.setState({ [memberId]: profile });
-    else await fetchProfile(memberId);
-  } catch (error) {
-    if (error.code !== 'not_found') throw error;
-    useProfiles.setState({ [memberId]: null });
-    removeCachedCard(memberId);
-  }
+  const profile = await getIfVisible('profiles', memberId);
+  if (blocksWhenAsked !== blockCount) return fetchProfile(memberId);
+  useProfiles.setState({ [memberId]: profile });
+  if (!profile) removeCachedCard(memberId);
 }
 
 function profileFromCard(card) {
@@ -37,14 +32,7 @@ export function useProfile(memberId) {
     Object.hasOwn(profiles, memberId) ? profiles[memberId] : undefined,
   );
   const fromCard = useMemo(() => profileFromCard(findCachedCard(memberId)), [memberId]);
-  const [error, setError] = useState(null);
-
-  const reload = useCallback(() => {
-    setError(null);
-    fetchProfile(memberId).catch(setError);
-  }, [memberId]);
-  useFocusEffect(reload);
-  useEffect(() => appEvents.on('reconnected', reload), [reload]);
+  const { error, reload } = useFreshData(useCallback(() => fetchProfile(memberId), [memberId]));
 
   const isWhole = fetched !== undefined;
   return { profile: isWhole ? fetched : fromCard, isWhole, error, reload };

@@ -1,15 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_PROFILE_PHOTOS, TEXT_RULES } from '../../../../contract/limits';
-import { checkText } from '../../../../contract/text';
 import { useForm } from '../../../hooks/useForm';
 import { api } from '../../../services/api';
 import { appEvents } from '../../../services/appEvents';
-import { textProblemText } from '../../../services/errorText';
+import { problemWithText } from '../../../services/errorText';
 import { usePhotoDrafts } from '../../photos/usePhotoDrafts';
 import { useSession } from '../../session/useSession';
-
-const textProblem = (text, rule) => textProblemText(checkText(text, rule).problem, rule);
 
 /** The signed-in member's profile as a form, with its `photos`. */
 export function useProfileForm({ onSaved } = {}) {
@@ -31,10 +28,10 @@ export function useProfileForm({ onSaved } = {}) {
     },
     check: ({ nickname, gender, regionCode, statusMessage }) => ({
       photos: photos.drafts.length === 0 && t('account.profile.photoMissing'),
-      nickname: textProblem(nickname, TEXT_RULES.nickname),
+      nickname: problemWithText(nickname, TEXT_RULES.nickname),
       gender: !gender && t('account.profile.genderMissing'),
       regionCode: !regionCode && t('account.profile.regionMissing'),
-      statusMessage: textProblem(statusMessage, TEXT_RULES.statusMessage),
+      statusMessage: problemWithText(statusMessage, TEXT_RULES.statusMessage),
     }),
     async send(values) {
       setMe(await api.put('/me/profile', { ...values, photoIds: await photos.uploadedIds() }));
