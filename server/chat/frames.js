@@ -13,7 +13,10 @@ const messageFrame = z.discriminatedUnion('kind', [
 const readFrame = z.object({ roomId: id, messageId: id });
 
 function write(ctx, connection, request) {
-  return writeToRoom(ctx, { memberId: connection.memberId, socketId: connection.id, ...request });
+  return writeToRoom(
+    ctx,
+    Object.assign(request, { memberId: connection.memberId, socketId: connection.id }),
+  );
 }
 
 async function sendMessage(ctx, connection, frame) {
