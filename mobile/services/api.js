@@ -50,9 +50,14 @@ export function revokeSession() {
   async function ask() {
     const { error } = readReply(await sendJson(url, options).catch(() => null));
     if (!error || error.code === 'unauthorized') stopAsking();
-    else if (error.code === 'offline') reportServerReachable(false);
+    return error;
   }
-  ask();
+
+  // Only the first failure counts as offline. Were a retry's to, the next reply to any other
+  // request would count as a returning connection and start another retry, without end.
+  ask().then((error) => {
+    if (error?.code === 'offline') reportServerReachable(false);
+  });
 }
 
 function headersFor(asker) {
