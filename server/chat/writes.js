@@ -16,6 +16,7 @@ async function apply(tx, requests) {
 function createChatWrites(ctx) {
   return createSharedCommits(ctx, {
     apply,
+    senderOf: (request) => request.memberId,
     exclusiveKeys: (request) => (isSend(request) ? [request.memberId + request.clientId] : []),
   });
 }

@@ -15,6 +15,7 @@ import { PipeliningClient, SEND_AHEAD } from './postgresClient.js';
 // Everything in which SQLite and PostgreSQL differ. Both give the same helpers:
 //
 //   connect(config, log)      Kysely's dialect
+//   commitLanes               how many shared commits of one kind may be in flight at once
 //   textType                  a text column that compares byte by byte
 //   rowsOf(json, columns)     a JSON array of objects as a table
 //   valuesOf(json)            a JSON array of strings as the right side of `in`
@@ -55,8 +56,6 @@ function openSqlite(config) {
   database.pragma('secure_delete = ON');
   // Otherwise a statement that writes many rows spills its undo log to a temporary file.
   database.pragma('temp_store = MEMORY');
-  // A checkpoint holds up the commit that triggers it; at 64 MB under 1% of messages meet one.
-  database.pragma('wal_autocheckpoint = 16000');
   const statements = new LRUCache({
     max: CACHED_STATEMENTS,
     memoMethod: (text) => database.prepare(text),
@@ -80,6 +79,7 @@ const sqlite = {
       createAdapter: () => new AtomicMigrationAdapter(),
     });
   },
+  commitLanes: 1,
   textType: 'text',
   encodingOf: async () => 'UTF8',
   rowsOf(json, columns) {
@@ -139,6 +139,7 @@ const TURN_LOCK = 1_886_546_288;
 const postgres = {
   name: 'postgres',
   connect: (config, log) => new PostgresDialect({ pool: openPostgresPool(config, log) }),
+  commitLanes: 3,
   textType: sql`text collate "C"`,
   encodingOf: async (db) => (await sql`show server_encoding`.execute(db)).rows[0].server_encoding,
   rowsOf(json, columns) {

@@ -1,3 +1,4 @@
+import { crc32 } from 'node:zlib';
 import { Refusal, unavailable } from './errors.js';
 import { SHARED_COMMIT } from './limits.js';
 
@@ -7,9 +8,15 @@ import { SHARED_COMMIT } from './limits.js';
  * `apply(tx, requests)` gives one outcome for each request, in order: its result, or a Refusal.
  * Requests with a common key from `exclusiveKeys(request)` never share a commit, so `apply` need
  * not reason about their effect on each other. The returned function submits a request and
- * settles after the commit.
+ * settles after the commit. The requests of one `senderOf(request)` stay in one lane, in order.
  */
-export function createSharedCommits(ctx, { apply, exclusiveKeys }) {
+export function createSharedCommits(ctx, { senderOf, ...work }) {
+  // With several lanes, this process prepares one commit while the database works on another.
+  const lanes = Array.from({ length: ctx.dialect.commitLanes }, () => createLane(ctx, work));
+  return (request) => lanes[crc32(senderOf(request)) % lanes.length](request);
+}
+
+function createLane(ctx, { apply, exclusiveKeys }) {
   let waiting = [];
   let draining = false;
 

@@ -9,11 +9,12 @@ const request = fc.record({
   fate: fc.constantFrom('stored', 'stored', 'stored', 'refused', 'fault'),
 });
 
-function createRecorder() {
+function createRecorder(commitLanes) {
   const commits = [];
-  const dialect = { isOutage: () => false, lostRace: () => false };
+  const dialect = { commitLanes, isOutage: () => false, lostRace: () => false };
   const ctx = { transaction: (work) => work(), dialect };
   const submit = createSharedCommits(ctx, {
+    senderOf: ({ key }) => key,
     exclusiveKeys: ({ key }) => [key],
     async apply(_tx, requests) {
       if (requests.some(({ fate }) => fate === 'fault')) throw new Error('A fault');
@@ -27,7 +28,7 @@ function createRecorder() {
 test('each request is committed once, in order for its key, whatever its neighbours do', async () => {
   await fc.assert(
     fc.asyncProperty(fc.array(request, { maxLength: 30 }), async (requests) => {
-      const { commits, submit } = createRecorder();
+      const { commits, submit } = createRecorder(2);
       const outcomes = await Promise.allSettled(requests.map(submit));
 
       requests.forEach((each, index) => {
@@ -45,7 +46,7 @@ test('each request is committed once, in order for its key, whatever its neighbo
 });
 
 test('requests that arrive together share one commit', async () => {
-  const { commits, submit } = createRecorder();
+  const { commits, submit } = createRecorder(1);
   await Promise.all(['a', 'b', 'c'].map((key) => submit({ key, fate: 'stored' })));
   assert.equal(commits.length, 1);
 });
