@@ -6,6 +6,11 @@ export function sortedPair(oneId, otherId) {
   return { memberA, memberB };
 }
 
+/** Names one member's place in one room. */
+export function seatKeyOf({ roomId, memberId }) {
+  return roomId + memberId;
+}
+
 export function isBlocked(room) {
   return Boolean(room.blockedByA || room.blockedByB);
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { FRAME } from '../../contract/events.js';
 import { notFound } from '../platform/errors.js';
 import { batchQuery } from '../platform/queries.js';
-import { isBlocked } from './pairs.js';
+import { isBlocked, seatKeyOf } from './pairs.js';
 
 /** How many of the partner's messages come after `seq`. Each argument is a value or an expression. */
 export function unreadAfter(roomId, memberId, seq) {
@@ -29,14 +29,12 @@ const advanceReads = batchQuery(
       .returning(['roomMembers.roomId', 'roomMembers.memberId']),
 );
 
-const keyOf = ({ roomId, memberId }) => roomId + memberId;
-
 function furthestReads(reads) {
   const furthest = new Map();
   for (const read of reads) {
     if (!read.seat?.readSeq || isBlocked(read.seat)) continue;
-    const seqSoFar = furthest.get(keyOf(read))?.seat.readSeq ?? 0;
-    if (read.seat.readSeq > seqSoFar) furthest.set(keyOf(read), read);
+    const seqSoFar = furthest.get(seatKeyOf(read))?.seat.readSeq ?? 0;
+    if (read.seat.readSeq > seqSoFar) furthest.set(seatKeyOf(read), read);
   }
   return furthest;
 }
@@ -52,7 +50,7 @@ export async function recordReads(tx, reads) {
   }));
 
   for (const advanced of await advanceReads(tx, rows)) {
-    const { roomId, memberId, messageId, socketId, seat } = furthest.get(keyOf(advanced));
+    const { roomId, memberId, messageId, socketId, seat } = furthest.get(seatKeyOf(advanced));
     tx.notify(memberId, { type: FRAME.roomChanged, roomId }, socketId);
     if (!seat.sharesReceipts) continue;
     tx.notify(seat.partnerId, {

@@ -3,7 +3,7 @@ import { presentPerson } from '../members/members.js';
 import { loadPhotos } from '../photos/photos.js';
 import { isoTime } from '../platform/clock.js';
 import { batchQuery } from '../platform/queries.js';
-import { blockedStateFor, isBlocked } from './pairs.js';
+import { blockedStateFor, isBlocked, seatKeyOf } from './pairs.js';
 
 const PREVIEW_CODE_POINTS = 200;
 
@@ -75,7 +75,6 @@ export async function presentRooms(ctx, wanted) {
     ctx,
     views.map((view) => view.partnerId),
   );
-  const keyOf = ({ roomId, memberId }) => roomId + memberId;
-  const rooms = new Map(views.map((view) => [keyOf(view), presentRoom(view, photos)]));
-  return rows.map((row) => rooms.get(keyOf(row)));
+  const rooms = new Map(views.map((view) => [seatKeyOf(view), presentRoom(view, photos)]));
+  return rows.map((row) => rooms.get(seatKeyOf(row)));
 }

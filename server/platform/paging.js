@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { PAGE_SIZE } from '../../contract/limits.js';
 import { invalid } from './errors.js';
-import { optionalParam } from './schemas.js';
+import { id, optionalParam } from './schemas.js';
 
 export const pageQuery = z.object({ cursor: optionalParam(z.string().max(200)) });
 
@@ -18,14 +18,15 @@ export const seqParam = optionalParam(
 
 const SEPARATOR = '.';
 const WHOLE_NUMBER = /^\d{1,15}$/;
-const ID = /^[\w-]{1,64}$/;
 
 function decodeCursor(cursor, length) {
   const parts = Buffer.from(cursor, 'base64url').toString().split(SEPARATOR);
   const numbers = parts.slice(0, -1);
   const lastId = parts.at(-1);
   const isWellFormed =
-    parts.length === length && numbers.every((part) => WHOLE_NUMBER.test(part)) && ID.test(lastId);
+    parts.length === length &&
+    numbers.every((part) => WHOLE_NUMBER.test(part)) &&
+    id.safeParse(lastId).success;
   if (!isWellFormed) throw invalid('cursor', 'cursor: is not one that this list gave');
   return [...numbers.map((number) => sql`cast(${Number(number)} as bigint)`), lastId];
 }
