@@ -4,6 +4,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../hooks/useColors';
 import { errorText } from '../services/errorText';
 import { Button } from './Button';
+import { goBack } from './Header';
 import { IconDisc } from './Icon';
 import { Text } from './Text';
 
@@ -23,6 +24,13 @@ export function EmptyView({ icon, tone, title, message, action, ...props }) {
       {action ? <Button className="mt-4" {...action} /> : null}
     </View>
   );
+}
+
+/** For a profile, post or room that is no longer there. Takes EmptyView's props. */
+export function GoneView({ onBack = goBack, ...props }) {
+  const { t } = useTranslation();
+  const action = { label: t('common.goBack'), variant: 'secondary', onPress: () => onBack() };
+  return <EmptyView action={action} {...props} />;
 }
 
 /** `compact` is for the end of a list. */

@@ -6,7 +6,7 @@ import { Card, CardFooter } from '../../components/Card';
 import { BackHeader, goBack } from '../../components/Header';
 import { showPhotoViewer } from '../../components/photos/PhotoViewer';
 import { Screen } from '../../components/Screen';
-import { EmptyView, ErrorView, LoadingView } from '../../components/StateViews';
+import { ErrorView, GoneView, LoadingView } from '../../components/StateViews';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { openConversation } from '../chat/openConversation';
@@ -35,11 +35,10 @@ function PostDetail({ postId }) {
       return error ? <ErrorView error={error} onRetry={reload} /> : <LoadingView />;
     }
     return (
-      <EmptyView
+      <GoneView
         icon="newspaper-outline"
         title={t('board.goneTitle')}
         message={t('board.goneMessage')}
-        action={{ label: t('common.goBack'), variant: 'secondary', onPress: goBack }}
       />
     );
   }

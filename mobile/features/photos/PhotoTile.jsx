@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Photo } from '../../components/photos/Photo';
+import { UploadProgress } from '../../components/photos/UploadProgress';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 
@@ -24,7 +25,7 @@ export function PhotoTile({ draft, position, photos, hasMainPhoto }) {
         <RetryCover position={position} onPress={() => photos.retry(draft.key)} />
       ) : null}
       {!draft.photo && !draft.error ? (
-        <Progress position={position} share={draft.progress} />
+        <UploadProgress label={t('photos.uploading', { position })} share={draft.progress} />
       ) : null}
       {isFirst && hasMainPhoto && draft.photo ? (
         <View className="absolute bottom-2 left-2 flex-row items-center gap-1 rounded-full bg-primary px-2.5 py-1">
@@ -52,26 +53,6 @@ export function PhotoTile({ draft, position, photos, hasMainPhoto }) {
         className="absolute right-0 top-0"
         onPress={() => photos.remove(draft.key)}
       />
-    </View>
-  );
-}
-
-function Progress({ position, share = 0 }) {
-  const { t } = useTranslation();
-  const percent = Math.round(share * 100);
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('photos.uploading', { position })}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      className="absolute inset-0 justify-end bg-scrim/30 p-3"
-    >
-      <View className="h-1.5 overflow-hidden rounded-full bg-on-scrim/40">
-        <View className="h-full bg-on-scrim" style={{ width: `${percent}%` }} />
-      </View>
     </View>
   );
 }

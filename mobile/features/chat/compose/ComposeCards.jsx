@@ -11,7 +11,7 @@ export function RecipientCard({ recipient, post, children }) {
   const { t } = useTranslation();
   const { nickname, photo, ageBand, regionCode } = recipient;
   return (
-    <Card className="gap-3">
+    <Card className="gap-4">
       <View className="flex-row items-center gap-3">
         <Avatar photo={photo} size={48} />
         <View className="flex-1">

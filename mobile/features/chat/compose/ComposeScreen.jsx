@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { BackHeader, goBack } from '../../../components/Header';
+import { BackHeader } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
-import { EmptyView, ErrorView, LoadingView } from '../../../components/StateViews';
+import { ErrorView, GoneView, LoadingView } from '../../../components/StateViews';
 import { ComposeForm } from './ComposeForm';
 import { useFirstMessage } from './useFirstMessage';
 
@@ -25,11 +25,10 @@ function NoRecipient({ recipient, loadError, reload }) {
     return loadError ? <ErrorView error={loadError} onRetry={reload} /> : <LoadingView />;
   }
   return (
-    <EmptyView
+    <GoneView
       icon="person-outline"
       title={t('chat.compose.goneTitle')}
       message={t('chat.compose.goneMessage')}
-      action={{ label: t('common.goBack'), variant: 'secondary', onPress: goBack }}
     />
   );
 }

@@ -51,7 +51,12 @@ export const ChatRow = memo(function ChatRow({ room, isOpen, onOpen }) {
       <Avatar photo={room.partner.photo} />
       <View className="flex-1 gap-1">
         <View className="flex-row items-center gap-1.5">
-          <Text variant="strong" numberOfLines={1} className="shrink">
+          <Text
+            variant="strong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            className="shrink"
+          >
             {name}
           </Text>
           {room.favorite ? <Icon name="star" size={14} /> : null}

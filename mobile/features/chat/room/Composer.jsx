@@ -6,6 +6,7 @@ import { TEXT_RULES } from '../../../../contract/limits';
 import { checkText } from '../../../../contract/text';
 import { IconButton } from '../../../components/IconButton';
 import { CharacterCounter, FieldError } from '../../../components/TextField';
+import { BAR_TEXT_SCALE } from '../../../constants/layout';
 import { useColors } from '../../../hooks/useColors';
 import { textProblemText } from '../../../services/errorText';
 import { haptics } from '../../../services/haptics';
@@ -82,6 +83,7 @@ export const Composer = memo(function Composer({ roomId }) {
           placeholder={t('chat.composer.placeholder')}
           placeholderTextColor={colors.muted}
           className="max-h-32 min-h-11 min-w-0 flex-1 px-1 py-3 text-[16px] leading-[20px] text-title"
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           value={draft}
           onChangeText={edit}
           onSend={send}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Photo } from '../../../components/photos/Photo';
 import { showPhotoViewer } from '../../../components/photos/PhotoViewer';
+import { UploadProgress } from '../../../components/photos/UploadProgress';
 import { Touchable } from '../../../components/Touchable';
 import { reportChatPhotoAction } from '../../reports/reportMessage';
 
@@ -16,7 +17,8 @@ function boxFor({ width, height }) {
 
 /** Only a partner's photo has `onReportMenu`. */
 export function PhotoContent({ message, label, onReportMenu }) {
-  const { photo, localPhoto, status, progress = 0, uploadedPhoto } = message;
+  const { t } = useTranslation();
+  const { photo, localPhoto, status, progress, uploadedPhoto } = message;
 
   function view() {
     const action = onReportMenu && reportChatPhotoAction(message);
@@ -34,24 +36,13 @@ export function PhotoContent({ message, label, onReportMenu }) {
           style={boxFor(photo ?? localPhoto)}
         />
       </Touchable>
-      {status === 'sending' ? <UploadProgress share={uploadedPhoto ? 1 : progress} /> : null}
-    </View>
-  );
-}
-
-function UploadProgress({ share }) {
-  const { t } = useTranslation();
-  const percent = Math.round(share * 100);
-  return (
-    <View
-      role="progressbar"
-      aria-label={t('chat.uploading')}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      className="absolute inset-x-3 bottom-3 h-1.5 overflow-hidden rounded-full bg-scrim/40"
-    >
-      <View className="h-full rounded-full bg-on-scrim" style={{ width: `${percent}%` }} />
+      {status === 'sending' ? (
+        <UploadProgress
+          label={t('chat.uploading')}
+          share={uploadedPhoto ? 1 : progress}
+          className="rounded-[14px]"
+        />
+      ) : null}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { BackHeader } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
-import { EmptyView, ErrorView, LoadingView } from '../../../components/StateViews';
+import { ErrorView, GoneView, LoadingView } from '../../../components/StateViews';
 import { useChat, useRoom } from '../chatSession';
 import { RoomFooter } from './RoomFooter';
 import { RoomHeader } from './RoomHeader';
@@ -51,11 +51,5 @@ function UnknownRoom({ roomId, onClose }) {
   if (error.code !== 'not_found') {
     return <ErrorView error={error} onRetry={() => rooms.refresh(roomId)} />;
   }
-  return (
-    <EmptyView
-      icon="chatbubbles-outline"
-      title={t('chat.roomGone')}
-      action={{ label: t('common.goBack'), variant: 'secondary', onPress: () => onClose() }}
-    />
-  );
+  return <GoneView icon="chatbubbles-outline" title={t('chat.roomGone')} onBack={onClose} />;
 }

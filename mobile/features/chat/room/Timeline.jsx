@@ -1,6 +1,7 @@
 import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { ErrorView, LoadingView } from '../../../components/StateViews';
+import { EmptyView, ErrorView, LoadingView } from '../../../components/StateViews';
 import { useSession } from '../../session/useSession';
 import { useChat } from '../chatSession';
 import { emptyHistory } from '../engine/historyRules';
@@ -13,6 +14,7 @@ const NOTHING_QUEUED = [];
 
 /** A room's messages, or why there are none to show yet. */
 export const Timeline = memo(function Timeline({ room }) {
+  const { t } = useTranslation();
   const { memberId, rooms, histories, outbox } = useChat();
   const history = useStore(histories.store, (byRoom) => byRoom[room.id] ?? NOT_OPENED);
   const queue = useStore(outbox.store, (queues) => queues[room.id] ?? NOTHING_QUEUED);
@@ -29,6 +31,9 @@ export const Timeline = memo(function Timeline({ room }) {
   if (status === 'loading' && rows.length === 0) return <LoadingView />;
   if (status === 'error' && rows.length === 0) {
     return <ErrorView error={error} onRetry={() => rooms.refresh(room.id)} />;
+  }
+  if (rows.length === 0 && !hasOlder) {
+    return <EmptyView icon="chatbubbles-outline" title={t('chat.preview.none')} />;
   }
   return (
     <MessageList

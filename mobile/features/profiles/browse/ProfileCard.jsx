@@ -26,7 +26,10 @@ export const ProfileCard = memo(function ProfileCard({ card }) {
         <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {card.nickname}
         </Text>
-        <Text variant="caption">{`${ageBand} · ${region}`}</Text>
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        >{`${ageBand} · ${region}`}</Text>
       </View>
     </Touchable>
   );

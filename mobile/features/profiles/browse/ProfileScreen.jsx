@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { BackHeader, goBack } from '../../../components/Header';
+import { BackHeader } from '../../../components/Header';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
-import { EmptyView, ErrorView, LoadingView } from '../../../components/StateViews';
+import { ErrorView, GoneView, LoadingView } from '../../../components/StateViews';
 import { errorText } from '../../../services/errorText';
 import { SafetyActions } from '../../reports/SafetyActions';
 import { MessageAction } from './MessageAction';
@@ -19,11 +19,10 @@ export function ProfileScreen() {
   function content() {
     if (profile === null) {
       return (
-        <EmptyView
+        <GoneView
           icon="person-outline"
           title={t('profiles.unavailable')}
           message={t('profiles.unavailableHint')}
-          action={{ label: t('common.goBack'), variant: 'secondary', onPress: goBack }}
         />
       );
     }

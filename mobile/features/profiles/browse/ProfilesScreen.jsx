@@ -9,6 +9,7 @@ import { PagedList, refreshList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { Wordmark } from '../../../components/Wordmark';
+import { BAR_TEXT_SCALE } from '../../../constants/layout';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { FilterBar } from './FilterBar';
 import { PlaceholderCards, ProfileCard } from './ProfileCard';
@@ -82,7 +83,7 @@ function FreeFiltersNote() {
   return (
     <View className="-my-1 flex-row items-center gap-1.5 px-1">
       <Icon name="checkmark-circle" size={16} />
-      <Text variant="secondary" className="shrink">
+      <Text variant="secondary" maxFontSizeMultiplier={BAR_TEXT_SCALE} className="shrink">
         {t('profiles.filtersAreFree')}
       </Text>
     </View>
