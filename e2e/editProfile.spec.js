@@ -6,6 +6,7 @@ import {
   expect,
   field,
   openTab,
+  pressBrowserBack,
   shownText,
   signIn,
   test,
@@ -114,7 +115,7 @@ test('going back asks before edits are lost', async ({ page, server }) => {
   await button(page, 'Keep editing').click();
   await expect(field(page, 'Nickname')).toHaveValue('After');
 
-  await page.evaluate(() => globalThis.history.back());
+  await pressBrowserBack(page);
   await button(page, 'Keep editing').click();
   await expect(field(page, 'Nickname')).toHaveValue('After');
 

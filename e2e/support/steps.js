@@ -25,9 +25,17 @@ export async function signIn(page, { email, password }) {
 }
 
 /** Answers the open "Add photo" menu with these pictures, each a Buffer. */
-export async function chooseFromGallery(page, pictures) {
+export async function chooseFromGallery(page, pictures, label = 'Choose from gallery') {
   const opening = page.waitForEvent('filechooser');
-  await button(page, 'Choose from gallery').click();
+  await button(page, label).click();
   const files = pictures.map((buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer }));
   await (await opening).setFiles(files);
+}
+
+/** Presses the browser's own button. Unlike `page.goBack`, it does not wait for a move. */
+export async function pressBrowserBack(page) {
+  const browser = await page.context().newCDPSession(page);
+  const { currentIndex, entries } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await browser.detach();
 }

@@ -3,11 +3,13 @@ import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FadeIn } from '../FadeIn';
 import { KeyboardAvoidingView } from '../keyboard';
+import { holdBrowserBack } from '../navigation/holdBrowserBack';
+import { closeAllOverlays } from './OverlayHost';
 import { onDismissKey, takeInput } from './overlayInput';
 
 const FILL = { flex: 1 };
 
-/** What all overlays share: a named dialog that the back button, or Escape, dismisses. */
+/** What all overlays share: a named dialog that a back button, or Escape, dismisses. */
 export function OverlayFrame({ label, onDismiss, children }) {
   const frameRef = useRef(null);
   const dismiss = useEffectEvent(() => onDismiss());
@@ -16,6 +18,7 @@ export function OverlayFrame({ label, onDismiss, children }) {
     takeInput(frameRef.current);
     return onDismissKey(() => dismiss());
   }, []);
+  useEffect(() => holdBrowserBack(() => dismiss(), closeAllOverlays), []);
 
   return (
     <View
