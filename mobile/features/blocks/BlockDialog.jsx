@@ -1,18 +1,42 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/overlays/Dialog';
+import { LoadingView } from '../../components/StateViews';
+import { nameOf } from '../chat/wording';
+import { useHasListedRoom } from './useHasListedRoom';
 
 /** Closes with `{ keepRoom }` for a yes. */
-export function BlockDialog({ name, hasRoom, close }) {
+export function BlockDialog({ member, close }) {
   const { t } = useTranslation();
+  const hasRoom = useHasListedRoom(member);
   return (
     <Dialog
       destructive
       icon="ban-outline"
-      title={t('blocks.title', { name })}
+      title={t('blocks.title', { name: nameOf(member) })}
       message={t('blocks.message')}
       onDismiss={() => close()}
     >
+      {hasRoom === null ? <WaitingForChoices /> : <Choices hasRoom={hasRoom} close={close} />}
+      <Button variant="secondary" label={t('common.cancel')} onPress={() => close()} />
+    </Dialog>
+  );
+}
+
+/** As tall as two choices, so that neither arrives under a thumb on its way to Cancel. */
+function WaitingForChoices() {
+  return (
+    <View className="h-[108px] justify-center">
+      <LoadingView compact />
+    </View>
+  );
+}
+
+function Choices({ hasRoom, close }) {
+  const { t } = useTranslation();
+  return (
+    <>
       <Button
         variant="danger"
         label={hasRoom ? t('blocks.blockAndRemove') : t('blocks.block')}
@@ -25,7 +49,6 @@ export function BlockDialog({ name, hasRoom, close }) {
           onPress={() => close({ keepRoom: true })}
         />
       ) : null}
-      <Button variant="secondary" label={t('common.cancel')} onPress={() => close()} />
-    </Dialog>
+    </>
   );
 }

@@ -9,17 +9,6 @@ import { knownRoomWith } from '../chat/openConversation';
 import { nameOf } from '../chat/wording';
 import { BlockDialog } from './BlockDialog';
 
-/** Only the server knows of a room in the part of the list that has not been loaded. */
-async function hasListedRoom(member) {
-  const known = knownRoomWith(member.id);
-  if (known) return !known.left;
-  if (member.roomId !== undefined) return member.roomId !== null;
-  const { status, hasMore } = currentChat().roomList.store.getState();
-  if (status === 'ready' && !hasMore) return false;
-  const profile = await api.get(`/profiles/${member.id}`).catch(() => null);
-  return Boolean(profile?.roomId);
-}
-
 async function changeBlock(member, { request, event, doneText }) {
   try {
     await request(`/blocks/${member.id}`);
@@ -40,11 +29,7 @@ async function changeBlock(member, { request, event, doneText }) {
  */
 export async function blockMember(member) {
   const name = nameOf(member);
-  const chat = currentChat();
-  const hasRoom = await hasListedRoom(member);
-  // The session may have ended while the server was being asked.
-  if (currentChat() !== chat) return false;
-  const choice = await showOverlay(BlockDialog, { name, hasRoom });
+  const choice = await showOverlay(BlockDialog, { member });
   if (!choice) return false;
   return changeBlock(member, {
     request: (path) => api.put(path, choice),

@@ -66,7 +66,7 @@ test("a switch that was waiting to be saved never changes the next member's sett
   expect(screen.queryByText(/signed out/)).toBeNull();
 });
 
-test('a question about blocking that was slow to open is not put to whoever comes next', async () => {
+test('a question about blocking that is still loading is not put to whoever comes next', async () => {
   let release;
   const held = new Promise((resolve) => (release = resolve));
   // Without the list of rooms, blocking first asks the server whether the pair has one.
@@ -76,6 +76,7 @@ test('a question about blocking that was slow to open is not put to whoever come
   });
   await openAppAs(first);
   const blocking = blockMember({ id: next.id, nickname: next.nickname });
+  await screen.findByText(`Block ${next.nickname}?`);
 
   await signOut();
   await act(async () => release());
