@@ -2,9 +2,6 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** For tiles in a wrapping row. One whose label needs more takes a row of its own. */
-export const TWO_TO_A_ROW = { flexGrow: 1, minWidth: '45%' };
-
 /** A large choice. Tiles go inside a view with the role "radiogroup" and a label. */
 export function ChoiceTile({ label, icon, selected, className = '', ...props }) {
   const frame = selected ? 'border-accent bg-chosen' : 'border-line bg-card';

@@ -1,5 +1,6 @@
-// The library's list alone. Its provider drops every tap made during its slide, slides even under
-// reduced motion, and on iOS opens a system sheet that would lie outside the protected view.
+// The library's list alone, which is not public API, so package.json pins its version. The public
+// provider slides even under reduced motion, drops every tap made meanwhile, and wraps the rows in
+// one touchable, which VoiceOver takes for a single element.
 import ActionGroup from '@expo/react-native-action-sheet/lib/module/ActionSheet/ActionGroup';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -7,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BAR_TEXT_SCALE, CONTENT_WIDTH } from '../../constants/layout';
 import { useColors } from '../../hooks/useColors';
 import { useIsWide } from '../../hooks/useIsWide';
-import { Icon } from '../Icon';
+import { IconDisc } from '../Icon';
 import { CentredPanel, OverlayFrame, Scrim } from './OverlayFrame';
 import { showOverlay } from './OverlayHost';
 
@@ -22,40 +23,50 @@ export async function showActionMenu({ title, actions }) {
 
 function ActionMenu({ title, actions, close }) {
   const { t } = useTranslation();
-  const colors = useColors();
   const Panel = useIsWide() ? CentredPanel : BottomPanel;
-  const rows = [...actions, { label: t('common.cancel'), icon: 'close' }];
-  // The rows have a fixed height, and no setting that limits how far their text grows.
-  const fontSize = 16 * Math.min(1, BAR_TEXT_SCALE / useWindowDimensions().fontScale);
-
   return (
     <OverlayFrame label={title ?? t('common.menu')} onDismiss={close}>
       <Scrim onPress={close}>
         <Panel maxWidth={CONTENT_WIDTH.dialog}>
-          <ActionGroup
+          <Rows
             title={title}
-            options={rows.map(({ label }) => label)}
-            icons={rows.map(({ label, icon, destructive }) => (
-              <Icon key={label} name={icon} tone={destructive ? 'danger' : 'accent'} />
-            ))}
-            startIndex={0}
-            length={rows.length}
-            destructiveButtonIndex={rows.flatMap((row, index) => (row.destructive ? [index] : []))}
-            destructiveColor={colors.danger}
-            textStyle={{
-              color: colors.title,
-              fontSize,
-              fontWeight: '500',
-              marginLeft: -16,
-              flexShrink: 1,
-            }}
-            titleTextStyle={{ color: colors.title, fontWeight: '700', maxWidth: '100%' }}
-            containerStyle={{ flexShrink: 1, padding: 8, backgroundColor: colors.card }}
+            rows={[...actions, { label: t('common.cancel'), icon: 'close', tone: 'neutral' }]}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
             onSelect={(index) => close(actions[index])}
           />
         </Panel>
       </Scrim>
     </OverlayFrame>
+  );
+}
+
+function Rows({ title, rows, maxFontSizeMultiplier, onSelect }) {
+  const colors = useColors();
+  // The library's rows have a fixed height, and no setting that limits how far their text grows.
+  const fontSize = 16 * Math.min(1, maxFontSizeMultiplier / useWindowDimensions().fontScale);
+  const text = { color: colors.title, fontSize };
+  return (
+    <ActionGroup
+      title={title}
+      options={rows.map(({ label }) => label)}
+      icons={rows.map(({ label, icon, tone, destructive }) => (
+        <IconDisc key={label} name={icon} tone={destructive ? 'danger' : tone} />
+      ))}
+      startIndex={0}
+      length={rows.length}
+      destructiveButtonIndex={rows.flatMap((row, index) => (row.destructive ? [index] : []))}
+      destructiveColor={colors.danger}
+      textStyle={{ ...text, fontWeight: '600', marginLeft: -4, flexShrink: 1 }}
+      titleTextStyle={{ ...text, fontWeight: '700', maxWidth: '100%' }}
+      containerStyle={{
+        flexShrink: 1,
+        paddingHorizontal: 4,
+        paddingTop: title ? 0 : 12,
+        paddingBottom: 12,
+        backgroundColor: colors.card,
+      }}
+      onSelect={onSelect}
+    />
   );
 }
 

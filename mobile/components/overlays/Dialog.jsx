@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { CONTENT_WIDTH } from '../../constants/layout';
 import { Button } from '../Button';
+import { CentredText } from '../CentredText';
 import { IconDisc } from '../Icon';
-import { Text } from '../Text';
 import { CentredPanel, OverlayFrame, Scrim } from './OverlayFrame';
 import { showOverlay } from './OverlayHost';
 
@@ -18,10 +18,8 @@ export function Dialog({ icon, destructive = false, title, message, onDismiss, c
               {icon ? (
                 <IconDisc name={icon} size={56} tone={destructive ? 'danger' : 'accent'} />
               ) : null}
-              <Text variant="section" className="text-center">
-                {title}
-              </Text>
-              {message ? <Text className="text-center">{message}</Text> : null}
+              <CentredText variant="section">{title}</CentredText>
+              {message ? <CentredText>{message}</CentredText> : null}
             </View>
             {children}
           </ScrollView>

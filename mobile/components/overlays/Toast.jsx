@@ -12,6 +12,7 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 
 const SHOWN_MS = 4000;
+const UNDER_THE_HEADER = 64;
 const ICONS = { success: 'checkmark-circle', info: 'information-circle', danger: 'alert-circle' };
 
 const useToast = create(() => ({ toast: null }));
@@ -32,7 +33,7 @@ appEvents.on('signedOut', () => useToast.setState({ toast: null }));
 
 export function ToastHost() {
   const { toast } = useToast();
-  const top = useSafeAreaInsets().top + 8;
+  const top = useSafeAreaInsets().top + UNDER_THE_HEADER;
   useAnnouncement(toast?.message);
 
   useEffect(() => {

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { CentredText } from '../../components/CentredText';
 import { IconDisc } from '../../components/Icon';
 import { Text } from '../../components/Text';
 
@@ -12,9 +13,7 @@ export function FormCard({ icon, title, message, children }) {
         <Text variant="title" className="mt-1 text-center">
           {title}
         </Text>
-        <Text variant="secondary" className="text-center">
-          {message}
-        </Text>
+        <CentredText variant="secondary">{message}</CentredText>
       </View>
       {children}
     </Card>

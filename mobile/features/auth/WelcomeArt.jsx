@@ -1,12 +1,12 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../../components/Text';
-import { FLOATING_SHADOW } from '../../constants/layout';
+import { FLOATING_SHADOW, GUTTER } from '../../constants/layout';
 
-/** The picture is laid out at this size, then scaled to the room that the window has for it. */
+/** The picture is laid out at this size, then scaled to the room that the screen leaves it. */
 const DRAWN = { width: 350, height: 290 };
-const ROOM_FOR_THE_REST = 470;
 const SCALE = { least: 0.55, most: 1.2 };
 
 const PORTRAITS = [
@@ -17,20 +17,22 @@ const PORTRAITS = [
 
 export function WelcomeArt() {
   const { t } = useTranslation();
-  const window = useWindowDimensions();
-  const room = Math.min(
-    (window.width - 32) / DRAWN.width,
-    (window.height - ROOM_FOR_THE_REST) / DRAWN.height,
-  );
-  const scale = Math.max(SCALE.least, Math.min(room, SCALE.most));
+  const [scale, setScale] = useState(0);
+
+  function fitInto({ nativeEvent: { layout } }) {
+    setScale(
+      Math.min((layout.width - 2 * GUTTER) / DRAWN.width, layout.height / DRAWN.height, SCALE.most),
+    );
+  }
 
   return (
     <View
       aria-hidden
-      className="items-center justify-center"
-      style={{ height: DRAWN.height * scale }}
+      className="-mx-4 grow items-center justify-center overflow-hidden"
+      style={{ minHeight: DRAWN.height * SCALE.least }}
+      onLayout={fitInto}
     >
-      <View style={[DRAWN, { transform: [{ scale }] }]}>
+      <View className="absolute" style={[DRAWN, { transform: [{ scale }] }]}>
         <View className="absolute left-[35px] top-[5px] h-[280px] w-[280px] rounded-full bg-disc" />
         {PORTRAITS.map((portrait) => (
           <Portrait key={portrait.left} {...portrait} />

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CentredText } from '../../components/CentredText';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Wordmark } from '../../components/Wordmark';
+import { BAR_TEXT_SCALE } from '../../constants/layout';
 import { LanguageSwitch } from '../about/LanguageSwitch';
 import { useAbout } from '../about/useAbout';
 import { useSession } from '../session/useSession';
@@ -36,31 +38,25 @@ export function WelcomeScreen() {
           message={t(`account.farewell.${farewell}.message`)}
         />
       ) : null}
-      <View className="grow justify-center gap-6">
-        <View className="grow justify-center">
-          <WelcomeArt />
+      <WelcomeArt />
+      <Card flush className="gap-3 p-6">
+        <View className="mb-2 items-center gap-2">
+          <Wordmark />
+          <CentredText variant="strong" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+            {t('account.welcome.tagline')}
+          </CentredText>
+          <CentredText variant="secondary">{t('account.welcome.pitch')}</CentredText>
         </View>
-        <Card flush className="gap-3 p-6">
-          <View className="mb-2 items-center gap-2">
-            <Wordmark />
-            <Text variant="strong" className="text-center">
-              {t('account.welcome.tagline')}
-            </Text>
-            <Text variant="secondary" className="text-center">
-              {t('account.welcome.pitch')}
-            </Text>
-          </View>
-          <Button label={t('account.signIn.title')} onPress={() => open('/sign-in')} />
-          <Button
-            variant="secondary"
-            label={t('account.signUp.title')}
-            onPress={() => open('/sign-up')}
-          />
-          <Text variant="caption" className="text-center">
-            {t('account.welcome.minAge', { minAge })}
-          </Text>
-        </Card>
-      </View>
+        <Button label={t('account.signIn.title')} onPress={() => open('/sign-in')} />
+        <Button
+          variant="secondary"
+          label={t('account.signUp.title')}
+          onPress={() => open('/sign-up')}
+        />
+        <Text variant="caption" className="text-center">
+          {t('account.welcome.minAge', { minAge })}
+        </Text>
+      </Card>
     </Screen>
   );
 }

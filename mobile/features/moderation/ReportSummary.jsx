@@ -60,8 +60,15 @@ export function ReportSummary({ report, tag }) {
       <View className="gap-1">
         <Fact label={t('moderation.subject')} text={line(subjectNameOf(report), ageOf(subject))} />
         <Fact label={t('moderation.reporter')} text={ageOf(reporter)} />
-        {note ? <Fact label={t('moderation.note')} text={note} /> : null}
       </View>
+      {note ? (
+        <View className="border-l-2 border-idle pl-3">
+          <Text variant="caption">{t('moderation.note')}</Text>
+          <Text variant="secondary" tone="title">
+            {note}
+          </Text>
+        </View>
+      ) : null}
       <Evidence report={report} />
     </>
   );

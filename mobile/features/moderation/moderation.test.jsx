@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { chooseFromMenu, openAppAs, press, startServer, waitForPath } from '../../testing/app';
+import { openAppAs, press, startServer, waitForPath } from '../../testing/app';
 
 let server;
 let subject;
@@ -23,7 +23,7 @@ test('a link to the console takes a member home', async () => {
 test('a moderator suspends a member for good', async () => {
   await openAppAs(moderator, '/moderation');
   await press('Suspend');
-  await chooseFromMenu('Permanently');
+  await press('Permanently');
 
   await screen.findByText('No open reports');
   expect(await subject.read('/me')).toMatchObject({ state: 'suspended', suspendedUntil: null });

@@ -4,13 +4,14 @@ import { View } from 'react-native';
 import { REPORT_REASONS } from '../../../contract/choices';
 import { TEXT_RULES } from '../../../contract/limits';
 import { Button } from '../../components/Button';
-import { ChoiceTile, TWO_TO_A_ROW } from '../../components/ChoiceTile';
+import { CentredText } from '../../components/CentredText';
+import { ChoiceField } from '../../components/ChoiceField';
 import { IconDisc } from '../../components/Icon';
 import { confirmDiscard } from '../../components/navigation/useDiscardGuard';
 import { Sheet } from '../../components/overlays/Sheet';
 import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
-import { FieldError, TextField } from '../../components/TextField';
+import { TextField } from '../../components/TextField';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useForm } from '../../hooks/useForm';
 import { api } from '../../services/api';
@@ -54,24 +55,15 @@ export function ReportSheet({ targetType, targetId, name, offersBlock, close }) 
 
 function ReportForm({ form, targetType, name }) {
   const { t } = useTranslation();
-  const question = t('reports.question');
   return (
     <>
-      <View className="gap-2">
-        <Text variant="label">{question}</Text>
-        <View role="radiogroup" aria-label={question} className="flex-row flex-wrap gap-2">
-          {REPORT_REASONS.map((reason) => (
-            <ChoiceTile
-              key={reason}
-              label={t(`reports.reasons.${reason}`)}
-              selected={form.values.reason === reason}
-              style={TWO_TO_A_ROW}
-              onPress={() => form.setValue('reason', reason)}
-            />
-          ))}
-        </View>
-        <FieldError text={form.errors.reason} />
-      </View>
+      <ChoiceField
+        label={t('reports.question')}
+        choices={REPORT_REASONS.map((value) => ({ value, label: t(`reports.reasons.${value}`) }))}
+        value={form.values.reason}
+        error={form.errors.reason}
+        onChange={(reason) => form.setValue('reason', reason)}
+      />
       <TextField multiline label={t('reports.note')} rule={NOTE_RULE} {...form.textField('note')} />
       <Text variant="secondary">
         {t(targetType === 'profile' ? 'reports.sharesChat' : 'reports.sharesCopy', { name })}
@@ -91,9 +83,7 @@ function Receipt({ name, offersBlock, close }) {
         <Text variant="section" className="text-center">
           {t('reports.received')}
         </Text>
-        <Text className="text-center">
-          {t(offersBlock ? 'reports.thanksAndOffer' : 'reports.thanks')}
-        </Text>
+        <CentredText>{t(offersBlock ? 'reports.thanksAndOffer' : 'reports.thanks')}</CentredText>
       </View>
       {offersBlock ? (
         <Button

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { chooseFromMenu, openAppAs, press, startServer, type } from '../../testing/app';
+import { openAppAs, press, startServer, type } from '../../testing/app';
 import { network } from '../../testing/doubles/network';
 
 let server;
@@ -42,7 +42,7 @@ test("a long press on a partner's message reports that message", async () => {
   await act(async () => {
     fireEvent(bubble, 'longPress');
   });
-  await chooseFromMenu('Report message');
+  await press('Report message');
   await press('Harassment', 'radio');
   await press('Submit');
 

@@ -69,5 +69,5 @@ export function SignOutRow() {
     if (isSure) signOut();
   }
 
-  return <SettingsRow destructive icon="log-out-outline" label={label} onPress={askAndSignOut} />;
+  return <SettingsRow icon="log-out-outline" label={label} onPress={askAndSignOut} />;
 }

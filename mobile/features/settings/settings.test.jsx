@@ -1,13 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import {
-  chooseFromMenu,
-  navigate,
-  openAppAs,
-  press,
-  startServer,
-  type,
-  waitForPath,
-} from '../../testing/app';
+import { navigate, openAppAs, press, startServer, type, waitForPath } from '../../testing/app';
 import { network } from '../../testing/doubles/network';
 
 let server, member;
@@ -34,7 +26,7 @@ test('the read-receipts switch saves, and moves back when it cannot', async () =
 test('the language changes at once', async () => {
   await openAppAs(member, '/my');
   await press(/^Language/);
-  await chooseFromMenu('한국어');
+  await press('한국어');
   expect(await screen.findByRole('button', { name: /^포인트 및 내역/ })).toHaveTextContent(/1,200/);
 });
 

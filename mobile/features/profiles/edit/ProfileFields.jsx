@@ -3,12 +3,13 @@ import { View } from 'react-native';
 import { GENDERS } from '../../../../contract/choices';
 import { TEXT_RULES } from '../../../../contract/limits';
 import { Card } from '../../../components/Card';
-import { ChoiceTile, TWO_TO_A_ROW } from '../../../components/ChoiceTile';
+import { ChoiceField } from '../../../components/ChoiceField';
 import { showOverlay } from '../../../components/overlays/OverlayHost';
 import { SelectField } from '../../../components/SelectField';
 import { SubmitButton } from '../../../components/SubmitButton';
 import { Text } from '../../../components/Text';
 import { FieldError, TextField } from '../../../components/TextField';
+import { BAR_TEXT_SCALE } from '../../../constants/layout';
 import { PhotoTiles } from '../../photos/PhotoTiles';
 import { RegionSheet } from '../browse/RegionSheet';
 
@@ -30,7 +31,17 @@ export function ProfileFields({ form }) {
           autoCorrect={false}
           {...form.textField('nickname')}
         />
-        <GenderField form={form} />
+        <ChoiceField
+          label={t('account.profile.gender')}
+          choices={GENDERS.map((value) => ({
+            value,
+            icon: value,
+            label: t(`common.genders.${value}`),
+          }))}
+          value={form.values.gender}
+          error={form.errors.gender}
+          onChange={(gender) => form.setValue('gender', gender)}
+        />
         <RegionField form={form} />
         <TextField
           multiline
@@ -53,35 +64,17 @@ export function SaveProfileButton({ form, label }) {
   return (
     <>
       {hasFaults ? (
-        <Text variant="secondary" tone="danger" className="text-center">
+        <Text
+          variant="secondary"
+          tone="danger"
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          className="text-center"
+        >
           {t('account.profile.seeFaults')}
         </Text>
       ) : null}
       <SubmitButton form={form} label={label} disabled={form.photos.resizing > 0} />
     </>
-  );
-}
-
-function GenderField({ form }) {
-  const { t } = useTranslation();
-  const label = t('account.profile.gender');
-  return (
-    <View className="gap-1.5">
-      <Text variant="label">{label}</Text>
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
-        {GENDERS.map((gender) => (
-          <ChoiceTile
-            key={gender}
-            icon={gender}
-            label={t(`common.genders.${gender}`)}
-            selected={gender === form.values.gender}
-            style={TWO_TO_A_ROW}
-            onPress={() => form.setValue('gender', gender)}
-          />
-        ))}
-      </View>
-      <FieldError text={form.errors.gender} />
-    </View>
   );
 }
 

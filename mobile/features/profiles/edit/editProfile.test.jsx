@@ -2,15 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 import { MAX_PHOTO_BYTES } from '../../../../contract/limits';
-import {
-  chooseFromMenu,
-  navigate,
-  openAppAs,
-  press,
-  startServer,
-  type,
-  waitForPath,
-} from '../../../testing/app';
+import { navigate, openAppAs, press, startServer, type, waitForPath } from '../../../testing/app';
 import { makePicture, picker } from '../../../testing/doubles/imagePicker';
 import { network } from '../../../testing/doubles/network';
 
@@ -25,7 +17,7 @@ beforeEach(async () => {
 async function addPhoto(source, bytes) {
   picker.willChoose(bytes ?? (await makePicture()));
   await press('Add photo');
-  await chooseFromMenu(source);
+  await press(source);
 }
 
 test.each([
