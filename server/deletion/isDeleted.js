@@ -12,7 +12,8 @@ export const isDeletedRoute = {
   summary: 'Whether an account that once signed in on this phone has been deleted',
   access: 'public',
   body: z.object({ memberId: id, purchaseAccountId: id }),
-  async handle(ctx, { body }) {
+  async handle(ctx, { body, request }) {
+    ctx.rateLimiter.spend('deletionCheck', request.ip);
     const member = await findMember(ctx, body.memberId);
     const isOwn = member?.purchaseAccountId === body.purchaseAccountId;
     return { deleted: isOwn && member.deletedAt !== null };

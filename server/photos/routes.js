@@ -12,12 +12,12 @@ import { createUploadBudget } from './uploadBudget.js';
 
 const CACHEABLE_CONTEXTS = ['profile', 'post'];
 
-function acceptPhotoBytes(scope) {
+function acceptPhotoBytes(scope, ctx) {
   scope.removeAllContentTypeParsers();
   // The bytes decide whether it is a JPEG, whatever the header claims.
   const options = { parseAs: 'buffer', bodyLimit: MAX_PHOTO_BYTES };
   scope.addContentTypeParser('*', options, async (_request, bytes) => bytes);
-  scope.addHook('preParsing', createUploadBudget());
+  scope.addHook('preParsing', createUploadBudget(ctx));
 }
 
 async function serveFile(ctx, { params, request, reply }) {

@@ -14,6 +14,8 @@ export const MEMBER_RATES = {
   receipt: { perSecond: 0.2, burst: 60 },
   // Counted by the sender's address, since each one can make the server ask Apple.
   storeNotification: { perSecond: 5, burst: 500 },
+  // Also by address, which many phones share: nobody has signed in yet.
+  deletionCheck: { perSecond: 50, burst: 1000 },
   post: { perSecond: 1 / 60, burst: 40 },
   report: { perSecond: 1 / 60, burst: 60 },
 };
@@ -36,6 +38,7 @@ export const MAX_GRANTED_POINTS = 1_000_000;
 export const PASSWORD_HASHING = { atOnce: 2, waiting: 200 };
 export const PHOTO_DECODING = { atOnce: 1, waiting: 100 };
 export const UPLOAD_BYTES_IN_MEMORY = { total: 160 * 1024 * 1024, perMember: 40 * 1024 * 1024 };
+export const SLOW_UPLOAD_MS = 5 * SECOND;
 
 export const SOCKETS_PER_MEMBER = 20;
 export const SOCKET_BUFFER_BYTES = 1024 * 1024;
