@@ -63,24 +63,19 @@ async function storedBefore(tx, { roomId, seat }) {
 /** Counts a new message into its room's tally and gives its seq. */
 function takeSeq(tallies, { roomId, memberId, seat }) {
   if (!tallies.has(roomId)) {
-    const received = { [memberId]: 0, [seat.partnerId]: 0 };
-    tallies.set(roomId, { roomId, lastSeq: seat.lastSeq, received });
+    const sides = [memberId, seat.partnerId].map((id) => ({ memberId: id, received: 0 }));
+    tallies.set(roomId, { roomId, lastSeq: seat.lastSeq, sides });
   }
   const tally = tallies.get(roomId);
-  tally.received[seat.partnerId] += 1;
+  tally.sides.find((side) => side.memberId === seat.partnerId).received += 1;
   tally.lastSeq += 1;
   return tally.lastSeq;
 }
 
 async function store(tx, messages, tallies, now) {
   const rooms = tallies.map(({ roomId, lastSeq }) => ({ roomId, lastSeq }));
-  const roomMembers = tallies.flatMap(({ roomId, lastSeq, received }) =>
-    Object.keys(received).map((memberId) => ({
-      roomId,
-      memberId,
-      lastSeq,
-      received: received[memberId],
-    })),
+  const roomMembers = tallies.flatMap(({ roomId, lastSeq, sides }) =>
+    sides.map(({ memberId, received }) => ({ roomId, memberId, lastSeq, received })),
   );
   await insertMessages(tx, messages);
   await advanceRooms(tx, rooms);

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { CLOSE_CODE } from '../../contract/events.js';
+import { holdUntilNextTick } from '../platform/corking.js';
 import { MINUTE, SOCKETS_PER_MEMBER, SOCKET_BUFFER_BYTES } from '../platform/limits.js';
 
 const REMEMBERED_ENDINGS = 10_000;
@@ -9,13 +10,6 @@ export function dropIfBehind({ socket }) {
   const isBehind = socket.bufferedAmount > SOCKET_BUFFER_BYTES;
   if (isBehind) socket.terminate();
   return isBehind;
-}
-
-/** The frames that one commit brings a socket leave in one system call. */
-function holdUntilNextTick(stream) {
-  if (stream.writableCorked) return;
-  stream.cork();
-  process.nextTick(() => stream.uncork());
 }
 
 export function sendFrame(connection, frame) {
@@ -41,6 +35,13 @@ export function createConnections(ctx) {
     connection.socket.close(code);
   }
 
+  /** Gives whether it did. */
+  function closeIfExpired(connection) {
+    const isExpired = connection.expiresAt <= ctx.clock.now();
+    if (isExpired) close(connection, CLOSE_CODE.sessionEnded);
+    return isExpired;
+  }
+
   function add(connection) {
     const open = [...(byMember.get(connection.memberId) ?? []), connection];
     byMember.set(connection.memberId, open);
@@ -51,10 +52,8 @@ export function createConnections(ctx) {
   ctx.events.subscribe(({ memberId, frame, exceptSocketId, endedSessionIds }) => {
     endedSessionIds?.forEach((sessionId) => justEnded.set(sessionId, true));
     for (const connection of byMember.get(memberId) ?? []) {
-      if (
-        endedSessionIds?.includes(connection.sessionId) ||
-        connection.expiresAt <= ctx.clock.now()
-      ) {
+      if (closeIfExpired(connection)) continue;
+      if (endedSessionIds?.includes(connection.sessionId)) {
         close(connection, CLOSE_CODE.sessionEnded);
       } else if (frame && connection.id !== exceptSocketId) {
         sendFrame(connection, frame);
@@ -67,5 +66,5 @@ export function createConnections(ctx) {
   const restartAll = () => all().forEach((connection) => close(connection, CLOSE_CODE.restart));
   ctx.events.onGap(restartAll);
 
-  return { add, remove, close, all, restartAll };
+  return { add, remove, close, closeIfExpired, all, restartAll };
 }

@@ -186,7 +186,7 @@ async function apply(tx, requests) {
 function createFirstMessages(ctx) {
   return createSharedCommits(ctx, {
     apply,
-    senderOf: (request) => request.senderId,
+    laneKeyOf: (request) => request.senderId,
     // One request a commit for each sender's balance and for each pair's room.
     exclusiveKeys: ({ senderId, recipientId }) => [senderId, [senderId, recipientId].sort().join()],
   });

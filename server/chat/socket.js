@@ -43,12 +43,10 @@ export function attachSocket(ctx, http) {
   function hear(connection) {
     connection.wasHeard = true;
     if (connection.socket.readyState !== WebSocket.OPEN) return false;
-    if (connection.expiresAt <= ctx.clock.now()) {
-      connections.close(connection, CLOSE_CODE.sessionEnded);
-    } else if (!ctx.rateLimiter.allows('frame', connection.memberId)) {
-      connections.close(connection, CLOSE_CODE.overLimit);
-    }
-    return connection.socket.readyState === WebSocket.OPEN;
+    if (connections.closeIfExpired(connection)) return false;
+    const isAllowed = ctx.rateLimiter.allows('frame', connection.memberId);
+    if (!isAllowed) connections.close(connection, CLOSE_CODE.overLimit);
+    return isAllowed;
   }
 
   function serve(socket, stream, { id: sessionId, expiresAt, member: { id: memberId } }) {
@@ -93,9 +91,8 @@ export function attachSocket(ctx, http) {
   }
 
   function checkPulse(connection) {
-    if (connection.expiresAt <= ctx.clock.now()) {
-      connections.close(connection, CLOSE_CODE.sessionEnded);
-    } else if (connection.wasHeard) {
+    if (connections.closeIfExpired(connection)) return;
+    if (connection.wasHeard) {
       connection.wasHeard = false;
       connection.socket.ping();
     } else {

@@ -16,7 +16,8 @@ async function apply(tx, requests) {
 function createChatWrites(ctx) {
   return createSharedCommits(ctx, {
     apply,
-    senderOf: (request) => request.memberId,
+    // Two lanes that shared a room would wait for each other's lock on it.
+    laneKeyOf: (request) => request.roomId,
     exclusiveKeys: (request) => (isSend(request) ? [request.memberId + request.clientId] : []),
   });
 }

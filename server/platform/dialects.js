@@ -1,16 +1,10 @@
 import path from 'node:path';
-import Database from 'better-sqlite3';
-import {
-  CompiledQuery,
-  PostgresDialect,
-  SqliteAdapter,
-  SqliteDialect,
-  SqliteDriver,
-  sql,
-} from 'kysely';
-import { LRUCache } from 'lru-cache';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { PostgresDialect, SqliteAdapter, SqliteDialect, sql } from 'kysely';
 import pg from 'pg';
-import { PipeliningClient, SEND_AHEAD } from './postgresClient.js';
+import { PipeliningClient } from './postgresClient.js';
+import { WRITE_LOCK_PATIENCE_MS } from './sqlite/connection.js';
+import { createSqliteDriver } from './sqlite/driver.js';
 
 // Everything in which SQLite and PostgreSQL differ. Both give the same helpers:
 //
@@ -20,7 +14,6 @@ import { PipeliningClient, SEND_AHEAD } from './postgresClient.js';
 //   rowsOf(json, columns)     a JSON array of objects as a table
 //   valuesOf(json)            a JSON array of strings as the right side of `in`
 //   lock(query, table)        holds the selected rows until the transaction ends
-//   withoutResult(query)      a write that a transaction need not wait for
 //   encodingOf(db)            the name of the database's character encoding
 //   inTurn(db, work)          runs `work` while no other server is running any through this
 //   isOutage(error)           whether the same work may succeed later
@@ -29,16 +22,8 @@ import { PipeliningClient, SEND_AHEAD } from './postgresClient.js';
 
 export const SQLITE_FILE = 'profile-chat.sqlite';
 
-const CACHED_STATEMENTS = 1000;
-const WRITE_LOCK_PATIENCE_MS = 5000;
+const SCRUB = { tries: 10, pauseMs: 20 };
 const DISK_OUTAGE = /^(ENOSPC|EDQUOT|EMFILE|EIO)$/;
-
-class WriteLockingDriver extends SqliteDriver {
-  // A plain BEGIN cannot wait for another process's write lock once it has read.
-  async beginTransaction(connection) {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
 
 class AtomicMigrationAdapter extends SqliteAdapter {
   get supportsTransactionalDdl() {
@@ -46,40 +31,27 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
-function openSqlite(config) {
-  const database = new Database(path.join(config.dataDir, SQLITE_FILE), {
-    timeout: WRITE_LOCK_PATIENCE_MS,
+function tryEmptyingLog(db) {
+  return db.connection().execute(async (connection) => {
+    const pragma = (text) => sql.raw(`pragma ${text}`).execute(connection);
+    // Waiting for a backup's snapshot to end would hold up every write.
+    await pragma('busy_timeout = 0');
+    try {
+      return (await pragma('wal_checkpoint(truncate)')).rows[0].busy === 0;
+    } finally {
+      await pragma(`busy_timeout = ${WRITE_LOCK_PATIENCE_MS}`);
+    }
   });
-  database.pragma('journal_mode = WAL');
-  // Not kept in the file: a WAL database reopens at NORMAL, which can lose acknowledged commits.
-  database.pragma('synchronous = FULL');
-  database.pragma('secure_delete = ON');
-  // Otherwise a statement that writes many rows spills its undo log to a temporary file.
-  database.pragma('temp_store = MEMORY');
-  const statements = new LRUCache({
-    max: CACHED_STATEMENTS,
-    memoMethod: (text) => database.prepare(text),
-  });
-  return {
-    prepare: (text) => statements.memo(text),
-    close: () => database.close(),
-    // SQLite rolls back by itself when the disk is full, and Kysely has to see that it has.
-    get inTransaction() {
-      return database.inTransaction;
-    },
-  };
 }
 
 const sqlite = {
   name: 'sqlite',
-  connect(config) {
-    const options = { database: openSqlite(config) };
-    return Object.assign(new SqliteDialect(options), {
-      createDriver: () => new WriteLockingDriver(options),
+  connect: (config, log) =>
+    Object.assign(new SqliteDialect({}), {
+      createDriver: () => createSqliteDriver(path.join(config.dataDir, SQLITE_FILE), log),
       createAdapter: () => new AtomicMigrationAdapter(),
-    });
-  },
-  commitLanes: 1,
+    }),
+  commitLanes: 2,
   textType: 'text',
   encodingOf: async () => 'UTF8',
   rowsOf(json, columns) {
@@ -93,20 +65,16 @@ const sqlite = {
   lock: (query) => query,
   // There is only one server.
   inTurn: (_db, work) => work(),
-  withoutResult: (query) => query,
   isOutage: ({ code }) => /^SQLITE_(BUSY|FULL|IOERR|CANTOPEN)/.test(code) || DISK_OUTAGE.test(code),
   lostRace: () => false,
-  scrubDeletedRows: (db) =>
-    db.connection().execute(async (connection) => {
-      const pragma = (text) => sql.raw(`pragma ${text}`).execute(connection);
-      // Waiting for a backup's snapshot to end would stall the whole server.
-      await pragma('busy_timeout = 0');
-      try {
-        return (await pragma('wal_checkpoint(truncate)')).rows[0].busy === 0;
-      } finally {
-        await pragma(`busy_timeout = ${WRITE_LOCK_PATIENCE_MS}`);
-      }
-    }),
+  async scrubDeletedRows(db) {
+    // This server's own reads can be in the way, but only for a moment.
+    for (let tries = 0; tries < SCRUB.tries; tries += 1) {
+      if (await tryEmptyingLog(db)) return true;
+      await sleep(SCRUB.pauseMs);
+    }
+    return false;
+  },
 };
 
 function openPostgresPool(config, log) {
@@ -116,6 +84,8 @@ function openPostgresPool(config, log) {
     Client: PipeliningClient,
     connectionString: config.databaseUrl,
     connectionTimeoutMillis: 5000,
+    // A new connection makes its first message wait for a new process and for every plan.
+    idleTimeoutMillis: 0,
     types,
     // Every query is a few index look-ups. Without these, a plan made while a table is still
     // small reads the whole table, and the connection keeps that plan as the table grows.
@@ -156,7 +126,6 @@ const postgres = {
       await sql`select pg_advisory_xact_lock(${sql.lit(TURN_LOCK)})`.execute(trx);
       return work();
     }),
-  withoutResult: (query) => query.modifyEnd(sql.raw(SEND_AHEAD)),
   isOutage: ({ code, message }) =>
     POSTGRES_OUTAGE.test(code) || DISK_OUTAGE.test(code) || LOST_CONNECTION.test(message),
   lostRace: ({ code }) => code === UNIQUE_VIOLATION,

@@ -1,6 +1,6 @@
 import { IncomingMessage } from 'node:http';
-import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
+import helmet from 'helmet';
 import { OperatorError, Refusal, notFound, toRefusal } from './errors.js';
 import { MAX_JSON_BYTES, REQUEST_TIMEOUT_MS, STOP_PATIENCE_MS } from './limits.js';
 
@@ -17,6 +17,8 @@ const CONTENT_SECURITY_POLICY = {
     upgradeInsecureRequests: null,
   },
 };
+
+const addSecurityHeaders = helmet({ contentSecurityPolicy: CONTENT_SECURITY_POLICY });
 
 /**
  * Node keeps every request with an Upgrade header from the routes once the socket listens for them.
@@ -90,7 +92,9 @@ export function createHttpServer(ctx) {
     return503OnClosing: false,
     trustProxy: (_address, hop) => hop < ctx.config.trustedProxies,
   });
-  http.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
+  http.addHook('onRequest', (request, reply, done) =>
+    addSecurityHeaders(request.raw, reply.raw, done),
+  );
   acceptJsonOrNothing(http);
   logRequests(ctx, http);
   http.decorateRequest('session', null);

@@ -1,10 +1,9 @@
 import pg from 'pg';
+import { holdUntilNextTick } from './corking.js';
+import { SEND_AHEAD } from './queries.js';
 
 const NAMED_STATEMENTS = 1000;
 const NO_RESULT = { rows: [] };
-
-/** Ends a statement whose result nobody reads. */
-export const SEND_AHEAD = '/* send ahead */';
 
 const statementNames = new Map();
 
@@ -30,6 +29,7 @@ export class PipeliningClient extends pg.Client {
   }
 
   async query(text, values) {
+    holdUntilNextTick(this.connection.stream);
     const answer = super.query(values?.length ? { name: nameOf(text), text, values } : text);
     const isBegin = text === 'begin';
     if (isBegin || text === 'commit' || text === 'rollback') this.#inTransaction = isBegin;

@@ -1,5 +1,8 @@
 import { sql } from 'kysely';
 
+/** Ends a statement whose result nobody reads, so that a transaction need not wait for it. */
+export const SEND_AHEAD = '/* send ahead */';
+
 class Placeholder {
   constructor(name) {
     this.name = name;
@@ -28,7 +31,9 @@ export function prepared(build) {
     const parameters = compiled.parameters.map((value) =>
       value instanceof Placeholder ? value.fill(values) : value,
     );
-    const { rows } = await db.executeQuery({ ...compiled, parameters });
+    // Spreading the frozen original would cost more than all the rest of this.
+    const { query, queryId, sql: text } = compiled;
+    const { rows } = await db.executeQuery({ query, queryId, sql: text, parameters });
     return rows;
   };
 }
@@ -47,7 +52,7 @@ export function batchQuery(columns, build) {
 
 /** A batch that gives nothing back. In a transaction its failure may show only at a later statement. */
 export function batchWrite(columns, build) {
-  return batchQuery(columns, (tools) => tools.dialect.withoutResult(build(tools)));
+  return batchQuery(columns, (tools) => build(tools).modifyEnd(sql.raw(SEND_AHEAD)));
 }
 
 export function batchInsert(table, columns) {

@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import Database from 'better-sqlite3';
+import { CompiledQuery } from 'kysely';
 import { markRead, startConversation } from '../testing/conversation.js';
 import { onPostgres } from '../testing/index.js';
 import { furnishAccount } from '../testing/remains.js';
 import { addModerator, report } from '../testing/reports.js';
 import { serverForTest } from '../testing/suite.js';
 import { REPORT_RETENTION_MS } from './limits.js';
+import { SqliteSession } from './sqlite/driver.js';
 
 // Parameters, and tables that hold a handful of rows by design.
 const HARMLESS_SCAN = /^SCAN (jsonb?_each|CONSTANT|\(subquery|batch|installation|purges|products)/;
@@ -36,20 +37,22 @@ async function useEveryFeature(server) {
   await server.runJobs();
 }
 
-// One connection serves everybody, so a scan of a growing table would stall every socket.
+// Reads run on the serving thread and writes take turns, so a scan would stall every socket.
 test('no query on SQLite scans a table', { skip: onPostgres }, async (t) => {
-  const prepare = t.mock.method(Database.prototype, 'prepare');
-  await useEveryFeature(await serverForTest(t));
-  const calls = prepare.mock.calls.filter(({ arguments: [text] }) =>
+  const execute = t.mock.method(SqliteSession.prototype, 'executeQuery');
+  const server = await serverForTest(t);
+  await useEveryFeature(server);
+  const texts = new Set(execute.mock.calls.map(({ arguments: [query] }) => query.sql));
+  execute.mock.restore();
+  const queries = [...texts].filter((text) =>
     /^(select|insert.*select|update|delete)(?!.*(kysely_|sqlite_))/s.test(text),
   );
-  prepare.mock.restore();
 
-  assert.ok(calls.length > 50);
-  for (const call of calls) {
-    const [text] = call.arguments;
+  assert.ok(queries.length > 50);
+  for (const text of queries) {
     const nulls = Array.from(text.matchAll(/\?/g), () => null);
-    const steps = call.this.prepare(`explain query plan ${text}`).all(nulls);
+    const explain = CompiledQuery.raw(`explain query plan ${text}`, nulls);
+    const { rows: steps } = await server.ctx.db.executeQuery(explain);
     const scans = steps
       .map(({ detail }) => detail)
       .filter((detail) => /^SCAN|AUTOMATIC/.test(detail))

@@ -8,12 +8,12 @@ import { SHARED_COMMIT } from './limits.js';
  * `apply(tx, requests)` gives one outcome for each request, in order: its result, or a Refusal.
  * Requests with a common key from `exclusiveKeys(request)` never share a commit, so `apply` need
  * not reason about their effect on each other. The returned function submits a request and
- * settles after the commit. The requests of one `senderOf(request)` stay in one lane, in order.
+ * settles after the commit. The requests of one `laneKeyOf(request)` stay in one lane, in order.
  */
-export function createSharedCommits(ctx, { senderOf, ...work }) {
+export function createSharedCommits(ctx, { laneKeyOf, ...work }) {
   // With several lanes, this process prepares one commit while the database works on another.
   const lanes = Array.from({ length: ctx.dialect.commitLanes }, () => createLane(ctx, work));
-  return (request) => lanes[crc32(senderOf(request)) % lanes.length](request);
+  return (request) => lanes[crc32(laneKeyOf(request)) % lanes.length](request);
 }
 
 function createLane(ctx, { apply, exclusiveKeys }) {

@@ -14,7 +14,7 @@ function createRecorder(commitLanes) {
   const dialect = { commitLanes, isOutage: () => false, lostRace: () => false };
   const ctx = { transaction: (work) => work(), dialect };
   const submit = createSharedCommits(ctx, {
-    senderOf: ({ key }) => key,
+    laneKeyOf: ({ key }) => key,
     exclusiveKeys: ({ key }) => [key],
     async apply(_tx, requests) {
       if (requests.some(({ fate }) => fate === 'fault')) throw new Error('A fault');
