@@ -42,12 +42,3 @@ export async function press(name, role = 'button') {
 export async function type(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
-
-/** An action menu ignores presses while it slides, so this presses until it has closed. */
-export async function chooseFromMenu(name) {
-  const option = await screen.findByRole('button', { name });
-  await waitFor(() => {
-    fireEvent.press(option);
-    expect(option).not.toBeOnTheScreen();
-  });
-}

@@ -1,12 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import {
-  chooseFromMenu,
-  openAppAs,
-  press,
-  startServer,
-  type,
-  waitForPath,
-} from '../../testing/app';
+import { openAppAs, press, startServer, type, waitForPath } from '../../testing/app';
 import { makePicture, picker } from '../../testing/doubles/imagePicker';
 import { network } from '../../testing/doubles/network';
 
@@ -58,7 +51,7 @@ test('a photo alone is enough for a post', async () => {
   await press('Write');
   picker.willChoose(await makePicture());
   await press('Add photo');
-  await chooseFromMenu('Take a photo');
+  await press('Take a photo');
   await screen.findByRole('button', { name: 'Remove photo 1' });
   await press('Publish');
 

@@ -2,15 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { AccessibilityInfo, AppState } from 'react-native';
-import {
-  chooseFromMenu,
-  navigate,
-  openAppAs,
-  press,
-  signIn,
-  startServer,
-  type,
-} from '../../testing/app';
+import { navigate, openAppAs, press, signIn, startServer, type } from '../../testing/app';
 import { makePicture, picker } from '../../testing/doubles/imagePicker';
 import { network } from '../../testing/doubles/network';
 import { useSession } from '../session/useSession';
@@ -43,7 +35,7 @@ async function say(text) {
 async function sendPhoto() {
   picker.willChoose(await makePicture());
   await press('Add a photo');
-  await chooseFromMenu('Choose from gallery');
+  await press('Choose from gallery');
   await findBubble(/^You: Photo/);
 }
 
