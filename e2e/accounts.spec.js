@@ -7,6 +7,7 @@ import {
   expect,
   field,
   openTab,
+  pressBrowserBack,
   shownText,
   signIn,
   test,
@@ -80,6 +81,21 @@ test('a newcomer signs up, stops halfway, resumes and is seen by others', async 
   expect((await neighbour.read('/profiles')).items).toMatchObject([
     { nickname: '하늘', gender: 'male', regionCode: 'KR-26', ageBand: '14-18' },
   ]);
+});
+
+test("Enter confirms the birth date, and the browser's Back asks before the profile is lost", async ({
+  page,
+}) => {
+  await signUp(page, 'new@example.com');
+  await field(page, 'Birth date').fill(bornYearsAgo(20));
+  await page.keyboard.press('Enter');
+  await button(page, 'Yes, that is right').click();
+  await field(page, 'Nickname').fill('Nari');
+
+  await pressBrowserBack(page);
+  await expect(shownText(page, 'This step is not saved yet')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await expect(field(page, 'Nickname')).toHaveValue('Nari');
 });
 
 test('a refused token returns to Welcome, which says why', async ({ page, server }) => {

@@ -58,6 +58,7 @@ export function AgeGateScreen() {
             label={t('account.age.birthDate')}
             value={form.values.birthDate}
             onChange={(birthDate) => form.setValue('birthDate', birthDate)}
+            onSubmit={form.submit}
           />
           <FieldError text={form.errors.birthDate} />
           <Text variant="secondary">{t('account.age.privacy')}</Text>

@@ -1,7 +1,7 @@
 import { useColorScheme } from 'react-native';
 
 /** The browser's own date field, since the phones' picker draws nothing here. */
-export function BirthDateField({ label, value, onChange }) {
+export function BirthDateField({ label, value, onChange, onSubmit }) {
   return (
     <input
       type="date"
@@ -13,6 +13,7 @@ export function BirthDateField({ label, value, onChange }) {
       className="min-h-12 rounded-lg border border-line bg-field px-3 font-sans text-[16px] text-title outline-none focus:border-accent"
       style={{ colorScheme: useColorScheme() }}
       onChange={(event) => onChange(event.target.value)}
+      onKeyDown={(event) => event.key === 'Enter' && onSubmit()}
     />
   );
 }
