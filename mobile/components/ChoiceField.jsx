@@ -3,8 +3,8 @@ import { ChoiceTile } from './ChoiceTile';
 import { Text } from './Text';
 import { FieldError } from './TextField';
 
-// A tile whose label needs more takes a row of its own.
-const TWO_TO_A_ROW = { flexGrow: 1, minWidth: '48%' };
+// Two equal tiles to a row. One whose label needs more takes a row of its own.
+const NARROWEST_TILE = { minWidth: 120 };
 
 /** A form's labelled choice among a few tiles. Each of `choices` is `{ value, label, icon }`. */
 export function ChoiceField({ label, choices, value, error, onChange }) {
@@ -13,14 +13,15 @@ export function ChoiceField({ label, choices, value, error, onChange }) {
       <Text variant="label">{label}</Text>
       <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
         {choices.map((choice) => (
-          <ChoiceTile
-            key={choice.value}
-            icon={choice.icon}
-            label={choice.label}
-            selected={choice.value === value}
-            style={TWO_TO_A_ROW}
-            onPress={() => onChange(choice.value)}
-          />
+          <View key={choice.value} className="min-w-[45%] grow">
+            <ChoiceTile
+              icon={choice.icon}
+              label={choice.label}
+              selected={choice.value === value}
+              style={NARROWEST_TILE}
+              onPress={() => onChange(choice.value)}
+            />
+          </View>
         ))}
       </View>
       <FieldError text={error} />

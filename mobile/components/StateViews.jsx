@@ -4,22 +4,22 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../hooks/useColors';
 import { errorText } from '../services/errorText';
 import { Button } from './Button';
+import { CentredText } from './CentredText';
 import { goBack } from './Header';
 import { IconDisc } from './Icon';
-import { Text } from './Text';
 
 /** `action` is a Button's props: `{ label, onPress }`. */
 export function EmptyView({ icon, tone, title, message, action, ...props }) {
   return (
     <View className="grow items-center justify-center gap-2 px-6 py-12" {...props}>
       <IconDisc name={icon} size={72} tone={tone} />
-      <Text variant="section" className="mt-2 text-center">
+      <CentredText variant="section" className="mt-2">
         {title}
-      </Text>
+      </CentredText>
       {message ? (
-        <Text tone="muted" className="max-w-80 text-center">
+        <CentredText tone="muted" className="max-w-80">
           {message}
-        </Text>
+        </CentredText>
       ) : null}
       {action ? <Button className="mt-4" {...action} /> : null}
     </View>

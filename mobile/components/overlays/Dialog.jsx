@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { CONTENT_WIDTH } from '../../constants/layout';
 import { Button } from '../Button';
 import { CentredText } from '../CentredText';
@@ -7,20 +7,30 @@ import { IconDisc } from '../Icon';
 import { CentredPanel, OverlayFrame, Scrim } from './OverlayFrame';
 import { showOverlay } from './OverlayHost';
 
+// With large text, the words scroll long before the buttons do, which so stay in view.
+const GIVES_WAY_FIRST = { flexShrink: 4 };
+
 /** For a dialog of a feature's own, drawn through `showOverlay`; `children` end in its buttons. */
 export function Dialog({ icon, destructive = false, title, message, onDismiss, children }) {
   return (
     <OverlayFrame label={title} onDismiss={onDismiss}>
       <Scrim onPress={onDismiss}>
         <CentredPanel maxWidth={CONTENT_WIDTH.dialog}>
-          <ScrollView contentContainerClassName="gap-2 p-6" keyboardShouldPersistTaps="handled">
-            <View className="mb-3 items-center gap-2">
-              {icon ? (
-                <IconDisc name={icon} size={56} tone={destructive ? 'danger' : 'accent'} />
-              ) : null}
-              <CentredText variant="section">{title}</CentredText>
-              {message ? <CentredText>{message}</CentredText> : null}
-            </View>
+          <ScrollView
+            style={GIVES_WAY_FIRST}
+            contentContainerClassName="items-center gap-2 px-6 pt-6"
+          >
+            {icon ? (
+              <IconDisc name={icon} size={56} tone={destructive ? 'danger' : 'accent'} />
+            ) : null}
+            <CentredText variant="section">{title}</CentredText>
+            {message ? <CentredText>{message}</CentredText> : null}
+          </ScrollView>
+          <ScrollView
+            className="mt-5"
+            contentContainerClassName="gap-2 px-6 pb-6"
+            keyboardShouldPersistTaps="handled"
+          >
             {children}
           </ScrollView>
         </CentredPanel>

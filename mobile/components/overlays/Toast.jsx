@@ -2,17 +2,17 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { FLOATING_SHADOW } from '../../constants/layout';
+import { FLOATING_SHADOW, TAB_BAR_CLEARANCE } from '../../constants/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { appEvents } from '../../services/appEvents';
 import { errorText } from '../../services/errorText';
 import { haptics } from '../../services/haptics';
 import { FadeIn } from '../FadeIn';
 import { Icon } from '../Icon';
+import { KeyboardStickyView } from '../keyboard';
 import { Text } from '../Text';
 
 const SHOWN_MS = 4000;
-const UNDER_THE_HEADER = 64;
 const ICONS = { success: 'checkmark-circle', info: 'information-circle', danger: 'alert-circle' };
 
 const useToast = create(() => ({ toast: null }));
@@ -33,7 +33,7 @@ appEvents.on('signedOut', () => useToast.setState({ toast: null }));
 
 export function ToastHost() {
   const { toast } = useToast();
-  const top = useSafeAreaInsets().top + UNDER_THE_HEADER;
+  const bottom = useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE;
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -42,26 +42,23 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  // At the top, where neither the keyboard nor the tab bar can cover it.
+  // Above the tab bar, a footer and the keyboard, and away from the top, where lists change.
   return (
-    <View
-      aria-live="polite"
-      pointerEvents="none"
-      className="absolute inset-x-4 items-center"
-      style={{ top }}
-    >
+    <View aria-live="polite" pointerEvents="none" className="absolute inset-x-4" style={{ bottom }}>
       {toast ? (
-        <FadeIn style={{ maxWidth: '100%' }}>
-          <View
-            className="flex-row items-center gap-2 rounded-3xl bg-inverse px-4 py-3"
-            style={FLOATING_SHADOW}
-          >
-            <Icon name={ICONS[toast.tone]} size={20} tone="onInverse" />
-            <Text variant="label" tone="onInverse" className="shrink">
-              {toast.message}
-            </Text>
-          </View>
-        </FadeIn>
+        <KeyboardStickyView>
+          <FadeIn style={{ maxWidth: '100%', alignSelf: 'center' }}>
+            <View
+              className="flex-row items-center gap-2 rounded-3xl bg-inverse px-4 py-3"
+              style={FLOATING_SHADOW}
+            >
+              <Icon name={ICONS[toast.tone]} size={20} tone="onInverse" />
+              <Text variant="label" tone="onInverse" className="shrink">
+                {toast.message}
+              </Text>
+            </View>
+          </FadeIn>
+        </KeyboardStickyView>
       ) : null}
     </View>
   );
