@@ -60,14 +60,15 @@ async function photograph(journey, { browser, server, language }) {
 
   async function scene(stop) {
     const name = `${journey}-${stop}`;
-    if (!new RegExp(options.scenes).test(name)) return;
-    for (const look of looks) {
+    const isWanted = new RegExp(options.scenes).test(name);
+    for (const look of isWanted ? looks : []) {
       const folder = `${language}-${look.name}`;
       const file = path.join(OUTPUT, folder, `${name}.png`);
       await showIn(page, look);
       await page.screenshot({ path: file });
       shots.push({ name, folder, file });
     }
+    // Also after a scene that is left out: the next step needs a page that has come to rest.
     await showIn(page, USUAL_LOOK);
   }
 

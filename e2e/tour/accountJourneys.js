@@ -1,4 +1,6 @@
 import { expect } from './patience.js';
+import { DELETION_WORDS } from '../../contract/choices.js';
+import { field } from '../support/steps.js';
 import { addLongestCast } from './cast.js';
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
@@ -75,6 +77,16 @@ async function settings({ server, scene, t, ...go }) {
   await go.see('settings.suspended.message');
   await go.tab('my');
   await scene('suspended');
+
+  await go.pressRow(t('deletion.title'));
+  await go.press('deletion.confirm');
+  const word = DELETION_WORDS[go.language];
+  await go.see('deletion.wrongWord', { word });
+  await scene('delete-account-end');
+  await field(go.page, t('deletion.typeWord', { word })).fill(word);
+  await go.press('deletion.confirm');
+  await go.see('account.farewell.deleted.title');
+  await scene('deleted');
 }
 
 async function moderating({ page, server, scene, t, ...go }) {

@@ -38,18 +38,24 @@ function findLayoutFaults() {
     return !endsInDots && text.scrollWidth > text.clientWidth + 1;
   }
 
+  function isTallerThanItsControl(text) {
+    const control = text.closest(TARGETS);
+    return control?.getBoundingClientRect().height + 1 < text.getBoundingClientRect().height;
+  }
+
   const texts = shown('[dir=auto]:not(input, textarea)');
   const faults = {
     'small target': shown(TARGETS).filter(isSmall),
     'sticks out': [...texts, ...shown(TARGETS)].filter(sticksOut),
     'cut off': texts.filter(isCutOff),
+    'too tall': texts.filter(isTallerThanItsControl),
   };
   return Object.entries(faults).flatMap(([fault, elements]) =>
     elements.map((element) => `${fault}: ${nameOf(element)}`),
   );
 }
 
-/** Targets under 44 points, and text or controls that overflow sideways. */
+/** Targets under 44 points, text or controls that overflow sideways, and labels too tall for a control. */
 export const layoutFaults = (page) => page.evaluate(findLayoutFaults);
 
 /** What axe-core rates serious or critical. */

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect } from './patience.js';
-import { button, field, openTab, shownText } from '../support/steps.js';
+import { button, chooseFromGallery, field, openTab, shownText } from '../support/steps.js';
 
 const LOCALES = new URL('../../mobile/assets/locales/', import.meta.url);
 
@@ -17,7 +17,7 @@ const refusal = (status, code) => (route) => route.fulfill({ status, json: { err
 const ANSWERS = {
   error: refusal(500, 'internal'),
   offline: (route) => route.abort(),
-  emptyList: (route) => route.fulfill({ json: { items: [], nextCursor: null } }),
+  emptyList: (route) => route.fulfill({ json: { items: [], nextCursor: null, hasMore: false } }),
   gone: refusal(404, 'not_found'),
 };
 
@@ -59,7 +59,13 @@ export function createGuide({ page, server, language, scene }) {
     await expect(page.getByRole('dialog')).toHaveCount(0);
   }
 
-  /** Stops at a screen while its request to `path` waits, fails, has no network and finds nothing. */
+  /** Answers the open "Add photo" menu. */
+  const choosePhoto = (buffer) => chooseFromGallery(page, [buffer], t('photos.sources.gallery'));
+
+  /**
+   * Stops at a screen while its request to `path` waits, fails, has no network and finds nothing.
+   * `empty` is what it then says.
+   */
   async function statesOf(name, { path, open, empty, nothing = 'emptyList' }) {
     let release;
     let answer = new Promise((resolve) => (release = resolve));
@@ -89,7 +95,7 @@ export function createGuide({ page, server, language, scene }) {
 
   return {
     ...{ page, server, language, scene, t },
-    ...{ press, see, type, setOffline, signIn, visit, overlay, statesOf },
+    ...{ press, see, type, setOffline, signIn, visit, overlay, choosePhoto, statesOf },
     tab: (name) => openTab(page, t(`common.tabs.${name}`)),
     /** Presses the row or card whose label starts with `text`. */
     pressRow: (text) =>

@@ -4,7 +4,25 @@ import { bubbles, chatRow, longPress } from '../support/chatSteps.js';
 import { cardOf } from '../support/grid.js';
 import { addEverydayCast, addLongestCast, longest } from './cast.js';
 
-async function everyday({ page, server, language, scene, t, ...go }) {
+/** Ends in the post of `author`. */
+async function readBoard({ page, scene, ...go }, author) {
+  await go.tab('board');
+  await expect(page.getByTestId('feed').getByRole('button').first()).toBeVisible();
+  await scene('board');
+  await go.pressRow(author.nickname);
+  await go.see('board.talk');
+  await scene('post');
+}
+
+/** Ends in the profile of `member`. */
+async function readProfile({ scene, ...go }, member) {
+  await go.pressRow(member.nickname);
+  await go.see('profiles.firstMessageCost', { points: FIRST_MESSAGE_COST });
+  await scene('profile');
+}
+
+async function everyday(go) {
+  const { page, server, language, scene, t } = go;
   const { me, friend, stranger, greeting } = await addEverydayCast(server, language);
   await go.signIn(me);
   await expect(cardOf(page, stranger).first()).toBeVisible();
@@ -12,21 +30,14 @@ async function everyday({ page, server, language, scene, t, ...go }) {
   await go.press('profiles.chosenRegion', { region: t('profiles.allRegions') });
   await go.overlay('region-sheet');
 
-  await go.pressRow(stranger.nickname);
-  await go.see('profiles.firstMessageCost', { points: FIRST_MESSAGE_COST });
-  await scene('profile');
+  await readProfile(go, stranger);
   await go.press('profiles.message');
   await go.type('chat.compose.field', greeting);
   await scene('compose');
   await go.press('common.back');
   await go.press('common.back');
 
-  await go.tab('board');
-  await expect(page.getByTestId('feed').getByRole('button').first()).toBeVisible();
-  await scene('board');
-  await go.pressRow(stranger.nickname);
-  await go.see('board.talk');
-  await scene('post');
+  await readBoard(go, stranger);
   await go.press('common.back');
 
   await go.tab('chats');
@@ -45,14 +56,13 @@ async function everyday({ page, server, language, scene, t, ...go }) {
   await scene('grid-offline');
 }
 
-async function browsing({ page, server, scene, t, ...go }) {
+async function browsing(go) {
+  const { page, server, scene, t } = go;
   const { me, stranger, ownPost } = await addLongestCast(server);
   await go.signIn(me);
   await expect(cardOf(page, stranger).first()).toBeVisible();
   await scene('grid');
-  await go.pressRow(stranger.nickname);
-  await go.see('profiles.firstMessageCost', { points: FIRST_MESSAGE_COST });
-  await scene('profile');
+  await readProfile(go, stranger);
   await go.press('common.photoPosition', { position: 1, total: 2 });
   await go.overlay('photo-viewer');
   await go.press('blocks.block');
@@ -67,12 +77,7 @@ async function browsing({ page, server, scene, t, ...go }) {
   await go.overlay('report-received');
   await go.press('common.back');
 
-  await go.tab('board');
-  await expect(page.getByTestId('feed').getByRole('button').first()).toBeVisible();
-  await scene('board');
-  await go.pressRow(stranger.nickname);
-  await go.see('board.talk');
-  await scene('post');
+  await readBoard(go, stranger);
   await go.press('board.talk');
   await go.type('chat.compose.field', `${longest('firstMessage')}!`);
   await scene('compose-too-long');
@@ -85,6 +90,9 @@ async function browsing({ page, server, scene, t, ...go }) {
   await scene('write-post');
   await go.press('photos.add');
   await go.overlay('photo-menu');
+  await go.press('photos.add');
+  await go.choosePhoto(Buffer.from('No picture'));
+  await go.overlay('photo-refused');
   await go.visit(`post/${ownPost.id}`);
   await go.see('board.delete.action');
   await scene('own-post');
