@@ -1,7 +1,10 @@
-import { expect } from './patience.js';
 import { DELETION_WORDS } from '../../contract/choices.js';
+import { FIRST_MESSAGE_COST } from '../../contract/limits.js';
+import { succeed } from '../../server/testing/index.js';
+import { report } from '../../server/testing/reports.js';
 import { field } from '../support/steps.js';
 import { addLongestCast } from './cast.js';
+import { expect } from './patience.js';
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -89,6 +92,35 @@ async function settings({ server, scene, t, ...go }) {
   await scene('deleted');
 }
 
+/** What others' blocks and reports, a suspension and an ended session leave a member with. */
+async function restricted({ server, scene, ...go }) {
+  const me = await server.member({ points: 2 * FIRST_MESSAGE_COST });
+  const [blocker, friend, stranger] = await Promise.all(
+    ['Sora', 'Joon', 'Nari'].map((nickname) => server.member({ nickname })),
+  );
+  const closedRoomId = await me.openRoom(blocker);
+  const openRoomId = await me.openRoom(friend);
+  for (const reporter of [blocker, friend, stranger]) await report(reporter, 'profile', me.id);
+  await succeed(blocker.put(`/blocks/${me.id}`, { keepRoom: false }));
+
+  await go.signIn(me);
+  await go.tab('my');
+  await go.see('settings.hidden.title');
+  await scene('hidden');
+  await go.visit(`room/${closedRoomId}`);
+  await go.see('chat.closed.byPartner');
+  await scene('room-blocked');
+
+  await server.suspend(me, Date.now() + WEEK_MS);
+  await go.visit(`room/${openRoomId}`);
+  await go.see('chat.closed.suspended');
+  await scene('room-suspended');
+
+  await succeed(me.put('/me/password', { current: me.password, next: `new ${me.password}` }));
+  await go.see('account.farewell.expired.title');
+  await scene('session-ended');
+}
+
 async function moderating({ page, server, scene, t, ...go }) {
   await addLongestCast(server);
   await go.signIn(await server.member({ role: 'moderator', nickname: 'Moderator' }));
@@ -115,9 +147,11 @@ async function moderating({ page, server, scene, t, ...go }) {
   await pressFirst('moderation.actions.suspend');
   await go.overlay('suspend-menu');
   await pressFirst('moderation.actions.dismiss');
-  await page.getByRole('radio', { name: t('moderation.lists.decisions.name') }).click();
+  await go.choose('moderation.lists.decisions.name');
   await go.see('moderation.undo');
   await scene('decisions');
+  await pressFirst('moderation.undo');
+  await go.overlay('undo-dialog');
 }
 
-export const accountJourneys = { joining, settings, moderating };
+export const accountJourneys = { joining, settings, restricted, moderating };

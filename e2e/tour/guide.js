@@ -21,6 +21,18 @@ const ANSWERS = {
   gone: refusal(404, 'not_found'),
 };
 
+/** Runs in the page. A toast would otherwise be gone before it has been seen in every look. */
+function holdLongTimers() {
+  const LONG_MS = 3000;
+  const { setTimeout } = globalThis;
+  const { promise: released, resolve } = Promise.withResolvers();
+  globalThis.setTimeout = (act, delay, ...values) => {
+    const held = () => released.then(() => act(...values));
+    return setTimeout(delay >= LONG_MS ? held : act, delay, ...values);
+  };
+  globalThis.releaseLongTimers = resolve;
+}
+
 /**
  * What a journey is walked with. Controls and texts are named by locale key, so that a journey
  * reads the same in every language. `scene(name)` is called at each stop.
@@ -59,6 +71,23 @@ export function createGuide({ page, server, language, scene }) {
     await expect(page.getByRole('dialog')).toHaveCount(0);
   }
 
+  /** Stops at the toast that `cause` brings up. */
+  async function toast(name, cause) {
+    await page.evaluate(holdLongTimers);
+    await cause();
+    await expect(page.getByTestId('toast')).toBeVisible();
+    await scene(name);
+    await page.evaluate(() => globalThis.releaseLongTimers());
+    await expect(page.getByTestId('toast')).toHaveCount(0);
+  }
+
+  /** Meets requests to `path` with one of ANSWERS. Gives a function that lets them through again. */
+  async function intercept(path, answer) {
+    const isWatched = (url) => url.pathname === path;
+    await page.route(isWatched, ANSWERS[answer]);
+    return () => page.unroute(isWatched);
+  }
+
   /** Answers the open "Add photo" menu. */
   const choosePhoto = (buffer) => chooseFromGallery(page, [buffer], t('photos.sources.gallery'));
 
@@ -95,7 +124,15 @@ export function createGuide({ page, server, language, scene }) {
 
   return {
     ...{ page, server, language, scene, t },
-    ...{ press, see, type, setOffline, signIn, visit, overlay, choosePhoto, statesOf },
+    ...{ press, see, type, setOffline, signIn, visit },
+    ...{ overlay, toast, intercept, choosePhoto, statesOf },
+    choose: (key) =>
+      page
+        .getByRole('radio', { name: t(key), exact: true })
+        .last()
+        .click(),
+    scrollTo: (key) =>
+      shownText(page, t(key)).evaluate((text) => text.scrollIntoView({ block: 'center' })),
     tab: (name) => openTab(page, t(`common.tabs.${name}`)),
     /** Presses the row or card whose label starts with `text`. */
     pressRow: (text) =>

@@ -1,8 +1,9 @@
-import { expect } from './patience.js';
 import { FIRST_MESSAGE_COST } from '../../contract/limits.js';
+import { makeScene } from '../../server/demo/pictures/index.js';
 import { bubbles, chatRow, longPress } from '../support/chatSteps.js';
-import { cardOf } from '../support/grid.js';
+import { cardOf, cards } from '../support/grid.js';
 import { addEverydayCast, addLongestCast, longest } from './cast.js';
+import { expect } from './patience.js';
 
 /** Ends in the post of `author`. */
 async function readBoard({ page, scene, ...go }, author) {
@@ -22,13 +23,11 @@ async function readProfile({ scene, ...go }, member) {
 }
 
 async function everyday(go) {
-  const { page, server, language, scene, t } = go;
+  const { page, server, language, scene } = go;
   const { me, friend, stranger, greeting } = await addEverydayCast(server, language);
   await go.signIn(me);
   await expect(cardOf(page, stranger).first()).toBeVisible();
   await scene('grid');
-  await go.press('profiles.chosenRegion', { region: t('profiles.allRegions') });
-  await go.overlay('region-sheet');
 
   await readProfile(go, stranger);
   await go.press('profiles.message');
@@ -56,8 +55,26 @@ async function everyday(go) {
   await scene('grid-offline');
 }
 
+async function filtering({ page, server, language, scene, t, ...go }) {
+  const { me } = await addEverydayCast(server, language);
+  await go.signIn(me);
+  await go.press('profiles.chosenRegion', { region: t('profiles.allRegions') });
+  await go.see('common.regions.KR-49');
+  await scene('region-sheet');
+  await go.choose('common.regions.KR-11');
+  await go.choose('common.genders.male');
+  await expect(cards(page).first()).toBeVisible();
+  await scene('grid');
+
+  await go.intercept('/profiles', 'emptyList');
+  await go.press('profiles.chosenRegion', { region: t('common.regions.KR-11') });
+  await go.choose('common.regions.KR-48');
+  await go.see('profiles.resetFilters');
+  await scene('no-match');
+}
+
 async function browsing(go) {
-  const { page, server, scene, t } = go;
+  const { page, server, scene } = go;
   const { me, stranger, ownPost } = await addLongestCast(server);
   await go.signIn(me);
   await expect(cardOf(page, stranger).first()).toBeVisible();
@@ -71,7 +88,7 @@ async function browsing(go) {
   await go.press('reports.submit');
   await go.see('reports.reasonMissing');
   await scene('report-sheet');
-  await page.getByRole('radio', { name: t('reports.reasons.spam') }).click();
+  await go.choose('reports.reasons.spam');
   await go.press('reports.submit');
   await go.see('reports.received');
   await go.overlay('report-received');
@@ -93,6 +110,12 @@ async function browsing(go) {
   await go.press('photos.add');
   await go.choosePhoto(Buffer.from('No picture'));
   await go.overlay('photo-refused');
+  await go.intercept('/photos', 'error');
+  await go.press('photos.add');
+  await go.choosePhoto(await makeScene('sea', 'tour'));
+  await go.see('common.retry');
+  await scene('upload-failed');
+  await go.press('photos.remove', { position: 1 });
   await go.visit(`post/${ownPost.id}`);
   await go.see('board.delete.action');
   await scene('own-post');
@@ -106,6 +129,8 @@ async function chatting({ page, server, scene, t, ...go }) {
   await go.tab('chats');
   await expect(chatRow(page, friend)).toBeVisible();
   await scene('chats');
+  await longPress(page, chatRow(page, friend));
+  await go.overlay('row-menu');
   await go.press('chat.search.open');
   await go.type('chat.search.field', 'zzz');
   await go.see('chat.search.emptyTitle');
@@ -150,15 +175,26 @@ async function paying({ page, server, scene, ...go }) {
   await go.see('points.demoStore');
   await scene('shop');
   await page.getByRole('button', { name: /₩/ }).first().click();
-  await go.overlay('payment-dialog');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await scene('payment-dialog');
 
-  await server.grant(me, 100);
-  await go.visit(`compose/${stranger.id}`);
+  const letThrough = await go.intercept('/points/verify', 'error');
+  await go.press('points.buy');
+  await go.see('points.holdUp.delayed.title');
+  await scene('delayed');
+  await letThrough();
+  await go.toast('bought', () => go.press('points.checkAgain'));
+
+  await go.press('common.back');
   await go.type('chat.compose.field', 'Hello');
-  await page.route('**/rooms/first', (route) => route.abort());
+  await go.setOffline(true);
+  await go.see('chat.compose.offline');
+  await scene('compose-offline');
+  await go.setOffline(false);
+  await go.intercept('/rooms/first', 'offline');
   await go.press('chat.compose.send', { cost: FIRST_MESSAGE_COST });
   await go.see('chat.compose.unconfirmedTitle');
   await scene('unconfirmed');
 }
 
-export const memberJourneys = { everyday, browsing, chatting, paying };
+export const memberJourneys = { everyday, filtering, browsing, chatting, paying };

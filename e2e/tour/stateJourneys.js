@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { FIRST_MESSAGE_COST } from '../../contract/limits.js';
 import { makeScene } from '../../server/demo/pictures/index.js';
 
-async function lists({ page, server, signIn, tab, visit, statesOf }) {
+async function lists({ server, signIn, tab, visit, intercept, statesOf }) {
   const me = await server.member();
   await statesOf('chats', {
     path: '/rooms',
@@ -20,7 +20,7 @@ async function lists({ page, server, signIn, tab, visit, statesOf }) {
   }
 
   // With nothing on sale, the history is not below the fold.
-  await page.route('**/points/products', (route) => route.fulfill({ json: { items: [] } }));
+  await intercept('/points/products', 'emptyList');
   await statesOf('history', {
     path: '/points/history',
     // A new session forgets the history that the shop has loaded.
@@ -29,7 +29,7 @@ async function lists({ page, server, signIn, tab, visit, statesOf }) {
   });
 }
 
-async function reviewing({ page, server, t, signIn, visit, statesOf }) {
+async function reviewing({ server, signIn, visit, choose, statesOf }) {
   await signIn(await server.member({ role: 'moderator' }));
   await statesOf('queue', {
     path: '/moderation/reports',
@@ -38,7 +38,7 @@ async function reviewing({ page, server, t, signIn, visit, statesOf }) {
   });
   await statesOf('decisions', {
     path: '/moderation/decisions',
-    open: () => page.getByRole('radio', { name: t('moderation.lists.decisions.name') }).click(),
+    open: () => choose('moderation.lists.decisions.name'),
     empty: 'moderation.lists.decisions.emptyTitle',
   });
 
@@ -66,7 +66,7 @@ async function details({ server, signIn, visit, statesOf }) {
   }
 }
 
-async function sending({ page, server, scene, ...go }) {
+async function sending({ server, scene, ...go }) {
   const me = await server.member({ points: FIRST_MESSAGE_COST });
   const roomId = await me.openRoom(await server.member({ nickname: 'Sora' }));
   await go.signIn(me);
@@ -75,7 +75,7 @@ async function sending({ page, server, scene, ...go }) {
     open: () => go.visit(`room/${roomId}`),
     empty: 'chat.preview.none',
   });
-  await page.route('**/photos?context=chat', (route) => route.abort());
+  await go.intercept('/photos', 'offline');
   await go.press('chat.composer.photo');
   await go.choosePhoto(await makeScene('flowers', 'tour'));
   await go.see('chat.status.failed');

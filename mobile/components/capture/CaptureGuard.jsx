@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { keepCapturesBlocked } from '../../services/capture/captureBlocking';
 import { onScreenshot } from '../../services/capture/platformDefences';
+import { Layer } from '../overlays/Layer';
 import { ScreenshotBlur } from './ScreenshotBlur';
 import { UnprotectedCover } from './UnprotectedCover';
 
@@ -23,9 +24,7 @@ export function CaptureGuard({ children }) {
   return (
     <>
       {/* Once drawn, the app stays mounted under a cover, so that nothing typed is lost. */}
-      <View collapsable={false} aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
-        {hasEverBlocked ? children : null}
-      </View>
+      <Layer isCovered={isCovered}>{hasEverBlocked ? children : null}</Layer>
       {wasCaptured ? <ScreenshotBlur onDismiss={() => setCaptured(false)} /> : null}
       {isBlocking ? null : <UnprotectedCover />}
     </>

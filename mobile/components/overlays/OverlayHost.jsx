@@ -1,6 +1,7 @@
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { appEvents } from '../../services/appEvents';
+import { Layer } from './Layer';
 import { rememberFocus } from './overlayInput';
 
 const useOverlays = create(() => ({ overlays: [] }));
@@ -35,21 +36,6 @@ export function closeAllOverlays() {
 }
 
 appEvents.on('signedOut', closeAllOverlays);
-
-/** Only the top layer takes touches, keys and the screen reader. */
-function Layer({ isCovered, children }) {
-  return (
-    // Not collapsable, or a phone would move every screen to a new parent as an overlay opens.
-    <View
-      collapsable={false}
-      aria-hidden={isCovered}
-      inert={isCovered}
-      style={StyleSheet.absoluteFill}
-    >
-      {children}
-    </View>
-  );
-}
 
 export function OverlayHost({ children }) {
   const { overlays } = useOverlays();

@@ -49,6 +49,7 @@ export function ToastHost() {
         <KeyboardStickyView>
           <FadeIn style={{ maxWidth: '100%', alignSelf: 'center' }}>
             <View
+              testID="toast"
               className="flex-row items-center gap-2 rounded-3xl bg-inverse px-4 py-3"
               style={FLOATING_SHADOW}
             >

@@ -1,0 +1,8 @@
+export {
+  dismissNotifications,
+  onNotificationTapped,
+  watchDeviceToken,
+} from '../../services/push.web';
+
+export const getPushPermission = async () => 'refused';
+export const askPushPermission = getPushPermission;
