@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { ChoiceTile } from './ChoiceTile';
-import { Text } from './Text';
-import { FieldError } from './TextField';
+import { LabelledField } from './LabelledField';
 
 // Two equal tiles to a row. One whose label needs more takes a row of its own.
 const NARROWEST_TILE = { minWidth: 120 };
@@ -9,8 +8,7 @@ const NARROWEST_TILE = { minWidth: 120 };
 /** A form's labelled choice among a few tiles. Each of `choices` is `{ value, label, icon }`. */
 export function ChoiceField({ label, choices, value, error, onChange }) {
   return (
-    <View className="gap-1.5">
-      <Text variant="label">{label}</Text>
+    <LabelledField label={label} error={error}>
       <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
         {choices.map((choice) => (
           <View key={choice.value} className="min-w-[45%] grow">
@@ -24,7 +22,6 @@ export function ChoiceField({ label, choices, value, error, onChange }) {
           </View>
         ))}
       </View>
-      <FieldError text={error} />
-    </View>
+    </LabelledField>
   );
 }

@@ -4,7 +4,9 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { dayAndTime, nameOf } from '../chat/wording';
-import { AllReportsButton, CardHeading, ReportSummary } from './ReportSummary';
+import { AllReportsButton } from './AllReportsButton';
+import { CardHeading } from './CardHeading';
+import { ReportSummary } from './ReportSummary';
 import { outcomeOf, undo } from './verdicts';
 
 const ACTION_ICONS = { dismiss: 'checkmark', hide: 'eye-off', suspend: 'ban' };

@@ -5,7 +5,8 @@ import { Button } from '../../components/Button';
 import { Card, CardFooter } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useSession } from '../session/useSession';
-import { AllReportsButton, ReportSummary } from './ReportSummary';
+import { AllReportsButton } from './AllReportsButton';
+import { ReportSummary } from './ReportSummary';
 import { chooseSuspension, decide } from './verdicts';
 
 export function QueueCard({ report }) {

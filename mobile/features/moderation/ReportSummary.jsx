@@ -1,10 +1,8 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { IconDisc } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { dayAndTime } from '../chat/wording';
+import { CardHeading } from './CardHeading';
 import { Evidence } from './Evidence';
 import { subjectNameOf } from './verdicts';
 
@@ -14,20 +12,6 @@ const TARGET_ICONS = {
   photo: 'image',
   message: 'chatbubble',
 };
-
-export function CardHeading({ icon, tone, title, detail }) {
-  return (
-    <View className="flex-row items-center gap-3">
-      <IconDisc name={icon} tone={tone} />
-      <View className="flex-1">
-        <Text role="heading" variant="strong" tone={tone === 'danger' ? 'danger' : 'title'}>
-          {title}
-        </Text>
-        <Text variant="caption">{detail}</Text>
-      </View>
-    </View>
-  );
-}
 
 function Fact({ label, text }) {
   return (
@@ -71,18 +55,5 @@ export function ReportSummary({ report, tag }) {
       ) : null}
       <Evidence report={report} />
     </>
-  );
-}
-
-export function AllReportsButton({ targetId }) {
-  const { t } = useTranslation();
-  return (
-    <Button
-      compact
-      variant="ghost"
-      label={t('moderation.allReports')}
-      className="-my-2"
-      onPress={() => router.navigate(`/moderation/target/${targetId}`)}
-    />
   );
 }

@@ -1,12 +1,11 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ageOn, dateInSeoul, isPossibleBirthDate } from '../../../contract/age';
+import { LabelledField } from '../../components/LabelledField';
 import { confirm } from '../../components/overlays/Dialog';
 import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
-import { FieldError } from '../../components/TextField';
 import { useForm } from '../../hooks/useForm';
 import { useAbout } from '../about/useAbout';
 import { FormCard } from '../auth/FormCard';
@@ -52,17 +51,17 @@ export function AgeGateScreen() {
         title={t('account.age.title')}
         message={t('account.age.message', { minAge })}
       >
-        <View className="gap-1.5">
-          <Text variant="label">{t('account.age.birthDate')}</Text>
+        <LabelledField label={t('account.age.birthDate')} error={form.errors.birthDate}>
           <BirthDateField
             label={t('account.age.birthDate')}
             value={form.values.birthDate}
             onChange={(birthDate) => form.setValue('birthDate', birthDate)}
             onSubmit={form.submit}
           />
-          <FieldError text={form.errors.birthDate} />
-          <Text variant="secondary">{t('account.age.privacy')}</Text>
-        </View>
+        </LabelledField>
+        <Text variant="secondary" className="-mt-2">
+          {t('account.age.privacy')}
+        </Text>
         <SubmitButton form={form} label={t('account.age.submit')} />
       </FormCard>
     </Screen>

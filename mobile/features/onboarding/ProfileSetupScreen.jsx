@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { SignUpSteps } from '../auth/SignUpSteps';
 import { AgeGroupNotice } from '../profiles/edit/AgeGroupNotice';
-import { ProfileFields, SaveProfileButton } from '../profiles/edit/ProfileFields';
+import { ProfileFields } from '../profiles/edit/ProfileFields';
+import { SaveProfileButton } from '../profiles/edit/SaveProfileButton';
 import { useProfileForm } from '../profiles/edit/useProfileForm';
 import { SetupHeader } from './SetupHeader';
 

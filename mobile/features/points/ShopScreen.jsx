@@ -6,12 +6,16 @@ import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { LoadingView } from '../../components/StateViews';
 import { Text } from '../../components/Text';
+import { api } from '../../services/api';
+import { createPagedStore } from '../../services/pagedStore';
 import { useSession } from '../session/useSession';
 import { BalanceCard } from './BalanceCard';
-import { useHistory, useProducts } from './catalog';
+import { useProducts } from './catalog';
 import { HistoryRow } from './HistoryRow';
 import { HoldUpNotice } from './HoldUpNotice';
 import { ProductList } from './ProductList';
+
+const useHistory = createPagedStore((cursor) => api.get('/points/history', { cursor }));
 
 const renderEntry = ({ item }) => <HistoryRow entry={item} />;
 

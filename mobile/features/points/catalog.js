@@ -1,6 +1,5 @@
 import { create } from 'zustand';
 import { confirm } from '../../components/overlays/Dialog';
-import { api } from '../../services/api';
 import { appEvents } from '../../services/appEvents';
 import { connectBilling } from '../../services/billing';
 import { i18n } from '../../services/i18n';
@@ -13,8 +12,6 @@ export const useProducts = createPagedStore(async () => {
   const billing = await currentBilling();
   return { items: await billing.listProducts(), nextCursor: null };
 });
-
-export const useHistory = createPagedStore((cursor) => api.get('/points/history', { cursor }));
 
 function confirmPayment(sku) {
   const { points, priceLabel } = useProducts.getState().items.find((item) => item.storeSku === sku);

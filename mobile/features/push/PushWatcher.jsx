@@ -1,39 +1,15 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { closeAllOverlays } from '../../components/overlays/OverlayHost';
-import { api } from '../../services/api';
 import { appEvents } from '../../services/appEvents';
 import { onForeground } from '../../services/foreground';
-import { dismissNotifications, onNotificationTapped, watchDeviceToken } from '../../services/push';
+import { dismissNotifications, onNotificationTapped } from '../../services/push';
 import { roomRoute } from '../chat/openConversation';
 import { useSession } from '../session/useSession';
+import { keepDeviceRegistered } from './deviceRegistration';
 import { askPermissionOnce, checkPermission, usePushPermission } from './pushPermission';
 
 const CHAT_PATHS = /^\/(chats$|room\/)/;
-
-/** Tells the server of this phone's token, and again after a try that found no connection. */
-function keepDeviceRegistered() {
-  let device = null;
-  let registeredToken = null;
-
-  function register() {
-    if (!device || device.token === registeredToken) return;
-    registeredToken = device.token;
-    api.put('/me/device-token', device).catch(() => {
-      registeredToken = null;
-    });
-  }
-
-  const stopListening = appEvents.on('reconnected', register);
-  const stopWatching = watchDeviceToken((latest) => {
-    device = latest;
-    register();
-  });
-  return () => {
-    stopListening();
-    stopWatching();
-  };
-}
 
 function openRoomOf(payload) {
   if (payload?.type !== 'message' || typeof payload.roomId !== 'string') return;

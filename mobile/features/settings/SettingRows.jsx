@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { showActionMenu } from '../../components/overlays/ActionMenu';
-import { confirm } from '../../components/overlays/Dialog';
 import { SettingsRow, SwitchRow } from '../../components/SettingsRow';
 import { chooseLanguage, LANGUAGES } from '../../services/i18n';
 import { LEGAL_PAGES, openLegalPage } from '../about/legalPages';
 import { countUnsentMessages } from '../chat/chatSession';
-import { useSession } from '../session/useSession';
+import { askAndSignOut } from '../session/askAndSignOut';
 import { useSetting } from './useSetting';
 
 export function ReadReceiptsRow() {
@@ -54,20 +53,14 @@ export function LegalRows() {
 
 export function SignOutRow() {
   const { t } = useTranslation();
-  const signOut = useSession((session) => session.signOut);
-  const label = t('settings.signOut.label');
 
-  async function askAndSignOut() {
+  function leave() {
     const count = countUnsentMessages();
-    const isSure = await confirm({
-      icon: 'log-out-outline',
-      title: t('settings.signOut.title'),
+    askAndSignOut({
       message: count > 0 ? t('settings.signOut.unsent', { count }) : t('settings.signOut.message'),
       destructive: count > 0,
-      confirmLabel: label,
     });
-    if (isSure) signOut();
   }
 
-  return <SettingsRow icon="log-out-outline" label={label} onPress={askAndSignOut} />;
+  return <SettingsRow icon="log-out-outline" label={t('settings.signOut.label')} onPress={leave} />;
 }

@@ -5,7 +5,8 @@ import { showToast } from '../../../components/overlays/Toast';
 import { Screen } from '../../../components/Screen';
 import { StandingNotices } from '../../session/StandingNotices';
 import { AgeGroupNotice } from './AgeGroupNotice';
-import { ProfileFields, SaveProfileButton } from './ProfileFields';
+import { ProfileFields } from './ProfileFields';
+import { SaveProfileButton } from './SaveProfileButton';
 import { useProfileForm } from './useProfileForm';
 
 export function EditProfileScreen() {

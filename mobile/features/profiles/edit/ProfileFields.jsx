@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { GENDERS } from '../../../../contract/choices';
 import { TEXT_RULES } from '../../../../contract/limits';
 import { Card } from '../../../components/Card';
 import { ChoiceField } from '../../../components/ChoiceField';
+import { LabelledField } from '../../../components/LabelledField';
 import { showOverlay } from '../../../components/overlays/OverlayHost';
 import { SelectField } from '../../../components/SelectField';
-import { SubmitButton } from '../../../components/SubmitButton';
 import { Text } from '../../../components/Text';
-import { FieldError, TextField } from '../../../components/TextField';
-import { BAR_TEXT_SCALE } from '../../../constants/layout';
+import { TextField } from '../../../components/TextField';
 import { PhotoTiles } from '../../photos/PhotoTiles';
 import { RegionSheet } from '../browse/RegionSheet';
 
@@ -56,28 +54,6 @@ export function ProfileFields({ form }) {
   );
 }
 
-/** The form is taller than a phone, so the button also tells of faults that are out of view. */
-export function SaveProfileButton({ form, label }) {
-  const { t } = useTranslation();
-  const { form: refusal, ...fieldErrors } = form.errors;
-  const hasFaults = !refusal && Object.values(fieldErrors).some(Boolean);
-  return (
-    <>
-      {hasFaults ? (
-        <Text
-          variant="secondary"
-          tone="danger"
-          maxFontSizeMultiplier={BAR_TEXT_SCALE}
-          className="text-center"
-        >
-          {t('account.profile.seeFaults')}
-        </Text>
-      ) : null}
-      <SubmitButton form={form} label={label} disabled={form.photos.resizing > 0} />
-    </>
-  );
-}
-
 function RegionField({ form }) {
   const { t } = useTranslation();
   const { regionCode } = form.values;
@@ -88,8 +64,7 @@ function RegionField({ form }) {
   }
 
   return (
-    <View className="gap-1.5">
-      <Text variant="label">{t('account.profile.region')}</Text>
+    <LabelledField label={t('account.profile.region')} error={form.errors.regionCode}>
       <SelectField
         label={t('account.profile.region')}
         icon="location-outline"
@@ -97,7 +72,6 @@ function RegionField({ form }) {
         placeholder={t('account.profile.chooseRegion')}
         onPress={choose}
       />
-      <FieldError text={form.errors.regionCode} />
-    </View>
+    </LabelledField>
   );
 }

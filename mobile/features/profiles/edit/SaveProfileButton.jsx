@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { SubmitButton } from '../../../components/SubmitButton';
+import { Text } from '../../../components/Text';
+import { BAR_TEXT_SCALE } from '../../../constants/layout';
+
+/** The form is taller than a phone, so the button also tells of faults that are out of view. */
+export function SaveProfileButton({ form, label }) {
+  const { t } = useTranslation();
+  const { form: refusal, ...fieldErrors } = form.errors;
+  const hasFaults = !refusal && Object.values(fieldErrors).some(Boolean);
+  return (
+    <>
+      {hasFaults ? (
+        <Text
+          variant="secondary"
+          tone="danger"
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          className="text-center"
+        >
+          {t('account.profile.seeFaults')}
+        </Text>
+      ) : null}
+      <SubmitButton form={form} label={label} disabled={form.photos.resizing > 0} />
+    </>
+  );
+}
