@@ -73,7 +73,7 @@ test('a failed upload offers a retry', async ({ page, server }) => {
   await chooseFromGallery(page, [await makeJpeg()]);
 
   await expect(shownText(page, 'A photo was not uploaded')).toBeVisible();
-  await button(page, 'Upload photo 2 again').click();
+  await button(page, 'Try again to upload photo 2').click();
   await save(page);
   expect((await member.read('/me')).photos).toHaveLength(2);
 });

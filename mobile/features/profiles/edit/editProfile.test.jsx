@@ -44,7 +44,7 @@ test('saving with a failed upload loses nothing, and works once the upload does'
   );
   await type('Nickname', 'Renamed');
   await addPhoto('Take a photo');
-  await screen.findByRole('button', { name: 'Upload photo 2 again' });
+  await screen.findByRole('button', { name: 'Try again to upload photo 2' });
 
   await press('Save');
   await screen.findByText('No connection. Check your network and try again.');
