@@ -36,10 +36,6 @@
         display: flex !important;
         content-visibility: hidden;
       }
-      /* A tab behind the open one must not take keyboard focus. */
-      #root [style*='z-index: -1'] > [aria-hidden='true'] {
-        content-visibility: hidden;
-      }
     </style>
   </head>
   <body>

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BAR_TEXT_SCALE, FLOATING_SHADOW, SIDEBAR_WIDTH } from '../../constants/layout';
 import { useIsWide } from '../../hooks/useIsWide';
 import { Badge } from '../Badge';
@@ -12,7 +13,8 @@ import { Wordmark } from '../Wordmark';
 const CAPSULE_MARGIN = 12;
 
 /** Draws `tabs`, each `{ name, title, icon, badge }`, as a floating capsule or as a sidebar. */
-export function TabBar({ tabs, state, navigation, insets }) {
+export function TabBar({ tabs, state, navigation }) {
+  const insets = useSafeAreaInsets();
   const isWide = useIsWide();
 
   const items = state.routes.map((route, index) => {
@@ -64,7 +66,10 @@ const Tab = memo(function Tab({
   function open() {
     // Lists listen for this, to go to the top when their tab is pressed again.
     navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
-    if (!isActive) navigation.navigate(name);
+    if (isActive) return;
+    // A field in the tab that is left stays mounted, and would keep the keyboard.
+    Keyboard.dismiss();
+    navigation.navigate(name);
   }
 
   return (

@@ -1,12 +1,9 @@
-import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
-import { TabBar } from '../../../components/navigation/TabBar';
+import { Tabs } from '../../../components/navigation/Tabs';
 import { useUnreadTotal } from '../../../features/chat/chatSession';
-import { useIsWide } from '../../../hooks/useIsWide';
 
 export default function TabsLayout() {
   const { t } = useTranslation();
-  const tabBarPosition = useIsWide() ? 'left' : 'bottom';
   const unread = useUnreadTotal();
   const tabs = [
     { name: 'profiles', title: t('common.tabs.profiles'), icon: 'people' },
@@ -14,14 +11,5 @@ export default function TabsLayout() {
     { name: 'chats', title: t('common.tabs.chats'), icon: 'chatbubbles', badge: unread },
     { name: 'my', title: t('common.tabs.my'), icon: 'person' },
   ];
-  return (
-    <Tabs
-      screenOptions={{ headerShown: false, tabBarPosition }}
-      tabBar={(navigator) => <TabBar tabs={tabs} {...navigator} />}
-    >
-      {tabs.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} />
-      ))}
-    </Tabs>
-  );
+  return <Tabs tabs={tabs} />;
 }
