@@ -1,6 +1,6 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { appEvents } from '../services/appEvents';
+import { useOnceShown } from './useOnceShown';
 
 /**
  * Runs `load`, an async function from `useCallback`, whenever the screen comes to the front or the
@@ -13,7 +13,7 @@ export function useFreshData(load) {
     setError(null);
     load().catch(setError);
   }, [load]);
-  useFocusEffect(reload);
+  useOnceShown(reload);
   useEffect(() => appEvents.on('reconnected', reload), [reload]);
 
   return { error, reload };

@@ -1,10 +1,11 @@
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { TabHeader } from '../../components/Header';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { useOnceShown } from '../../hooks/useOnceShown';
 import { appEvents } from '../../services/appEvents';
 import { PostCard } from './PostCard';
 import { useFeed } from './posts';
@@ -19,7 +20,7 @@ export function BoardScreen() {
   const isAtTop = useRef(true);
 
   // New posts join at the top, so looking for them further down would move the member's place.
-  useFocusEffect(
+  useOnceShown(
     useCallback(() => {
       const feed = useFeed.getState();
       if (feed.status === 'ready' && isAtTop.current) feed.revalidate();

@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { useOnceShown } from '../../hooks/useOnceShown';
 import { useSession } from './useSession';
 
 function refreshMe() {
@@ -7,6 +7,6 @@ function refreshMe() {
 
 /** Fetches `me` again on focus: a suspension ends, and a birthday comes, without any word from the server. */
 export function useFreshMe() {
-  useFocusEffect(refreshMe);
+  useOnceShown(refreshMe);
   return useSession(({ me }) => me);
 }
