@@ -1,10 +1,11 @@
 import { expect } from '@playwright/test';
 import { dialog } from './steps.js';
 
-const grid = (page) => page.getByTestId('profile-grid');
+// The grids of the last few filters stay in the page, hidden.
+const grid = (page) => page.getByTestId('profile-grid').filter({ visible: true });
 
 /** The cards that are mounted, which is more than those on screen. */
-export const cards = (page) => page.getByTestId('profile-card');
+export const cards = (page) => grid(page).getByTestId('profile-card');
 
 export const cardOf = (page, { nickname }) => cards(page).filter({ hasText: nickname });
 

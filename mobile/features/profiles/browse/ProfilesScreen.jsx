@@ -1,51 +1,28 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TabHeader } from '../../../components/Header';
-import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
-import { PagedList, refreshList } from '../../../components/PagedList';
+import { Layer } from '../../../components/Layer';
+import { refreshList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
-import { Text } from '../../../components/Text';
 import { Wordmark } from '../../../components/Wordmark';
-import { BAR_TEXT_SCALE } from '../../../constants/layout';
 import { useIsWide } from '../../../hooks/useIsWide';
+import { useOnceShown } from '../../../hooks/useOnceShown';
 import { FilterBar } from './FilterBar';
-import { PlaceholderCards, ProfileCard } from './ProfileCard';
-import { NO_FILTER, profileListFor, useProfileFilter } from './profileLists';
-import { useGridColumns } from './useGridColumns';
-import { useScrollMemory } from './useScrollMemory';
+import { ProfileGrid } from './ProfileGrid';
+import { profileListFor, scrollListTo, useProfileFilter } from './profileLists';
+import { useRecentLists } from './useRecentLists';
 
-const drawCard = ({ item }) => <ProfileCard card={item} />;
+function startOver() {
+  const list = profileListFor(useProfileFilter.getState());
+  scrollListTo(list, 0);
+  refreshList(list.store);
+}
 
 export function ProfilesScreen() {
   const { t } = useTranslation();
-  const filter = useProfileFilter();
-  const list = profileListFor(filter);
-  const columns = useGridColumns();
-  const scrollMemory = useScrollMemory(list);
   const isWide = useIsWide();
-
-  // Newcomers join at the top, so looking for them further down would move the member's place.
-  useFocusEffect(
-    useCallback(() => {
-      const pages = list.store.getState();
-      if (pages.status === 'ready' && list.scrollOffset <= 0) pages.revalidate();
-    }, [list]),
-  );
-
-  function startOver() {
-    scrollMemory.ref.current.scrollToOffset({ offset: 0, animated: false });
-    refreshList(list.store);
-  }
-
-  const isFiltered = filter.region !== null || filter.gender !== null;
-  const reset = {
-    label: t('profiles.resetFilters'),
-    onPress: () => useProfileFilter.setState(NO_FILTER),
-  };
-
   return (
     <Screen
       width="wide"
@@ -59,33 +36,32 @@ export function ProfilesScreen() {
       }
     >
       <FilterBar />
-      <PagedList
-        {...scrollMemory}
-        testID="profile-grid"
-        store={list.store}
-        numColumns={columns}
-        renderItem={drawCard}
-        header={<FreeFiltersNote />}
-        loading={<PlaceholderCards columns={columns} />}
-        empty={{
-          icon: 'search-outline',
-          title: t('profiles.noMatch'),
-          message: isFiltered ? t('profiles.noMatchHint') : t('profiles.nobodyYet'),
-          action: isFiltered ? reset : null,
-        }}
-      />
+      <Grids />
     </Screen>
   );
 }
 
-function FreeFiltersNote() {
-  const { t } = useTranslation();
+/** The last few filters each keep their grid, so that going back to one draws nothing anew. */
+function Grids() {
+  const shown = profileListFor(useProfileFilter());
+  const lists = useRecentLists(shown);
+
+  // Newcomers join at the top, so looking for them further down would move the member's place.
+  useOnceShown(
+    useCallback(() => {
+      const pages = shown.store.getState();
+      if (pages.status === 'ready' && shown.scrollOffset <= 0) pages.revalidate();
+      else pages.load();
+    }, [shown]),
+  );
+
   return (
-    <View className="-my-1 flex-row items-center gap-1.5 px-1">
-      <Icon name="checkmark-circle" size={16} />
-      <Text variant="secondary" maxFontSizeMultiplier={BAR_TEXT_SCALE} className="shrink">
-        {t('profiles.filtersAreFree')}
-      </Text>
+    <View className="flex-1">
+      {lists.map((list) => (
+        <Layer key={list.key} isShown={list === shown}>
+          <ProfileGrid list={list} />
+        </Layer>
+      ))}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { createRef } from 'react';
 import { create } from 'zustand';
 import { api } from '../../../services/api';
 import { appEvents } from '../../../services/appEvents';
@@ -10,18 +11,24 @@ export const useProfileFilter = create(() => NO_FILTER);
 // One list for each filter, so that a slow reply can only land in the list that asked for it.
 const listsByFilter = new Map();
 
-/** Gives `{ store, scrollOffset }`: a filter's cached pages, and where the member left them. */
+/** A filter's cached pages in `store`, where the member left them, and their grid while it is mounted. */
 export function profileListFor({ region, gender }) {
   const key = `${region}/${gender}`;
   if (!listsByFilter.has(key)) {
     const store = createPagedStore((cursor) => api.get('/profiles', { region, gender, cursor }));
-    listsByFilter.set(key, { store, scrollOffset: 0 });
+    const isFiltered = region !== null || gender !== null;
+    listsByFilter.set(key, { key, isFiltered, store, scrollOffset: 0, gridRef: createRef() });
   }
   return listsByFilter.get(key);
 }
 
 export function rememberScrollOffset(list, scrollOffset) {
   list.scrollOffset = scrollOffset;
+}
+
+export function scrollListTo(list, offset) {
+  rememberScrollOffset(list, offset);
+  list.gridRef.current?.scrollToOffset({ offset, animated: false });
 }
 
 function cachedPages() {
@@ -45,8 +52,8 @@ appEvents.on('memberUnblocked', () => {
   const shown = profileListFor(useProfileFilter.getState());
   for (const list of listsByFilter.values()) {
     if (list === shown) continue;
+    scrollListTo(list, 0);
     list.store.getState().reset();
-    list.scrollOffset = 0;
   }
   shown.store.getState().refresh();
 });

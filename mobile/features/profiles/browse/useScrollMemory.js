@@ -1,24 +1,20 @@
 import { useRef } from 'react';
-import { rememberScrollOffset } from './profileLists';
+import { rememberScrollOffset, scrollListTo } from './profileLists';
 
-/**
- * One grid draws every filter's list, which is quicker than mounting a grid for each. These
- * props for it put each list back where it was left.
- */
+/** Props for a grid, which put its list back where it was left by an earlier grid. */
 export function useScrollMemory(list) {
-  const ref = useRef(null);
-  const listInPlace = useRef(null);
+  const isInPlace = useRef(false);
 
   return {
-    ref,
-    // Only now is the grid as tall as the new list, and able to scroll that far.
+    ref: list.gridRef,
+    // Only now is the grid as tall as the list, and able to scroll that far.
     onCommitLayoutEffect() {
-      if (listInPlace.current === list || !ref.current) return;
-      listInPlace.current = list;
-      ref.current.scrollToOffset({ offset: list.scrollOffset, animated: false });
+      if (isInPlace.current || !list.gridRef.current) return;
+      isInPlace.current = true;
+      if (list.scrollOffset > 0) scrollListTo(list, list.scrollOffset);
     },
     onScroll({ nativeEvent: { contentOffset } }) {
-      if (listInPlace.current === list) rememberScrollOffset(list, contentOffset.y);
+      if (isInPlace.current) rememberScrollOffset(list, contentOffset.y);
     },
   };
 }
