@@ -5,13 +5,17 @@ export const nameOf = (person) => (person.deleted ? i18n.t('chat.deletedUser') :
 
 export const clockTime = (time) => dayjs(time).format('LT');
 
+// dayjs's own `isSame` makes several copies of each date, for every row that is drawn.
+const isSameDay = (one, other) =>
+  one.date() === other.date() && one.month() === other.month() && one.year() === other.year();
+
 /** "Today", "Yesterday", or the date in one of the formats under `chat.dates`. */
 function dayName(time, format) {
   const day = dayjs(time);
   const today = dayjs();
-  if (day.isSame(today, 'day')) return i18n.t('chat.today');
-  if (day.isSame(today.subtract(1, 'day'), 'day')) return i18n.t('chat.yesterday');
-  return day.format(i18n.t(day.isSame(today, 'year') ? format : 'chat.dates.withYear'));
+  if (isSameDay(day, today)) return i18n.t('chat.today');
+  if (isSameDay(day, today.subtract(1, 'day'))) return i18n.t('chat.yesterday');
+  return day.format(i18n.t(day.year() === today.year() ? format : 'chat.dates.withYear'));
 }
 
 export const separatorDate = (time) => dayName(time, 'chat.dates.withWeekday');
@@ -19,5 +23,5 @@ export const separatorDate = (time) => dayName(time, 'chat.dates.withWeekday');
 export const dayAndTime = (time) => `${dayName(time, 'chat.dates.short')} ${clockTime(time)}`;
 
 export function rowTime(time) {
-  return dayjs(time).isSame(dayjs(), 'day') ? clockTime(time) : dayName(time, 'chat.dates.short');
+  return isSameDay(dayjs(time), dayjs()) ? clockTime(time) : dayName(time, 'chat.dates.short');
 }

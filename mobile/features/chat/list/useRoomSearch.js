@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 import { create } from 'zustand';
 import { TEXT_RULES } from '../../../../contract/limits';
@@ -43,7 +44,11 @@ function createSearch({ rooms, roomList }, search) {
       loadMore,
     };
   });
-  const follow = () => roomList.store.subscribe(() => store.setState({ items: matches() }));
+  function follow() {
+    const showMatches = () => store.setState({ items: matches() });
+    showMatches();
+    return roomList.store.subscribe(showMatches);
+  }
   return { store, follow };
 }
 
@@ -62,7 +67,8 @@ export function useRoomSearch(typed) {
     () => (search ? createSearch(chat, search) : createWholeList(chat)),
     [chat, search],
   );
-  useEffect(() => list.follow(), [list]);
+  // Under a room or another tab it would be drawn again, unseen, for every message.
+  useFocusEffect(list.follow);
   return { store: list.store, search };
 }
 

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
@@ -27,9 +26,11 @@ function standInFor(message, t) {
   return isPhotoGone ? t('chat.photoRemoved') : null;
 }
 
-/** `message` is a stored Message or an outbox entry. `status` is null for the partner's. */
-export const Bubble = memo(function Bubble({ message, time, status, partnerName }) {
-  const { t } = useTranslation();
+/**
+ * `message` is a stored Message or an outbox entry. `status` is null for the partner's. The list
+ * hands down `t`, because `useTranslation` copies the i18n instance for each view that mounts.
+ */
+export const Bubble = memo(function Bubble({ message, time, status, partnerName, t }) {
   const isOwn = status !== null;
   const isUndelivered = status === 'failed' || status === 'refused';
   const ownLook = isUndelivered ? LOOKS.undelivered : LOOKS.own;
@@ -39,7 +40,8 @@ export const Bubble = memo(function Bubble({ message, time, status, partnerName 
   const statusText = isOwn && t(`chat.status.${status}`);
   const sender = isOwn ? t('chat.you') : partnerName;
   const content = standIn ?? message.text ?? t('chat.photo');
-  const spoken = [`${sender}: ${content}`, clockTime(time), statusText].filter(Boolean).join(', ');
+  const clock = clockTime(time);
+  const spoken = [`${sender}: ${content}`, clock, statusText].filter(Boolean).join(', ');
   const openMenu = isOwn || standIn ? undefined : () => showMessageMenu(message);
 
   return (
@@ -65,7 +67,7 @@ export const Bubble = memo(function Bubble({ message, time, status, partnerName 
           className={`mt-0.5 flex-row flex-wrap items-center justify-end gap-x-1 ${showsPhoto ? 'px-2 py-0.5' : ''}`}
         >
           <Text variant="caption" tone={look.detail}>
-            {clockTime(time)}
+            {clock}
           </Text>
           {isOwn ? (
             <>

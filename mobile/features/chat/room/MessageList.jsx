@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useState } from 'react';
+import { memo, useCallback, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -22,12 +22,20 @@ const keyOf = (row) => row.key;
 // Only the member's own bubbles have a status, so the two sides are recycled apart.
 const typeOf = ({ type, status }) => (status ? `own ${type}` : type);
 
-export function MessageList({ rows: latestRows, history, partnerName, onLoadOlder }) {
-  // The list notes which row to hold in place when it is drawn, not as it scrolls. Drawing it
-  // once more before its rows change makes that the row which is really at the top.
-  const [rows, setRows] = useState(latestRows);
+/**
+ * The list notes which row to hold in place when it is drawn, not as it scrolls. So before older
+ * rows join, it is given a copy of those it has, and notes the row that is really at the top.
+ */
+function useRowsHeldInPlace(latestRows) {
+  const [drawnRows, setDrawnRows] = useState(latestRows);
   // eslint-disable-next-line react-hooks/set-state-in-effect -- the list cannot take a deferred draw
-  useLayoutEffect(() => setRows(latestRows), [latestRows]);
+  useLayoutEffect(() => setDrawnRows(latestRows), [latestRows]);
+  return drawnRows[0]?.key === latestRows[0]?.key ? latestRows : [...drawnRows];
+}
+
+export function MessageList({ rows: latestRows, history, partnerName, onLoadOlder }) {
+  const { t } = useTranslation();
+  const rows = useRowsHeldInPlace(latestRows);
   const { listProps, isAway, hasNews, jumpToNewest } = useFollowNewest(rows);
 
   const renderRow = useCallback(
@@ -35,9 +43,9 @@ export function MessageList({ rows: latestRows, history, partnerName, onLoadOlde
       type === 'day' ? (
         <DaySeparator time={time} />
       ) : (
-        <Bubble message={message} time={time} status={status} partnerName={partnerName} />
+        <Bubble message={message} time={time} status={status} partnerName={partnerName} t={t} />
       ),
-    [partnerName],
+    [partnerName, t],
   );
 
   return (
@@ -88,7 +96,7 @@ function OlderMessages({ history: { hasOlder, loadingOlder, error, status }, onR
   );
 }
 
-function DaySeparator({ time }) {
+const DaySeparator = memo(function DaySeparator({ time }) {
   // Draws it again when the language changes.
   useTranslation();
   return (
@@ -102,7 +110,7 @@ function DaySeparator({ time }) {
       <View className="h-px flex-1 bg-line" />
     </View>
   );
-}
+});
 
 function JumpButton({ hasNews, onPress }) {
   const { t } = useTranslation();

@@ -1,10 +1,11 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { BackHeader } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { ErrorView, GoneView, LoadingView } from '../../../components/StateViews';
+import { useOnceShown } from '../../../hooks/useOnceShown';
+import { afterPaint } from '../../../services/afterPaint';
 import { useChat, useRoom } from '../chatSession';
 import { RoomFooter } from './RoomFooter';
 import { RoomHeader } from './RoomHeader';
@@ -14,8 +15,11 @@ export function Room({ roomId, isBesideList, onClose }) {
   const chat = useChat();
   const room = useRoom(roomId);
 
-  useEffect(() => (chat.memberId ? chat.histories.open(roomId) : undefined), [chat, roomId]);
-  useFocusEffect(useCallback(() => chat.receipts.show(roomId), [chat, roomId]));
+  useEffect(() => {
+    if (!chat.memberId) return undefined;
+    return afterPaint(() => chat.histories.open(roomId));
+  }, [chat, roomId]);
+  useOnceShown(useCallback(() => chat.receipts.show(roomId), [chat, roomId]));
 
   // What was written to this partner in Compose, and never sent, becomes the room's draft.
   const partnerId = room?.partner.id;
@@ -35,7 +39,15 @@ export function Room({ roomId, isBesideList, onClose }) {
       ground="chatPage"
       width="wide"
       showsOffline={!isBesideList}
-      header={<RoomHeader room={room} isBesideList={isBesideList} onClose={onClose} />}
+      header={
+        <RoomHeader
+          roomId={roomId}
+          partner={room.partner}
+          blocked={room.blocked}
+          isBesideList={isBesideList}
+          onClose={onClose}
+        />
+      }
       footer={<RoomFooter room={room} />}
     >
       <Timeline room={room} />

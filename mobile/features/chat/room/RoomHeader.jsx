@@ -8,30 +8,38 @@ import { Avatar } from '../../../components/photos/Avatar';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { BAR_TEXT_SCALE } from '../../../constants/layout';
+import { useChat } from '../chatSession';
 import { showRoomMenu } from '../roomActions';
 import { nameOf } from '../wording';
 
-export const RoomHeader = memo(function RoomHeader({ room, isBesideList, onClose }) {
+/** It takes only what it shows of the room, so that a new message does not draw it again. */
+export const RoomHeader = memo(function RoomHeader({
+  roomId,
+  partner,
+  blocked,
+  isBesideList,
+  onClose,
+}) {
   const { t } = useTranslation();
+  const { rooms } = useChat();
   const Header = isBesideList ? TabHeader : BackHeader;
   const menu = (
     <IconButton
       icon="ellipsis-vertical"
-
       label={t('chat.menu')}
-      onPress={() => showRoomMenu(room, { onGone: onClose })}
+      onPress={() => showRoomMenu(rooms.roomOf(roomId), { onGone: onClose })}
     />
   );
   return (
     <View className="mb-1 border-b border-line">
       <Header actions={menu} onBack={onClose}>
-        <Partner room={room} />
+        <Partner partner={partner} blocked={blocked} />
       </Header>
     </View>
   );
 });
 
-function Partner({ room: { partner, blocked } }) {
+function Partner({ partner, blocked }) {
   const { t } = useTranslation();
   const name = nameOf(partner);
   const hasProfile = !partner.deleted && !blocked;

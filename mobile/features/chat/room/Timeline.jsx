@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { EmptyView, ErrorView, LoadingView } from '../../../components/StateViews';
@@ -27,6 +27,7 @@ export const Timeline = memo(function Timeline({ room }) {
     () => timelineRows({ messages, hasOlder, queue, memberId, isBlocked, readSeq }),
     [messages, hasOlder, queue, memberId, isBlocked, readSeq],
   );
+  const loadOlder = useCallback(() => histories.loadOlder(room.id), [histories, room.id]);
 
   if (status === 'loading' && rows.length === 0) return <LoadingView />;
   if (status === 'error' && rows.length === 0) {
@@ -42,7 +43,7 @@ export const Timeline = memo(function Timeline({ room }) {
       rows={rows}
       history={history}
       partnerName={nameOf(room.partner)}
-      onLoadOlder={() => histories.loadOlder(room.id)}
+      onLoadOlder={loadOlder}
     />
   );
 });

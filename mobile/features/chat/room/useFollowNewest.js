@@ -1,10 +1,11 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 
 const NEAR_BOTTOM = 80;
 
 /**
  * Keeps a list at its newest row until the member scrolls up, and again from when they come
  * back down or send something. Meanwhile it `isAway`, and `hasNews` if more has arrived.
+ * The `listProps` never change, since the list measures all its rows each time that it is drawn.
  */
 export function useFollowNewest(rows) {
   const listRef = useRef(null);
@@ -13,42 +14,53 @@ export function useFollowNewest(rows) {
   const [newestKeyWhenLeft, setNewestKeyWhenLeft] = useState(null);
   const newest = rows.at(-1);
 
-  function scrollIfFollowing() {
+  const scrollIfFollowing = useCallback(() => {
+    if (!isFollowing.current) return;
     // The list's own scrollToEnd waits for layouts, and would then undo a scroll made meanwhile.
-    if (isFollowing.current)
-      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-  }
+    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }, []);
 
-  function follow() {
+  const follow = useCallback(() => {
     isFollowing.current = true;
     setNewestKeyWhenLeft(null);
-  }
+  }, []);
 
   function jumpToNewest() {
     follow();
     scrollIfFollowing();
   }
 
-  function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-    const offset = contentOffset.y;
-    const distance = contentSize.height - layoutMeasurement.height - offset;
-    // A new row or the keyboard also puts the end further off, but does not move the offset up.
-    const movedUp = offset < lastScroll.current.offset && distance > lastScroll.current.distance;
-    lastScroll.current = { offset, distance };
-    if (distance <= NEAR_BOTTOM) {
-      follow();
-    } else if (movedUp && isFollowing.current) {
-      isFollowing.current = false;
-      setNewestKeyWhenLeft(newest.key);
-    }
-  }
+  const onScroll = useCallback(
+    ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+      const offset = contentOffset.y;
+      const distance = contentSize.height - layoutMeasurement.height - offset;
+      // A new row or the keyboard also puts the end further off, but does not move the offset up.
+      const movedUp = offset < lastScroll.current.offset && distance > lastScroll.current.distance;
+      lastScroll.current = { offset, distance };
+      if (distance <= NEAR_BOTTOM) {
+        follow();
+      } else if (movedUp && isFollowing.current) {
+        isFollowing.current = false;
+        setNewestKeyWhenLeft(listRef.current?.props.data.at(-1).key);
+      }
+    },
+    [follow],
+  );
 
   const justSentKey = newest?.status === 'sending' ? newest.key : null;
-  useEffect(() => {
-    if (!justSentKey) return;
+  useLayoutEffect(() => {
+    if (!justSentKey || isFollowing.current) return;
     isFollowing.current = true;
     scrollIfFollowing();
-  }, [justSentKey]);
+  }, [justSentKey, scrollIfFollowing]);
+
+  // The content's new size is reported only after a frame, which would not show the new row yet.
+  const lastPlacedKey = useRef(newest?.key);
+  const showNewRow = useCallback(() => {
+    const placedKey = listRef.current?.props.data.at(-1)?.key;
+    if (placedKey !== lastPlacedKey.current) scrollIfFollowing();
+    lastPlacedKey.current = placedKey;
+  }, [scrollIfFollowing]);
 
   const isAway = newestKeyWhenLeft !== null;
   return {
@@ -58,6 +70,7 @@ export function useFollowNewest(rows) {
     listProps: {
       ref: listRef,
       onScroll,
+      onCommitLayoutEffect: showNewRow,
       onContentSizeChange: scrollIfFollowing,
       onLayout: scrollIfFollowing,
     },
