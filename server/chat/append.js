@@ -2,23 +2,27 @@ import { sql } from 'kysely';
 import { FRAME } from '../../contract/events.js';
 import { isSuspended, suspended } from '../members/suspension.js';
 import { presentPhoto } from '../photos/links.js';
-import { attachPhoto, unusablePhoto } from '../photos/photos.js';
+import { attachPhoto, lockChatPhotos, unusablePhoto } from '../photos/photos.js';
 import { Refusal, notFound, unauthorized } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { batchInsert, batchWrite } from '../platform/queries.js';
 import { findMessage, presentMessage } from './messages.js';
 import { isBlocked } from './pairs.js';
 
-const insertMessages = batchInsert('messages', {
-  id: 'text',
-  roomId: 'text',
-  seq: 'integer',
-  senderId: 'text',
-  clientId: 'text',
-  kind: 'text',
-  text: 'text',
-  createdAt: 'bigint',
-});
+const insertMessages = batchInsert(
+  'messages',
+  {
+    id: 'text',
+    roomId: 'text',
+    seq: 'integer',
+    senderId: 'text',
+    clientId: 'text',
+    kind: 'text',
+    text: 'text',
+    createdAt: 'bigint',
+  },
+  ['senderId', 'clientId'],
+);
 
 const advanceRooms = batchWrite({ roomId: 'text', lastSeq: 'integer' }, ({ db, batch }) =>
   db
@@ -121,6 +125,10 @@ export async function appendMessages(tx, drafts) {
     return message;
   }
 
+  await lockChatPhotos(
+    tx,
+    drafts.flatMap(({ photoId }) => photoId ?? []),
+  );
   const outcomes = [];
   for (const draft of drafts) outcomes.push(await consider(draft));
 

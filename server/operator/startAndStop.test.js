@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { CLOSE_CODE } from '../../contract/events.js';
 import { SQLITE_FILE } from '../platform/dialects.js';
+import { MIGRATIONS, appliedMigrations } from '../platform/migrator.js';
 import { join, onPostgres, startServerProcess } from '../testing/index.js';
 import {
   afterTest,
@@ -69,8 +70,14 @@ test('a command leaves nothing behind where no server has been', async (t) => {
 });
 
 test('SQLite takes one server', { skip: onPostgres && 'PostgreSQL takes many' }, async (t) => {
-  const { settings } = await serverFor(t, { mode: 'production' });
-  await assertCommandFails(['serve'], { ...settings, PORT: '0' }, /Another server is using/);
+  const { settings, ctx } = await serverFor(t, { mode: 'production' });
+  const second = { ...settings, PORT: '0' };
+  await assertCommandFails(['serve'], second, /Another server is using/);
+
+  // To the second, the first now looks like an earlier release, whose data it must not migrate.
+  await ctx.db.deleteFrom('kysely_migration').where('name', '=', MIGRATIONS.at(-1)).execute();
+  await assertCommandFails(['serve'], second, /Another server is using/);
+  assert.deepEqual(await appliedMigrations(ctx.db), MIGRATIONS.slice(0, -1));
 });
 
 test('PostgreSQL must hold UTF-8', { skip: !onPostgres && 'SQLite always does' }, async (t) => {

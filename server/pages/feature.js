@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { deletionRoutes } from './deletionPage.js';
 import { legalRoutes } from './legalPages.js';
 import { attachWebApp } from './webApp.js';
@@ -12,7 +11,7 @@ export const pages = {
       summary: 'Whether the server can reach its database',
       access: 'public',
       async handle(ctx) {
-        await sql`select 1`.execute(ctx.db);
+        await ctx.db.selectFrom('installation').select('mode').where('id', '=', 1).execute();
         return { status: 'ok' };
       },
     },

@@ -78,6 +78,18 @@ export async function loadPhotos(ctx, targetIds) {
   };
 }
 
+/** Locks unattached chat photos in id order, which two commits that attach several must agree on. */
+export async function lockChatPhotos(tx, photoIds) {
+  if (photoIds.length < 2) return;
+  const photos = tx.db
+    .selectFrom('photos')
+    .select('id')
+    .where('id', 'in', anyOf(tx, photoIds))
+    .where('context', '=', 'chat')
+    .where('attachedTo', 'is', null);
+  await tx.dialect.lock(photos.orderBy('id'), 'photos').execute();
+}
+
 /** Attaches one of the owner's photos of this context, unless something else has it. */
 export function attachPhoto(tx, { photoId, ownerId, context, targetId, position = 0 }) {
   return tx.db

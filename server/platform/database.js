@@ -19,6 +19,12 @@ export function describeDatabase({ databaseUrl, dataDir }) {
 const neverUsed = (config) =>
   new OperatorError(`No server has kept its data at ${describeDatabase(config)}.`);
 
+function explained(config, error) {
+  if (error instanceof OperatorError) return error;
+  const reason = error.message || error.code;
+  return new OperatorError(`Cannot open the database at ${describeDatabase(config)}: ${reason}`);
+}
+
 /** The mode and signing key of this database, which the first process to arrive decides. */
 async function readInstallation(db, config) {
   const { mode } = config;
@@ -55,9 +61,7 @@ export async function connectDatabase(config, log) {
     return { db, dialect, applied: await appliedMigrations(db) };
   } catch (error) {
     await db?.destroy();
-    if (error instanceof OperatorError) throw error;
-    const reason = error.message || error.code;
-    throw new OperatorError(`Cannot open the database at ${describeDatabase(config)}: ${reason}`);
+    throw explained(config, error);
   }
 }
 
@@ -86,12 +90,12 @@ export async function openDatabase(config, log) {
           "This database is from an earlier release. Start this release's server first.",
         );
       }
-      await migrate(db, dialect);
+      await dialect.asServer(config, () => migrate(db, dialect));
     }
     const { mode, secret } = await readInstallation(db, config);
     return { db, dialect, mode, secret };
   } catch (error) {
     await db.destroy();
-    throw error;
+    throw explained(config, error);
   }
 }

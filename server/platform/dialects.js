@@ -3,8 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { PostgresDialect, SqliteAdapter, SqliteDialect, sql } from 'kysely';
 import pg from 'pg';
 import { PipeliningClient } from './postgresClient.js';
-import { WRITE_LOCK_PATIENCE_MS } from './sqlite/connection.js';
 import { createSqliteDriver } from './sqlite/driver.js';
+import { takeServerLock } from './sqlite/serverLock.js';
 
 // Everything in which SQLite and PostgreSQL differ. Both give the same helpers:
 //
@@ -16,6 +16,7 @@ import { createSqliteDriver } from './sqlite/driver.js';
 //   lock(query, table)        holds the selected rows until the transaction ends
 //   encodingOf(db)            the name of the database's character encoding
 //   inTurn(db, work)          runs `work` while no other server is running any through this
+//   asServer(config, work)    runs `work`, unless another server would keep this one from starting
 //   isOutage(error)           whether the same work may succeed later
 //   lostRace(error)           whether another transaction stored the same row first
 //   scrubDeletedRows(db)      removes deleted rows' bytes from the files, where that is possible
@@ -31,24 +32,12 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
-function tryEmptyingLog(db) {
-  return db.connection().execute(async (connection) => {
-    const pragma = (text) => sql.raw(`pragma ${text}`).execute(connection);
-    // Waiting for a backup's snapshot to end would hold up every write.
-    await pragma('busy_timeout = 0');
-    try {
-      return (await pragma('wal_checkpoint(truncate)')).rows[0].busy === 0;
-    } finally {
-      await pragma(`busy_timeout = ${WRITE_LOCK_PATIENCE_MS}`);
-    }
-  });
-}
-
 const sqlite = {
   name: 'sqlite',
-  connect: (config, log) =>
+  connect: ({ dataDir, mode }, log) =>
     Object.assign(new SqliteDialect({}), {
-      createDriver: () => createSqliteDriver(path.join(config.dataDir, SQLITE_FILE), log),
+      createDriver: () =>
+        createSqliteDriver({ file: path.join(dataDir, SQLITE_FILE), isServer: Boolean(mode), log }),
       createAdapter: () => new AtomicMigrationAdapter(),
     }),
   commitLanes: 2,
@@ -65,12 +54,17 @@ const sqlite = {
   lock: (query) => query,
   // There is only one server.
   inTurn: (_db, work) => work(),
+  asServer({ dataDir }, work) {
+    const lock = takeServerLock(dataDir);
+    return work().finally(() => lock.close());
+  },
   isOutage: ({ code }) => /^SQLITE_(BUSY|FULL|IOERR|CANTOPEN)/.test(code) || DISK_OUTAGE.test(code),
   lostRace: () => false,
   async scrubDeletedRows(db) {
     // This server's own reads can be in the way, but only for a moment.
     for (let tries = 0; tries < SCRUB.tries; tries += 1) {
-      if (await tryEmptyingLog(db)) return true;
+      const { rows } = await sql`pragma wal_checkpoint(truncate)`.execute(db);
+      if (rows[0].busy === 0) return true;
       await sleep(SCRUB.pauseMs);
     }
     return false;
@@ -126,6 +120,7 @@ const postgres = {
       await sql`select pg_advisory_xact_lock(${sql.lit(TURN_LOCK)})`.execute(trx);
       return work();
     }),
+  asServer: (_config, work) => work(),
   isOutage: ({ code, message }) =>
     POSTGRES_OUTAGE.test(code) || DISK_OUTAGE.test(code) || LOST_CONNECTION.test(message),
   lostRace: ({ code }) => code === UNIQUE_VIOLATION,

@@ -55,11 +55,14 @@ export function batchWrite(columns, build) {
   return batchQuery(columns, (tools) => build(tools).modifyEnd(sql.raw(SEND_AHEAD)));
 }
 
-export function batchInsert(table, columns) {
+/** `uniqueKey` names the columns on which two batches could collide, and so must go in one order. */
+export function batchInsert(table, columns, uniqueKey = []) {
   const names = Object.keys(columns);
-  return batchWrite(columns, ({ db, batch }) =>
-    db.insertInto(table).columns(names).expression(db.selectFrom(batch).select(names)),
-  );
+  return batchWrite(columns, ({ db, batch }) => {
+    const rows = db.selectFrom(batch).select(names);
+    const inOrder = uniqueKey.reduce((query, column) => query.orderBy(column), rows);
+    return db.insertInto(table).columns(names).expression(inOrder);
+  });
 }
 
 /** The right side of `in`, as one parameter however long the list. */

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { appendMessages } from '../chat/append.js';
 import { takeSeats } from '../chat/seats.js';
@@ -63,4 +64,42 @@ describe('a transaction that has waited for another', { skip }, () => {
       await server.signIn(member);
     });
   }
+});
+
+describe("two commits that hold one member's messages in opposite orders", { skip }, () => {
+  /** Gives the codes of all failures but a lost race, which a shared commit tries again. */
+  async function commitCrossed(t, makeContents) {
+    const server = await serverForTest(t);
+    const sender = await server.member({ points: 100 });
+    const [one, other] = [
+      await sender.openRoom(await server.member()),
+      await sender.openRoom(await server.member()),
+    ];
+    const commit = (roomId, contents) =>
+      server.ctx.transaction(async (tx) => {
+        const drafts = contents.map((content) => ({ roomId, memberId: sender.id, ...content }));
+        await appendMessages(tx, await takeSeats(tx, drafts));
+      });
+
+    const codes = new Set();
+    for (let round = 0; round < 5; round += 1) {
+      const contents = await makeContents(sender);
+      const commits = [commit(one, contents), commit(other, contents.toReversed())];
+      await Promise.all(commits.map((each) => each.catch(({ code }) => codes.add(code))));
+    }
+    return [...codes].filter((code) => !server.ctx.dialect.lostRace({ code }));
+  }
+
+  test('do not deadlock on the photos', async (t) => {
+    async function twoPhotos(sender) {
+      const photos = [await sender.upload('chat'), await sender.upload('chat')];
+      return photos.map(({ id }) => ({ clientId: randomUUID(), kind: 'photo', photoId: id }));
+    }
+    assert.deepEqual(await commitCrossed(t, twoPhotos), []);
+  });
+
+  test('do not deadlock on the clientIds', async (t) => {
+    const text = () => ({ clientId: randomUUID(), kind: 'text', text: 'Hi' });
+    assert.deepEqual(await commitCrossed(t, () => Array.from({ length: 500 }, text)), []);
+  });
 });

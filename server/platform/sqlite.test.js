@@ -6,10 +6,10 @@ import Database from 'better-sqlite3';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { startConversation } from '../testing/conversation.js';
-import { onPostgres } from '../testing/index.js';
+import { assertRefused, onPostgres } from '../testing/index.js';
 import { serverForTest } from '../testing/suite.js';
 import { SQLITE_FILE } from './dialects.js';
-import { CHECKPOINT_PAGES } from './sqlite/connection.js';
+import { CHECKPOINT_PAGES, LOCK_PATIENCE_MS } from './sqlite/connection.js';
 
 const PAGE_BYTES = 4096;
 
@@ -28,6 +28,23 @@ describe('SQLite, with its writer on another thread', { skip: onPostgres }, () =
 
     otherProcess.close();
     assert.equal((await sending).seq, 2);
+  });
+
+  test('writes behind a lock that stays are refused together, and health is answered', async (t) => {
+    const server = await serverForTest(t);
+    const member = await server.member();
+    const otherProcess = new Database(fileOf(server));
+    otherProcess.exec('begin immediate');
+
+    const writes = Array.from({ length: 3 }, () => member.patch('/me/settings', { pushOn: false }));
+    const health = member.get('/health');
+    assert.equal((await Promise.race([health, ...writes])).status, 200);
+
+    await Promise.race(writes);
+    await sleep(LOCK_PATIENCE_MS / 5);
+    // One that was still waiting would now succeed.
+    otherProcess.close();
+    for (const write of writes) await assertRefused(write, 503, 'unavailable');
   });
 
   test('of transactions that queue behind each other, exactly the sound ones are stored', async (t) => {

@@ -17,6 +17,6 @@ export const textsOf = (messages) => messages.map((message) => message.text);
 /** Sends a read receipt and waits until the server has stored it. */
 export async function markRead(socket, roomId, messageId) {
   socket.send({ type: 'receipt.read', roomId, messageId });
-  // Writes are committed in order, so the answer to a later one shows that this one is done.
-  await socket.say('no-such-room', 'A marker');
+  // A room's writes are committed in order, so the refusal of a later one shows that this is done.
+  await socket.say(roomId, { kind: 'photo', photoId: 'no-such-photo' });
 }

@@ -10,13 +10,14 @@ const CHECKPOINT = { statements: [{ sql: 'pragma wal_checkpoint(passive)' }] };
 
 /**
  * Copies the write-ahead log into the database on a third thread, while commits go on. The writer
- * stops only for the last few pages, which lets it begin the log again. Gives the function that
- * ends this, to be called with one that closes the other connections.
+ * stops only for the last few pages, which lets it begin the log again.
  */
-export function startCheckpoints({ file, reader, writer, log }) {
+export async function startCheckpoints({ file, reader, writer, log }) {
   const stopping = new AbortController();
-  let copier;
-  let handle;
+  // Opened now, since sockets may have taken every file descriptor by the first checkpoint.
+  const handle = await fs.open(file, 'r+');
+  const copier = startThread(file);
+  await copier.perform(CHECKPOINT);
 
   function isDue() {
     const [pages] = reader.run({ sql: 'pragma wal_checkpoint(noop)' }).rows;
@@ -24,8 +25,6 @@ export function startCheckpoints({ file, reader, writer, log }) {
   }
 
   async function checkpoint() {
-    copier ??= startThread(file);
-    handle ??= await fs.open(file, 'r+');
     for (let pass = 0; pass < PASSES_BESIDE_THE_WRITER; pass += 1) {
       await copier.perform(CHECKPOINT);
       // SQLite syncs only in the pass that catches up, which would leave it all to the writer.
@@ -50,12 +49,12 @@ export function startCheckpoints({ file, reader, writer, log }) {
   }
 
   const watching = watch();
-  return async (closeOthers) => {
-    stopping.abort();
-    await watching;
-    await copier?.close();
-    await closeOthers();
-    // Last, since closing any handle drops every lock that this process holds on the file.
-    await handle?.close();
+  return {
+    async stop() {
+      stopping.abort();
+      await watching;
+      await copier.close();
+    },
+    closeFile: () => handle.close(),
   };
 }

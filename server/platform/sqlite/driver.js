@@ -1,7 +1,7 @@
 import { SelectQueryNode } from 'kysely';
 import { SEND_AHEAD } from '../queries.js';
 import { startCheckpoints } from './checkpoints.js';
-import { openConnection } from './connection.js';
+import { LOCK_PATIENCE_MS, openConnection } from './connection.js';
 import { startThread } from './thread.js';
 
 // A plain BEGIN cannot wait for another process's write lock once it has read.
@@ -15,6 +15,7 @@ export class SqliteSession {
   #reader;
   #writer;
   #endTurn = null;
+  #deadline;
   #inTransaction = false;
   #unsent = [];
   #failure = null;
@@ -31,16 +32,23 @@ export class SqliteSession {
       this.#unsent.push(statement);
       return { rows: [] };
     }
-    this.#endTurn ??= await this.#writer.takeTurn();
+    await this.#takeTurn();
     return this.#send(statement);
+  }
+
+  async #takeTurn() {
+    // Counted from now, or those queued behind another process's lock would add up their waits.
+    this.#deadline ??= Date.now() + LOCK_PATIENCE_MS;
+    this.#endTurn ??= await this.#writer.takeTurn();
   }
 
   /** As on PostgreSQL, a failure undoes its transaction and fails all that follows in it. */
   async #send(statement) {
     if (this.#failure) throw this.#failure;
     const statements = [...this.#unsent.splice(0), statement];
+    const job = { statements, inTransaction: this.#inTransaction, deadline: this.#deadline };
     try {
-      return await this.#writer.perform({ statements, inTransaction: this.#inTransaction });
+      return await this.#writer.perform(job);
     } catch (error) {
       if (this.#inTransaction) this.#failure = error;
       throw error;
@@ -48,7 +56,7 @@ export class SqliteSession {
   }
 
   async begin() {
-    this.#endTurn ??= await this.#writer.takeTurn();
+    await this.#takeTurn();
     this.#inTransaction = true;
     this.#unsent = [BEGIN];
   }
@@ -76,25 +84,27 @@ export class SqliteSession {
 }
 
 /** Kysely's driver for a file that this thread reads and another writes. */
-export function createSqliteDriver(file, log) {
+export function createSqliteDriver({ file, isServer, log }) {
   let reader;
   let writer;
-  let stopCheckpoints;
+  let checkpoints;
   return {
     async init() {
       reader = openConnection(file);
       writer = startThread(file);
-      stopCheckpoints = startCheckpoints({ file, reader, writer, log });
+      if (isServer) checkpoints = await startCheckpoints({ file, reader, writer, log });
     },
     acquireConnection: async () => new SqliteSession(reader, writer),
     beginTransaction: (session) => session.begin(),
     commitTransaction: (session) => session.commit(),
     rollbackTransaction: (session) => session.rollBack(),
     releaseConnection: async (session) => session.release(),
-    destroy: () =>
-      stopCheckpoints(() => {
-        reader.database.close();
-        return writer.close();
-      }),
+    async destroy() {
+      await checkpoints?.stop();
+      reader.database.close();
+      await writer.close();
+      // Last, since closing any handle drops every lock that this process holds on the file.
+      await checkpoints?.closeFile();
+    },
   };
 }

@@ -3,7 +3,8 @@ import { Worker } from 'node:worker_threads';
 
 /**
  * A connection on a thread of its own, so that no socket waits while it syncs the disk or waits for
- * another process's lock. `perform({ statements, inTransaction })` gives the last one's result.
+ * another process's lock. `perform({ statements, inTransaction, deadline })` gives the last one's
+ * result, and waits for such a lock until the deadline.
  */
 export function startThread(file) {
   // Its 'error' has no listener: a server that can store nothing more must end.
