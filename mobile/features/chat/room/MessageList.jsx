@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback, useLayoutEffect, useState } from 'react';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -10,8 +10,11 @@ import { DRAW_DISTANCE, FLOATING_SHADOW, GUTTER } from '../../../constants/layou
 import { separatorDate } from '../wording';
 import { Bubble } from './Bubble';
 import { useFollowNewest } from './useFollowNewest';
+import { useListRows } from './useListRows';
 
 const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
+// The list would open at the top of its last row, which may be taller than the screen.
+const PAST_THE_END = { viewOffset: 100_000 };
 const PADDING = { paddingHorizontal: GUTTER };
 // At the very top the list's edge would lie between two rows once older ones have loaded, and
 // rounding could make it hold the wrong one in place. This puts the edge inside the first row.
@@ -22,29 +25,13 @@ const keyOf = (row) => row.key;
 // Only the member's own bubbles have a status, so the two sides are recycled apart.
 const typeOf = ({ type, status }) => (status ? `own ${type}` : type);
 
-/**
- * The list notes which row to hold in place when it is drawn, not as it scrolls. So before older
- * rows join, it is given a copy of those it has, and notes the row that is really at the top.
- */
-function useRowsHeldInPlace(latestRows) {
-  const [drawnRows, setDrawnRows] = useState(latestRows);
-  // eslint-disable-next-line react-hooks/set-state-in-effect -- the list cannot take a deferred draw
-  useLayoutEffect(() => setDrawnRows(latestRows), [latestRows]);
-  return drawnRows[0]?.key === latestRows[0]?.key ? latestRows : [...drawnRows];
-}
-
-export function MessageList({ rows: latestRows, history, partnerName, onLoadOlder }) {
+export function MessageList({ rows, history, partnerName, onLoadOlder }) {
   const { t } = useTranslation();
-  const rows = useRowsHeldInPlace(latestRows);
+  const listRows = useListRows(rows);
   const { listProps, isAway, hasNews, jumpToNewest } = useFollowNewest(rows);
 
   const renderRow = useCallback(
-    ({ item: { type, message, time, status } }) =>
-      type === 'day' ? (
-        <DaySeparator time={time} />
-      ) : (
-        <Bubble message={message} time={time} status={status} partnerName={partnerName} t={t} />
-      ),
+    ({ item }) => <Row row={item} partnerName={partnerName} t={t} />,
     [partnerName, t],
   );
 
@@ -54,7 +41,7 @@ export function MessageList({ rows: latestRows, history, partnerName, onLoadOlde
         testID="messages"
         // Lets a keyboard scroll it.
         tabIndex={0}
-        data={rows}
+        data={listRows}
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderRow}
@@ -62,6 +49,7 @@ export function MessageList({ rows: latestRows, history, partnerName, onLoadOlde
         ListHeaderComponent={View}
         ListHeaderComponentStyle={INSIDE_FIRST_ROW}
         maintainVisibleContentPosition={FROM_THE_BOTTOM}
+        initialScrollIndexParams={PAST_THE_END}
         onStartReached={history.error ? undefined : onLoadOlder}
         onStartReachedThreshold={SCREENS_TO_FETCH_AHEAD}
         keyboardShouldPersistTaps="handled"
@@ -72,6 +60,12 @@ export function MessageList({ rows: latestRows, history, partnerName, onLoadOlde
       {isAway ? <JumpButton hasNews={hasNews} onPress={jumpToNewest} /> : null}
     </View>
   );
+}
+
+function Row({ row: { type, parts, message, time, status }, ...wording }) {
+  if (type === 'joined') return parts.map((part) => <Row key={part.key} row={part} {...wording} />);
+  if (type === 'day') return <DaySeparator time={time} />;
+  return <Bubble message={message} time={time} status={status} {...wording} />;
 }
 
 /**
