@@ -43,19 +43,22 @@ function findLayoutFaults() {
     return control?.getBoundingClientRect().height + 1 < text.getBoundingClientRect().height;
   }
 
+  const mustScroll = (box) => box.scrollHeight > box.clientHeight + 1;
+
   const texts = shown('[dir=auto]:not(input, textarea)');
   const faults = {
     'small target': shown(TARGETS).filter(isSmall),
     'sticks out': [...texts, ...shown(TARGETS)].filter(sticksOut),
     'cut off': texts.filter(isCutOff),
     'too tall': texts.filter(isTallerThanItsControl),
+    'out of view': shown('[data-testid=dialog-buttons]').filter(mustScroll),
   };
   return Object.entries(faults).flatMap(([fault, elements]) =>
     elements.map((element) => `${fault}: ${nameOf(element)}`),
   );
 }
 
-/** Targets under 44 points, text or controls that overflow sideways, and labels too tall for a control. */
+/** Targets under 44 points, whatever overflows its box, and a dialog's buttons below its fold. */
 export const layoutFaults = (page) => page.evaluate(findLayoutFaults);
 
 /** What axe-core rates serious or critical. */

@@ -1,14 +1,12 @@
 import { BlurView } from 'expo-blur';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Button } from '../Button';
 import { Dialog } from '../overlays/Dialog';
 
 /** Blurs the whole window, so no room, preview, photo or viewer can be left out. */
 export function ScreenshotBlur({ onDismiss }) {
   const { t } = useTranslation();
-  useAnnouncement(t('capture.detected.title'));
   return (
     <View style={StyleSheet.absoluteFill}>
       <BlurView intensity={100} style={StyleSheet.absoluteFill} />

@@ -7,8 +7,8 @@ import { IconDisc } from '../Icon';
 import { CentredPanel, OverlayFrame, Scrim } from './OverlayFrame';
 import { showOverlay } from './OverlayHost';
 
-// With large text, the words scroll long before the buttons do, which so stay in view.
-const GIVES_WAY_FIRST = { flexShrink: 4 };
+// With large text the words scroll. The buttons do only once the words are down to a title.
+const GIVES_WAY_FIRST = { flexShrink: 1000, minHeight: 116 };
 
 /** For a dialog of a feature's own, drawn through `showOverlay`; `children` end in its buttons. */
 export function Dialog({ icon, destructive = false, title, message, onDismiss, children }) {
@@ -27,6 +27,7 @@ export function Dialog({ icon, destructive = false, title, message, onDismiss, c
             {message ? <CentredText>{message}</CentredText> : null}
           </ScrollView>
           <ScrollView
+            testID="dialog-buttons"
             className="mt-5"
             contentContainerClassName="gap-2 px-6 pb-6"
             keyboardShouldPersistTaps="handled"

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { FadeIn } from '../FadeIn';
 import { KeyboardAvoidingView } from '../keyboard';
 import { holdBrowserBack } from '../navigation/holdBrowserBack';
@@ -13,6 +14,8 @@ const FILL = { flex: 1 };
 export function OverlayFrame({ label, onDismiss, children }) {
   const frameRef = useRef(null);
   const dismiss = useEffectEvent(() => onDismiss());
+  // No new window opens, so a phone's screen reader would not say that anything has.
+  useAnnouncement(label);
 
   useEffect(() => {
     takeInput(frameRef.current);

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { appEvents } from '../../services/appEvents';
 import { Layer } from './Layer';
 import { rememberFocus } from './overlayInput';
+import { hideToast } from './Toast';
 
 const useOverlays = create(() => ({ overlays: [] }));
 let lastKey = 0;
@@ -15,6 +16,8 @@ let lastKey = 0;
 export function showOverlay(Component, props) {
   const restoreFocus = rememberFocus();
   Keyboard.dismiss();
+  // It could lie over the new overlay's buttons.
+  hideToast();
   lastKey += 1;
   const key = lastKey;
   return new Promise((resolve) => {

@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BAR_TEXT_SCALE, CONTENT_WIDTH, GUTTER } from '../../constants/layout';
 import { useColors } from '../../hooks/useColors';
 import { useIsWide } from '../../hooks/useIsWide';
-import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { CentredPanel, OverlayFrame, Scrim } from './OverlayFrame';
@@ -16,16 +15,15 @@ const SHEET_RADIUS = 24;
 
 /**
  * A bottom sheet, or a centred dialog in a wide window, drawn through `showOverlay`. Its
- * children scroll, 16 apart. `action` is a Button's props, for the right of the title.
- * `onClose` may ask a question first and leave the sheet open.
+ * children scroll, 16 apart. `onClose` may ask a question first and leave the sheet open.
  */
-export function Sheet({ title, action, onClose, children }) {
+export function Sheet({ title, onClose, children }) {
   const Panel = useIsWide() ? WidePanel : SlidingPanel;
   return (
     <OverlayFrame label={title} onDismiss={onClose}>
       <Scrim onPress={onClose}>
         <Panel onClose={onClose}>
-          <SheetHeader title={title} action={action} onClose={onClose} />
+          <SheetHeader title={title} onClose={onClose} />
           <View className="gap-4 p-4">{children}</View>
         </Panel>
       </Scrim>
@@ -33,24 +31,19 @@ export function Sheet({ title, action, onClose, children }) {
   );
 }
 
-function SheetHeader({ title, action, onClose }) {
+function SheetHeader({ title, onClose }) {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center border-b border-line p-2">
-      <View className="min-w-11 flex-1 items-start">
-        <IconButton icon="close" tone="plain" label={t('common.close')} onPress={() => onClose()} />
-      </View>
+      <IconButton icon="close" tone="plain" label={t('common.close')} onPress={() => onClose()} />
       <Text
         role="heading"
         variant="strong"
         maxFontSizeMultiplier={BAR_TEXT_SCALE}
-        className="shrink text-center"
+        className="mr-11 flex-1 text-center"
       >
         {title}
       </Text>
-      <View className="min-w-11 flex-1 items-end">
-        {action ? <Button compact variant="ghost" {...action} /> : null}
-      </View>
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { KeyboardStickyView } from '../keyboard';
 import { Text } from '../Text';
 
 const SHOWN_MS = 4000;
-const ICONS = { success: 'checkmark-circle', info: 'information-circle', danger: 'alert-circle' };
+const ICONS = { success: 'checkmark-circle', danger: 'alert-circle' };
 
 const useToast = create(() => ({ toast: null }));
 
@@ -29,16 +29,18 @@ export function showFailure(error) {
   showToast(errorText(error), { tone: 'danger' });
 }
 
-appEvents.on('signedOut', () => useToast.setState({ toast: null }));
+export const hideToast = () => useToast.setState({ toast: null });
+
+appEvents.on('signedOut', hideToast);
 
 export function ToastHost() {
-  const { toast } = useToast();
+  const toast = useToast((state) => state.toast);
   const bottom = useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE;
   useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return undefined;
-    const timer = setTimeout(() => useToast.setState({ toast: null }), SHOWN_MS);
+    const timer = setTimeout(hideToast, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -1,11 +1,12 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler, Modal } from 'react-native';
+import { AccessibilityInfo, BackHandler, Modal } from 'react-native';
 import { appEvents } from '../../services/appEvents';
 import { press } from '../../testing/app';
 import { Button } from '../Button';
 import { showActionMenu } from './ActionMenu';
 import { confirm } from './Dialog';
 import { OverlayHost } from './OverlayHost';
+import { showToast, ToastHost } from './Toast';
 
 let backListeners;
 
@@ -28,9 +29,12 @@ beforeEach(() => {
     return { remove: () => backListeners.delete(listener) };
   });
   render(
-    <OverlayHost>
-      <Button label="Underneath" />
-    </OverlayHost>,
+    <>
+      <OverlayHost>
+        <Button label="Underneath" />
+      </OverlayHost>
+      <ToastHost />
+    </>,
   );
 });
 
@@ -58,6 +62,18 @@ test('the back button closes the top overlay first, and then is free again', asy
   await pressBack();
   expect(screen.queryByText('First')).toBeNull();
   expect(await pressBack()).toBe(false);
+});
+
+test('an overlay is announced as it opens', async () => {
+  await open(() => confirm({ title: 'Block Mina?' }));
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Block Mina?');
+});
+
+test('a toast makes way for an overlay', async () => {
+  await act(async () => showToast('Report dismissed'));
+  expect(screen.getByText('Report dismissed')).toBeOnTheScreen();
+  await open(() => confirm({ title: 'Undo?' }));
+  expect(screen.queryByText('Report dismissed')).toBeNull();
 });
 
 test('a menu takes a tap as soon as it is drawn', async () => {
