@@ -166,7 +166,7 @@ test('a deleted partner and a blocked one can be reported, and the moderator rea
   const desk = await openAs(await addModerator(server));
   await openConsole(desk);
   await expect(desk.getByTestId('report')).toContainText(['Deleted user', blocked.nickname]);
-  await button(desk, 'All reports on this').first().click();
+  await button(desk, 'Related reports').first().click();
   await expect(desk).toHaveURL(/\/moderation\/target\//);
   await button(desk, 'Read the chat').click();
   await expect(shownText(desk, 'The very first line')).toBeVisible();

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BAR_TEXT_SCALE } from '../../constants/layout';
 import { appEvents } from '../../services/appEvents';
-import { Button } from '../Button';
 import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
 const SEEN_KEY = 'sawCaptureNotice';
@@ -46,9 +46,9 @@ export function CaptureGuard({ children }) {
           >
             {t('capture.browser')}
           </Text>
-          <Button
-            compact
-            variant="secondary"
+          <IconButton
+            icon="close"
+            tone="warning"
             label={t('capture.understood')}
             onPress={acknowledge}
           />

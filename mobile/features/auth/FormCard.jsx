@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { CentredText } from '../../components/CentredText';
 import { IconDisc } from '../../components/Icon';
-import { Text } from '../../components/Text';
 
 /** The tall card that signing in and each step of signing up are drawn on. */
 export function FormCard({ icon, title, message, children }) {
@@ -10,9 +9,9 @@ export function FormCard({ icon, title, message, children }) {
     <Card flush className="gap-4 p-5">
       <View className="mb-1 items-center gap-1.5">
         {icon ? <IconDisc name={icon} size={56} /> : null}
-        <Text variant="title" className="mt-1 text-center">
+        <CentredText variant="title" className="mt-1">
           {title}
-        </Text>
+        </CentredText>
         <CentredText variant="secondary">{message}</CentredText>
       </View>
       {children}

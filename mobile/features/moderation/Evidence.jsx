@@ -57,7 +57,7 @@ export function CopiedMessage({ message, subjectId, lines }) {
   const { senderId, kind, text, photo, createdAt } = message;
   const isSubjects = senderId === subjectId;
   const sender = t(isSubjects ? 'moderation.subject' : 'moderation.reporter');
-  const side = isSubjects ? 'self-start rounded-tl bg-card' : 'self-end rounded-tr bg-chosen';
+  const side = isSubjects ? 'self-start rounded-tl bg-card' : 'self-end rounded-tr bg-disc';
   return (
     <View className={`max-w-[85%] gap-1 rounded-[18px] border border-line px-3 py-2 ${side}`}>
       <Text variant="caption">{`${sender} · ${dayAndTime(createdAt)}`}</Text>

@@ -80,9 +80,7 @@ function Receipt({ name, offersBlock, close }) {
     <>
       <View className="items-center gap-2 py-2">
         <IconDisc name="checkmark" size={56} tone="success" />
-        <Text variant="section" className="text-center">
-          {t('reports.received')}
-        </Text>
+        <CentredText variant="section">{t('reports.received')}</CentredText>
         <CentredText>{t(offersBlock ? 'reports.thanksAndOffer' : 'reports.thanks')}</CentredText>
       </View>
       {offersBlock ? (
