@@ -42,6 +42,7 @@ async function joining({ page, server, scene, ...go }) {
   await go.press('account.profile.finish');
   await go.see('account.profile.seeFaults');
   await scene('profile-setup-faults');
+  await go.sceneAt('profile-setup-end', 'account.profile.genderMissing');
 }
 
 async function settings({ server, scene, t, ...go }) {
@@ -50,6 +51,7 @@ async function settings({ server, scene, t, ...go }) {
   await go.tab('my');
   await go.see('account.profile.edit');
   await scene('my');
+  await go.sceneAt('my-end', 'settings.legal.child-safety');
   await go.pressRow(t('settings.language'));
   await go.overlay('language-menu');
   await go.press('settings.signOut.label');
@@ -84,8 +86,7 @@ async function settings({ server, scene, t, ...go }) {
   await go.pressRow(t('deletion.title'));
   await go.press('deletion.confirm');
   const word = DELETION_WORDS[go.language];
-  await go.see('deletion.wrongWord', { word });
-  await scene('delete-account-end');
+  await go.sceneAt('delete-account-end', 'deletion.wrongWord', { word });
   await field(go.page, t('deletion.typeWord', { word })).fill(word);
   await go.press('deletion.confirm');
   await go.see('account.farewell.deleted.title');

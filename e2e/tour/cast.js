@@ -28,7 +28,8 @@ const WIDEST_WORDS = `${'W'.repeat(24)} 띄어쓰기없이끝까지이어지는�
 /** As many characters as a rule allows, in words too wide for a line. */
 export const longest = (rule) => ''.padEnd(TEXT_RULES[rule].max, WIDEST_WORDS);
 
-async function addMember(server, { age, turn, scenes = [], ...fields }) {
+/** A member with a portrait, which `turn` picks. */
+export async function addMember(server, { age, turn, scenes = [], ...fields }) {
   const birthDate = `${new Date().getFullYear() - age}-01-01`;
   const member = await server.member({ birthDate, points: 320, ...fields });
   const portrait = await makePortrait({ gender: member.gender, age, turn });

@@ -71,6 +71,15 @@ export function createGuide({ page, server, language, scene }) {
     await expect(page.getByRole('dialog')).toHaveCount(0);
   }
 
+  /** Stops at the part of a long screen that has this text, wherever each look moves it to. */
+  async function sceneAt(name, ...words) {
+    const landmark = shownText(page, t(...words)).last();
+    const toggleMark = () => landmark.evaluate((text) => text.toggleAttribute('data-landmark'));
+    await toggleMark();
+    await scene(name);
+    await toggleMark();
+  }
+
   /** Stops at the toast that `cause` brings up. */
   async function toast(name, cause) {
     await page.evaluate(holdLongTimers);
@@ -125,14 +134,12 @@ export function createGuide({ page, server, language, scene }) {
   return {
     ...{ page, server, language, scene, t },
     ...{ press, see, type, setOffline, signIn, visit },
-    ...{ overlay, toast, intercept, choosePhoto, statesOf },
+    ...{ overlay, sceneAt, toast, intercept, choosePhoto, statesOf },
     choose: (key) =>
       page
         .getByRole('radio', { name: t(key), exact: true })
         .last()
         .click(),
-    scrollTo: (key) =>
-      shownText(page, t(key)).evaluate((text) => text.scrollIntoView({ block: 'center' })),
     tab: (name) => openTab(page, t(`common.tabs.${name}`)),
     /** Presses the row or card whose label starts with `text`. */
     pressRow: (text) =>

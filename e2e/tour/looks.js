@@ -40,7 +40,10 @@ function scaleText(scale) {
   texts.forEach(({ style }, index) => Object.assign(style, enlarged[index]));
 }
 
-/** Runs in the page. Resolves when the photos have come and nothing has moved for some frames. */
+/**
+ * Runs in the page. Resolves when the photos have come, a marked landmark is in view, and nothing
+ * has moved for some frames.
+ */
 async function settle() {
   const STILL_FRAMES = 4;
   const describe = () =>
@@ -55,6 +58,7 @@ async function settle() {
 
   let before = null;
   for (let stillFrames = 0; stillFrames < STILL_FRAMES;) {
+    document.querySelector('[data-landmark]')?.scrollIntoView({ block: 'center' });
     await new Promise(requestAnimationFrame);
     const now = describe();
     stillFrames = now === before && ![...document.images].some(isLoading) ? stillFrames + 1 : 0;

@@ -2,7 +2,7 @@ import { FIRST_MESSAGE_COST } from '../../contract/limits.js';
 import { makeScene } from '../../server/demo/pictures/index.js';
 import { bubbles, chatRow, longPress } from '../support/chatSteps.js';
 import { cardOf, cards } from '../support/grid.js';
-import { addEverydayCast, addLongestCast, longest } from './cast.js';
+import { addEverydayCast, addLongestCast, addMember, longest } from './cast.js';
 import { expect } from './patience.js';
 
 /** Ends in the post of `author`. */
@@ -55,9 +55,9 @@ async function everyday(go) {
   await scene('grid-offline');
 }
 
-async function filtering({ page, server, language, scene, t, ...go }) {
-  const { me } = await addEverydayCast(server, language);
-  await go.signIn(me);
+async function filtering({ page, server, scene, t, ...go }) {
+  await addMember(server, { nickname: 'Siwon', age: 31, turn: 30, gender: 'male' });
+  await go.signIn(await addMember(server, { nickname: 'Bomi', age: 29, turn: 32 }));
   await go.press('profiles.chosenRegion', { region: t('profiles.allRegions') });
   await go.see('common.regions.KR-49');
   await scene('region-sheet');
@@ -166,7 +166,7 @@ async function chatting({ page, server, scene, t, ...go }) {
 
 async function paying({ page, server, scene, ...go }) {
   const me = await server.member({ points: 30 });
-  const stranger = await server.member({ nickname: 'Sora' });
+  const stranger = await addMember(server, { nickname: 'Sora', age: 30, turn: 33 });
   await go.signIn(me);
   await go.visit(`compose/${stranger.id}`);
   await go.see('common.errors.not_enough_points');
@@ -184,6 +184,7 @@ async function paying({ page, server, scene, ...go }) {
   await scene('delayed');
   await letThrough();
   await go.toast('bought', () => go.press('points.checkAgain'));
+  await go.sceneAt('history', 'points.gained.admin');
 
   await go.press('common.back');
   await go.type('chat.compose.field', 'Hello');

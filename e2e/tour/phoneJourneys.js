@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { PHONE_VIEWS_BUILD } from '../../scripts/web-export.js';
 import { cardOf } from '../support/grid.js';
-import { addEverydayCast } from './cast.js';
+import { addMember } from './cast.js';
 import { expect } from './patience.js';
 
 function serveFromPhoneViews(route) {
@@ -14,8 +14,9 @@ function serveFromPhoneViews(route) {
 }
 
 /** The views that the usual web build never draws, over stand-ins for the phone's modules. */
-async function phone({ page, server, language, scene, ...go }) {
-  const { me, stranger } = await addEverydayCast(server, language);
+async function phone({ page, server, scene, ...go }) {
+  const me = await server.member();
+  const stranger = await addMember(server, { nickname: 'Dahye', age: 31, turn: 31 });
   await page.route('**/app/**', serveFromPhoneViews);
   await page.goto('welcome');
   await go.see('capture.unprotected.title');
@@ -28,8 +29,7 @@ async function phone({ page, server, language, scene, ...go }) {
   await go.overlay('screenshot-taken');
 
   await go.tab('my');
-  await go.scrollTo('push.openSettings');
-  await scene('push-refused');
+  await go.sceneAt('push-refused', 'push.openSettings');
 
   await go.visit('write-post');
   for (const source of ['camera', 'gallery']) {
