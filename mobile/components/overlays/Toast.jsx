@@ -17,7 +17,7 @@ const ICONS = { success: 'checkmark-circle', danger: 'alert-circle' };
 
 const useToast = create(() => ({ toast: null }));
 
-/** A short line that goes by itself. `tone` is 'success', 'info' or 'danger', which buzzes. */
+/** A short line that goes by itself. `tone` is 'success' or 'danger', which buzzes. */
 export function showToast(message, { tone = 'success' } = {}) {
   if (tone === 'danger') haptics.error();
   useToast.setState({ toast: { message, tone } });
