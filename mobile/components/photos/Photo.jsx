@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { serverUrl } from '../../services/api';
-import { photoCacheKey } from '../../services/photos/photoLinks';
 import { Icon } from '../Icon';
 import { Picture } from './Picture';
 import { usePhotoLink } from './usePhotoLink';
@@ -34,7 +33,7 @@ export const Photo = memo(function Photo({
       {photo
         ? sizes.map((layer) => (
             <ServerPicture
-              key={photoCacheKey(photo.id, layer)}
+              key={layer}
               photo={photo}
               size={layer}
               showsFailure={layer === sizes[0] && !localUri}
@@ -48,7 +47,7 @@ export const Photo = memo(function Photo({
 });
 
 function ServerPicture({ photo, size, showsFailure, ...props }) {
-  const { link, attempt, hasFailed, onLoad, onError } = usePhotoLink(photo, size);
+  const { cacheKey, link, attempt, hasFailed, onLoad, onError } = usePhotoLink(photo, size);
   if (hasFailed) {
     return showsFailure ? (
       <View className="absolute inset-0 items-center justify-center">
@@ -59,7 +58,8 @@ function ServerPicture({ photo, size, showsFailure, ...props }) {
   return (
     <Picture
       key={attempt}
-      source={{ uri: serverUrl(link), cacheKey: photoCacheKey(photo.id, size) }}
+      source={{ uri: serverUrl(link), cacheKey }}
+      recyclingKey={cacheKey}
       onLoad={onLoad}
       onError={onError}
       {...props}

@@ -62,6 +62,21 @@ test('a photo that keeps failing is renewed once, and tried again on reconnectin
   await waitFor(() => expect(pictures()).toHaveLength(1));
 });
 
+test('a recycled view is kept, and a late renewal of its last photo leaves it alone', async () => {
+  const { server, photo } = await ownPhoto();
+  const [nextPhoto] = (await (await server.member()).read('/me')).photos;
+  render(<Photo photo={photo} />);
+  const view = screen.UNSAFE_getByType(Image);
+  const renewal = view.props.onError();
+
+  screen.rerender(<Photo photo={nextPhoto} />);
+  await act(() => renewal);
+
+  expect(screen.UNSAFE_getByType(Image)).toBe(view);
+  expect(view.props.source.uri).toBe(serverUrl(nextPhoto.thumbUrl));
+  expect(view.props.recyclingKey).toContain(nextPhoto.id);
+});
+
 test('a private photo is kept off the disk in both sizes', async () => {
   const { photo } = await ownPhoto();
   render(<Photo private photo={photo} size="full" />);

@@ -46,8 +46,9 @@ export function PostPhotos({ photos, onPressPhoto }) {
     const picture = (
       <Photo photo={photo} size={size} className="rounded-xl" style={{ aspectRatio }} />
     );
+    // Keyed by place, so that a recycled post keeps its views.
     return (
-      <View key={photo.id} className={`p-0.5 ${isWide ? 'w-full' : 'w-1/2'}`}>
+      <View key={index} className={`p-0.5 ${isWide ? 'w-full' : 'w-1/2'}`}>
         {onPressPhoto ? (
           <Touchable
             label={t('common.photoPosition', { position: index + 1, total: photos.length })}
