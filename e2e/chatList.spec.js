@@ -140,6 +140,18 @@ test('with the server away, chats show from the cache under "Offline"', async ({
   await expect(shownText(page, /^Offline$/)).toHaveCount(0);
 });
 
+test('back from a room, the list shows what was said meanwhile', async ({ page, server }) => {
+  const { mina, joon, roomId } = await pairInRoom(server);
+  await signIn(page, mina);
+  await openRoomWith(page, joon);
+  await (await joon.connect()).say(roomId, 'See you soon');
+  await expect(bubble(page, 'See you soon')).toBeVisible();
+
+  await button(page, 'Back').click();
+
+  await expect(chatRow(page, joon)).toContainText('See you soon');
+});
+
 test('in a wide window the list stands beside the open room', async ({ page, server }) => {
   const { mina, joon } = await pairInRoom(server);
   await page.setViewportSize({ width: 1024, height: 768 });

@@ -129,6 +129,18 @@ test('a long chat opens at the newest, and nothing moves the row being read', as
   expect(await bubbles(page).count()).toBeLessThan(50);
 });
 
+test('a room opens at the end of a message that is taller than the screen', async ({
+  page,
+  server,
+}) => {
+  const { mina, joon, roomId } = await pairInRoom(server);
+  await (await mina.connect()).say(roomId, 'A line\n'.repeat(60));
+  await signIn(page, mina);
+  await openRoomWith(page, joon);
+
+  await expect(bubble(page, 'A line').getByText('Sent')).toBeInViewport();
+});
+
 test('a photo shows at once, reaches the partner, and opens in the viewer', async ({
   page,
   server,

@@ -95,6 +95,47 @@ test('a filter and a profile both lead back to the same cards in the same place'
   await expect.poll(() => scrollOffset(page)).toBe(0);
 });
 
+test('a filter keeps its place after its grid has made way for others', async ({
+  page,
+  server,
+}) => {
+  await server.members(PAGE_SIZE, { gender: 'male', regionCode: SEOUL });
+  await signIn(page, await server.member());
+  await expect(cards(page).first()).toBeVisible();
+  await scrollGridTo(page, 1500);
+
+  await chooseGender(page, 'Male');
+  await chooseGender(page, 'Female');
+  await chooseRegion(page, 'Jeju');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByTestId('profile-grid')).toHaveCount(3);
+  await button(page, 'Reset filters').click();
+
+  await expect.poll(() => scrollOffset(page)).toBe(1500);
+});
+
+test('the grid of another filter, and a tab that was left, take no focus', async ({
+  page,
+  server,
+}) => {
+  const jun = await server.member({ gender: 'male' });
+  await signIn(page, await server.member());
+  const card = await cardOf(page, jun).elementHandle();
+  const takesFocus = () =>
+    card.evaluate((element) => {
+      element.focus();
+      return element.matches(':focus');
+    });
+
+  await chooseGender(page, 'Female');
+  await expect.poll(takesFocus).toBe(false);
+  await expect(page.getByRole('button', { name: jun.nickname })).toHaveCount(0);
+  await chooseGender(page, 'All');
+  await expect.poll(takesFocus).toBe(true);
+  await openTab(page, 'Board');
+  await expect.poll(takesFocus).toBe(false);
+});
+
 test('offline, cached cards stay under the banner and the rest load on return', async ({
   page,
   context,
