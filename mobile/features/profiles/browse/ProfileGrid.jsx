@@ -10,6 +10,9 @@ import { NO_FILTER, useProfileFilter } from './profileLists';
 import { useGridColumns } from './useGridColumns';
 import { useScrollMemory } from './useScrollMemory';
 
+// After a long jump the list would keep every card that it had drawn on the way.
+const SPARE_ROWS = 2;
+
 const drawCard = ({ item }) => <ProfileCard card={item} />;
 
 /** The cards of one filter's `list`, from `profileListFor`. */
@@ -28,6 +31,7 @@ export const ProfileGrid = memo(function ProfileGrid({ list }) {
       testID="profile-grid"
       store={list.store}
       numColumns={columns}
+      maxItemsInRecyclePool={columns * SPARE_ROWS}
       renderItem={drawCard}
       header={<FreeFiltersNote />}
       loading={<PlaceholderCards columns={columns} />}
