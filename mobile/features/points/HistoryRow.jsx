@@ -20,12 +20,16 @@ export function HistoryRow({ entry: { delta, reason, createdAt } }) {
     <Card accessible className="flex-row items-center gap-3">
       <IconDisc name={ICONS[reason]} tone={isGain ? 'success' : 'neutral'} />
       <View className="flex-1">
-        <Text variant="strong">{t(`points.${direction}.${reason}`)}</Text>
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <Text variant="strong" className="shrink">
+            {t(`points.${direction}.${reason}`)}
+          </Text>
+          <Text variant="strong" tone={isGain ? 'success' : 'title'}>
+            {t(`points.${direction}.delta`, { points: Math.abs(delta) })}
+          </Text>
+        </View>
         <Text variant="secondary">{dayjs(createdAt).format('lll')}</Text>
       </View>
-      <Text variant="strong" tone={isGain ? 'success' : 'title'}>
-        {t(`points.${direction}.delta`, { points: Math.abs(delta) })}
-      </Text>
     </Card>
   );
 }
