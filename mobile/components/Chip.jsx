@@ -10,7 +10,12 @@ export function Chip({ label, selected = false, opensChoices = false, ...props }
   const frame = selected ? 'border-accent bg-chosen' : 'border-line bg-card';
   const tone = selected ? 'link' : 'body';
   return (
-    <Touchable label={label} className="justify-center rounded-full" {...semantics} {...props}>
+    <Touchable
+      label={label}
+      className="justify-center rounded-full py-0.5"
+      {...semantics}
+      {...props}
+    >
       <View className={`flex-row items-center gap-1 rounded-full border px-3 py-2 ${frame}`}>
         <Text variant="label" tone={tone} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {label}

@@ -1,15 +1,7 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { appEvents } from './appEvents';
-
-const UNLOADED = {
-  items: [],
-  status: 'loading',
-  error: null,
-  hasMore: false,
-  refreshing: false,
-  loadingMore: false,
-};
+import { UNLOADED } from './unloadedList';
 
 function withoutRepeats(items) {
   const seenIds = new Set();

@@ -54,7 +54,13 @@ export function ComposeForm({ header, draft, recipient, post, edit, send }) {
   );
 
   return (
-    <Screen scroll width="narrow" header={header} footer={footer}>
+    <Screen
+      scroll
+      width="narrow"
+      header={header}
+      footer={footer}
+      showsOffline={obstacle !== 'offline'}
+    >
       {obstacle ? <Obstacle obstacle={obstacle} me={me} /> : null}
       <RecipientCard recipient={recipient} post={post}>
         <TextField

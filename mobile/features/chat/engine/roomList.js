@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { UNLOADED } from '../../../services/unloadedList.js';
 import { createRefresher } from './refresher.js';
 import { listedRooms, unreadIn } from './roomRules.js';
 
@@ -6,15 +7,7 @@ const MOST_PAGES_RELOADED = 5;
 
 /** The Chats tab's pages of rooms, and the unread total over all of the member's rooms. */
 export function createRoomList({ api, rooms, timing }) {
-  const store = createStore(() => ({
-    items: [],
-    status: 'loading',
-    error: null,
-    hasMore: false,
-    refreshing: false,
-    loadingMore: false,
-    unreadTotal: 0,
-  }));
+  const store = createStore(() => ({ ...UNLOADED, unreadTotal: 0 }));
   let loaded = { pageCount: 1, nextCursor: null };
   let unreadInLaterPages = 0;
   let recountTimer = null;
