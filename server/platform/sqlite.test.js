@@ -9,7 +9,7 @@ import { startConversation } from '../testing/conversation.js';
 import { assertRefused, onPostgres } from '../testing/index.js';
 import { serverForTest } from '../testing/suite.js';
 import { SQLITE_FILE } from './dialects.js';
-import { CHECKPOINT_PAGES, LOCK_PATIENCE_MS } from './sqlite/connection.js';
+import { LOCK_PATIENCE_MS, LOG_PAGES } from './sqlite/connection.js';
 
 const PAGE_BYTES = 4096;
 
@@ -86,10 +86,10 @@ describe('SQLite, with its writer on another thread', { skip: onPostgres }, () =
     const server = await serverForTest(t);
     const { db } = server.ctx;
     const logPages = async () => (await sql`pragma wal_checkpoint(noop)`.execute(db)).rows[0].log;
-    const bytes = CHECKPOINT_PAGES * PAGE_BYTES;
+    const bytes = LOG_PAGES * PAGE_BYTES;
     await sql`create table filler as select zeroblob(${sql.lit(bytes)}) as bytes`.execute(db);
 
-    for (let tries = 0; (await logPages()) >= CHECKPOINT_PAGES; tries += 1) {
+    for (let tries = 0; (await logPages()) >= LOG_PAGES; tries += 1) {
       assert.ok(tries < 300, 'the log never began again');
       await sleep(50);
       await db.insertInto('filler').values({ bytes: null }).execute();

@@ -1,11 +1,11 @@
 import fs from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { CHECKPOINT_PAGES } from './connection.js';
+import { LOG_PAGES } from './connection.js';
 import { startThread } from './thread.js';
 
-const LOOK_EVERY_MS = 100;
-// The second pass takes what was committed during the first.
-const PASSES_BESIDE_THE_WRITER = 2;
+const LOOK_EVERY_MS = 50;
+// A commit waits for whatever else the disk is syncing, so that is kept to a few pages at a time.
+const PAGES_A_STEP = 200;
 const CHECKPOINT = { statements: [{ sql: 'pragma wal_checkpoint(passive)' }] };
 
 /**
@@ -19,17 +19,13 @@ export async function startCheckpoints({ file, reader, writer, log }) {
   const copier = startThread(file);
   await copier.perform(CHECKPOINT);
 
-  function isDue() {
+  async function takeStep() {
     const [pages] = reader.run({ sql: 'pragma wal_checkpoint(noop)' }).rows;
-    return pages.log >= CHECKPOINT_PAGES && pages.checkpointed < pages.log;
-  }
-
-  async function checkpoint() {
-    for (let pass = 0; pass < PASSES_BESIDE_THE_WRITER; pass += 1) {
-      await copier.perform(CHECKPOINT);
-      // SQLite syncs only in the pass that catches up, which would leave it all to the writer.
-      await handle.datasync();
-    }
+    if (pages.log - pages.checkpointed < PAGES_A_STEP) return;
+    await copier.perform(CHECKPOINT);
+    // SQLite syncs only in the pass that catches up, which would leave it all to the writer.
+    await handle.datasync();
+    if (pages.log < LOG_PAGES) return;
     const endTurn = await writer.takeTurn();
     await writer.perform(CHECKPOINT).finally(endTurn);
   }
@@ -39,7 +35,7 @@ export async function startCheckpoints({ file, reader, writer, log }) {
     let isFailing = false;
     while (await sleep(LOOK_EVERY_MS, true, { signal, ref: false }).catch(() => false)) {
       try {
-        if (isDue()) await checkpoint();
+        await takeStep();
         isFailing = false;
       } catch (error) {
         if (!isFailing) log.warn({ err: error }, 'a checkpoint failed and will run again');

@@ -2,8 +2,8 @@ import Database from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
 
 export const LOCK_PATIENCE_MS = 5000;
-/** The size of log at which a server begins a checkpoint. */
-export const CHECKPOINT_PAGES = 8000;
+/** The size of log at which a server begins it again. */
+export const LOG_PAGES = 8000;
 
 const CACHED_STATEMENTS = 1000;
 
@@ -17,7 +17,7 @@ export function openConnection(file) {
   // Otherwise a statement that writes many rows spills its undo log to a temporary file.
   database.pragma('temp_store = MEMORY');
   // SQLite's own, which holds up a commit, is for when a server's has fallen behind.
-  database.pragma(`wal_autocheckpoint = ${4 * CHECKPOINT_PAGES}`);
+  database.pragma(`wal_autocheckpoint = ${4 * LOG_PAGES}`);
   const statements = new LRUCache({
     max: CACHED_STATEMENTS,
     memoMethod: (text) => database.prepare(text),
