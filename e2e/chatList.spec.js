@@ -140,12 +140,13 @@ test('with the server away, chats show from the cache under "Offline"', async ({
   await expect(shownText(page, /^Offline$/)).toHaveCount(0);
 });
 
-test('back from a room, the list shows what was said meanwhile', async ({ page, server }) => {
+test('the list under a room keeps up, since a swipe back uncovers it', async ({ page, server }) => {
   const { mina, joon, roomId } = await pairInRoom(server);
   await signIn(page, mina);
   await openRoomWith(page, joon);
   await (await joon.connect()).say(roomId, 'See you soon');
   await expect(bubble(page, 'See you soon')).toBeVisible();
+  await expect(page.locator('[aria-hidden=true]').getByText('See you soon')).toBeAttached();
 
   await button(page, 'Back').click();
 

@@ -78,6 +78,8 @@ test('a filter and a profile both lead back to the same cards in the same place'
 
   await chooseGender(page, 'Female');
   await expectCards(page, [mina]);
+  // This takes only the shown grid to its top.
+  await openTab(page, 'Profiles');
   // From here the server gives no more cards, so whatever shows comes from the cache.
   await page.route(isPageOfCards, () => {});
   await chooseGender(page, 'All');

@@ -1,12 +1,5 @@
-import { Platform, StyleSheet, View } from 'react-native';
-
-// A hidden layer stays in the layout. Out of it, its lists would measure every row as 0 high.
-const styles = StyleSheet.create(
-  Platform.select({
-    web: { layer: { contain: 'strict' }, hidden: { contentVisibility: 'hidden', zIndex: -1 } },
-    default: { layer: {}, hidden: { opacity: 0, pointerEvents: 'none' } },
-  }),
-);
+import { ResourceSavingView } from 'expo-router/react-navigation';
+import { StyleSheet, View } from 'react-native';
 
 /**
  * Fills its parent, as one of several of which one `isShown`. The others keep their state, size and
@@ -17,9 +10,11 @@ export function Layer({ isShown, children }) {
     <View
       aria-hidden={!isShown}
       collapsable={false}
-      style={[StyleSheet.absoluteFill, styles.layer, !isShown && styles.hidden]}
+      pointerEvents={isShown ? 'auto' : 'none'}
+      style={StyleSheet.absoluteFill}
     >
-      {children}
+      {/* Moves them out of the window: iOS ignores a tap on the status bar if two lists are in it. */}
+      <ResourceSavingView visible={isShown}>{children}</ResourceSavingView>
     </View>
   );
 }

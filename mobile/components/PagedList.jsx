@@ -26,6 +26,7 @@ const idOf = (item) => item.id;
  *   empty       EmptyView's props
  *   header      scrolls away with the rows
  *   loading     stands in for the spinner on the first load
+ *   isHidden    says whether to ignore a press on its tab, which otherwise takes it to the top
  *
  * Other props go to the FlashList.
  */
@@ -36,13 +37,14 @@ export function PagedList({
   empty,
   header,
   loading = <LoadingView />,
+  isHidden,
   ...listProps
 }) {
   const list = useList(useShallow((state) => state));
   const listRef = useRef(null);
   const colors = useColors();
   const paddingBottom = useBottomClearance();
-  useScrollToTop(listRef);
+  useTopOnTabPress(listRef, isHidden);
   useImperativeHandle(ref, () => listRef.current);
 
   useEffect(() => {
@@ -96,6 +98,16 @@ export function PagedList({
       {...listProps}
     />
   );
+}
+
+function useTopOnTabPress(listRef, isHidden) {
+  const topRef = useRef(null);
+  useScrollToTop(topRef);
+  useImperativeHandle(topRef, () => ({
+    scrollToTop() {
+      if (!isHidden?.()) listRef.current.scrollToTop();
+    },
+  }));
 }
 
 /** Starts a list again from its first page, and says so when its old rows had to stay. */

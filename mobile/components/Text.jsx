@@ -1,6 +1,8 @@
 import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 
+const LARGEST_SCALE = 2;
+
 // With the largest text, headings grow only to the size of body text, so that a word fits a line.
 const VARIANTS = {
   title: { classes: 'text-2xl font-bold', tone: 'title', role: 'heading', maxScale: 1.4 },
@@ -31,7 +33,7 @@ export const Text = memo(function Text({ variant = 'body', tone, className = '',
   return (
     <NativeText
       role={style.role}
-      maxFontSizeMultiplier={style.maxScale}
+      maxFontSizeMultiplier={style.maxScale ?? LARGEST_SCALE}
       lineBreakStrategyIOS="hangul-word"
       className={`${style.classes} ${TONES[tone ?? style.tone]} ${className}`}
       {...props}

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { keepCapturesBlocked } from '../../services/capture/captureBlocking';
 import { onScreenshot } from '../../services/capture/platformDefences';
-import { Layer } from '../overlays/Layer';
+import { Coverable } from '../overlays/Coverable';
 import { ScreenshotBlur } from './ScreenshotBlur';
 import { UnprotectedCover } from './UnprotectedCover';
 
@@ -24,7 +24,7 @@ export function CaptureGuard({ children }) {
   return (
     <>
       {/* Once drawn, the app stays mounted under a cover, so that nothing typed is lost. */}
-      <Layer isCovered={isCovered}>{hasEverBlocked ? children : null}</Layer>
+      <Coverable isCovered={isCovered}>{hasEverBlocked ? children : null}</Coverable>
       {wasCaptured ? <ScreenshotBlur onDismiss={() => setCaptured(false)} /> : null}
       {isBlocking ? null : <UnprotectedCover />}
     </>

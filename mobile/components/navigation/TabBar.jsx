@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BAR_TEXT_SCALE, FLOATING_SHADOW, SIDEBAR_WIDTH } from '../../constants/layout';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -66,10 +66,7 @@ const Tab = memo(function Tab({
   function open() {
     // Lists listen for this, to go to the top when their tab is pressed again.
     navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
-    if (isActive) return;
-    // A field in the tab that is left stays mounted, and would keep the keyboard.
-    Keyboard.dismiss();
-    navigation.navigate(name);
+    if (!isActive) navigation.navigate(name);
   }
 
   return (

@@ -1,8 +1,9 @@
 import { TabRouter, withLayoutContext } from 'expo-router';
 import { useNavigationBuilder } from 'expo-router/react-navigation';
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 import { IsInTabContext } from '../../hooks/useBottomClearance';
+import { useIsWide } from '../../hooks/useIsWide';
 import { Layer } from '../Layer';
 import { TabBar } from './TabBar';
 
@@ -15,11 +16,16 @@ function TabNavigator({ id, tabs, children }) {
   const [visitedKeys, setVisitedKeys] = useState([openKey]);
   if (!visitedKeys.includes(openKey)) setVisitedKeys([...visitedKeys, openKey]);
   const visited = state.routes.filter(({ key }) => visitedKeys.includes(key));
+  const isWide = useIsWide();
+  const bar = <TabBar tabs={tabs} state={state} navigation={navigation} />;
+
+  // A field in the tab that is left stays mounted, and would keep the keyboard.
+  useEffect(() => Keyboard.dismiss(), [openKey]);
 
   return (
     <NavigationContent>
-      {/* As a sidebar the bar is still the last child: moving the screens would reset their scroll. */}
-      <View className="flex-1 flex-row-reverse">
+      <View className="flex-1 flex-row">
+        {isWide ? bar : null}
         <View className="flex-1">
           <IsInTabContext value>
             {visited.map(({ key }) => (
@@ -29,7 +35,7 @@ function TabNavigator({ id, tabs, children }) {
             ))}
           </IsInTabContext>
         </View>
-        <TabBar tabs={tabs} state={state} navigation={navigation} />
+        {isWide ? null : bar}
       </View>
     </NavigationContent>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH } from '../../constants/layout';
 import { Button } from '../Button';
 import { CentredText } from '../CentredText';
@@ -7,19 +8,18 @@ import { IconDisc } from '../Icon';
 import { CentredPanel, OverlayFrame, Scrim } from './OverlayFrame';
 import { showOverlay } from './OverlayHost';
 
-// With large text the words scroll. The buttons do only once the words are down to a title.
-const GIVES_WAY_FIRST = { flexShrink: 1000, minHeight: 116 };
+// With large text the words scroll. The buttons do only once they would leave less than this for
+// the margins and a title. A `minHeight` on the words would stop Yoga from shrinking either list.
+const LEAST_ROOM_BESIDE_BUTTONS = 186;
 
 /** For a dialog of a feature's own, drawn through `showOverlay`; `children` end in its buttons. */
 export function Dialog({ icon, destructive = false, title, message, onDismiss, children }) {
+  const height = useWindowDimensions().height - useSafeAreaInsets().top;
   return (
     <OverlayFrame label={title} onDismiss={onDismiss}>
       <Scrim onPress={onDismiss}>
         <CentredPanel maxWidth={CONTENT_WIDTH.dialog}>
-          <ScrollView
-            style={GIVES_WAY_FIRST}
-            contentContainerClassName="items-center gap-2 px-6 pt-6"
-          >
+          <ScrollView contentContainerClassName="items-center gap-2 px-6 pt-6">
             {icon ? (
               <IconDisc name={icon} size={56} tone={destructive ? 'danger' : 'accent'} />
             ) : null}
@@ -29,6 +29,7 @@ export function Dialog({ icon, destructive = false, title, message, onDismiss, c
           <ScrollView
             testID="dialog-buttons"
             className="mt-5"
+            style={{ flexShrink: 0, maxHeight: height - LEAST_ROOM_BESIDE_BUTTONS }}
             contentContainerClassName="gap-2 px-6 pb-6"
             keyboardShouldPersistTaps="handled"
           >

@@ -1,7 +1,7 @@
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { appEvents } from '../../services/appEvents';
-import { Layer } from './Layer';
+import { Coverable } from './Coverable';
 import { rememberFocus } from './overlayInput';
 import { hideToast } from './Toast';
 
@@ -44,11 +44,11 @@ export function OverlayHost({ children }) {
   const { overlays } = useOverlays();
   return (
     <>
-      <Layer isCovered={overlays.length > 0}>{children}</Layer>
+      <Coverable isCovered={overlays.length > 0}>{children}</Coverable>
       {overlays.map(({ key, Component, props, close }, depth) => (
-        <Layer key={key} isCovered={depth < overlays.length - 1}>
+        <Coverable key={key} isCovered={depth < overlays.length - 1}>
           <Component {...props} close={close} />
-        </Layer>
+        </Coverable>
       ))}
     </>
   );

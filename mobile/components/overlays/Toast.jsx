@@ -44,7 +44,7 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  // Above the tab bar, a footer and the keyboard, and away from the top, where lists change.
+  // Above the tab bar, the composer and the keyboard, and away from the top, where lists change.
   return (
     <View aria-live="polite" pointerEvents="none" className="absolute inset-x-4" style={{ bottom }}>
       {toast ? (

@@ -29,7 +29,14 @@ export const Photo = memo(function Photo({
   const ground = fit === 'cover' ? 'bg-line' : '';
   return (
     <View className={`overflow-hidden ${ground} ${className}`} style={style} {...semantics}>
-      {localUri ? <Picture source={{ uri: localUri }} contentFit={fit} cachePolicy="none" /> : null}
+      {localUri ? (
+        <Picture
+          source={{ uri: localUri }}
+          recyclingKey={localUri}
+          contentFit={fit}
+          cachePolicy="none"
+        />
+      ) : null}
       {photo
         ? sizes.map((layer) => (
             <ServerPicture

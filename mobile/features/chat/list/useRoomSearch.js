@@ -1,8 +1,9 @@
-import { useFocusEffect } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 import { create } from 'zustand';
 import { TEXT_RULES } from '../../../../contract/limits';
 import { checkText, searchKey } from '../../../../contract/text';
+import { afterPaint } from '../../../services/afterPaint';
 import { api } from '../../../services/api';
 import { useChat } from '../chatSession';
 
@@ -44,17 +45,13 @@ function createSearch({ rooms, roomList }, search) {
       loadMore,
     };
   });
-  function follow() {
-    const showMatches = () => store.setState({ items: matches() });
-    showMatches();
-    return roomList.store.subscribe(showMatches);
-  }
-  return { store, follow };
+  return { store, catchUp: () => store.setState({ items: matches() }) };
 }
 
 /** Gives the store for a PagedList: all rooms, or those that match what was typed. */
 export function useRoomSearch(typed) {
   const chat = useChat();
+  const navigation = useNavigation();
   const [settled, setSettled] = useState('');
   const search = searchKey(typed) && settled;
 
@@ -67,8 +64,14 @@ export function useRoomSearch(typed) {
     () => (search ? createSearch(chat, search) : createWholeList(chat)),
     [chat, search],
   );
-  // Under a room or another tab it would be drawn again, unseen, for every message.
-  useFocusEffect(list.follow);
+  useEffect(() => {
+    list.catchUp();
+    return chat.roomList.store.subscribe(() => {
+      // Under a room, it lets the new bubble be drawn first.
+      if (navigation.isFocused()) list.catchUp();
+      else afterPaint(list.catchUp);
+    });
+  }, [chat, list, navigation]);
   return { store: list.store, search };
 }
 
@@ -76,9 +79,5 @@ function createWholeList({ roomList }) {
   const { refresh, loadMore } = roomList;
   // The chat loads it when the session starts, for the badge on the tab.
   const store = create(() => ({ ...roomList.store.getState(), load() {}, refresh, loadMore }));
-  function follow() {
-    store.setState(roomList.store.getState());
-    return roomList.store.subscribe((state) => store.setState(state));
-  }
-  return { store, follow };
+  return { store, catchUp: () => store.setState(roomList.store.getState()) };
 }

@@ -6,7 +6,7 @@ import { PagedList } from '../../../components/PagedList';
 import { Text } from '../../../components/Text';
 import { BAR_TEXT_SCALE } from '../../../constants/layout';
 import { PlaceholderCards, ProfileCard } from './ProfileCard';
-import { NO_FILTER, useProfileFilter } from './profileLists';
+import { NO_FILTER, shownList, useProfileFilter } from './profileLists';
 import { useGridColumns } from './useGridColumns';
 import { useScrollMemory } from './useScrollMemory';
 
@@ -30,6 +30,7 @@ export const ProfileGrid = memo(function ProfileGrid({ list }) {
       {...scrollMemory}
       testID="profile-grid"
       store={list.store}
+      isHidden={() => list !== shownList()}
       numColumns={columns}
       maxItemsInRecyclePool={columns * SPARE_ROWS}
       renderItem={drawCard}

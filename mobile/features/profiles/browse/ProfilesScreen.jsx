@@ -11,11 +11,11 @@ import { useIsWide } from '../../../hooks/useIsWide';
 import { useOnceShown } from '../../../hooks/useOnceShown';
 import { FilterBar } from './FilterBar';
 import { ProfileGrid } from './ProfileGrid';
-import { profileListFor, scrollListTo, useProfileFilter } from './profileLists';
+import { profileListFor, scrollListTo, shownList, useProfileFilter } from './profileLists';
 import { useRecentLists } from './useRecentLists';
 
 function startOver() {
-  const list = profileListFor(useProfileFilter.getState());
+  const list = shownList();
   scrollListTo(list, 0);
   refreshList(list.store);
 }

@@ -22,6 +22,8 @@ export function profileListFor({ region, gender }) {
   return listsByFilter.get(key);
 }
 
+export const shownList = () => profileListFor(useProfileFilter.getState());
+
 export function rememberScrollOffset(list, scrollOffset) {
   list.scrollOffset = scrollOffset;
 }
@@ -49,7 +51,7 @@ appEvents.on('memberBlocked', ({ memberId }) => removeCachedCard(memberId));
 
 // The card belongs somewhere in the middle of the pages, and only the server knows where.
 appEvents.on('memberUnblocked', () => {
-  const shown = profileListFor(useProfileFilter.getState());
+  const shown = shownList();
   for (const list of listsByFilter.values()) {
     if (list === shown) continue;
     scrollListTo(list, 0);
