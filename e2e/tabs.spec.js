@@ -5,7 +5,7 @@ test('a tab keeps its place when the bar becomes a sidebar, and back', async ({ 
   await signIn(page, await server.member());
   await openTab(page, 'My');
   await button(page, 'Sign out').scrollIntoViewIfNeeded();
-  const isSidebar = async () => (await page.getByRole('tablist').boundingBox()).x === 0;
+  const isSidebar = async () => (await page.getByRole('tablist').boundingBox())?.x === 0;
 
   for (const width of [1024, 700]) {
     await page.setViewportSize({ width, height: 500 });
