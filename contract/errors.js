@@ -25,4 +25,4 @@ export const ERROR_STATUS = {
 };
 
 /** The same request may succeed later; every other refusal is final. */
-export const PASSING_ERRORS = ['rate_limited', 'internal', 'unavailable'];
+export const RETRYABLE_ERRORS = ['rate_limited', 'internal', 'unavailable'];

@@ -20,7 +20,7 @@ export default {
   content: { relative: true, files: ['./{app,components,features}/**/*.{js,jsx}'] },
   presets: [nativewind],
   darkMode: 'media',
-  // Replaces Tailwind's palette, so that a colour with no dark twin cannot be used.
+  // Replaces Tailwind's palette, so that a colour with no dark value cannot be used.
   theme: { colors: { transparent: 'transparent', ...colors } },
   plugins: [
     ({ addBase }) =>

@@ -1,11 +1,11 @@
-// `npm run screenshots`: walks the tour in e2e/tour/ on the demo's data, and pictures every stop.
+// `npm run screenshots`: walks the tour in tests/e2e/tour/ on the demo's data, and pictures every stop.
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
 import { Argument, Option, program } from 'commander';
-import { createGuide } from '../e2e/tour/guide.js';
-import { JOURNEYS } from '../e2e/tour/journeys.js';
-import { showIn, USUAL_LOOK, WIDTHS } from '../e2e/tour/looks.js';
+import { createGuide } from '../tests/e2e/tour/guide.js';
+import { JOURNEYS } from '../tests/e2e/tour/journeys.js';
+import { showIn, USUAL_LOOK, WIDTHS } from '../tests/e2e/tour/looks.js';
 import { seedDemo } from '../server/demo/seed.js';
 import { startTestServer } from '../server/testing/index.js';
 import { chromiumOptions } from './browser.js';

@@ -3,7 +3,7 @@ import { chat } from './chat/feature.js';
 import { deletion } from './deletion/feature.js';
 import { demo } from './demo/seed.js';
 import { members } from './members/feature.js';
-import { admit } from './members/sessions.js';
+import { authenticate } from './members/sessions.js';
 import { operator } from './operator/feature.js';
 import { pages } from './pages/feature.js';
 import { photos } from './photos/feature.js';
@@ -69,7 +69,7 @@ export async function listen(ctx) {
     await ctx.events.join();
     for (const feature of ctx.features) {
       await feature.attach?.(ctx, http);
-      feature.routes?.forEach((route) => mountRoute(ctx, http, route, admit));
+      feature.routes?.forEach((route) => mountRoute(ctx, http, route, authenticate));
     }
     const url = await startHttpServer(http, ctx.config);
     ctx.jobs.start();

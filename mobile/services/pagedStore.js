@@ -12,8 +12,8 @@ function withoutRepeats(items) {
 function reusing(known, items) {
   const knownById = new Map(known.map((item) => [item.id, item]));
   const reused = items.map((item) => {
-    const twin = knownById.get(item.id);
-    return twin === item || JSON.stringify(twin) === JSON.stringify(item) ? twin : item;
+    const cached = knownById.get(item.id);
+    return cached === item || JSON.stringify(cached) === JSON.stringify(item) ? cached : item;
   });
   return shallow(known, reused) ? known : reused;
 }

@@ -44,7 +44,7 @@ afterEach(async () => {
   network.setConnected(true);
   await act(async () => {
     useSession.getState().signOut();
-    useSession.getState().dismissFarewell();
+    useSession.getState().dismissSignOutNotice();
   });
   // With no network, nothing is left polling for the server.
   network.setConnected(false);

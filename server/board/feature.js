@@ -1,5 +1,5 @@
 import { deleteInBatches } from '../platform/jobs.js';
-import { anyOf } from '../platform/queries.js';
+import { anyOf } from '../platform/database/queries.js';
 import { findVisiblePost } from './posts.js';
 import { routes } from './routes.js';
 

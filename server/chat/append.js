@@ -5,7 +5,7 @@ import { presentPhoto } from '../photos/links.js';
 import { attachPhoto, lockChatPhotos, unusablePhoto } from '../photos/photos.js';
 import { Refusal, notFound, unauthorized } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
-import { batchInsert, batchWrite } from '../platform/queries.js';
+import { batchInsert, batchWrite } from '../platform/database/queries.js';
 import { findMessage, presentMessage } from './messages.js';
 import { isBlocked } from './pairs.js';
 
@@ -51,27 +51,28 @@ const advanceRoomMembers = batchWrite(
 export const clientIdReused = () =>
   new Refusal('client_id_reused', 'This clientId was used for a message to someone else.');
 
-function refusalFor(tx, seat) {
-  if (seat.deletedAt !== null) return unauthorized();
-  if (isSuspended(tx, seat)) return suspended(tx, seat);
-  if (seat.partnerDeleted) return new Refusal('partner_deleted', 'This member has left for good.');
-  if (isBlocked(seat)) return new Refusal('blocked', 'This room is blocked.');
+function refusalFor(tx, membership) {
+  if (membership.deletedAt !== null) return unauthorized();
+  if (isSuspended(tx, membership)) return suspended(tx, membership);
+  if (membership.partnerDeleted)
+    return new Refusal('partner_deleted', 'This member has left for good.');
+  if (isBlocked(membership)) return new Refusal('blocked', 'This room is blocked.');
   return null;
 }
 
-async function storedBefore(tx, { roomId, seat }) {
-  const message = await findMessage(tx, seat.knownId);
+async function storedBefore(tx, { roomId, membership }) {
+  const message = await findMessage(tx, membership.knownId);
   return message.roomId === roomId ? message : clientIdReused();
 }
 
 /** Counts a new message into its room's tally and gives its seq. */
-function takeSeq(tallies, { roomId, memberId, seat }) {
+function takeSeq(tallies, { roomId, memberId, membership }) {
   if (!tallies.has(roomId)) {
-    const sides = [memberId, seat.partnerId].map((id) => ({ memberId: id, received: 0 }));
-    tallies.set(roomId, { roomId, lastSeq: seat.lastSeq, sides });
+    const sides = [memberId, membership.partnerId].map((id) => ({ memberId: id, received: 0 }));
+    tallies.set(roomId, { roomId, lastSeq: membership.lastSeq, sides });
   }
   const tally = tallies.get(roomId);
-  tally.sides.find((side) => side.memberId === seat.partnerId).received += 1;
+  tally.sides.find((side) => side.memberId === membership.partnerId).received += 1;
   tally.lastSeq += 1;
   return tally.lastSeq;
 }
@@ -91,14 +92,14 @@ function announce(tx, { message, photo, draft }) {
     type: FRAME.messageNew,
     message: presentMessage(message, photo ? presentPhoto(tx, viewerId, photo) : null),
   });
-  const toPartner = frameFor(draft.seat.partnerId);
-  tx.notify(draft.seat.partnerId, toPartner);
+  const toPartner = frameFor(draft.membership.partnerId);
+  tx.notify(draft.membership.partnerId, toPartner);
   tx.notify(draft.memberId, photo ? frameFor(draft.memberId) : toPartner, draft.socketId);
 }
 
 /**
  * The one way a message is stored. Each draft is `{ roomId, memberId, clientId, kind, text or
- * photoId, socketId, seat }`, with its seat from `takeSeats`; no two share a sender and clientId.
+ * photoId, socketId, membership }`, with its membership from `lockMemberships`; no two share a sender and clientId.
  * Gives for each the stored message or a Refusal. A known clientId gives the earlier message.
  */
 export async function appendMessages(tx, drafts) {
@@ -107,10 +108,10 @@ export async function appendMessages(tx, drafts) {
   const accepted = [];
 
   async function consider(draft) {
-    const { roomId, memberId, clientId, kind, text = null, photoId, seat } = draft;
-    if (!seat) return notFound();
-    if (seat.knownId) return storedBefore(tx, draft);
-    const refusal = refusalFor(tx, seat);
+    const { roomId, memberId, clientId, kind, text = null, photoId, membership } = draft;
+    if (!membership) return notFound();
+    if (membership.knownId) return storedBefore(tx, draft);
+    const refusal = refusalFor(tx, membership);
     if (refusal) return refusal;
 
     const id = newId();
@@ -135,10 +136,10 @@ export async function appendMessages(tx, drafts) {
   const messages = accepted.map(({ message }) => message);
   await store(tx, messages, [...tallies.values()], now);
   accepted.forEach((entry) => announce(tx, entry));
-  const deliveries = accepted.map(({ message, draft: { seat } }) => ({
+  const deliveries = accepted.map(({ message, draft: { membership } }) => ({
     message,
-    recipientId: seat.partnerId,
-    wantsPush: Boolean(seat.partnerPushOn),
+    recipientId: membership.partnerId,
+    wantsPush: Boolean(membership.partnerPushOn),
   }));
   await tx.runHook('onMessagesStored', deliveries);
   return outcomes;

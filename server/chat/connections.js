@@ -21,7 +21,7 @@ export function sendFrame(connection, frame) {
 /** This process's open sockets by member, each `{ id, memberId, sessionId, expiresAt, socket, stream }`. */
 export function createConnections(ctx) {
   const byMember = new Map();
-  // A session can end while its socket is still being admitted.
+  // A session can end while its socket is still being authenticated.
   const justEnded = new LRUCache({ max: REMEMBERED_ENDINGS, ttl: MINUTE });
 
   function remove(connection) {

@@ -6,14 +6,14 @@ import { isSuspended, suspended } from '../members/suspension.js';
 import { visibilityMoment, visibilityRule } from '../members/visibility.js';
 import { Refusal, invalid, notFound, unauthorized } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
-import { batchInsert, batchQuery, byKey } from '../platform/queries.js';
-import { createSharedCommits } from '../platform/sharedCommits.js';
+import { batchInsert, batchQuery, byKey } from '../platform/database/queries.js';
+import { createGroupCommit } from '../platform/database/groupCommit.js';
 import { changeBalances } from '../points/ledger.js';
 import { appendMessages, clientIdReused } from './append.js';
 import { presentMessages } from './messages.js';
 import { sortedPair } from './pairs.js';
 import { presentRooms } from './roomViews.js';
-import { takeSeats } from './seats.js';
+import { lockMemberships } from './memberships.js';
 
 const selectFacts = batchQuery(
   {
@@ -134,7 +134,7 @@ async function deliver(tx, attempts) {
     kind: 'text',
     text,
   }));
-  const stored = await appendMessages(tx, await takeSeats(tx, drafts));
+  const stored = await appendMessages(tx, await lockMemberships(tx, drafts));
   return { stored, rooms: await presentRooms(tx, drafts) };
 }
 
@@ -184,7 +184,7 @@ async function apply(tx, requests) {
 }
 
 function createFirstMessages(ctx) {
-  return createSharedCommits(ctx, {
+  return createGroupCommit(ctx, {
     apply,
     laneKeyOf: (request) => request.senderId,
     // One request a commit for each sender's balance and for each pair's room.

@@ -7,7 +7,7 @@ export function sortedPair(oneId, otherId) {
 }
 
 /** Names one member's place in one room. */
-export function seatKeyOf({ roomId, memberId }) {
+export function membershipKeyOf({ roomId, memberId }) {
   return roomId + memberId;
 }
 

@@ -1,11 +1,11 @@
 import { deleteInBatches, inBatches } from '../platform/jobs.js';
-import { anyOf } from '../platform/queries.js';
+import { anyOf } from '../platform/database/queries.js';
 import { reviseRoom } from './pairs.js';
 
 const ROOMS_PER_COMMIT = 20;
 const MESSAGES_PER_COMMIT = 500;
 
-function removeSeats(tx, memberId, roomIds) {
+function removeMemberships(tx, memberId, roomIds) {
   return tx.db
     .deleteFrom('roomMembers')
     .where('memberId', '=', memberId)
@@ -17,7 +17,7 @@ function removeSeats(tx, memberId, roomIds) {
 function closeRooms(ctx, memberId, roomIds) {
   return ctx.transaction(async (tx) => {
     for (const roomId of roomIds.toSorted()) await reviseRoom(tx, roomId, { closed: 1 });
-    await removeSeats(tx, memberId, roomIds);
+    await removeMemberships(tx, memberId, roomIds);
   });
 }
 
@@ -28,24 +28,26 @@ async function removeRoom(ctx, { roomId, memberId, partnerId }) {
   await deleteInBatches(ctx, 'messages', 'id', inRoom, MESSAGES_PER_COMMIT);
   await ctx.transaction(async (tx) => {
     await tx.db.deleteFrom('rooms').where('id', '=', roomId).execute();
-    for (const id of [memberId, partnerId]) await removeSeats(tx, id, [roomId]);
+    for (const id of [memberId, partnerId]) await removeMemberships(tx, id, [roomId]);
   });
 }
 
 export function purgeRooms(ctx, memberId) {
   async function purgeSome(limit) {
-    const seats = await ctx.db
+    const memberships = await ctx.db
       .selectFrom('roomMembers')
       .innerJoin('members as partner', 'partner.id', 'roomMembers.partnerId')
       .select(['roomId', 'memberId', 'partnerId', 'partner.deletedAt'])
       .where('memberId', '=', memberId)
       .limit(limit)
       .execute();
-    const shared = seats.filter((seat) => seat.deletedAt === null).map((seat) => seat.roomId);
-    const deserted = seats.filter((seat) => seat.deletedAt !== null);
+    const shared = memberships
+      .filter((membership) => membership.deletedAt === null)
+      .map((membership) => membership.roomId);
+    const deserted = memberships.filter((membership) => membership.deletedAt !== null);
     if (shared.length > 0) await closeRooms(ctx, memberId, shared);
-    for (const seat of deserted) await removeRoom(ctx, seat);
-    return seats.length;
+    for (const membership of deserted) await removeRoom(ctx, membership);
+    return memberships.length;
   }
   return inBatches(ctx, purgeSome, ROOMS_PER_COMMIT);
 }

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { FRAME } from '../../contract/events.js';
 import { notFound } from '../platform/errors.js';
-import { batchQuery } from '../platform/queries.js';
-import { isBlocked, seatKeyOf } from './pairs.js';
+import { batchQuery } from '../platform/database/queries.js';
+import { isBlocked, membershipKeyOf } from './pairs.js';
 
 /** How many of the partner's messages come after `seq`. Each argument is a value or an expression. */
 export function unreadAfter(roomId, memberId, seq) {
@@ -32,33 +32,35 @@ const advanceReads = batchQuery(
 function furthestReads(reads) {
   const furthest = new Map();
   for (const read of reads) {
-    if (!read.seat?.readSeq || isBlocked(read.seat)) continue;
-    const seqSoFar = furthest.get(seatKeyOf(read))?.seat.readSeq ?? 0;
-    if (read.seat.readSeq > seqSoFar) furthest.set(seatKeyOf(read), read);
+    if (!read.membership?.readSeq || isBlocked(read.membership)) continue;
+    const seqSoFar = furthest.get(membershipKeyOf(read))?.membership.readSeq ?? 0;
+    if (read.membership.readSeq > seqSoFar) furthest.set(membershipKeyOf(read), read);
   }
   return furthest;
 }
 
-/** Each read is `{ roomId, memberId, messageId, socketId, seat }`. Gives null or a Refusal for each. */
+/** Each read is `{ roomId, memberId, messageId, socketId, membership }`. Gives null or a Refusal for each. */
 export async function recordReads(tx, reads) {
   const furthest = furthestReads(reads);
-  const rows = [...furthest.values()].map(({ roomId, memberId, seat }) => ({
+  const rows = [...furthest.values()].map(({ roomId, memberId, membership }) => ({
     roomId,
     memberId,
-    seq: seat.readSeq,
-    shared: seat.sharesReceipts,
+    seq: membership.readSeq,
+    shared: membership.sharesReceipts,
   }));
 
   for (const advanced of await advanceReads(tx, rows)) {
-    const { roomId, memberId, messageId, socketId, seat } = furthest.get(seatKeyOf(advanced));
+    const { roomId, memberId, messageId, socketId, membership } = furthest.get(
+      membershipKeyOf(advanced),
+    );
     tx.notify(memberId, { type: FRAME.roomChanged, roomId }, socketId);
-    if (!seat.sharesReceipts) continue;
-    tx.notify(seat.partnerId, {
+    if (!membership.sharesReceipts) continue;
+    tx.notify(membership.partnerId, {
       type: FRAME.receiptUpdate,
       roomId,
       lastReadMessageId: messageId,
-      lastReadSeq: seat.readSeq,
+      lastReadSeq: membership.readSeq,
     });
   }
-  return reads.map(({ seat }) => (seat?.readSeq ? null : notFound()));
+  return reads.map(({ membership }) => (membership?.readSeq ? null : notFound()));
 }

@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import { presentPerson } from '../members/members.js';
 import { loadPhotos } from '../photos/photos.js';
 import { isoTime } from '../platform/clock.js';
-import { batchQuery } from '../platform/queries.js';
-import { blockedStateFor, isBlocked, seatKeyOf } from './pairs.js';
+import { batchQuery } from '../platform/database/queries.js';
+import { blockedStateFor, isBlocked, membershipKeyOf } from './pairs.js';
 
 const PREVIEW_CODE_POINTS = 200;
 
@@ -75,6 +75,6 @@ export async function presentRooms(ctx, wanted) {
     ctx,
     views.map((view) => view.partnerId),
   );
-  const rooms = new Map(views.map((view) => [seatKeyOf(view), presentRoom(view, photos)]));
-  return rows.map((row) => rooms.get(seatKeyOf(row)));
+  const rooms = new Map(views.map((view) => [membershipKeyOf(view), presentRoom(view, photos)]));
+  return rows.map((row) => rooms.get(membershipKeyOf(row)));
 }

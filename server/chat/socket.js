@@ -5,7 +5,7 @@ import { MAX_FRAME_BYTES } from '../../contract/limits.js';
 import { bearerToken, findSession } from '../members/sessions.js';
 import { toRefusal } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
-import { SECOND, SOCKET_HEARTBEAT_MS, STOP_PATIENCE_MS } from '../platform/limits.js';
+import { SECOND, SOCKET_HEARTBEAT_MS, STOP_TIMEOUT_MS } from '../platform/limits.js';
 import { createConnections, dropIfBehind, sendFrame } from './connections.js';
 import { answerFrame } from './frames.js';
 
@@ -107,7 +107,7 @@ export function attachSocket(ctx, http) {
     clearInterval(heartbeat);
     server.close();
     isStopping = true;
-    const deadline = Date.now() + STOP_PATIENCE_MS;
+    const deadline = Date.now() + STOP_TIMEOUT_MS;
     while (framesInHand > 0 && Date.now() < deadline) await sleep(DRAIN_POLL_MS);
     connections.restartAll();
   });

@@ -1,20 +1,20 @@
-import { createSharedCommits } from '../platform/sharedCommits.js';
+import { createGroupCommit } from '../platform/database/groupCommit.js';
 import { appendMessages } from './append.js';
 import { recordReads } from './receipts.js';
-import { takeSeats } from './seats.js';
+import { lockMemberships } from './memberships.js';
 
 const isSend = (request) => request.clientId !== undefined;
 const isRead = (request) => !isSend(request);
 
 async function apply(tx, requests) {
-  const seated = await takeSeats(tx, requests);
-  const sent = (await appendMessages(tx, seated.filter(isSend))).values();
-  const read = (await recordReads(tx, seated.filter(isRead))).values();
+  const locked = await lockMemberships(tx, requests);
+  const sent = (await appendMessages(tx, locked.filter(isSend))).values();
+  const read = (await recordReads(tx, locked.filter(isRead))).values();
   return requests.map((request) => (isSend(request) ? sent : read).next().value);
 }
 
 function createChatWrites(ctx) {
-  return createSharedCommits(ctx, {
+  return createGroupCommit(ctx, {
     apply,
     // Two lanes that shared a room would wait for each other's lock on it.
     laneKeyOf: (request) => request.roomId,
@@ -22,7 +22,7 @@ function createChatWrites(ctx) {
   });
 }
 
-/** Stores a draft (see `appendMessages`) or a read (see `recordReads`) in the next shared commit. */
+/** Stores a draft (see `appendMessages`) or a read (see `recordReads`) in the next group commit. */
 export function writeToRoom(ctx, request) {
   return ctx.instance(createChatWrites)(request);
 }

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { createAccount, eraseIdentity, setBirthDate } from '../members/accounts.js';
-import { SQLITE_FILE } from '../platform/dialects.js';
+import { SQLITE_FILE } from '../platform/database/dialects.js';
 import { saveProfile } from '../profiles/editing.js';
 import { onPostgres } from '../testing/index.js';
 import { serverForTest } from '../testing/suite.js';

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { ageGroupOf, ageOn, latestAdultBirthDate } from '../../contract/age.js';
 import { inBatches } from '../platform/jobs.js';
-import { anyOf, prepared } from '../platform/queries.js';
+import { anyOf, prepared } from '../platform/database/queries.js';
 import { lockMembers, today } from './members.js';
 
 const selectNewAdults = prepared(({ db, param }) =>

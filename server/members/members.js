@@ -1,6 +1,6 @@
 import { ageBandOf, ageOn, dateInSeoul } from '../../contract/age.js';
 import { unauthorized } from '../platform/errors.js';
-import { prepared } from '../platform/queries.js';
+import { prepared } from '../platform/database/queries.js';
 
 const selectForUpdate = prepared(({ db, dialect, param }) =>
   dialect.lock(
@@ -18,7 +18,7 @@ export function lockMembers(tx, ids) {
   return selectForUpdate(tx, { ids: [...new Set(ids)] });
 }
 
-/** Locks the caller, whose account may have been deleted since the request was admitted. */
+/** Locks the caller, whose account may have been deleted since the request was authenticated. */
 export async function lockCaller(tx, memberId) {
   const [member] = await lockMembers(tx, [memberId]);
   if (member.deletedAt !== null) throw unauthorized();

@@ -1,7 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { Refusal, unauthorized } from '../platform/errors.js';
 import { SESSION_LIFETIME_MS } from '../platform/limits.js';
-import { prepared } from '../platform/queries.js';
+import { prepared } from '../platform/database/queries.js';
 import { lockCaller, lockMembers, stageOf } from './members.js';
 import { refuseIfSuspended } from './suspension.js';
 
@@ -41,7 +41,7 @@ export async function findSession(ctx, token) {
   return { id, expiresAt, member };
 }
 
-/** Locks the session's member, and refuses a session that has ended since it was admitted. */
+/** Locks the session's member, and refuses a session that has ended since it was authenticated. */
 export async function lockSession(tx, { id, member }) {
   await lockCaller(tx, member.id);
   const [stillThere] = await selectSession(tx, { id });
@@ -68,7 +68,7 @@ export const setupIncomplete = () =>
   new Refusal('setup_incomplete', 'Finish setting up the profile first.');
 
 /** The guard in front of every route that is not public. */
-export async function admit(ctx, access, request) {
+export async function authenticate(ctx, access, request) {
   const session = await findSession(ctx, bearerToken(request.headers));
   if (!session) throw unauthorized();
   if (access === 'ready' && stageOf(session.member) !== 'ready') throw setupIncomplete();

@@ -6,7 +6,7 @@ const isBlocked = sql`(rooms."blockedByA" = 1 or rooms."blockedByB" = 1)`;
 const isDeserted = sql`not exists (select 1 from members
   where members.id in (rooms."memberA", rooms."memberB") and "deletedAt" is null)`;
 
-const seats = sql`"roomMembers" as seat join rooms on rooms.id = seat."roomId"`;
+const memberships = sql`"roomMembers" as membership join rooms on rooms.id = membership."roomId"`;
 const firstMessageCharges = sql`ledger where reason = 'first_message'`;
 
 /** Each query selects the `id` of whatever has the fault that names it. */
@@ -38,13 +38,13 @@ export const AUDITS = {
       from messages where "roomId" = rooms.id)`,
 
   'Rooms with a wrong unread count': sql`
-    select distinct rooms.id from ${seats} where not ${isDeserted} and seat."unreadCount" != (
+    select distinct rooms.id from ${memberships} where not ${isDeserted} and membership."unreadCount" != (
       select count(*) from messages where "roomId" = rooms.id and not ${isBlocked}
-        and seq > seat."lastReadSeq" and "senderId" != seat."memberId")`,
+        and seq > membership."lastReadSeq" and "senderId" != membership."memberId")`,
 
   'Rooms whose preview is not of their last message': sql`
-    select distinct rooms.id from ${seats}
-    where not ${isBlocked} and seat."lastSeq" != rooms."lastSeq"`,
+    select distinct rooms.id from ${memberships}
+    where not ${isBlocked} and membership."lastSeq" != rooms."lastSeq"`,
 
   'Rooms that are gone but still have messages': sql`
     select "roomId" as id from messages except select id from rooms`,

@@ -2,7 +2,7 @@ import { createWriteStream } from 'node:fs';
 import fs from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { PHOTO_SIZES, photoPath } from '../photos/files.js';
-import { connectUsedDatabase } from '../platform/database.js';
+import { connectUsedDatabase } from '../platform/database/open.js';
 import { OperatorError } from '../platform/errors.js';
 import {
   copyDurably,

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { PHOTO_SIZES, photoPath, photosDir } from '../photos/files.js';
-import { anyOf } from '../platform/queries.js';
+import { anyOf } from '../platform/database/queries.js';
 import { AUDITS } from './audits.js';
 import { filesByFolder } from './backupFolder.js';
 import { findDamage, inSnapshot, streamRows } from './tables.js';

@@ -2,10 +2,10 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
 import { photosDir } from '../photos/files.js';
-import { connectDatabase, describeDatabase } from '../platform/database.js';
+import { connectDatabase, describeDatabase } from '../platform/database/open.js';
 import { OperatorError } from '../platform/errors.js';
 import { createEvents } from '../platform/events.js';
-import { migrate, refuseNewerRelease } from '../platform/migrator.js';
+import { migrate, refuseNewerRelease } from '../platform/database/migrator.js';
 import {
   copyDurably,
   emptyFolder,

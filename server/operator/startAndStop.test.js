@@ -4,8 +4,8 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import { CLOSE_CODE } from '../../contract/events.js';
-import { SQLITE_FILE } from '../platform/dialects.js';
-import { MIGRATIONS, appliedMigrations } from '../platform/migrator.js';
+import { SQLITE_FILE } from '../platform/database/dialects.js';
+import { MIGRATIONS, appliedMigrations } from '../platform/database/migrator.js';
 import { join, onPostgres, startServerProcess } from '../testing/index.js';
 import {
   afterTest,

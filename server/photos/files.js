@@ -2,7 +2,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { inBatches } from '../platform/jobs.js';
 import { MINUTE } from '../platform/limits.js';
-import { anyOf, batchInsert } from '../platform/queries.js';
+import { anyOf, batchInsert } from '../platform/database/queries.js';
 
 // Every photo file has a row in `photos` or in `fileRemovals`, so a crash strands none.
 

@@ -3,7 +3,7 @@ import { setupIncomplete } from '../members/sessions.js';
 import { refuseIfSuspended } from '../members/suspension.js';
 import { invalid } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
-import { anyOf, prepared } from '../platform/queries.js';
+import { anyOf, prepared } from '../platform/database/queries.js';
 import { removeFilesAfterCommit, storeFiles } from './files.js';
 import { prepareImage } from './images.js';
 import { presentPhoto } from './links.js';

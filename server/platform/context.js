@@ -1,5 +1,5 @@
 import { createHmac, createSecretKey } from 'node:crypto';
-import { openDatabase } from './database.js';
+import { openDatabase } from './database/open.js';
 import { createEvents } from './events.js';
 import { createJobs } from './jobs.js';
 import { createRateLimiter } from './rateLimiter.js';

@@ -2,7 +2,7 @@ import { IncomingMessage } from 'node:http';
 import Fastify from 'fastify';
 import helmet from 'helmet';
 import { OperatorError, Refusal, notFound, toRefusal } from './errors.js';
-import { MAX_JSON_BYTES, REQUEST_TIMEOUT_MS, STOP_PATIENCE_MS } from './limits.js';
+import { MAX_JSON_BYTES, REQUEST_TIMEOUT_MS, STOP_TIMEOUT_MS } from './limits.js';
 
 // Room for every phone to reconnect at once. The system may allow fewer (somaxconn).
 const CONNECTION_BACKLOG = 8192;
@@ -120,7 +120,7 @@ export async function startHttpServer(http, { host, port }) {
 export async function stopHttpServer(http) {
   // A kept-alive connection that is busy now would stay open after its answer.
   const sweep = setInterval(() => http.server.closeIdleConnections(), IDLE_SWEEP_MS);
-  const deadline = setTimeout(() => http.server.closeAllConnections(), STOP_PATIENCE_MS);
+  const deadline = setTimeout(() => http.server.closeAllConnections(), STOP_TIMEOUT_MS);
   await http.close();
   clearInterval(sweep);
   clearTimeout(deadline);

@@ -32,7 +32,7 @@ export const ATTEMPT_LIMITS = {
 export const MAX_JSON_BYTES = 128 * 1024;
 export const REQUEST_TIMEOUT_MS = 2 * MINUTE;
 export const SESSION_LIFETIME_MS = 30 * DAY;
-export const STOP_PATIENCE_MS = 8 * SECOND;
+export const STOP_TIMEOUT_MS = 8 * SECOND;
 export const MAX_GRANTED_POINTS = 1_000_000;
 
 export const PASSWORD_HASHING = { atOnce: 2, waiting: 200 };
@@ -48,5 +48,5 @@ export const REPORTERS_TO_HIDE = 3;
 export const COPIED_MESSAGES = 200;
 export const REPORT_RETENTION_MS = 90 * DAY;
 
-export const SHARED_COMMIT = { size: 500, waiting: 20_000 };
+export const GROUP_COMMIT = { size: 500, waiting: 20_000 };
 export const JOB_BATCH_SIZE = 100;

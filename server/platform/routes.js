@@ -18,15 +18,15 @@ function parseParams(schema, params) {
  *   setUp(scope)         gives the route body parsers or hooks of its own
  *   handle(ctx, { me, session, params, query, body, request, reply })
  *
- * `admit(ctx, access, request)` gives the caller's session or throws. It runs before the body is read.
+ * `authenticate(ctx, access, request)` gives the caller's session or throws. It runs before the body is read.
  */
-export function mountRoute(ctx, http, route, admit) {
+export function mountRoute(ctx, http, route, authenticate) {
   const { method, url, access = 'ready', status = 200 } = route;
 
   async function onRequest(request, reply) {
     reply.header('cache-control', 'no-store');
     if (access === 'public') return;
-    request.session = await admit(ctx, access, request);
+    request.session = await authenticate(ctx, access, request);
     ctx.rateLimiter.spend('request', request.session.member.id);
     if (route.rate) ctx.rateLimiter.spend(route.rate, request.session.member.id);
   }

@@ -4,7 +4,7 @@ import { lockCaller } from '../members/members.js';
 import { isoTime } from '../platform/clock.js';
 import { newId } from '../platform/ids.js';
 import { readPage } from '../platform/paging.js';
-import { batchQuery, batchWrite } from '../platform/queries.js';
+import { batchQuery, batchWrite } from '../platform/database/queries.js';
 
 const ENTRY = {
   id: 'text',

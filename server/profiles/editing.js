@@ -5,7 +5,7 @@ import { setupIncomplete } from '../members/sessions.js';
 import { refuseIfSuspended } from '../members/suspension.js';
 import { loadPhotos, setPhotos } from '../photos/photos.js';
 
-/** Whether the words or the set of photos differ. Reordering would not mend a hidden profile. */
+/** Whether the words or the set of photos differ. Reordering is no change. */
 async function changesContent(tx, member, { nickname, statusMessage, photoIds }) {
   if (nickname !== member.nickname || statusMessage !== member.statusMessage) return true;
   const current = (await loadPhotos(tx, [member.id])).rowsOf(member.id);
@@ -19,7 +19,7 @@ export function saveProfile(ctx, memberId, profile) {
     refuseIfSuspended(tx, member);
 
     if (member.hiddenBy === 'moderator' && (await changesContent(tx, member, profile))) {
-      await tx.runHook('onProfileMended', memberId);
+      await tx.runHook('onProfileEdited', memberId);
     }
     const { photoIds, nickname, gender, regionCode, statusMessage } = profile;
     await setPhotos(tx, { photoIds, ownerId: memberId, context: 'profile', targetId: memberId });

@@ -2,7 +2,7 @@ import fs from 'node:fs/promises';
 import { PHOTO_SIZES, photoPath, removeFilesAfterCommit, storeFiles } from '../photos/files.js';
 import { loadPhotos, removePhotos } from '../photos/photos.js';
 import { newId } from '../platform/ids.js';
-import { anyOf, batchInsert } from '../platform/queries.js';
+import { anyOf, batchInsert } from '../platform/database/queries.js';
 
 // A photo is copied once, however many reports hold it. The copy is a photo with no owner that is
 // attached to its original's id. It is made and removed while the original's owner is locked.

@@ -4,7 +4,7 @@ import { FOREVER, refuseIfSuspended } from '../members/suspension.js';
 import { Refusal, notFound } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { DAY } from '../platform/limits.js';
-import { hasOtherReport, settleSuspension, settleTarget } from './standing.js';
+import { hasOtherReport, updateSuspension, updateTargetState } from './moderationState.js';
 
 function findRow(tx, table, key, value) {
   return tx.db.selectFrom(table).selectAll().where(key, '=', value).executeTakeFirst();
@@ -25,8 +25,8 @@ async function lockCase(tx, moderatorId, table, id) {
 }
 
 async function settle(tx, decision) {
-  if (decision.action === 'suspend') await settleSuspension(tx, decision.subjectId);
-  await settleTarget(tx, decision);
+  if (decision.action === 'suspend') await updateSuspension(tx, decision.subjectId);
+  await updateTargetState(tx, decision);
 }
 
 function effectsOf({ action, days }, targetType, now) {

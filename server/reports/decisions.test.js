@@ -95,7 +95,7 @@ test('a profile that a moderator hid returns by changing it, and stays back', as
   const save = (fields) => succeed(subject.put('/me/profile', { ...subject.profile, ...fields }));
 
   assert.equal((await save({})).hidden, true);
-  assert.equal((await save({ statusMessage: 'Mended' })).hidden, false);
+  assert.equal((await save({ statusMessage: 'Edited' })).hidden, false);
   await report(reporter, 'profile', subject.id);
   assert.ok(await sees(reporter, `/profiles/${subject.id}`));
 });
@@ -132,7 +132,7 @@ test('a suspension hides the post, stops an open socket at once, and ends by its
 test("a suspension replaces a profile's automatic hiding, and undo brings that back", async () => {
   const [subject, ...reporters] = await server.members(4);
   const reportId = await reportByAll(reporters, 'profile', subject.id);
-  const standing = async () => {
+  const moderationState = async () => {
     const { state, suspendedUntil, hidden } = await subject.read('/me');
     return [state, suspendedUntil, hidden];
   };
@@ -141,11 +141,11 @@ test("a suspension replaces a profile's automatic hiding, and undo brings that b
   await assertRefused(moderator.resolve(reportId, 'suspend', 3), 400, 'invalid');
 
   const decisionId = await moderator.decide(reportId, 'suspend', null);
-  assert.deepEqual(await standing(), ['suspended', null, false]);
+  assert.deepEqual(await moderationState(), ['suspended', null, false]);
 
   const other = await addModerator(server);
   await Promise.all([other.undo(decisionId), other.undo(decisionId)]);
-  assert.deepEqual(await standing(), ['active', null, true]);
+  assert.deepEqual(await moderationState(), ['active', null, true]);
   assert.equal((await moderator.entryFor(subject.id)).reportCount, 3);
   const [decision] = await moderator.decisions();
   assert.deepEqual(
@@ -196,22 +196,22 @@ test('decisions can be undone in any order, leaving what the others decided', as
   async function undoesCleanly(steps) {
     const subject = await server.member();
     await reporter.openRoom(subject);
-    const standing = [];
+    const inForce = [];
     for (const step of steps) {
       const reportId = await report(reporter, 'profile', subject.id);
       server.clock.advance(10);
-      standing.push({ ...step, id: await moderator.decide(reportId, ...step.verdict) });
+      inForce.push({ ...step, id: await moderator.decide(reportId, ...step.verdict) });
     }
 
-    standing.sort((a, b) => a.undoTurn - b.undoTurn);
-    while (standing.length > 0) {
-      await moderator.undo(standing.pop().id);
+    inForce.sort((a, b) => a.undoTurn - b.undoTurn);
+    while (inForce.length > 0) {
+      await moderator.undo(inForce.pop().id);
       const me = await subject.read('/me');
-      const longest = Math.max(0, ...standing.map(({ verdict: [, days] }) => days ?? 0));
+      const longest = Math.max(0, ...inForce.map(({ verdict: [, days] }) => days ?? 0));
       assert.equal(me.state === 'suspended' ? daysLeft(me) : 0, longest);
       assert.equal(
         me.hidden,
-        standing.some(({ verdict: [action] }) => action === 'hide'),
+        inForce.some(({ verdict: [action] }) => action === 'hide'),
       );
       assert.equal((await moderator.entryFor(subject.id)).reportCount, 1);
     }

@@ -2,7 +2,7 @@ import { isSuspended } from '../members/suspension.js';
 import { HOUR } from '../platform/limits.js';
 import { removeExpiredReports, startRetention } from './retention.js';
 import { routes } from './routes.js';
-import { endHidingOfProfile } from './standing.js';
+import { endHidingOfProfile } from './moderationState.js';
 
 /** A report may hide the member whom it is about, and its reporter must still be able to block. */
 async function hasReported(ctx, reporterId, subjectId) {
@@ -30,6 +30,6 @@ export const reports = {
     decisions: 'Ids, times and the action stay, so that a suspension or a hiding can be undone.',
   },
   hasMet: hasReported,
-  onProfileMended: endHidingOfProfile,
+  onProfileEdited: endHidingOfProfile,
   purge: startRetention,
 };

@@ -5,7 +5,7 @@ import { notFound } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { COPIED_MESSAGES, REPORT_RETENTION_MS } from '../platform/limits.js';
 import { withCopiesOf } from './copies.js';
-import { isUrgent, openReportsOn, settleTarget } from './standing.js';
+import { isUrgent, openReportsOn, updateTargetState } from './moderationState.js';
 import { findTarget, readChatOfPair } from './targets.js';
 
 const MAX_JOINED_LENGTH = 5 * TEXT_RULES.reportNote.max;
@@ -123,7 +123,7 @@ export async function fileReport(ctx, reporter, request) {
       ? await amendReport(tx, earlier, request, evidence)
       : await insertReport(tx, reporter, request, evidence);
     await keepEvidence(tx, report.id, evidence);
-    await settleTarget(tx, report);
+    await updateTargetState(tx, report);
     return report.id;
   });
 }

@@ -2,7 +2,7 @@ import { presentPerson } from '../members/members.js';
 import { isoTime } from '../platform/clock.js';
 import { notFound } from '../platform/errors.js';
 import { readPage } from '../platform/paging.js';
-import { anyOf, byKey } from '../platform/queries.js';
+import { anyOf, byKey } from '../platform/database/queries.js';
 import { presentReports, readCopiedMessages } from './previews.js';
 
 /** A report gives its reporter away, so no moderator is shown a case about themselves. */

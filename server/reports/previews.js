@@ -2,7 +2,7 @@ import { loadPhotos } from '../photos/photos.js';
 import { isoTime } from '../platform/clock.js';
 import { COPIED_MESSAGES } from '../platform/limits.js';
 import { readRun } from '../platform/paging.js';
-import { anyOf } from '../platform/queries.js';
+import { anyOf } from '../platform/database/queries.js';
 
 /** A report's copied messages after a seq, or without one the newest, as `{ items, hasMore }`. */
 export async function readCopiedMessages(ctx, viewerId, reportId, after) {

@@ -1,9 +1,9 @@
 import { findMember, lockMembers } from '../members/members.js';
 import { inBatches } from '../platform/jobs.js';
 import { REPORT_RETENTION_MS } from '../platform/limits.js';
-import { anyOf } from '../platform/queries.js';
+import { anyOf } from '../platform/database/queries.js';
 import { releaseCopies } from './copies.js';
-import { settleTarget } from './standing.js';
+import { updateTargetState } from './moderationState.js';
 
 /** Gives the reports by and about a deleted member their expiry, unless they have an earlier one. */
 export async function startRetention(ctx, memberId) {
@@ -41,7 +41,7 @@ function removeReport(ctx, report) {
     await lockMembers(tx, [report.reporterId, report.subjectId]);
     await tx.db.deleteFrom('reportMessages').where('reportId', '=', report.id).execute();
     await tx.db.deleteFrom('reports').where('id', '=', report.id).execute();
-    await settleTarget(tx, report);
+    await updateTargetState(tx, report);
     await releaseCopies(tx, report.id);
   });
 }

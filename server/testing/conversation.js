@@ -3,13 +3,13 @@ export async function startConversation(server, fields) {
   const a = await server.member({ points: 50, ...fields });
   const b = await server.member(fields);
   const roomId = await a.openRoom(b);
-  const seat = async (member) => ({
+  const membership = async (member) => ({
     ...member,
     socket: await member.connect(),
     room: () => member.read(`/rooms/${roomId}`),
     history: async (query = '') => (await member.read(`/rooms/${roomId}/messages${query}`)).items,
   });
-  return { roomId, a: await seat(a), b: await seat(b) };
+  return { roomId, a: await membership(a), b: await membership(b) };
 }
 
 export const textsOf = (messages) => messages.map((message) => message.text);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { WebSocket } from 'ws';
 
-const PATIENCE_MS = 20_000;
+const TIMEOUT_MS = 20_000;
 
 /** A socket that keeps every frame it is sent. */
 export async function openSocket(serverUrl, token) {
@@ -21,7 +21,7 @@ export async function openSocket(serverUrl, token) {
   socket.on('error', () => {});
 
   async function take(matches) {
-    const signal = AbortSignal.timeout(PATIENCE_MS);
+    const signal = AbortSignal.timeout(TIMEOUT_MS);
     for (;;) {
       const frame = frames.find((candidate) => !taken.has(candidate) && matches(candidate));
       if (frame) {

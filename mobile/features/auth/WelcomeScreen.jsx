@@ -14,16 +14,16 @@ import { useAbout } from '../about/useAbout';
 import { useSession } from '../session/useSession';
 import { WelcomeArt } from './WelcomeArt';
 
-const FAREWELL_TONES = { expired: 'warning', underAge: 'danger', deleted: 'success' };
+const NOTICE_TONES = { expired: 'warning', underAge: 'danger', deleted: 'success' };
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const { minAge } = useAbout();
-  const { farewell, dismissFarewell } = useSession();
+  const { signOutNotice, dismissSignOutNotice } = useSession();
 
   function open(route) {
     router.navigate(route);
-    dismissFarewell();
+    dismissSignOutNotice();
   }
 
   return (
@@ -31,11 +31,11 @@ export function WelcomeScreen() {
       <View className="items-end pt-2">
         <LanguageSwitch />
       </View>
-      {farewell ? (
+      {signOutNotice ? (
         <Notice
-          tone={FAREWELL_TONES[farewell]}
-          title={t(`account.farewell.${farewell}.title`, { minAge })}
-          message={t(`account.farewell.${farewell}.message`)}
+          tone={NOTICE_TONES[signOutNotice]}
+          title={t(`account.signOutNotice.${signOutNotice}.title`, { minAge })}
+          message={t(`account.signOutNotice.${signOutNotice}.message`)}
         />
       ) : null}
       <WelcomeArt />

@@ -10,7 +10,7 @@ import { SubmitButton } from '../../components/SubmitButton';
 import { TextField } from '../../components/TextField';
 import { haptics } from '../../services/haptics';
 import { PhotoTiles } from '../photos/PhotoTiles';
-import { StandingNotices } from '../session/StandingNotices';
+import { ModerationNotices } from '../session/ModerationNotices';
 import { useFreshMe } from '../session/useFreshMe';
 import { usePostForm } from './usePostForm';
 
@@ -41,7 +41,7 @@ export function WritePostScreen() {
       header={<BackHeader title={t('board.writeTitle')} />}
       footer={footer}
     >
-      <StandingNotices />
+      <ModerationNotices />
       {form.wasOvertaken ? (
         <Notice
           tone="warning"

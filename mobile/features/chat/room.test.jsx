@@ -106,7 +106,7 @@ test('an expired session keeps the outbox for that member alone', async () => {
   await say('Kept');
   server.clock.advance(31 * 24 * 60 * 60 * 1000);
   act(() => network.setConnected(true));
-  await waitFor(() => expect(useSession.getState().farewell).toBe('expired'));
+  await waitFor(() => expect(useSession.getState().signOutNotice).toBe('expired'));
 
   await signIn(await server.member());
   expect([(await keptKeys()).length, countUnsentMessages()]).toEqual([2, 0]);

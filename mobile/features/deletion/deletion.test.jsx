@@ -19,7 +19,7 @@ import { createOutboxStorage } from '../chat/storage/outboxStorage';
 import { useSession } from '../session/useSession';
 import { wipeDeletedAccounts } from './deletedAccounts';
 
-const FAREWELL = 'Your account has been deleted';
+const DELETED_NOTICE = 'Your account has been deleted';
 const WORD_FIELD = 'Type DELETE to confirm';
 let server, member;
 
@@ -85,7 +85,7 @@ test('a suspended member can delete, and is told that the email is held', async 
   await openAppAs(member, '/settings/delete-account');
   await screen.findByText(/until your suspension ends/);
   await confirmDeletion();
-  await screen.findByText(FAREWELL);
+  await screen.findByText(DELETED_NOTICE);
 });
 
 test('after a deletion the phone keeps nothing of the account', async () => {
@@ -98,7 +98,7 @@ test('after a deletion the phone keeps nothing of the account', async () => {
 
   await confirmDeletion();
 
-  await screen.findByText(FAREWELL);
+  await screen.findByText(DELETED_NOTICE);
   await expectNothingKept();
   expect(clearDiskCache).toHaveBeenCalled();
   expect(currentChat().rooms.store.getState().byId).toEqual({});
@@ -116,7 +116,7 @@ test('a deletion whose reply is lost still ends as a deletion', async () => {
 
   await confirmDeletion();
 
-  await screen.findByText(FAREWELL);
+  await screen.findByText(DELETED_NOTICE);
   await expectNothingKept();
 });
 
@@ -128,7 +128,7 @@ test('with no answer at all the screen says so, and trying again works', async (
 
   network.setConnected(true);
   await press('Delete my account');
-  await screen.findByText(FAREWELL);
+  await screen.findByText(DELETED_NOTICE);
 });
 
 test('another phone that is signed in forgets the account at once', async () => {
@@ -137,7 +137,7 @@ test('another phone that is signed in forgets the account at once', async () => 
 
   await deleteElsewhere();
 
-  await screen.findByText(FAREWELL);
+  await screen.findByText(DELETED_NOTICE);
   await expectNothingKept();
 });
 

@@ -12,7 +12,7 @@ import { useSession } from '../session/useSession';
 import { BalanceCard } from './BalanceCard';
 import { useProducts } from './catalog';
 import { HistoryRow } from './HistoryRow';
-import { HoldUpNotice } from './HoldUpNotice';
+import { CreditErrorNotice } from './CreditErrorNotice';
 import { ProductList } from './ProductList';
 
 const useHistory = createPagedStore((cursor) => api.get('/points/history', { cursor }));
@@ -53,7 +53,7 @@ export function ShopScreen() {
         header={
           <View className="gap-3">
             <BalanceCard balance={balance} />
-            <HoldUpNotice />
+            <CreditErrorNotice />
             <SectionTitle>{t('points.products')}</SectionTitle>
             <ProductList />
             <SectionTitle>{t('points.history')}</SectionTitle>

@@ -8,9 +8,9 @@ import { i18n } from '../../services/i18n';
 import { useSession } from '../session/useSession';
 import { currentBilling } from './catalog';
 
-const IDLE = { buyingSku: null, isRecovering: false, holdUp: null };
+const IDLE = { buyingSku: null, isRecovering: false, creditError: null };
 
-/** `holdUp` is the error code that keeps a payment's points from arriving, or null. */
+/** `creditError` is the error code that keeps a payment's points from arriving, or null. */
 export const usePurchases = create(() => IDLE);
 
 const signedInId = () => useSession.getState().me?.id;
@@ -56,8 +56,8 @@ export async function buy(sku) {
   haptics.tap();
   usePurchases.setState({ buyingSku: sku });
   try {
-    const holdUp = await payAndRedeem(sku);
-    if (holdUp && signedInId() === memberId) usePurchases.setState({ holdUp });
+    const creditError = await payAndRedeem(sku);
+    if (creditError && signedInId() === memberId) usePurchases.setState({ creditError });
   } catch (error) {
     if (signedInId() !== memberId) return;
     const text = error instanceof ApiError ? errorText(error) : i18n.t('points.paymentFailed');
@@ -73,11 +73,11 @@ export async function recoverPurchases() {
   usePurchases.setState({ isRecovering: true });
   try {
     const billing = await currentBilling();
-    let holdUp = null;
+    let creditError = null;
     for (const receipt of await billing.listUnfinished()) {
-      holdUp = (await redeem(billing, receipt)) ?? holdUp;
+      creditError = (await redeem(billing, receipt)) ?? creditError;
     }
-    if (signedInId() === memberId) usePurchases.setState({ holdUp });
+    if (signedInId() === memberId) usePurchases.setState({ creditError });
   } catch {
     // The store or the server is out of reach. The receipts stay for the next try.
   } finally {

@@ -4,7 +4,7 @@ import { appEvents } from '../../services/appEvents';
 import { forgetEmail, rememberEmail } from './rememberedEmail';
 
 /**
- * `me` is the signed-in member, or null. `farewell` is what Welcome says about the session that
+ * `me` is the signed-in member, or null. `signOutNotice` is what Welcome says about the session that
  * just ended: null, 'expired', 'deleted' or 'underAge'. The token stays inside the API client.
  */
 export const useSession = create((set, get) => {
@@ -17,16 +17,16 @@ export const useSession = create((set, get) => {
     end('signOut', null);
     setApiSession({ token, onUnauthorized });
     rememberEmail(me.email);
-    set({ me, farewell: null });
+    set({ me, signOutNotice: null });
     appEvents.emit('signedIn', { memberId: me.id });
   }
 
-  function end(reason, farewell) {
+  function end(reason, signOutNotice) {
     const { me } = get();
     if (!me) return;
     setApiSession(null);
     if (reason === 'deleted') forgetEmail();
-    set({ me: null, farewell });
+    set({ me: null, signOutNotice });
     appEvents.emit('signedOut', { memberId: me.id, reason });
   }
 
@@ -49,7 +49,7 @@ export const useSession = create((set, get) => {
 
   return {
     me: null,
-    farewell: null,
+    signOutNotice: null,
 
     signIn: async ({ email, password }) =>
       start(await api.post('/auth/sign-in', { email, password })),
@@ -83,7 +83,7 @@ export const useSession = create((set, get) => {
     /** For a deletion that the app learns of by asking, while signed in or just after. */
     endAsDeleted: () => end('deleted', 'deleted'),
     explainExpiryAsDeletion() {
-      if (get().farewell === 'expired') set({ farewell: 'deleted' });
+      if (get().signOutNotice === 'expired') set({ signOutNotice: 'deleted' });
     },
 
     setMe(me) {
@@ -107,7 +107,7 @@ export const useSession = create((set, get) => {
       else await get().refreshMe();
     },
 
-    dismissFarewell: () => set({ farewell: null }),
+    dismissSignOutNotice: () => set({ signOutNotice: null }),
   };
 });
 

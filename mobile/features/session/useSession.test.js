@@ -40,7 +40,7 @@ test('a refused token ends the session once, as expired', async () => {
   await member.put('/me/password', { current: member.password, next: 'another password' });
   await Promise.allSettled([api.get('/me'), api.get('/profiles')]);
 
-  expect(session()).toMatchObject({ me: null, farewell: 'expired' });
+  expect(session()).toMatchObject({ me: null, signOutNotice: 'expired' });
   expect(signedOut.mock.calls).toEqual([[{ memberId: member.id, reason: 'expired' }]]);
 });
 

@@ -4,7 +4,7 @@ import { TabHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { SettingsGroup, SettingsRow } from '../../components/SettingsRow';
 import { PushRow } from '../push/PushRow';
-import { StandingNotices } from '../session/StandingNotices';
+import { ModerationNotices } from '../session/ModerationNotices';
 import { useFreshMe } from '../session/useFreshMe';
 import { MyProfileCard } from './MyProfileCard';
 import { LanguageRow, LegalRows, ReadReceiptsRow, SignOutRow } from './SettingRows';
@@ -16,7 +16,7 @@ export function MyScreen() {
 
   return (
     <Screen scroll header={<TabHeader title={t('common.tabs.my')} />}>
-      <StandingNotices />
+      <ModerationNotices />
       <MyProfileCard me={me} />
       <SettingsRow
         icon="diamond-outline"

@@ -13,7 +13,7 @@ import { openChannel } from './postgresChannel.js';
 // A server that knows no other sends nothing.
 
 const ROLL_CALL_EVERY_MS = SECOND;
-const WELCOME_PATIENCE_MS = 5 * SECOND;
+const WELCOME_TIMEOUT_MS = 5 * SECOND;
 const WELCOME_POLL_MS = 10;
 
 export function createPostgresRelay({ config: { databaseUrl }, log, deliver, reportGap }) {
@@ -110,7 +110,7 @@ export function createPostgresRelay({ config: { databaseUrl }, log, deliver, rep
       await outbox.drained();
       await enter(false);
       watching = watch();
-      const deadline = Date.now() + WELCOME_PATIENCE_MS;
+      const deadline = Date.now() + WELCOME_TIMEOUT_MS;
       while ([...unanswered].some((pid) => peers.has(pid)) && Date.now() < deadline) {
         await sleep(WELCOME_POLL_MS);
       }

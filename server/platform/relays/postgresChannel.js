@@ -6,7 +6,7 @@ const CHANNEL = 'profile_chat';
 const PRESENCE_LOCK = 1_886_546_287;
 // NOTIFY takes under 8,000 bytes, so a longer notice goes in parts.
 const PART_LENGTH = 7900;
-const PATIENCE_MS = 10 * SECOND;
+const TIMEOUT_MS = 10 * SECOND;
 
 const SELECT_SERVERS = `select pid from pg_locks
   where locktype = 'advisory' and objid = ${PRESENCE_LOCK} and pid != pg_backend_pid()
@@ -40,8 +40,8 @@ export async function openChannel(databaseUrl) {
   const client = new pg.Client({
     connectionString: databaseUrl,
     application_name: 'profile-chat events',
-    connectionTimeoutMillis: PATIENCE_MS,
-    query_timeout: PATIENCE_MS,
+    connectionTimeoutMillis: TIMEOUT_MS,
+    query_timeout: TIMEOUT_MS,
   });
   // A lost connection fails its next query, which is where it is noticed.
   client.on('error', () => {});

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import { isServerRunning, takeServerLock } from '../sqlite/serverLock.js';
+import { isServerRunning, takeServerLock } from '../database/sqlite/serverLock.js';
 import { createOutbox } from './outbox.js';
 
 // SQLite has one server. An operator's command leaves its events in a mailbox, which that empties.

@@ -1,6 +1,6 @@
 import { FRAME } from '../../../../contract/events.js';
 import { backoffMs } from '../../../services/socket/backoff.js';
-import { isPassing, TRIES_PER_MESSAGE } from './policy.js';
+import { isRetryable, TRIES_PER_MESSAGE } from './policy.js';
 
 const NO_ANSWER = { code: 'offline' };
 
@@ -50,7 +50,7 @@ export function startDelivery({ entry, socket, upload, timing, onUploaded, onGiv
     clearTimeout(timer);
     awaitingAck = false;
     failures += 1;
-    if (!isPassing(error) || failures >= TRIES_PER_MESSAGE) return onGivenUp(error);
+    if (!isRetryable(error) || failures >= TRIES_PER_MESSAGE) return onGivenUp(error);
     const askedPauseMs = (error.retryAfter ?? 0) * 1000;
     timer = setTimeout(attempt, Math.max(askedPauseMs, backoffMs(failures, timing)));
   }

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { cleanText } from '../../../../contract/text.js';
-import { isPassing } from './policy.js';
+import { isRetryable } from './policy.js';
 
 /**
  * `unconfirmed` is the request that the server may have carried out without our hearing of it.
@@ -42,7 +42,7 @@ export function createFirstMessages({ api, rooms, roomDrafts, newClientId, onSen
       update(recipientId, {
         sending: false,
         error,
-        unconfirmed: isPassing(error) ? request : null,
+        unconfirmed: isRetryable(error) ? request : null,
       });
     }
   }

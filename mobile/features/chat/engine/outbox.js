@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { startDelivery } from './delivery.js';
-import { isPassing } from './policy.js';
+import { isRetryable } from './policy.js';
 
 /**
  * The messages that the server has not acknowledged, by room id, oldest first. Each room sends
@@ -49,7 +49,7 @@ export function createOutbox({ socket, storage, uploadPhoto, newClientId, timing
     // Only a photo's file that can no longer be read fails without a code.
     const error = { code: cause.code ?? 'not_jpeg', until: cause.until };
     endDelivery(roomId);
-    if (isPassing(error)) update(clientId, { status: 'failed', error });
+    if (isRetryable(error)) update(clientId, { status: 'failed', error });
     else updateAndKeep(clientId, { status: 'refused', error });
     onGivenUp({ roomId, error });
     sendNext(roomId);

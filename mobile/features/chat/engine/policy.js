@@ -1,4 +1,4 @@
-import { PASSING_ERRORS } from '../../../../contract/errors.js';
+import { RETRYABLE_ERRORS } from '../../../../contract/errors.js';
 
 export const TIMING = {
   /** How long a socket may take to open. */
@@ -17,6 +17,6 @@ export const TIMING = {
 export const TRIES_PER_MESSAGE = 3;
 
 /** Whether the same request may succeed later. */
-export function isPassing({ code }) {
-  return code === 'offline' || PASSING_ERRORS.includes(code);
+export function isRetryable({ code }) {
+  return code === 'offline' || RETRYABLE_ERRORS.includes(code);
 }

@@ -1,9 +1,9 @@
 import { backoffMs } from '../../../services/socket/backoff.js';
-import { isPassing } from './policy.js';
+import { isRetryable } from './policy.js';
 
 /**
  * Runs `refresh(key)` on request, never twice at once for a key. Requests made during a run
- * share one more run after it, and a passing failure is tried again until it succeeds.
+ * share one more run after it, and a retryable failure is tried again until it succeeds.
  */
 export function createRefresher({ refresh, onError, timing }) {
   const jobs = new Map();
@@ -22,7 +22,7 @@ export function createRefresher({ refresh, onError, timing }) {
     if (failure) onError?.(key, failure);
 
     if (job.wantedAgain) return run(key, job);
-    if (!failure || !isPassing(failure)) return jobs.delete(key);
+    if (!failure || !isRetryable(failure)) return jobs.delete(key);
     job.failures += 1;
     job.retryTimer = setTimeout(() => run(key, job), backoffMs(job.failures, timing));
   }

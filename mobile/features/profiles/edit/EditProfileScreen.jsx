@@ -3,7 +3,7 @@ import { BackHeader } from '../../../components/Header';
 import { useDiscardGuard } from '../../../components/navigation/useDiscardGuard';
 import { showToast } from '../../../components/overlays/Toast';
 import { Screen } from '../../../components/Screen';
-import { StandingNotices } from '../../session/StandingNotices';
+import { ModerationNotices } from '../../session/ModerationNotices';
 import { AgeGroupNotice } from './AgeGroupNotice';
 import { ProfileFields } from './ProfileFields';
 import { SaveProfileButton } from './SaveProfileButton';
@@ -26,7 +26,7 @@ export function EditProfileScreen() {
       header={<BackHeader title={t('account.profile.edit')} />}
       footer={<SaveProfileButton form={form} label={t('account.profile.save')} />}
     >
-      <StandingNotices />
+      <ModerationNotices />
       <ProfileFields form={form} />
       <AgeGroupNotice />
     </Screen>

@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { serverForFile } from '../../testing/suite.js';
+import { batchInsert } from './queries.js';
+
+const server = serverForFile();
+
+const insertAttempts = batchInsert('attempts', {
+  id: 'text',
+  count: 'integer',
+  expiresAt: 'bigint',
+});
+const insert = (tx, id) => insertAttempts(tx, [{ id, count: 1, expiresAt: 8e15 }]);
+const storedIds = async () => (await server.rows('attempts')).map(({ id }) => id);
+
+const endings = {
+  commits: () => {},
+  'reads on': (tx) => tx.db.selectFrom('attempts').select('id').execute(),
+  'writes on': (tx) => insert(tx, 'later'),
+};
+
+for (const [ending, goOn] of Object.entries(endings)) {
+  test(`a write that fails undoes all and announces nothing when the transaction ${ending}`, async () => {
+    const announced = [];
+    const failing = server.ctx.transaction(async (tx) => {
+      await insert(tx, 'twice');
+      await insert(tx, 'twice');
+      tx.afterCommit(() => announced.push('stored'));
+      await goOn(tx);
+    });
+
+    await assert.rejects(failing, /unique/i);
+    assert.deepEqual([await storedIds(), announced], [[], []]);
+  });
+}
+
+test('a failure in an abandoned transaction does not reach the next one', async () => {
+  const abandoned = server.ctx.transaction(async (tx) => {
+    await insert(tx, 'twice');
+    await insert(tx, 'twice');
+    throw new Error('Abandoned');
+  });
+  await assert.rejects(abandoned);
+
+  await server.ctx.transaction((tx) => insert(tx, 'once'));
+  assert.deepEqual(await storedIds(), ['once']);
+});

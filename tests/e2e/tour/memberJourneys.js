@@ -1,0 +1,201 @@
+import { FIRST_MESSAGE_COST } from '../../../contract/limits.js';
+import { makeScene } from '../../../server/demo/pictures/index.js';
+import { bubbles, chatRow, longPress } from '../support/chatSteps.js';
+import { cardOf, cards } from '../support/grid.js';
+import { addEverydayCast, addLongestCast, addMember, longest } from './cast.js';
+import { expect } from './expect.js';
+
+/** Ends in the post of `author`. */
+async function readBoard({ page, scene, ...go }, author) {
+  await go.tab('board');
+  await expect(page.getByTestId('feed').getByRole('button').first()).toBeVisible();
+  await scene('board');
+  await go.pressRow(author.nickname);
+  await go.see('board.talk');
+  await scene('post');
+}
+
+/** Ends in the profile of `member`. */
+async function readProfile({ scene, ...go }, member) {
+  await go.pressRow(member.nickname);
+  await go.see('profiles.firstMessageCost', { points: FIRST_MESSAGE_COST });
+  await scene('profile');
+}
+
+async function everyday(go) {
+  const { page, server, language, scene } = go;
+  const { me, friend, stranger, greeting } = await addEverydayCast(server, language);
+  await go.signIn(me);
+  await expect(cardOf(page, stranger).first()).toBeVisible();
+  await scene('grid');
+
+  await readProfile(go, stranger);
+  await go.press('profiles.message');
+  await go.type('chat.compose.field', greeting);
+  await scene('compose');
+  await go.press('common.back');
+  await go.press('common.back');
+
+  await readBoard(go, stranger);
+  await go.press('common.back');
+
+  await go.tab('chats');
+  await expect(chatRow(page, friend)).toBeVisible();
+  await scene('chats');
+  await go.pressRow(friend.nickname);
+  await expect(bubbles(page)).toHaveCount(5);
+  await scene('room');
+  await go.setOffline(true);
+  await go.type('chat.composer.field', greeting);
+  await go.press('chat.send');
+  await go.see('chat.status.sending');
+  await scene('room-offline');
+  await go.press('common.back');
+  await go.tab('profiles');
+  await scene('grid-offline');
+}
+
+async function filtering({ page, server, scene, t, ...go }) {
+  await addMember(server, { nickname: 'Siwon', age: 31, turn: 30, gender: 'male' });
+  await go.signIn(await addMember(server, { nickname: 'Bomi', age: 29, turn: 32 }));
+  await go.press('profiles.chosenRegion', { region: t('profiles.allRegions') });
+  await go.see('common.regions.KR-49');
+  await scene('region-sheet');
+  await go.choose('common.regions.KR-11');
+  await go.choose('common.genders.male');
+  await expect(cards(page).first()).toBeVisible();
+  await scene('grid');
+
+  await go.intercept('/profiles', 'emptyList');
+  await go.press('profiles.chosenRegion', { region: t('common.regions.KR-11') });
+  await go.choose('common.regions.KR-48');
+  await go.see('profiles.resetFilters');
+  await scene('no-match');
+}
+
+async function browsing(go) {
+  const { page, server, scene } = go;
+  const { me, stranger, ownPost } = await addLongestCast(server);
+  await go.signIn(me);
+  await expect(cardOf(page, stranger).first()).toBeVisible();
+  await scene('grid');
+  await readProfile(go, stranger);
+  await go.press('common.photoPosition', { position: 1, total: 2 });
+  await go.overlay('photo-viewer');
+  await go.press('blocks.block');
+  await go.overlay('block-dialog');
+  await go.press('reports.report');
+  await go.press('reports.submit');
+  await go.see('reports.reasonMissing');
+  await scene('report-sheet');
+  await go.choose('reports.reasons.spam');
+  await go.press('reports.submit');
+  await go.see('reports.received');
+  await go.overlay('report-received');
+  await go.press('common.back');
+
+  await readBoard(go, stranger);
+  await go.press('board.talk');
+  await go.type('chat.compose.field', `${longest('firstMessage')}!`);
+  await scene('compose-too-long');
+  await go.press('common.back');
+  await go.press('common.back');
+
+  await go.press('board.write');
+  await go.press('board.publish');
+  await go.see('board.nothingToPublish');
+  await scene('write-post');
+  await go.press('photos.add');
+  await go.overlay('photo-menu');
+  await go.press('photos.add');
+  await go.choosePhoto(Buffer.from('No picture'));
+  await go.overlay('photo-refused');
+  await go.intercept('/photos', 'error');
+  await go.press('photos.add');
+  await go.choosePhoto(await makeScene('sea', 'tour'));
+  await go.see('common.retry');
+  await scene('upload-failed');
+  await go.press('photos.remove', { position: 1 });
+  await go.visit(`post/${ownPost.id}`);
+  await go.see('board.delete.action');
+  await scene('own-post');
+  await go.press('board.delete.action');
+  await go.overlay('delete-post-dialog');
+}
+
+async function chatting({ page, server, scene, t, ...go }) {
+  const { me, friend, blocked } = await addLongestCast(server);
+  await go.signIn(me);
+  await go.tab('chats');
+  await expect(chatRow(page, friend)).toBeVisible();
+  await scene('chats');
+  await longPress(page, chatRow(page, friend));
+  await go.overlay('row-menu');
+  await go.press('chat.search.open');
+  await go.type('chat.search.field', 'zzz');
+  await go.see('chat.search.emptyTitle');
+  await scene('no-match');
+  await go.press('chat.search.close');
+
+  for (const [name, title, notice] of [
+    ['blocked', blocked.nickname, 'chat.closed.byMe'],
+    ['deleted', t('chat.deletedUser'), 'chat.closed.deleted'],
+  ]) {
+    await go.pressRow(title);
+    await go.see(notice);
+    await scene(`room-${name}`);
+    await go.press('common.back');
+  }
+
+  await go.pressRow(friend.nickname);
+  await expect(bubbles(page)).toHaveCount(3);
+  await scene('room');
+  await longPress(page, bubbles(page).last());
+  await go.overlay('message-menu');
+  await go.press('chat.menu');
+  await go.overlay('room-menu');
+  for (const [name, action] of [
+    ['leave', 'chat.actions.leave'],
+    ['block', 'blocks.block'],
+  ]) {
+    await go.press('chat.menu');
+    await go.press(action);
+    await go.overlay(`${name}-dialog`);
+  }
+}
+
+async function paying({ page, server, scene, ...go }) {
+  const me = await server.member({ points: 30 });
+  const stranger = await addMember(server, { nickname: 'Sora', age: 30, turn: 33 });
+  await go.signIn(me);
+  await go.visit(`compose/${stranger.id}`);
+  await go.see('common.errors.not_enough_points');
+  await scene('not-enough-points');
+  await go.press('chat.compose.shop');
+  await go.see('points.demoStore');
+  await scene('shop');
+  await page.getByRole('button', { name: /₩/ }).first().click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await scene('payment-dialog');
+
+  const letThrough = await go.intercept('/points/verify', 'error');
+  await go.press('points.buy');
+  await go.see('points.creditError.delayed.title');
+  await scene('delayed');
+  await letThrough();
+  await go.toast('bought', () => go.press('points.checkAgain'));
+  await go.sceneAt('history', 'points.gained.admin');
+
+  await go.press('common.back');
+  await go.type('chat.compose.field', 'Hello');
+  await go.setOffline(true);
+  await go.see('chat.compose.offline');
+  await scene('compose-offline');
+  await go.setOffline(false);
+  await go.intercept('/rooms/first', 'offline');
+  await go.press('chat.compose.send', { cost: FIRST_MESSAGE_COST });
+  await go.see('chat.compose.unconfirmedTitle');
+  await scene('unconfirmed');
+}
+
+export const memberJourneys = { everyday, filtering, browsing, chatting, paying };
