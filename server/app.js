@@ -19,15 +19,7 @@ import { push } from './push/feature.js';
 import { createLocalPushGateway } from './push/localGateway.js';
 import { reports } from './reports/feature.js';
 
-/**
- * A feature imports only from those before it. What it needs from a later one reaches it through
- * what that one declares:
- *
- *   routes, jobs, attach(ctx, http)   what it serves and runs
- *   photoAccess                       who may see the photos of a context
- *   fates, erase, purge               what account deletion does to its tables
- *   onSignUp, hasMet, describeMe …    hooks, called in this order by `ctx.runHook`
- */
+/** A feature imports only from those before it. platform/features.js lists what one declares. */
 const FEATURES = [
   members,
   photos,

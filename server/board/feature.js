@@ -6,7 +6,7 @@ import { routes } from './routes.js';
 export const board = {
   routes,
   photoAccess: { post: (ctx, viewer, photo) => findVisiblePost(ctx, viewer, photo.attachedTo) },
-  fates: { posts: 'Purged.' },
+  deletionPolicy: { posts: { authorId: 'removed' } },
   onCameOfAge: (tx, memberIds) =>
     tx.db
       .updateTable('posts')

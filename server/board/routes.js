@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { MAX_POST_PHOTOS, TEXT_RULES } from '../../contract/limits.js';
 import { pageQuery } from '../platform/paging.js';
 import { clientId, distinctIds, idParams, text } from '../platform/schemas.js';
+import { pageOf } from '../platform/shapes.js';
 import { deletePost, listPosts, publishPost, readPost } from './posts.js';
+import { postShape } from './shapes.js';
 
 const newPost = z
   .object({
@@ -22,6 +24,7 @@ export const routes = [
     url: '/posts',
     summary: 'The board, newest first',
     query: pageQuery,
+    reply: pageOf(postShape),
     handle: (ctx, { me, query }) => listPosts(ctx, me, query.cursor),
   },
   {
@@ -29,6 +32,7 @@ export const routes = [
     url: '/posts/:id',
     summary: 'One post',
     params: idParams,
+    reply: postShape,
     handle: (ctx, { me, params }) => readPost(ctx, me, params.id),
   },
   {
@@ -38,6 +42,7 @@ export const routes = [
     status: 201,
     rate: 'post',
     body: newPost,
+    reply: postShape,
     handle: async (ctx, { me, body }) => readPost(ctx, me, await publishPost(ctx, me.id, body)),
   },
   {

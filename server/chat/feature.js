@@ -14,10 +14,11 @@ export const chat = {
   routes,
   attach: attachSocket,
   photoAccess: { chat: maySeeChatPhoto, profile: maySeePartnerPhoto },
-  fates: {
-    rooms: 'Closed, and kept for the partner. Purged when both members are gone.',
-    roomMembers: "The member's own are purged.",
-    messages: 'Their text stays with the partner. Purged with the room.',
+  deletionPolicy: {
+    // The partner keeps a closed room with its text, until both members are gone.
+    rooms: { memberA: 'kept', memberB: 'kept' },
+    messages: { senderId: 'kept' },
+    roomMembers: { memberId: 'removed', partnerId: 'kept' },
   },
   describeProfile: async (ctx, ...pair) => ({ roomId: await roomIdOfPair(ctx, ...pair) }),
   hasMet: async (ctx, ...pair) => (await roomIdOfPair(ctx, ...pair)) !== null,

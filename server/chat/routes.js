@@ -2,9 +2,11 @@ import { z } from 'zod';
 import { TEXT_RULES } from '../../contract/limits.js';
 import { pageQuery, seqParam } from '../platform/paging.js';
 import { clientId, id, idParams, optionalParam, text } from '../platform/schemas.js';
+import { count, pageOf, runOf } from '../platform/shapes.js';
 import { sendFirstMessage } from './firstMessage.js';
 import { readHistory } from './messages.js';
 import { countUnread, leaveRoom, listRooms, readRoom, setFavorite } from './rooms.js';
+import { messageShape, roomShape } from './shapes.js';
 
 const historyQuery = z
   .object({ before: seqParam, after: seqParam })
@@ -25,6 +27,8 @@ export const routes = [
       text: text(TEXT_RULES.firstMessage),
       postId: id.nullish(),
     }),
+    reply: z.object({ room: roomShape, message: messageShape, charged: count, balance: count }),
+    otherStatuses: [201],
     async handle(ctx, { me, body, reply }) {
       const result = await sendFirstMessage(ctx, { ...body, senderId: me.id });
       if (result.charged > 0) reply.code(201);
@@ -36,12 +40,14 @@ export const routes = [
     url: '/rooms',
     summary: "The caller's rooms, favorites first and then by last message",
     query: pageQuery.extend({ search: optionalParam(text(TEXT_RULES.search)) }),
+    reply: pageOf(roomShape),
     handle: (ctx, { me, query }) => listRooms(ctx, me.id, query),
   },
   {
     method: 'GET',
     url: '/rooms/unread',
     summary: 'The number of unread messages in all rooms',
+    reply: z.object({ count }),
     handle: (ctx, { me }) => countUnread(ctx, me.id),
   },
   {
@@ -49,6 +55,7 @@ export const routes = [
     url: '/rooms/:id',
     summary: 'One room',
     params: idParams,
+    reply: roomShape,
     handle: (ctx, { me, params }) => readRoom(ctx, me.id, params.id),
   },
   {
@@ -57,6 +64,7 @@ export const routes = [
     summary: 'Messages before or after a seq, or the newest; oldest first',
     params: idParams,
     query: historyQuery,
+    reply: runOf(messageShape),
     handle: (ctx, { me, params, query }) => readHistory(ctx, me.id, params.id, query),
   },
   {
@@ -65,6 +73,7 @@ export const routes = [
     summary: 'Pin or unpin a room',
     params: idParams,
     body: z.object({ favorite: z.boolean() }),
+    reply: roomShape,
     async handle(ctx, { me, params, body }) {
       await setFavorite(ctx, me.id, params.id, body.favorite);
       return readRoom(ctx, me.id, params.id);

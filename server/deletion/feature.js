@@ -23,6 +23,6 @@ export const deletion = {
     isDeletedRoute,
   ],
   jobs: [purgeJob],
-  fates: { purges: "Holds the member's id until the purge is done." },
+  deletionPolicy: { purges: { memberId: 'removed' } },
   onUnderAge: deleteAccount,
 };

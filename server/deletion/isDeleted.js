@@ -12,6 +12,7 @@ export const isDeletedRoute = {
   summary: 'Whether an account that once signed in on this phone has been deleted',
   access: 'public',
   body: z.object({ memberId: id, purchaseAccountId: id }),
+  reply: z.object({ deleted: z.boolean() }),
   async handle(ctx, { body, request }) {
     ctx.rateLimiter.spend('deletionCheck', request.ip);
     const member = await findMember(ctx, body.memberId);

@@ -23,12 +23,15 @@ export const members = {
     { name: 'birthdays', everyMs: MINUTE, run: catchUpOnBirthdays },
     { name: 'expired-rows', everyMs: 10 * MINUTE, run: removeExpiredRows },
   ],
-  fates: {
-    members: 'Emptied at once. The id stays for messages and the ledger to refer to.',
-    sessions: 'Removed at once.',
-    attempts: 'Keyed hashes only, which expire within an hour.',
-    heldEmails: 'A keyed hash of the email stays until a running suspension ends.',
-    blocks: "The member's own are purged. Others' stay, so that they can still report.",
+  deletionPolicy: {
+    // The row is emptied at once. Its id stays for messages and the ledger to refer to.
+    members: { id: 'kept' },
+    sessions: { memberId: 'removed' },
+    attempts: {},
+    // A keyed hash of the email, until a running suspension ends.
+    heldEmails: { memberId: 'kept' },
+    // Those who blocked the member can still report them.
+    blocks: { blockerId: 'removed', blockedId: 'kept' },
   },
   async erase(tx, member) {
     await holdEmailIfSuspended(tx, member);

@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { pageQuery } from '../platform/paging.js';
 import { id } from '../platform/schemas.js';
+import { pageOf } from '../platform/shapes.js';
 import { changeSettings, replacePassword, setBirthDate, signIn, signUp } from './accounts.js';
 import { blockMember, listBlocked, unblockMember } from './blocks.js';
 import { presentMe } from './me.js';
 import { checkCredentials } from './passwords.js';
 import { email, newPassword, typedPassword } from './schemas.js';
 import { endSessions } from './sessions.js';
+import { meShape, personShape, sessionShape } from './shapes.js';
 
 const enterBy =
   (enter) =>
@@ -23,6 +25,7 @@ export const routes = [
     access: 'public',
     status: 201,
     body: z.object({ email, password: newPassword }),
+    reply: sessionShape,
     handle: enterBy(signUp),
   },
   {
@@ -31,6 +34,7 @@ export const routes = [
     summary: 'Start a session',
     access: 'public',
     body: z.object({ email, password: typedPassword }),
+    reply: sessionShape,
     handle: enterBy(signIn),
   },
   {
@@ -46,6 +50,7 @@ export const routes = [
     url: '/me',
     summary: "The caller's own account",
     access: 'session',
+    reply: meShape,
     handle: (ctx, { me }) => presentMe(ctx, me),
   },
   {
@@ -54,6 +59,7 @@ export const routes = [
     summary: 'Set the birth date, once; an under-age account is erased',
     access: 'session',
     body: z.object({ birthDate: z.string().trim() }),
+    reply: meShape,
     handle: async (ctx, { me, body }) =>
       presentMe(ctx, await setBirthDate(ctx, me.id, body.birthDate)),
   },
@@ -63,6 +69,7 @@ export const routes = [
     summary: 'Switch read receipts or push',
     access: 'session',
     body: z.object({ readReceiptsOn: z.boolean().optional(), pushOn: z.boolean().optional() }),
+    reply: meShape,
     handle: async (ctx, { me, body }) => presentMe(ctx, await changeSettings(ctx, me.id, body)),
   },
   {
@@ -82,6 +89,7 @@ export const routes = [
     url: '/blocks',
     summary: 'The members whom the caller has blocked',
     query: pageQuery,
+    reply: pageOf(personShape),
     handle: (ctx, { me, query }) => listBlocked(ctx, me.id, query.cursor),
   },
   {

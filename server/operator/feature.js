@@ -1,5 +1,6 @@
+import { z } from 'zod';
 import { attachMetrics, countMessages } from './metrics.js';
-import { describeApi } from './openapi/document.js';
+import { describeApi } from './openapi.js';
 
 export const operator = {
   routes: [
@@ -8,6 +9,7 @@ export const operator = {
       url: '/openapi.json',
       summary: 'This API as an OpenAPI document',
       access: 'public',
+      reply: z.record(z.string(), z.unknown()),
       handle: (ctx) => ctx.instance(describeApi),
     },
   ],

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { errorShape } from '../platform/shapes.js';
 import { buildCommunity } from '../testing/community.js';
 import { makeJpeg } from '../testing/index.js';
 import { serverFor } from '../testing/operating.js';
-import { routesOf } from './openapi/document.js';
-import { OTHER_STATUSES, REPLIES, nameOf } from './openapi/replies.js';
-import { errorReply } from './openapi/shapes.js';
+import { routesOf } from './openapi.js';
 
 const jws = (payload) => `e30.${Buffer.from(JSON.stringify(payload)).toString('base64url')}.x`;
 
@@ -66,25 +65,24 @@ test('every route has its reply described, and real replies have exactly that sh
   const samples = await sampleCalls(server, community);
   const answering = routesOf(server.ctx).filter((route) => route.status !== 204);
 
-  assert.deepEqual(new Set(Object.keys(REPLIES)), new Set(answering.map(nameOf)));
-
   for (const route of answering) {
-    const name = nameOf(route);
-    if (typeof REPLIES[name] === 'string') continue;
+    const name = `${route.method} ${route.url}`;
+    assert.ok(route.reply, `${name} declares no reply`);
+    if (typeof route.reply === 'string') continue;
     const usualCaller = route.access === 'moderator' ? community.moderator : community.member;
     const [client, path, sent] = samples[name] ?? [usualCaller, route.url];
 
     const { status, body } = await client.call(route.method, path, sent);
 
-    const successes = [route.status ?? 200, ...(OTHER_STATUSES[name] ?? [])];
+    const successes = [route.status ?? 200, ...(route.otherStatuses ?? [])];
     assert.ok(successes.includes(status), `${name}: ${JSON.stringify(body)}`);
-    assertShape(REPLIES[name], body, name);
+    assertShape(route.reply, body, name);
     assert.notEqual(body.items?.length, 0, `${name} shows nothing of its items`);
   }
 
   await server.suspend(community.member);
   for (const post of [{}, { clientId: 'a' }, { clientId: 'b', text: 'Suspended' }]) {
-    assertShape(errorReply, (await community.member.post('/posts', post)).body);
+    assertShape(errorShape, (await community.member.post('/posts', post)).body);
   }
 });
 

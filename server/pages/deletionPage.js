@@ -96,6 +96,7 @@ export const deletionRoutes = [
     url: DELETION_PATH,
     summary: 'A page that deletes an account without the app',
     access: 'public',
+    reply: 'text/html',
     handle: (ctx, { request, reply }) => renderForm(ctx, reply, textsFor(ctx, request)),
   },
   {
@@ -103,7 +104,9 @@ export const deletionRoutes = [
     url: DELETION_PATH,
     summary: "That page's form",
     access: 'public',
+    reply: 'text/html',
     body: typedForm,
+    bodyType: 'application/x-www-form-urlencoded',
     setUp: (scope) => scope.register(formBody, { bodyLimit: MAX_FORM_BYTES }),
     handle: submitForm,
   },

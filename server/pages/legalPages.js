@@ -8,6 +8,7 @@ export const legalRoutes = LEGAL_PAGES.map((name) => {
     url: path,
     summary: `The ${name} page, in English or Korean`,
     access: 'public',
+    reply: 'text/html',
     handle(ctx, { request, reply }) {
       const texts = textsFor(ctx, request);
       const { title, intro, sections } = texts.legal[name];

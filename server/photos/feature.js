@@ -17,9 +17,10 @@ function removeAbandonedUploads(ctx) {
 export const photos = {
   routes,
   jobs: [{ name: 'abandoned-uploads', everyMs: HOUR, run: removeAbandonedUploads }, fileRemovalJob],
-  fates: {
-    photos: 'Purged with their files, attached or not. Copies in reports have no owner and stay.',
-    fileRemovals: 'Holds photo ids only, until their files are gone.',
+  deletionPolicy: {
+    // Their files go too. Copies in reports have no owner, and go with the report.
+    photos: { ownerId: 'removed', attachedTo: 'removed' },
+    fileRemovals: {},
   },
   async purge(ctx, memberId) {
     await removeInBatches(ctx, (rows) => rows.where('ownerId', '=', memberId));

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { PHOTO_CONTEXTS } from '../../contract/choices.js';
 import { MAX_PHOTO_BYTES } from '../../contract/limits.js';
 import { findMember } from '../members/members.js';
+import { photoShape } from '../members/shapes.js';
 import { notFound } from '../platform/errors.js';
 import { id, idParams } from '../platform/schemas.js';
 import { PHOTO_SIZES, photoPath } from './files.js';
@@ -47,6 +48,8 @@ export const routes = [
     rate: 'upload',
     query: z.object({ context: z.enum(PHOTO_CONTEXTS) }),
     setUp: acceptPhotoBytes,
+    reply: photoShape,
+    bodyType: 'image/jpeg',
     async handle(ctx, { me, query, request }) {
       const photo = await uploadPhoto(ctx, me, query.context, request.body ?? Buffer.alloc(0));
       return presentPhoto(ctx, me.id, photo);
@@ -58,6 +61,7 @@ export const routes = [
     summary: 'A photo with fresh links',
     access: 'session',
     params: idParams,
+    reply: photoShape,
     async handle(ctx, { me, params }) {
       const photo = await findAllowedPhoto(ctx, me, params.id);
       if (!photo) throw notFound();
@@ -70,6 +74,7 @@ export const routes = [
     summary: "A photo's bytes, through a signed link",
     access: 'public',
     params: z.object({ id, size: z.enum(PHOTO_SIZES) }),
+    reply: 'image/jpeg',
     handle: serveFile,
   },
 ];

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { z } from 'zod';
 import { FRAME } from '../../contract/events.js';
 import { findFaults } from '../operator/check.js';
-import { routesOf } from '../operator/openapi/document.js';
+import { routesOf } from '../operator/openapi.js';
 import { badBytes, badValue, spoiled } from '../testing/badInput.js';
 import { buildCommunity } from '../testing/community.js';
 import { makeJpeg, startTestServer } from '../testing/index.js';

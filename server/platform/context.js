@@ -1,14 +1,16 @@
 import { createHmac, createSecretKey } from 'node:crypto';
 import { openDatabase } from './database/open.js';
 import { createEvents } from './events.js';
+import { HOOKS, refuseUnknownParts } from './features.js';
 import { createJobs } from './jobs.js';
 import { createRateLimiter } from './rateLimiter.js';
 
 /**
- * What every server function takes as its first argument. Inside `transaction` it is handed a
- * twin whose `db` is the transaction and whose events wait for the commit.
+ * What every server function takes as its first argument. Inside `transaction` they get `tx`, a
+ * context whose `db` is the transaction and whose events wait for the commit.
  */
 export async function createContext({ config, clock, log, features, createPushGateway }) {
+  refuseUnknownParts(features);
   const { db, dialect, mode, secret } = await openDatabase(config, log);
   const events = createEvents(config, dialect, log);
   const signingKey = createSecretKey(secret, 'base64url');
@@ -41,6 +43,7 @@ export async function createContext({ config, clock, log, features, createPushGa
 
     /** Calls `hook(ctx, ...args)` on each feature that has it, in order, and lists the results. */
     async runHook(hook, ...args) {
+      if (!HOOKS.includes(hook)) throw new Error(`"${hook}" is not a known hook.`);
       const results = [];
       for (const feature of features) {
         if (feature[hook]) results.push(await feature[hook](this, ...args));

@@ -13,7 +13,9 @@ function parseParams(schema, params) {
  *   method, url, summary
  *   access               'public', 'session', 'ready' (the default: a finished profile) or 'moderator'
  *   params, query, body  zod schemas
- *   status               of success, 200 unless given
+ *   bodyType             the media type of a body that is not JSON
+ *   status               of success, 200 unless given; `otherStatuses` lists any more
+ *   reply                the reply's shape, or its media type if it is not JSON; none for a 204
  *   rate                 a kind in MEMBER_RATES, spent beside the one for every request
  *   setUp(scope)         gives the route body parsers or hooks of its own
  *   handle(ctx, { me, session, params, query, body, request, reply })

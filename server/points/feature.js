@@ -3,7 +3,7 @@ import { routes } from './routes.js';
 
 export const points = {
   routes,
-  fates: { ledger: 'Stays, tied to no personal data, and ends with the forfeit of the balance.' },
+  deletionPolicy: { ledger: { memberId: 'kept' } },
   async onSignUp(tx, memberId) {
     const { startingPoints } = tx.config;
     if (startingPoints > 0) await grantPoints(tx, memberId, startingPoints, 'starting-points');

@@ -1,5 +1,7 @@
 import { pageQuery } from '../platform/paging.js';
+import { pageOf } from '../platform/shapes.js';
 import { listHistory } from './ledger.js';
+import { ledgerEntryShape } from './shapes.js';
 
 export const routes = [
   {
@@ -7,6 +9,7 @@ export const routes = [
     url: '/points/history',
     summary: "The caller's ledger, newest first",
     query: pageQuery,
+    reply: pageOf(ledgerEntryShape),
     handle: (ctx, { me, query }) => listHistory(ctx, me.id, query.cursor),
   },
 ];

@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import { count, pageOf } from '../platform/shapes.js';
 import { consumeJob, voidedJob } from './googleJobs.js';
 import { listProductsOnSale, storeSku } from './products.js';
 import { verifyPurchase } from './purchases.js';
 import { handleAppleNotification } from './refunds.js';
+import { productShape } from './shapes.js';
 import { appleNotification } from './stores/apple.js';
 import { STORE_NAMES, storesOf } from './stores/index.js';
 
@@ -16,6 +18,7 @@ const routes = [
     method: 'GET',
     url: '/points/products',
     summary: 'The point products on sale, smallest first',
+    reply: pageOf(productShape),
     handle: listProductsOnSale,
   },
   {
@@ -24,6 +27,7 @@ const routes = [
     summary: "Credit a store's receipt, once",
     rate: 'receipt',
     body: z.object({ store: z.enum(STORE_NAMES), sku: storeSku, receipt }),
+    reply: z.object({ credited: count, balance: count }),
     handle: (ctx, { me, body }) => verifyPurchase(ctx, me, body),
   },
   {
@@ -32,6 +36,7 @@ const routes = [
     summary: 'App Store Server Notifications, version 2',
     access: 'public',
     body: appleNotification,
+    reply: z.object({}),
     async handle(ctx, { body, request }) {
       ctx.rateLimiter.spend('storeNotification', request.ip);
       await handleAppleNotification(ctx, body.signedPayload);
@@ -44,10 +49,7 @@ const routes = [
 export const shop = {
   routes,
   jobs: [consumeJob, voidedJob],
-  fates: {
-    products: "Holds nothing of a member's.",
-    purchases: "Stays as the record of a payment, tied only to the emptied member's id.",
-  },
+  deletionPolicy: { products: {}, purchases: { memberId: 'kept' } },
   // Reads the stores' settings now, so that a bad one stops the start and not a purchase.
   attach: storesOf,
 };

@@ -46,7 +46,7 @@ export const push = {
       handle: (ctx, { session, body }) => registerDevice(ctx, session, body),
     },
   ],
-  fates: { deviceTokens: 'Removed at once, with their sessions.' },
+  deletionPolicy: { deviceTokens: { memberId: 'removed' } },
   onMessagesStored(tx, deliveries) {
     tx.afterCommit(() => {
       for (const { message, recipientId, wantsPush } of deliveries) {

@@ -22,12 +22,13 @@ export const reports = {
   photoAccess: {
     report: (ctx, viewer) => viewer.role === 'moderator' && !isSuspended(ctx, viewer),
   },
-  fates: {
-    reports: 'Those by or about the member go 90 days after the deletion.',
-    reportMessages: 'Go with their report.',
-    reportPhotos: 'Go with their report. A copy goes with the last report that holds it.',
-    reportQueue: 'An entry goes with the last open report on its target.',
-    decisions: 'Ids, times and the action stay, so that a suspension or a hiding can be undone.',
+  deletionPolicy: {
+    reports: { reporterId: 'expires', subjectId: 'expires', targetId: 'expires' },
+    reportMessages: { senderId: 'expires' },
+    reportPhotos: {},
+    reportQueue: { targetId: 'expires' },
+    // Ids, times and the action stay, so that a suspension or a hiding can be undone.
+    decisions: { moderatorId: 'kept', subjectId: 'kept', targetId: 'kept', undoneBy: 'kept' },
   },
   hasMet: hasReported,
   onProfileEdited: endHidingOfProfile,

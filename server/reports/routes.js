@@ -3,9 +3,11 @@ import { REPORT_REASONS, REPORT_TARGET_TYPES, SUSPENSION_DAYS } from '../../cont
 import { TEXT_RULES } from '../../contract/limits.js';
 import { pageQuery, seqParam } from '../platform/paging.js';
 import { id, idParams, text } from '../platform/schemas.js';
+import { count, pageOf, runOf } from '../platform/shapes.js';
 import { decide, undoDecision } from './decisions.js';
 import { fileReport } from './filing.js';
 import { listCopiedMessages, listDecisions, listQueue, listReportsOn } from './lists.js';
+import { copiedMessageShape, decisionShape, reportShape } from './shapes.js';
 
 const verdict = z
   .object({
@@ -24,6 +26,7 @@ const moderationRoutes = [
     url: '/moderation/reports',
     summary: 'The queue: one entry for each reported target, urgent ones first, then the oldest',
     query: pageQuery,
+    reply: pageOf(reportShape.extend({ reportCount: count })),
     handle: (ctx, { me, query }) => listQueue(ctx, me.id, query.cursor),
   },
   {
@@ -32,6 +35,7 @@ const moderationRoutes = [
     summary: 'Every report on one target, open or closed, newest first',
     params: idParams,
     query: pageQuery,
+    reply: pageOf(reportShape),
     handle: (ctx, { me, params, query }) => listReportsOn(ctx, me.id, params.id, query.cursor),
   },
   {
@@ -40,6 +44,7 @@ const moderationRoutes = [
     summary: "The messages in a report's copy, from its start or after a seq",
     params: idParams,
     query: z.object({ after: seqParam }),
+    reply: runOf(copiedMessageShape),
     handle: (ctx, { me, params, query }) =>
       listCopiedMessages(ctx, me.id, params.id, query.after ?? 0),
   },
@@ -58,6 +63,7 @@ const moderationRoutes = [
     url: '/moderation/decisions',
     summary: 'Past decisions, newest first',
     query: pageQuery,
+    reply: pageOf(decisionShape),
     handle: (ctx, { me, query }) => listDecisions(ctx, me.id, query.cursor),
   },
   {
@@ -83,6 +89,7 @@ export const routes = [
       reason: z.enum(REPORT_REASONS),
       note: text(TEXT_RULES.reportNote).nullish(),
     }),
+    reply: z.object({ id: z.string() }),
     handle: async (ctx, { me, body }) => ({ id: await fileReport(ctx, me, body) }),
   },
   ...moderationRoutes.map((route) => ({ ...route, access: 'moderator' })),

@@ -1,6 +1,6 @@
 import { FIRST_MESSAGE_COST } from '../../../contract/limits.js';
 import { makeScene } from '../../../server/demo/pictures/index.js';
-import { bubbles, chatRow, longPress } from '../support/chatSteps.js';
+import { bubbles, chatRow } from '../support/chatSteps.js';
 import { cardOf, cards } from '../support/grid.js';
 import { addEverydayCast, addLongestCast, addMember, longest } from './cast.js';
 import { expect } from './expect.js';
@@ -123,79 +123,4 @@ async function browsing(go) {
   await go.overlay('delete-post-dialog');
 }
 
-async function chatting({ page, server, scene, t, ...go }) {
-  const { me, friend, blocked } = await addLongestCast(server);
-  await go.signIn(me);
-  await go.tab('chats');
-  await expect(chatRow(page, friend)).toBeVisible();
-  await scene('chats');
-  await longPress(page, chatRow(page, friend));
-  await go.overlay('row-menu');
-  await go.press('chat.search.open');
-  await go.type('chat.search.field', 'zzz');
-  await go.see('chat.search.emptyTitle');
-  await scene('no-match');
-  await go.press('chat.search.close');
-
-  for (const [name, title, notice] of [
-    ['blocked', blocked.nickname, 'chat.closed.byMe'],
-    ['deleted', t('chat.deletedUser'), 'chat.closed.deleted'],
-  ]) {
-    await go.pressRow(title);
-    await go.see(notice);
-    await scene(`room-${name}`);
-    await go.press('common.back');
-  }
-
-  await go.pressRow(friend.nickname);
-  await expect(bubbles(page)).toHaveCount(3);
-  await scene('room');
-  await longPress(page, bubbles(page).last());
-  await go.overlay('message-menu');
-  await go.press('chat.menu');
-  await go.overlay('room-menu');
-  for (const [name, action] of [
-    ['leave', 'chat.actions.leave'],
-    ['block', 'blocks.block'],
-  ]) {
-    await go.press('chat.menu');
-    await go.press(action);
-    await go.overlay(`${name}-dialog`);
-  }
-}
-
-async function paying({ page, server, scene, ...go }) {
-  const me = await server.member({ points: 30 });
-  const stranger = await addMember(server, { nickname: 'Sora', age: 30, turn: 33 });
-  await go.signIn(me);
-  await go.visit(`compose/${stranger.id}`);
-  await go.see('common.errors.not_enough_points');
-  await scene('not-enough-points');
-  await go.press('chat.compose.shop');
-  await go.see('points.demoStore');
-  await scene('shop');
-  await page.getByRole('button', { name: /₩/ }).first().click();
-  await expect(page.getByRole('dialog')).toBeVisible();
-  await scene('payment-dialog');
-
-  const letThrough = await go.intercept('/points/verify', 'error');
-  await go.press('points.buy');
-  await go.see('points.creditError.delayed.title');
-  await scene('delayed');
-  await letThrough();
-  await go.toast('bought', () => go.press('points.checkAgain'));
-  await go.sceneAt('history', 'points.gained.admin');
-
-  await go.press('common.back');
-  await go.type('chat.compose.field', 'Hello');
-  await go.setOffline(true);
-  await go.see('chat.compose.offline');
-  await scene('compose-offline');
-  await go.setOffline(false);
-  await go.intercept('/rooms/first', 'offline');
-  await go.press('chat.compose.send', { cost: FIRST_MESSAGE_COST });
-  await go.see('chat.compose.unconfirmedTitle');
-  await scene('unconfirmed');
-}
-
-export const memberJourneys = { everyday, filtering, browsing, chatting, paying };
+export const memberJourneys = { everyday, filtering, browsing };

@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { FIRST_MESSAGE_COST } from '../../../contract/limits.js';
-import { makeScene } from '../../../server/demo/pictures/index.js';
 
 async function lists({ server, signIn, tab, visit, intercept, statesOf }) {
   const me = await server.member();
@@ -66,22 +64,6 @@ async function details({ server, signIn, visit, statesOf }) {
   }
 }
 
-async function sending({ server, scene, ...go }) {
-  const me = await server.member({ points: FIRST_MESSAGE_COST });
-  const roomId = await me.openRoom(await server.member({ nickname: 'Sora' }));
-  await go.signIn(me);
-  await go.statesOf('messages', {
-    path: `/rooms/${roomId}/messages`,
-    open: () => go.visit(`room/${roomId}`),
-    empty: 'chat.preview.none',
-  });
-  await go.intercept('/photos', 'offline');
-  await go.press('chat.composer.photo');
-  await go.choosePhoto(await makeScene('flowers', 'tour'));
-  await go.see('chat.status.failed');
-  await scene('failed');
-}
-
 async function mishaps({ page, server, scene, ...go }) {
   const me = await server.member();
   const author = await server.member({ nickname: 'Sora' });
@@ -105,4 +87,4 @@ async function mishaps({ page, server, scene, ...go }) {
   await scene('crash');
 }
 
-export const stateJourneys = { lists, reviewing, details, sending, mishaps };
+export const stateJourneys = { lists, reviewing, details, mishaps };

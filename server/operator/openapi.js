@@ -1,10 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { STATUS_CODES } from 'node:http';
 import { z } from 'zod';
-import { BODY_TYPES, OTHER_STATUSES, REPLIES, nameOf } from './replies.js';
-import { errorReply } from './shapes.js';
+import { errorShape } from '../platform/shapes.js';
 
-const PACKAGE_FILE = new URL('../../../package.json', import.meta.url);
+const PACKAGE_FILE = new URL('../../package.json', import.meta.url);
 const JSON_TYPE = 'application/json';
 
 const WHO_MAY_CALL = {
@@ -45,7 +44,7 @@ function describeParameters(convert, place, schema) {
 }
 
 function describeBody(convert, route) {
-  const type = BODY_TYPES[nameOf(route)] ?? (route.body && JSON_TYPE);
+  const type = route.bodyType ?? (route.body && JSON_TYPE);
   if (!type) return undefined;
   return {
     required: !route.body?.safeParse({}).success,
@@ -60,10 +59,10 @@ function describeResponse(convert, description, reply) {
 }
 
 function describeRoute(convert, route) {
-  const { summary, access = 'ready', status = 200 } = route;
-  const responses = { default: describeResponse(convert, 'A refusal', errorReply) };
-  for (const success of [status, ...(OTHER_STATUSES[nameOf(route)] ?? [])]) {
-    responses[success] = describeResponse(convert, STATUS_CODES[success], REPLIES[nameOf(route)]);
+  const { summary, access = 'ready', status = 200, otherStatuses = [] } = route;
+  const responses = { default: describeResponse(convert, 'A refusal', errorShape) };
+  for (const success of [status, ...otherStatuses]) {
+    responses[success] = describeResponse(convert, STATUS_CODES[success], route.reply);
   }
   return {
     summary,

@@ -1,0 +1,36 @@
+/**
+ * How a feature reaches a later one without importing it. `ctx.runHook(name, ...args)` calls the
+ * function of that name on each feature in order. One that takes `tx` runs in the caller's
+ * transaction, with the members' rows locked.
+ */
+export const HOOKS = [
+  'onSignUp', // (tx, memberId)
+  'onUnderAge', // (tx, memberId)
+  'onCameOfAge', // (tx, memberIds)
+  'onProfileEdited', // (tx, memberId)
+  'onBlockChanged', // (tx, { blockerId, blockedId, isBlocked, keepRoom })
+  'onMessagesStored', // (tx, deliveries)
+  'hasMet', // (ctx, viewerId, otherId) gives true if the viewer may block a member who is out of sight
+  'describeMe', // (ctx, member) gives more fields of Me
+  'describeProfile', // (ctx, viewerId, memberId) gives more fields of Profile
+  'erase', // (tx, member) does the part of account deletion that takes effect at once
+  'purge', // (ctx, memberId) does the rest in batches, and must be safe to repeat
+];
+
+const PARTS = [
+  'routes', // See routes.js
+  'jobs', // See jobs.js
+  'attach', // (ctx, http) runs once before the server listens
+  'photoAccess', // By photo context, (ctx, viewer, photo) gives whether the viewer may see it
+  // By table, each column that can hold a member's id, and what account deletion does to those
+  // rows: 'removed', 'kept', or 'expires' within the retention of reports.
+  'deletionPolicy',
+];
+
+/** A misspelled hook would otherwise never be called, and nothing would say so. */
+export function refuseUnknownParts(features) {
+  const unknown = features
+    .flatMap(Object.keys)
+    .find((name) => !HOOKS.includes(name) && !PARTS.includes(name));
+  if (unknown) throw new Error(`A feature declares "${unknown}", which is not a known hook.`);
+}
