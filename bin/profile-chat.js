@@ -6,7 +6,8 @@ import { seedDemo } from '../server/demo/seed.js';
 import { WEB_APP_PATH, servesWebApp } from '../server/pages/webApp.js';
 import { readConfig } from '../server/platform/config.js';
 import { OperatorError } from '../server/platform/errors.js';
-import { addDataCommands, addMemberCommands } from './operatorCommands.js';
+import { addDataCommands } from './dataCommands.js';
+import { addMemberCommands } from './memberCommands.js';
 import { addProductCommand } from './productCommand.js';
 import { serveUntilStopped } from './running.js';
 

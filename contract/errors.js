@@ -10,6 +10,8 @@ export const ERROR_STATUS = {
   suspended: 403,
   blocked: 403,
   partner_deleted: 403,
+  partner_removed: 403,
+  age_apart: 403,
   not_found: 404,
   email_taken: 409,
   birth_date_locked: 409,

@@ -13,10 +13,10 @@ const CODE_BY_BARE_STATUS = { 413: 'too_large', 429: 'rate_limited' };
  *   session_ended  the member who asked has been signed out since; there is nothing to show
  */
 export class ApiError extends Error {
-  constructor({ code, message, field, reason, until, retryAfter }) {
+  constructor({ code, message, field, reason, match, until, retryAfter }) {
     super(message ?? code);
     this.name = 'ApiError';
-    Object.assign(this, { code, field, reason, until, retryAfter });
+    Object.assign(this, { code, field, reason, match, until, retryAfter });
   }
 }
 

@@ -1,6 +1,6 @@
 import { maySeeChatPhoto, maySeePartnerPhoto } from './access.js';
 import { applyBlockToRoom } from './blocking.js';
-import { roomOfPair } from './pairs.js';
+import { findRoomIds, roomOfPair } from './pairs.js';
 import { purgeRooms } from './purge.js';
 import { routes } from './routes.js';
 import { attachSocket } from './socket.js';
@@ -21,6 +21,7 @@ export const chat = {
     roomMembers: { memberId: 'removed', partnerId: 'kept' },
   },
   describeProfile: async (ctx, ...pair) => ({ roomId: await roomIdOfPair(ctx, ...pair) }),
+  findRoomIds,
   hasMet: async (ctx, ...pair) => (await roomIdOfPair(ctx, ...pair)) !== null,
   onBlockChanged: applyBlockToRoom,
   purge: purgeRooms,

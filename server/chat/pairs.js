@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import { FRAME } from '../../contract/events.js';
+import { batchQuery } from '../platform/database/queries.js';
 
 /** A pair has one room, stored with the lesser id first. */
 export function sortedPair(oneId, otherId) {
@@ -69,4 +71,21 @@ export async function reviseRoom(tx, roomId, changes = {}) {
     tx.notify(memberId, { type: FRAME.roomChanged, roomId });
   }
   return room;
+}
+
+const selectRoomsOfPairs = batchQuery(
+  { memberA: 'text', memberB: 'text', otherId: 'text' },
+  ({ db, batch }) =>
+    db.selectFrom(batch).select([
+      'batch.otherId',
+      sql`(select id from rooms
+        where "memberA" = batch."memberA" and "memberB" = batch."memberB")`.as('roomId'),
+    ]),
+);
+
+/** Maps each of `otherIds` to the id of their room with the viewer, or to null. */
+export async function findRoomIds(ctx, viewerId, otherIds) {
+  const pairs = otherIds.map((otherId) => ({ ...sortedPair(viewerId, otherId), otherId }));
+  const rows = await selectRoomsOfPairs(ctx, pairs);
+  return new Map(rows.map(({ otherId, roomId }) => [otherId, roomId]));
 }

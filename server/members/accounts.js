@@ -94,10 +94,14 @@ export function changeSettings(ctx, memberId, settings) {
   return ctx.transaction(async (tx) => {
     const member = await lockCaller(tx, memberId);
     tx.notify(memberId, { type: FRAME.meChanged });
-    return updateMember(tx, memberId, {
+    const isPaused = settings.paused ?? member.pausedAt !== null;
+    const changed = await updateMember(tx, memberId, {
+      pausedAt: isPaused ? (member.pausedAt ?? tx.clock.now()) : null,
       readReceiptsOn: Number(settings.readReceiptsOn ?? member.readReceiptsOn),
       pushOn: Number(settings.pushOn ?? member.pushOn),
     });
+    await tx.runHook('onSettingsChanged', member, changed);
+    return changed;
   });
 }
 
@@ -116,6 +120,7 @@ export async function eraseIdentity(tx, member) {
     regionCode: null,
     statusMessage: null,
     listedAt: null,
+    pausedAt: null,
     roomToGrow: null,
     deletedAt: tx.clock.now(),
   });

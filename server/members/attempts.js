@@ -5,8 +5,8 @@ import { ATTEMPT_LIMITS } from '../platform/limits.js';
 // Keyed hashes, so that the table holds no email or address.
 const counterId = (ctx, [kind, ...subject]) => ctx.sign('attempts', kind, ...subject);
 
-/** Counts an attempt under `[kind in ATTEMPT_LIMITS, ...who]`, and refuses it past the limit. */
-export async function countAttempt(ctx, counter) {
+/** Counts `amount` under `[kind in ATTEMPT_LIMITS, ...who]`, and refuses it past the limit. */
+export async function countAttempt(ctx, counter, amount = 1) {
   if (!ctx.config.rateLimitsOn) return;
   const { attempts, windowMs } = ATTEMPT_LIMITS[counter[0]];
   const now = ctx.clock.now();
@@ -15,10 +15,10 @@ export async function countAttempt(ctx, counter) {
 
   const { count, expiresAt } = await ctx.db
     .insertInto('attempts')
-    .values({ id: counterId(ctx, counter), count: 1, expiresAt: now + windowMs })
+    .values({ id: counterId(ctx, counter), count: amount, expiresAt: now + windowMs })
     .onConflict((conflict) =>
       conflict.column('id').doUpdateSet({
-        count: unlessExpired(sql`attempts.count + 1`, sql`1`),
+        count: unlessExpired(sql`attempts.count + excluded.count`, sql`excluded.count`),
         expiresAt: unlessExpired(sql`attempts."expiresAt"`, sql`excluded."expiresAt"`),
       }),
     )

@@ -2,6 +2,7 @@ import { deleteInBatches } from '../platform/jobs.js';
 import { MINUTE } from '../platform/limits.js';
 import { eraseIdentity } from './accounts.js';
 import { catchUpOnBirthdays } from './birthdays.js';
+import { blockRoutes } from './blockRoutes.js';
 import { routes } from './routes.js';
 import { holdEmailIfSuspended } from './suspension.js';
 
@@ -18,7 +19,7 @@ async function removeBlocksBy(ctx, memberId) {
 }
 
 export const members = {
-  routes,
+  routes: [...routes, ...blockRoutes],
   jobs: [
     { name: 'birthdays', everyMs: MINUTE, run: catchUpOnBirthdays },
     { name: 'expired-rows', everyMs: 10 * MINUTE, run: removeExpiredRows },

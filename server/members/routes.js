@@ -1,14 +1,10 @@
 import { z } from 'zod';
-import { pageQuery } from '../platform/paging.js';
-import { id } from '../platform/schemas.js';
-import { pageOf } from '../platform/shapes.js';
 import { changeSettings, replacePassword, setBirthDate, signIn, signUp } from './accounts.js';
-import { blockMember, listBlocked, unblockMember } from './blocks.js';
 import { presentMe } from './me.js';
 import { checkCredentials } from './passwords.js';
 import { email, newPassword, typedPassword } from './schemas.js';
 import { endSessions } from './sessions.js';
-import { meShape, personShape, sessionShape } from './shapes.js';
+import { meShape, sessionShape } from './shapes.js';
 
 const enterBy =
   (enter) =>
@@ -66,9 +62,13 @@ export const routes = [
   {
     method: 'PATCH',
     url: '/me/settings',
-    summary: 'Switch read receipts or push',
+    summary: 'Switch read receipts, push or a break',
     access: 'session',
-    body: z.object({ readReceiptsOn: z.boolean().optional(), pushOn: z.boolean().optional() }),
+    body: z.object({
+      readReceiptsOn: z.boolean().optional(),
+      pushOn: z.boolean().optional(),
+      paused: z.boolean().optional(),
+    }),
     reply: meShape,
     handle: async (ctx, { me, body }) => presentMe(ctx, await changeSettings(ctx, me.id, body)),
   },
@@ -83,30 +83,5 @@ export const routes = [
       await checkCredentials(ctx, { email: me.email, password: body.current, address: request.ip });
       await replacePassword(ctx, me.id, body.next, session);
     },
-  },
-  {
-    method: 'GET',
-    url: '/blocks',
-    summary: 'The members whom the caller has blocked',
-    query: pageQuery,
-    reply: pageOf(personShape),
-    handle: (ctx, { me, query }) => listBlocked(ctx, me.id, query.cursor),
-  },
-  {
-    method: 'PUT',
-    url: '/blocks/:userId',
-    summary: 'Block a member',
-    status: 204,
-    params: z.object({ userId: id }),
-    body: z.object({ keepRoom: z.boolean().default(false) }),
-    handle: (ctx, { me, params, body }) => blockMember(ctx, me.id, params.userId, body),
-  },
-  {
-    method: 'DELETE',
-    url: '/blocks/:userId',
-    summary: 'Unblock a member',
-    status: 204,
-    params: z.object({ userId: id }),
-    handle: (ctx, { me, params }) => unblockMember(ctx, me.id, params.userId),
   },
 ];

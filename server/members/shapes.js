@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { GENDERS, REGION_CODES } from '../../contract/choices.js';
+import { GENDERS, REGION_CODES, REPORT_REASONS } from '../../contract/choices.js';
 import { count, id, named, time } from '../platform/shapes.js';
 
 export const gender = z.enum(GENDERS);
@@ -29,6 +29,7 @@ export const meShape = named('Me', {
   role: z.enum(['member', 'moderator']),
   state: z.enum(['active', 'suspended']),
   suspendedUntil: time.nullable(),
+  suspensionReason: z.enum(REPORT_REASONS).nullable(),
   birthDate: z.iso.date().nullable(),
   ageGroup: z.enum(['teen', 'adult']).nullable(),
   nickname: z.string().nullable(),
@@ -38,6 +39,7 @@ export const meShape = named('Me', {
   photos: z.array(photoShape),
   readReceiptsOn: z.boolean(),
   pushOn: z.boolean(),
+  paused: z.boolean(),
   pointBalance: count,
   purchaseAccountId: z.uuid(),
   hidden: z.boolean(),

@@ -1,7 +1,7 @@
 import { FRAME } from '../../contract/events.js';
 import { isoTime } from '../platform/clock.js';
 import { Refusal } from '../platform/errors.js';
-import { emailKeyOf, updateMember } from './members.js';
+import { emailKeyOf, findMember, updateMember } from './members.js';
 
 /** The `suspendedUntil` of a permanent suspension; 0 is that of none. */
 export const FOREVER = 8.64e15;
@@ -27,14 +27,18 @@ export function refuseIfSuspended(ctx, member) {
 }
 
 /** Starts, changes or lifts a suspension. The member's row must be locked. */
-export async function setSuspension(tx, memberId, suspendedUntil) {
-  await updateMember(tx, memberId, { suspendedUntil });
+export async function setSuspension(tx, memberId, suspendedUntil, suspensionReason = null) {
+  const before = await findMember(tx, memberId);
+  const after = await updateMember(tx, memberId, { suspendedUntil, suspensionReason });
   await tx.db
     .updateTable('heldEmails')
     .set({ expiresAt: suspendedUntil })
     .where('memberId', '=', memberId)
     .execute();
   tx.notify(memberId, { type: FRAME.meChanged });
+  if (before.suspendedUntil !== suspendedUntil) {
+    await tx.runHook('onSuspensionChanged', before, after);
+  }
 }
 
 /** Keeps a keyed hash of the email, so that deleting the account is no way out of a suspension. */

@@ -33,6 +33,7 @@ const SETTINGS = z.object({
   TRUST_PROXY: proxyCount.default(0),
   RATE_LIMITS: oneOf('on', 'off').default('on'),
   CONTACT_EMAIL: z.email({ error: 'must be an email address' }).optional(),
+  OPERATOR_NAME: z.string().max(200).optional(),
   LOG_LEVEL: oneOf('debug', 'info', 'warn', 'error', 'silent').default('info'),
 });
 
@@ -63,6 +64,7 @@ export function readConfig(mode, env) {
     trustedProxies: settings.TRUST_PROXY,
     rateLimitsOn: settings.RATE_LIMITS === 'on',
     contactEmail: settings.CONTACT_EMAIL ?? null,
+    operatorName: settings.OPERATOR_NAME ?? null,
     logLevel: settings.LOG_LEVEL,
   };
 }

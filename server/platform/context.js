@@ -55,10 +55,14 @@ export async function createContext({ config, clock, log, features, createPushGa
       if (this.db.isTransaction) return work(this);
       const waiting = [];
       const afterCommit = (action) => waiting.push(action);
+      // These also run after the commit, but the caller waits for them.
+      const awaited = [];
+      const beforeAnswer = (action) => awaited.push(action);
       const result = await this.db
         .transaction()
-        .execute((trx) => work({ ...ctx, db: trx, afterCommit }));
+        .execute((trx) => work({ ...ctx, db: trx, afterCommit, beforeAnswer }));
       waiting.forEach(runAfterCommit);
+      for (const action of awaited) await action(ctx);
       return result;
     },
   };

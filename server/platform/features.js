@@ -8,11 +8,16 @@ export const HOOKS = [
   'onUnderAge', // (tx, memberId)
   'onCameOfAge', // (tx, memberIds)
   'onProfileEdited', // (tx, memberId)
+  'onSettingsChanged', // (tx, memberBefore, memberAfter)
+  'onSuspensionChanged', // (tx, memberBefore, memberAfter)
+  'onDecisionChanged', // (tx, decision) when it is made or undone
+  'onPurchaseChanged', // (tx, purchase) when it is credited or refunded, or a refund is reversed
   'onBlockChanged', // (tx, { blockerId, blockedId, isBlocked, keepRoom })
   'onMessagesStored', // (tx, deliveries)
   'hasMet', // (ctx, viewerId, otherId) gives true if the viewer may block a member who is out of sight
   'describeMe', // (ctx, member) gives more fields of Me
   'describeProfile', // (ctx, viewerId, memberId) gives more fields of Profile
+  'findRoomIds', // (ctx, viewerId, memberIds) gives a Map from a member to their room with the viewer
   'erase', // (tx, member) does the part of account deletion that takes effect at once
   'purge', // (ctx, memberId) does the rest in batches, and must be safe to repeat
 ];

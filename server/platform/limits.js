@@ -2,6 +2,8 @@ export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
+const KB = 1024;
+const MB = 1024 * KB;
 
 /** Paces for one signed-in member, counted in each process's memory. */
 export const MEMBER_RATES = {
@@ -16,22 +18,37 @@ export const MEMBER_RATES = {
   storeNotification: { perSecond: 5, burst: 500 },
   // Also by address, which many phones share: nobody has signed in yet.
   deletionCheck: { perSecond: 50, burst: 1000 },
-  post: { perSecond: 1 / 60, burst: 40 },
+  post: { perSecond: 6 / 3600, burst: 10 },
+  listPage: { perSecond: 1800 / 3600, burst: 150 },
+  listPageDaily: { perSecond: 5000 / 86_400, burst: 5000 },
+  // Each message counts its text and MESSAGE_ROW_BYTES.
+  messageBytes: { perSecond: (15 * MB) / 86_400, burst: 5 * MB },
   report: { perSecond: 1 / 60, burst: 60 },
 };
 
-/** Attempts that involve a password, counted in the database so that all processes share them. */
+/** Counted in the database so that all processes share them. */
 export const ATTEMPT_LIMITS = {
   // Many phones share one carrier address, so the limits by address alone are wide.
   signUpByAddress: { attempts: 100, windowMs: HOUR },
   signInByAddress: { attempts: 1000, windowMs: 15 * MINUTE },
   passwordByEmailAndAddress: { attempts: 10, windowMs: 15 * MINUTE },
   passwordByEmail: { attempts: 100, windowMs: HOUR },
+  mailByEmail: { attempts: 5, windowMs: HOUR },
+  mailByEmailDaily: { attempts: 15, windowMs: DAY },
+  mailByMember: { attempts: 10, windowMs: HOUR },
+  mailByAddress: { attempts: 100, windowMs: HOUR },
+  photoKilobytes: { attempts: 60_000, windowMs: HOUR },
+  photoKilobytesDaily: { attempts: 120_000, windowMs: DAY },
 };
+
+/** What a message's row and index entries take, apart from its text. */
+export const MESSAGE_ROW_BYTES = 500;
 
 export const MAX_JSON_BYTES = 128 * 1024;
 export const REQUEST_TIMEOUT_MS = 2 * MINUTE;
 export const SESSION_LIFETIME_MS = 30 * DAY;
+export const DEVICE_KEY_IDLE_MS = 90 * DAY;
+export const MAILED_CODE = { lifetimeMs: 10 * MINUTE, wrongTries: 5 };
 export const STOP_TIMEOUT_MS = 8 * SECOND;
 export const MAX_GRANTED_POINTS = 1_000_000;
 
@@ -46,6 +63,11 @@ export const SOCKET_HEARTBEAT_MS = 30 * SECOND;
 
 export const REPORTERS_TO_HIDE = 3;
 export const COPIED_MESSAGES = 200;
+export const MESSAGES_BEFORE_REPORTED = 10;
+export const MEMBERS_REPORTED_A_DAY = { member: 30, newAccount: 10, newAccountsAtAddress: 60 };
+export const NEW_ACCOUNT_MS = 3 * DAY;
+/** For this long, a block or a break does not stop the other member from reporting or blocking. */
+export const REPORT_GRACE_MS = HOUR;
 export const REPORT_RETENTION_MS = 90 * DAY;
 
 export const GROUP_COMMIT = { size: 500, waiting: 20_000 };

@@ -6,8 +6,15 @@ import * as serverLimits from './limits.js';
 
 const { SECOND, MINUTE, HOUR, DAY, ...ofServer } = serverLimits;
 // These are rules of the product, and no limits on size or rate.
-const { FIRST_MESSAGE_COST, MIN_AGE, ADULT_AGE, MAX_AGE, CLIENT_ID_PATTERN, ...shared } =
-  sharedLimits;
+const {
+  FIRST_MESSAGE_COST,
+  FIRST_MESSAGE_REFUND_DAYS,
+  MIN_AGE,
+  ADULT_AGE,
+  MAX_AGE,
+  CLIENT_ID_PATTERN,
+  ...shared
+} = sharedLimits;
 
 const UNITS = {
   KB: 2 ** 10,

@@ -8,8 +8,8 @@ const REMEMBERED_BUCKETS = 200_000;
 export function createRateLimiter(config, clock) {
   const buckets = new LRUCache({ maxSize: REMEMBERED_BUCKETS, sizeCalculation: () => 1 });
 
-  /** Takes one token and gives 0, or gives the milliseconds until there is one. */
-  function waitFor(action, memberId) {
+  /** Takes `amount` tokens and gives 0, or gives the milliseconds until there are enough. */
+  function waitFor(action, memberId, amount = 1) {
     if (!config.rateLimitsOn) return 0;
     const { perSecond, burst } = MEMBER_RATES[action];
     const now = clock.now();
@@ -17,15 +17,15 @@ export function createRateLimiter(config, clock) {
     const bucket = buckets.get(key) ?? { tokens: burst, filledAt: now };
     const earned = (Math.max(0, now - bucket.filledAt) * perSecond) / 1000;
     const tokens = Math.min(burst, bucket.tokens + earned);
-    if (tokens < 1) return ((1 - tokens) / perSecond) * 1000;
-    buckets.set(key, { tokens: tokens - 1, filledAt: now });
+    if (tokens < amount) return ((amount - tokens) / perSecond) * 1000;
+    buckets.set(key, { tokens: tokens - amount, filledAt: now });
     return 0;
   }
 
   return {
     allows: (action, memberId) => waitFor(action, memberId) === 0,
-    spend(action, memberId) {
-      const waitMs = waitFor(action, memberId);
+    spend(action, memberId, amount) {
+      const waitMs = waitFor(action, memberId, amount);
       if (waitMs > 0) throw rateLimited(waitMs);
     },
   };

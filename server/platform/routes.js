@@ -16,7 +16,7 @@ function parseParams(schema, params) {
  *   bodyType             the media type of a body that is not JSON
  *   status               of success, 200 unless given; `otherStatuses` lists any more
  *   reply                the reply's shape, or its media type if it is not JSON; none for a 204
- *   rate                 a kind in MEMBER_RATES, spent beside the one for every request
+ *   rate                 one or more kinds in MEMBER_RATES, spent beside the one for every request
  *   setUp(scope)         gives the route body parsers or hooks of its own
  *   handle(ctx, { me, session, params, query, body, request, reply })
  *
@@ -24,13 +24,13 @@ function parseParams(schema, params) {
  */
 export function mountRoute(ctx, http, route, authenticate) {
   const { method, url, access = 'ready', status = 200 } = route;
+  const rates = ['request', route.rate ?? []].flat();
 
   async function onRequest(request, reply) {
     reply.header('cache-control', 'no-store');
     if (access === 'public') return;
     request.session = await authenticate(ctx, access, request);
-    ctx.rateLimiter.spend('request', request.session.member.id);
-    if (route.rate) ctx.rateLimiter.spend(route.rate, request.session.member.id);
+    rates.forEach((rate) => ctx.rateLimiter.spend(rate, request.session.member.id));
   }
 
   async function handler(request, reply) {

@@ -20,6 +20,7 @@ export const errorShape = named('Error', {
     message: z.string(),
     field: z.string().optional(),
     reason: z.string().optional(),
+    match: z.string().optional().describe('The part of a refused text to change'),
     retryAfter: count.optional().describe('Seconds'),
     until: time.nullish().describe('The end of a suspension; null if it has none'),
   }),

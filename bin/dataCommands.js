@@ -1,6 +1,5 @@
 import { backUp } from '../server/operator/backup.js';
 import { findFaults } from '../server/operator/check.js';
-import { grantPointsByEmail, resetPassword, setRole } from '../server/operator/memberTools.js';
 import { restore } from '../server/operator/restore.js';
 import { OperatorError } from '../server/platform/errors.js';
 import { runOnData, runOnFolder } from './running.js';
@@ -20,32 +19,6 @@ async function check(ctx) {
   if (faults.length === 0) return 'No faults found.';
   process.exitCode = 1;
   return faults.map(describeFault).join('\n');
-}
-
-export function addMemberCommands(program) {
-  const moderator = program.command('moderator').description("give or take a moderator's role");
-  moderator
-    .command('add <email>')
-    .description('make this account a moderator')
-    .action((email) => runOnData((ctx) => setRole(ctx, email, 'moderator')));
-  moderator
-    .command('remove <email>')
-    .description('make this account an ordinary member')
-    .action((email) => runOnData((ctx) => setRole(ctx, email, 'member')));
-
-  program
-    .command('points')
-    .description('grant points')
-    .command('grant <email> <points>')
-    .description("add points to this account's balance, with a ledger entry")
-    .action((email, points) => runOnData((ctx) => grantPointsByEmail(ctx, email, points)));
-
-  program
-    .command('password')
-    .description('reset a password')
-    .command('reset <email>')
-    .description('print a new random password and end all sessions')
-    .action((email) => runOnData((ctx) => resetPassword(ctx, email)));
 }
 
 export function addDataCommands(program) {

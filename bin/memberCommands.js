@@ -1,0 +1,28 @@
+import { grantPointsByEmail, resetPassword, setRole } from '../server/operator/memberTools.js';
+import { runOnData } from './running.js';
+
+export function addMemberCommands(program) {
+  const moderator = program.command('moderator').description("give or take a moderator's role");
+  moderator
+    .command('add <email>')
+    .description('make this account a moderator')
+    .action((email) => runOnData((ctx) => setRole(ctx, email, 'moderator')));
+  moderator
+    .command('remove <email>')
+    .description('make this account an ordinary member')
+    .action((email) => runOnData((ctx) => setRole(ctx, email, 'member')));
+
+  program
+    .command('points')
+    .description('grant points')
+    .command('grant <email> <points>')
+    .description("add points to this account's balance, with a ledger entry")
+    .action((email, points) => runOnData((ctx) => grantPointsByEmail(ctx, email, points)));
+
+  program
+    .command('password')
+    .description('reset a password')
+    .command('reset <email>')
+    .description('print a new random password and end all sessions')
+    .action((email) => runOnData((ctx) => resetPassword(ctx, email)));
+}
