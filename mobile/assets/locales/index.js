@@ -8,6 +8,7 @@ export const TRANSLATIONS = {
   reports: { en: require('./en/reports.json'), ko: require('./ko/reports.json') },
   moderation: { en: require('./en/moderation.json'), ko: require('./ko/moderation.json') },
   chat: { en: require('./en/chat.json'), ko: require('./ko/chat.json') },
+  room: { en: require('./en/room.json'), ko: require('./ko/room.json') },
   capture: { en: require('./en/capture.json'), ko: require('./ko/capture.json') },
   crashes: { en: require('./en/crashes.json'), ko: require('./ko/crashes.json') },
   deletion: { en: require('./en/deletion.json'), ko: require('./ko/deletion.json') },

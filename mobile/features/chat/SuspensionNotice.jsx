@@ -9,5 +9,5 @@ export function SuspensionNotice() {
   const until = useSession(({ me }) => me?.suspendedUntil);
   useFreshMe();
   const title = errorText({ code: 'suspended', until });
-  return <Notice tone="warning" title={title} message={t('chat.closed.suspended')} />;
+  return <Notice tone="warning" title={title} message={t('room.closed.suspended')} />;
 }

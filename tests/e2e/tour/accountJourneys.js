@@ -108,12 +108,12 @@ async function restricted({ server, scene, ...go }) {
   await go.see('settings.hidden.title');
   await scene('hidden');
   await go.visit(`room/${closedRoomId}`);
-  await go.see('chat.closed.byPartner');
+  await go.see('room.closed.byPartner');
   await scene('room-blocked');
 
   await server.suspend(me, Date.now() + WEEK_MS);
   await go.visit(`room/${openRoomId}`);
-  await go.see('chat.closed.suspended');
+  await go.see('room.closed.suspended');
   await scene('room-suspended');
 
   await succeed(me.put('/me/password', { current: me.password, next: `new ${me.password}` }));

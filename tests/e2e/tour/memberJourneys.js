@@ -46,8 +46,8 @@ async function everyday(go) {
   await expect(bubbles(page)).toHaveCount(5);
   await scene('room');
   await go.setOffline(true);
-  await go.type('chat.composer.field', greeting);
-  await go.press('chat.send');
+  await go.type('room.composer.field', greeting);
+  await go.press('room.send');
   await go.see('chat.status.sending');
   await scene('room-offline');
   await go.press('common.back');

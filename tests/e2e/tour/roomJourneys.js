@@ -19,8 +19,8 @@ async function chatting({ page, server, scene, t, ...go }) {
   await go.press('chat.search.close');
 
   for (const [name, title, notice] of [
-    ['blocked', blocked.nickname, 'chat.closed.byMe'],
-    ['deleted', t('chat.deletedUser'), 'chat.closed.deleted'],
+    ['blocked', blocked.nickname, 'room.closed.byMe'],
+    ['deleted', t('chat.deletedUser'), 'room.closed.deleted'],
   ]) {
     await go.pressRow(title);
     await go.see(notice);
@@ -55,7 +55,7 @@ async function sending({ server, scene, ...go }) {
     empty: 'chat.preview.none',
   });
   await go.intercept('/photos', 'offline');
-  await go.press('chat.composer.photo');
+  await go.press('room.composer.photo');
   await go.choosePhoto(await makeScene('flowers', 'tour'));
   await go.see('chat.status.failed');
   await scene('failed');

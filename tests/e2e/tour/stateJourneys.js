@@ -56,7 +56,7 @@ async function details({ server, signIn, visit, statesOf }) {
     ['profile', 'profiles', 'profiles.unavailable'],
     ['compose', 'profiles', 'chat.compose.goneTitle'],
     ['post', 'posts', 'board.goneTitle'],
-    ['room', 'rooms', 'chat.roomGone'],
+    ['room', 'rooms', 'room.roomGone'],
   ]) {
     const id = randomUUID();
     const open = () => visit(`${name}/${id}`);

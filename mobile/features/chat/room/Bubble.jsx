@@ -21,7 +21,7 @@ const STATUS_ICONS = {
 };
 
 function standInFor(message, t) {
-  if (message.hidden) return t('chat.hiddenMessage');
+  if (message.hidden) return t('room.hiddenMessage');
   const isPhotoGone = message.kind === 'photo' && !message.photo && !message.localPhoto;
   return isPhotoGone ? t('chat.photoRemoved') : null;
 }
@@ -38,7 +38,7 @@ export const Bubble = memo(function Bubble({ message, time, status, partnerName,
   const standIn = standInFor(message, t);
   const showsPhoto = message.kind === 'photo' && !standIn;
   const statusText = isOwn && t(`chat.status.${status}`);
-  const sender = isOwn ? t('chat.you') : partnerName;
+  const sender = isOwn ? t('room.you') : partnerName;
   const content = standIn ?? message.text ?? t('chat.photo');
   const clock = clockTime(time);
   const spoken = [`${sender}: ${content}`, clock, statusText].filter(Boolean).join(', ');

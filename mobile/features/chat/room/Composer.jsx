@@ -73,14 +73,14 @@ export const Composer = memo(function Composer({ roomId }) {
           icon="image-outline"
           tone="plain"
           size={44}
-          label={t('chat.composer.photo')}
+          label={t('room.composer.photo')}
           onPress={sendPhotos}
         />
         <ComposerInput
           ref={inputRef}
-          aria-label={t('chat.composer.field')}
+          aria-label={t('room.composer.field')}
           aria-invalid={Boolean(error)}
-          placeholder={t('chat.composer.placeholder')}
+          placeholder={t('room.composer.placeholder')}
           placeholderTextColor={colors.muted}
           className="max-h-32 min-h-11 min-w-0 flex-1 px-1 py-3 text-[16px] leading-[20px] text-title"
           maxFontSizeMultiplier={BAR_TEXT_SCALE}
@@ -92,7 +92,7 @@ export const Composer = memo(function Composer({ roomId }) {
           icon="send"
           tone="primary"
           size={36}
-          label={t('chat.send')}
+          label={t('room.send')}
           disabled={Boolean(problem)}
           onPress={send}
         />

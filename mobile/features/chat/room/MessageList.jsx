@@ -82,7 +82,7 @@ function OlderMessages({ history: { hasOlder, loadingOlder, error, status }, onR
           compact
           variant="secondary"
           icon="refresh"
-          label={t('chat.loadOlder')}
+          label={t('room.loadOlder')}
           onPress={onRetry}
         />
       ) : null}
@@ -111,9 +111,9 @@ function JumpButton({ hasNews, onPress }) {
   return (
     <View className="absolute bottom-2 right-4 rounded-full bg-card" style={FLOATING_SHADOW}>
       {hasNews ? (
-        <Button compact icon="arrow-down" label={t('chat.newMessages')} onPress={onPress} />
+        <Button compact icon="arrow-down" label={t('room.newMessages')} onPress={onPress} />
       ) : (
-        <IconButton icon="arrow-down" tone="plain" label={t('chat.jump')} onPress={onPress} />
+        <IconButton icon="arrow-down" tone="plain" label={t('room.jump')} onPress={onPress} />
       )}
     </View>
   );

@@ -38,7 +38,7 @@ export function PhotoContent({ message, label, onReportMenu }) {
       </Touchable>
       {status === 'sending' ? (
         <UploadProgress
-          label={t('chat.uploading')}
+          label={t('room.uploading')}
           share={uploadedPhoto ? 1 : progress}
           className="rounded-[14px]"
         />

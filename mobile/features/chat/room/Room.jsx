@@ -63,5 +63,5 @@ function UnknownRoom({ roomId, onClose }) {
   if (error.code !== 'not_found') {
     return <ErrorView error={error} onRetry={() => rooms.refresh(roomId)} />;
   }
-  return <GoneView icon="chatbubbles-outline" title={t('chat.roomGone')} onBack={onClose} />;
+  return <GoneView icon="chatbubbles-outline" title={t('room.roomGone')} onBack={onClose} />;
 }

@@ -12,14 +12,14 @@ export function RoomFooter({ room }) {
   const isSuspended = useSession(({ me }) => me?.state === 'suspended');
 
   if (room.partner.deleted) {
-    return <Notice tone="warning" icon="person-remove" message={t('chat.closed.deleted')} />;
+    return <Notice tone="warning" icon="person-remove" message={t('room.closed.deleted')} />;
   }
   if (room.blocked === 'by_partner') {
-    return <Notice tone="warning" icon="ban" message={t('chat.closed.byPartner')} />;
+    return <Notice tone="warning" icon="ban" message={t('room.closed.byPartner')} />;
   }
   if (room.blocked === 'by_me') {
     return (
-      <Notice tone="warning" icon="ban" message={t('chat.closed.byMe')}>
+      <Notice tone="warning" icon="ban" message={t('room.closed.byMe')}>
         <Button
           compact
           variant="secondary"

@@ -20,7 +20,7 @@ export function UndeliveredActions({ entry: { clientId, status, error } }) {
         <Button
           compact
           variant="ghost"
-          label={t('chat.remove')}
+          label={t('room.remove')}
           onPress={() => outbox.remove(clientId)}
         />
         {status === 'failed' ? (
@@ -28,7 +28,7 @@ export function UndeliveredActions({ entry: { clientId, status, error } }) {
             compact
             variant="tinted"
             icon="refresh"
-            label={t('chat.retry')}
+            label={t('room.retry')}
             onPress={() => outbox.retry(clientId)}
           />
         ) : null}
