@@ -1,4 +1,4 @@
-// Imports no package, because it runs before they are installed.
+// This file imports no package, because it runs before they are installed.
 import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
