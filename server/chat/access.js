@@ -1,5 +1,5 @@
 import { findMember } from '../members/members.js';
-import { loadPhotos } from '../photos/photos.js';
+import { loadPhotos } from '../photos/attachments.js';
 import { findMessage } from './messages.js';
 import { isBlocked, roomOfMember, roomOfPair } from './pairs.js';
 import { showsPartnerPhoto } from './roomViews.js';

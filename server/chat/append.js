@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { FRAME } from '../../contract/events.js';
 import { isSuspended, suspended } from '../members/suspension.js';
 import { presentPhoto } from '../photos/links.js';
-import { attachPhoto, lockChatPhotos, unusablePhoto } from '../photos/photos.js';
+import { attachPhoto, lockChatPhotos, unusablePhoto } from '../photos/attachments.js';
 import { Refusal, notFound, unauthorized } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { batchInsert, batchWrite } from '../platform/database/queries.js';

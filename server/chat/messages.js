@@ -1,5 +1,5 @@
 import { MESSAGE_PAGE_SIZE } from '../../contract/limits.js';
-import { loadPhotos } from '../photos/photos.js';
+import { loadPhotos } from '../photos/attachments.js';
 import { isoTime } from '../platform/clock.js';
 import { notFound } from '../platform/errors.js';
 import { readRun } from '../platform/paging.js';

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { presentPerson } from '../members/members.js';
-import { loadPhotos } from '../photos/photos.js';
+import { loadPhotos } from '../photos/attachments.js';
 import { isoTime } from '../platform/clock.js';
 import { batchQuery } from '../platform/database/queries.js';
 import { blockedStateFor, isBlocked, membershipKeyOf } from './pairs.js';

@@ -1,7 +1,7 @@
 import { ageGroupToday, catchUpOnBirthdays } from '../members/birthdays.js';
 import { ageBandOfMember } from '../members/members.js';
 import { findVisibleMember, visibleTo } from '../members/visibility.js';
-import { loadPhotos } from '../photos/photos.js';
+import { loadPhotos } from '../photos/attachments.js';
 import { notFound } from '../platform/errors.js';
 import { readPage } from '../platform/paging.js';
 

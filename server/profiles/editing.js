@@ -3,7 +3,7 @@ import { searchKey } from '../../contract/text.js';
 import { lockCaller, stageOf, updateMember } from '../members/members.js';
 import { setupIncomplete } from '../members/sessions.js';
 import { refuseIfSuspended } from '../members/suspension.js';
-import { loadPhotos, setPhotos } from '../photos/photos.js';
+import { loadPhotos, setPhotos } from '../photos/attachments.js';
 
 /** Whether the words or the set of photos differ. Reordering is no change. */
 async function changesContent(tx, member, { nickname, statusMessage, photoIds }) {

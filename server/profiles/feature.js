@@ -1,5 +1,5 @@
 import { findVisibleMember } from '../members/visibility.js';
-import { loadPhotos } from '../photos/photos.js';
+import { loadPhotos } from '../photos/attachments.js';
 import { routes } from './routes.js';
 
 export const profiles = {

@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
 import { PHOTO_SIZES, photoPath, removeFilesAfterCommit, storeFiles } from '../photos/files.js';
-import { loadPhotos, removePhotos } from '../photos/photos.js';
+import { loadPhotos } from '../photos/attachments.js';
+import { removePhotos } from '../photos/photos.js';
 import { newId } from '../platform/ids.js';
 import { anyOf, batchInsert } from '../platform/database/queries.js';
 

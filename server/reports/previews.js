@@ -1,4 +1,4 @@
-import { loadPhotos } from '../photos/photos.js';
+import { loadPhotos } from '../photos/attachments.js';
 import { isoTime } from '../platform/clock.js';
 import { COPIED_MESSAGES } from '../platform/limits.js';
 import { readRun } from '../platform/paging.js';

@@ -3,7 +3,8 @@ import { findMessage } from '../chat/messages.js';
 import { roomOfMember, roomOfPair } from '../chat/pairs.js';
 import { knowsMember } from '../members/blocks.js';
 import { findMember } from '../members/members.js';
-import { findAllowedPhoto, loadPhotos } from '../photos/photos.js';
+import { loadPhotos } from '../photos/attachments.js';
+import { findAllowedPhoto } from '../photos/photos.js';
 
 async function photosOf(ctx, targetId) {
   return (await loadPhotos(ctx, [targetId])).rowsOf(targetId);
