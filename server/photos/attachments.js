@@ -1,7 +1,13 @@
 import { invalid } from '../platform/errors.js';
-import { anyOf } from '../platform/database/queries.js';
+import { anyOf, prepared } from '../platform/database/queries.js';
 import { presentPhoto } from './links.js';
-import { removePhotos } from './photos.js';
+import { removePhotos, shownPhotos } from './photos.js';
+
+const selectAttached = prepared(({ db, dialect, param }) =>
+  shownPhotos(db)
+    .where('photos.attachedTo', 'in', dialect.valuesOf(param('targetIds')))
+    .orderBy('photos.position'),
+);
 
 /** Loads the photos of many profiles, posts or messages at once; the result gives them by target. */
 export async function loadPhotos(ctx, targetIds) {

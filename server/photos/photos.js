@@ -7,7 +7,7 @@ import { removeFilesAfterCommit, storeFiles } from './files.js';
 import { prepareImage } from './images.js';
 
 // A deleted member's photos are out of sight before the purge reaches them.
-function shownPhotos(db) {
+export function shownPhotos(db) {
   return db
     .selectFrom('photos')
     .leftJoin('members', 'members.id', 'photos.ownerId')
@@ -18,12 +18,6 @@ function shownPhotos(db) {
 
 const selectShown = prepared(({ db, param }) =>
   shownPhotos(db).where('photos.id', '=', param('photoId')),
-);
-
-const selectAttached = prepared(({ db, dialect, param }) =>
-  shownPhotos(db)
-    .where('photos.attachedTo', 'in', dialect.valuesOf(param('targetIds')))
-    .orderBy('photos.position'),
 );
 
 function refuseUnlessMayUpload(ctx, member, context) {
