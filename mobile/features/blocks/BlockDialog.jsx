@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/overlays/Dialog';
 import { LoadingView } from '../../components/StateViews';
-import { nameOf } from '../chat/wording';
+import { nameOf } from '../../services/memberName';
 import { useHasListedRoom } from './useHasListedRoom';
 
 /** Closes with `{ keepRoom }` for a yes. */

@@ -4,10 +4,9 @@ import { showFailure, showToast } from '../../components/overlays/Toast';
 import { api } from '../../services/api';
 import { appEvents } from '../../services/appEvents';
 import { i18n } from '../../services/i18n';
-import { currentChat } from '../chat/chatSession';
-import { knownRoomWith } from '../chat/openConversation';
-import { nameOf } from '../chat/wording';
+import { nameOf } from '../../services/memberName';
 import { BlockDialog } from './BlockDialog';
+import { knownRooms } from './knownRooms';
 
 async function changeBlock(member, { request, event, doneText }) {
   try {
@@ -18,8 +17,7 @@ async function changeBlock(member, { request, event, doneText }) {
   }
   appEvents.emit(event, { memberId: member.id });
   showToast(doneText);
-  const room = knownRoomWith(member.id);
-  if (room) await currentChat().rooms.refresh(room.id);
+  await knownRooms.refresh(member.id);
   return true;
 }
 

@@ -1,20 +1,17 @@
 import { useEffect, useState } from 'react';
 import { api } from '../../services/api';
-import { currentChat } from '../chat/chatSession';
-import { knownRoomWith } from '../chat/openConversation';
+import { knownRooms } from './knownRooms';
 
 /** Null when only the server knows: the room may be in a part of the list that is not loaded. */
-function answerAtHand(member) {
-  const known = knownRoomWith(member.id);
-  if (known) return !known.left;
-  if (member.roomId !== undefined) return member.roomId !== null;
-  const { status, hasMore } = currentChat().roomList.store.getState();
-  return status === 'ready' && !hasMore ? false : null;
+function knownAnswer(member) {
+  const isListed = knownRooms.isListed(member.id);
+  if (isListed !== null || member.roomId === undefined) return isListed;
+  return member.roomId !== null;
 }
 
 /** Whether Chats lists a room with `member`; null while the server is being asked. */
 export function useHasListedRoom(member) {
-  const [hasRoom, setHasRoom] = useState(() => answerAtHand(member));
+  const [hasRoom, setHasRoom] = useState(() => knownAnswer(member));
 
   useEffect(() => {
     if (hasRoom !== null) return;

@@ -1,7 +1,7 @@
 import { showOverlay } from '../../components/overlays/OverlayHost';
 import { i18n } from '../../services/i18n';
+import { nameOf } from '../../services/memberName';
 import { blockMember } from '../blocks/blockMember';
-import { nameOf } from '../chat/wording';
 import { ReportSheet } from './ReportSheet';
 
 /**

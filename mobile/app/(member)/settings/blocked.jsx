@@ -1,1 +1,1 @@
-export { BlockedListScreen as default } from '../../../features/blocks/BlockedListScreen';
+export { BlockedListScreen as default } from '../../../features/reports/BlockedListScreen';

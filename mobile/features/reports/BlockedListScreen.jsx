@@ -11,10 +11,10 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { api } from '../../services/api';
 import { appEvents } from '../../services/appEvents';
+import { nameOf } from '../../services/memberName';
 import { createPagedStore } from '../../services/pagedStore';
-import { nameOf } from '../chat/wording';
-import { report } from '../reports/report';
-import { unblockMember } from './blockMember';
+import { unblockMember } from '../blocks/blockMember';
+import { report } from './report';
 
 const useBlockedMembers = createPagedStore((cursor) => api.get('/blocks', { cursor }));
 
