@@ -34,6 +34,15 @@ export function findMessage(ctx, id) {
   return ctx.db.selectFrom('messages').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
+export function findSentMessage(ctx, senderId, clientId) {
+  return ctx.db
+    .selectFrom('messages')
+    .selectAll()
+    .where('senderId', '=', senderId)
+    .where('clientId', '=', clientId)
+    .executeTakeFirst();
+}
+
 /** In a blocked room each member sees only their own messages. */
 export function messagesSeenBy(ctx, room, memberId) {
   // Asked for `senderId = memberId`, PostgreSQL may fetch and sort all that the member ever sent.

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { FRAME } from '../../contract/events.js';
 import { batchQuery } from '../platform/database/queries.js';
+import { newId } from '../platform/ids.js';
 
 /** A pair has one room, stored with the lesser id first. */
 export function sortedPair(oneId, otherId) {
@@ -43,6 +44,30 @@ export function roomOfMember(ctx, memberId, roomId) {
     .selectAll()
     .where('id', '=', roomId)
     .where((is) => is.or([is('memberA', '=', memberId), is('memberB', '=', memberId)]));
+}
+
+/** Makes the pair's room, with no message yet, and gives its id. Both members must be locked. */
+export async function createRoom(tx, { senderId, recipientId, postId }) {
+  const roomId = newId();
+  const now = tx.clock.now();
+  await tx.db
+    .insertInto('rooms')
+    .values({
+      id: roomId,
+      ...sortedPair(senderId, recipientId),
+      originType: postId ? 'post' : 'profile',
+      originPostId: postId ?? null,
+      createdAt: now,
+    })
+    .execute();
+  await tx.db
+    .insertInto('roomMembers')
+    .values([
+      { roomId, memberId: senderId, partnerId: recipientId, lastMessageAt: now },
+      { roomId, memberId: recipientId, partnerId: senderId, lastMessageAt: now },
+    ])
+    .execute();
+  return roomId;
 }
 
 export function lockRoom(tx, roomQuery) {
