@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/overlays/Dialog';
 import { showToast } from '../../components/overlays/Toast';
 import { Text } from '../../components/Text';
-import { useAbout } from '../about/useAbout';
+import { useAbout } from '../../hooks/useAbout';
 
 /** The server sends no mail, so a password is reset by its operator. */
 export function ForgotPasswordDialog({ close }) {

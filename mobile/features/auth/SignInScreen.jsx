@@ -8,7 +8,7 @@ import { showOverlay } from '../../components/overlays/OverlayHost';
 import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
 import { useForm } from '../../hooks/useForm';
-import { useAbout } from '../about/useAbout';
+import { useAbout } from '../../hooks/useAbout';
 import { readRememberedEmail } from '../session/rememberedEmail';
 import { useSession } from '../session/useSession';
 import { CredentialFields } from './CredentialFields';

@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { Wordmark } from '../../components/Wordmark';
 import { BAR_TEXT_SCALE } from '../../constants/layout';
 import { LanguageSwitch } from '../about/LanguageSwitch';
-import { useAbout } from '../about/useAbout';
+import { useAbout } from '../../hooks/useAbout';
 import { useSession } from '../session/useSession';
 import { WelcomeArt } from './WelcomeArt';
 

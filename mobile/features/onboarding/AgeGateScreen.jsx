@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
 import { useForm } from '../../hooks/useForm';
-import { useAbout } from '../about/useAbout';
+import { useAbout } from '../../hooks/useAbout';
 import { FormCard } from '../auth/FormCard';
 import { SignUpSteps } from '../auth/SignUpSteps';
 import { useSession } from '../session/useSession';

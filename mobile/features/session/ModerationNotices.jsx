@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
-import { errorText } from '../../services/errorText';
+import { SuspensionNotice } from './SuspensionNotice';
 import { useSession } from './useSession';
 
 /** Tells a suspended or hidden member so. Draws nothing for anyone else. */
@@ -8,12 +8,8 @@ export function ModerationNotices() {
   const { t } = useTranslation();
   const me = useSession((session) => session.me);
 
-  if (me?.state === 'suspended') {
-    const title = me.suspendedUntil
-      ? errorText({ code: 'suspended', until: me.suspendedUntil })
-      : t('settings.suspended.forGood');
-    return <Notice tone="danger" title={title} message={t('settings.suspended.message')} />;
-  }
+  if (me?.state === 'suspended')
+    return <SuspensionNotice message={t('settings.suspended.message')} />;
   if (!me?.hidden) return null;
   return (
     <Notice

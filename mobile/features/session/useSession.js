@@ -92,10 +92,12 @@ export const useSession = create((set, get) => {
       set({ me });
     },
 
-    setBalance(pointBalance) {
+    updateMe(changes) {
       const { me, setMe } = get();
-      if (me) setMe({ ...me, pointBalance });
+      if (me) setMe({ ...me, ...changes });
     },
+
+    setBalance: (pointBalance) => get().updateMe({ pointBalance }),
 
     /** Never throws: what is known stays until the server can be asked again. */
     async refreshMe() {

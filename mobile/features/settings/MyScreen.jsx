@@ -7,7 +7,7 @@ import { PushRow } from '../push/PushRow';
 import { ModerationNotices } from '../session/ModerationNotices';
 import { useFreshMe } from '../session/useFreshMe';
 import { MyProfileCard } from './MyProfileCard';
-import { LanguageRow, LegalRows, ReadReceiptsRow, SignOutRow } from './SettingRows';
+import { BreakRow, LanguageRow, LegalRows, ReadReceiptsRow, SignOutRow } from './SettingRows';
 
 export function MyScreen() {
   const { t } = useTranslation();
@@ -34,6 +34,7 @@ export function MyScreen() {
       <SettingsGroup title={t('settings.groups.chat')}>
         <ReadReceiptsRow />
         <PushRow />
+        <BreakRow />
         <SettingsRow
           icon="ban-outline"
           label={t('settings.blocked')}

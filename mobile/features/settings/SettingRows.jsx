@@ -5,7 +5,7 @@ import { chooseLanguage, LANGUAGES } from '../../services/i18n';
 import { LEGAL_PAGES, openLegalPage } from '../about/legalPages';
 import { countUnsentMessages } from '../chat/chatSession';
 import { askAndSignOut } from '../session/askAndSignOut';
-import { useSetting } from './useSetting';
+import { useSetting } from '../session/useSetting';
 
 export function ReadReceiptsRow() {
   const { t } = useTranslation();
@@ -15,6 +15,20 @@ export function ReadReceiptsRow() {
       icon="checkmark-done-outline"
       label={t('settings.readReceipts')}
       detail={t('settings.readReceiptsDetail')}
+      value={isOn}
+      onValueChange={change}
+    />
+  );
+}
+
+export function BreakRow() {
+  const { t } = useTranslation();
+  const [isOn, change] = useSetting('paused');
+  return (
+    <SwitchRow
+      icon="cafe-outline"
+      label={t('settings.break.label')}
+      detail={isOn ? t('settings.break.on') : t('settings.break.off')}
       value={isOn}
       onValueChange={change}
     />

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { MIN_AGE } from '../../../contract/limits';
-import { api } from '../../services/api';
-import { useIsOffline } from '../../services/connectivity';
+import { MIN_AGE } from '../../contract/limits';
+import { api } from '../services/api';
+import { useIsOffline } from '../services/connectivity';
 
 const useAboutStore = create(() => ({ mode: null, minAge: MIN_AGE, contactEmail: null }));
 
