@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useColors } from '../hooks/useColors';
 import { restoreLanguage } from '../services/i18n';
 import { CaptureGuard } from './capture/CaptureGuard';
+import { DoubleTapShield } from './DoubleTapShield';
 import { KeyboardProvider } from './keyboard';
 import { OverlayHost } from './overlays/OverlayHost';
 import { ToastHost } from './overlays/Toast';
@@ -34,10 +35,12 @@ export function AppFrame({ children }) {
       <KeyboardProvider>
         <ThemeProvider value={theme}>
           <StatusBar style="auto" />
-          <CaptureGuard>
-            <OverlayHost>{children}</OverlayHost>
-            <ToastHost />
-          </CaptureGuard>
+          <DoubleTapShield>
+            <CaptureGuard>
+              <OverlayHost>{children}</OverlayHost>
+              <ToastHost />
+            </CaptureGuard>
+          </DoubleTapShield>
         </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -76,6 +76,7 @@ export function TextField({
         />
         {password ? (
           <IconButton
+            repeatable
             icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
             tone="plain"
             label={isRevealed ? t('common.hidePassword') : t('common.showPassword')}

@@ -1,6 +1,7 @@
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { appEvents } from '../../services/appEvents';
+import { shieldLastTouch } from '../DoubleTapShield';
 import { Coverable } from './Coverable';
 import { rememberFocus } from './overlayInput';
 import { hideToast } from './Toast';
@@ -15,6 +16,7 @@ let lastKey = 0;
  */
 export function showOverlay(Component, props) {
   const restoreFocus = rememberFocus();
+  shieldLastTouch();
   Keyboard.dismiss();
   // It could lie over the new overlay's buttons.
   hideToast();
@@ -22,6 +24,7 @@ export function showOverlay(Component, props) {
   const key = lastKey;
   return new Promise((resolve) => {
     function close(result) {
+      shieldLastTouch();
       useOverlays.setState(({ overlays }) => ({
         overlays: overlays.filter((overlay) => overlay.key !== key),
       }));
