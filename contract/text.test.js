@@ -38,6 +38,17 @@ test('spaces and invisible fillers alone are empty', () => {
   }
 });
 
+test('direction overrides and fillers are dropped, and nothing invisible counts as a character', () => {
+  assert.equal(cleanText('\u202e민수\u2066abc\u2069'), '민수abc');
+  assert.equal(cleanText('\u3164 가\u200b나'), '가나');
+  for (const invisible of ['\u200b', '\u3164', '\u2800', '\u200e', '\u2060', ' \u200d']) {
+    assert.equal(problemOf(`가${invisible}`), 'too_short');
+  }
+  for (const whole of [FAMILY, '❤️‍🔥', '🏴󠁧󠁢󠁳󠁣󠁴󠁿', 'น้ำผึ้ง', 'Nguyễn', 'می‌خواهم']) {
+    assert.equal(cleanText(whole), whole);
+  }
+});
+
 test('newlines and tabs pass, and other control characters do not', () => {
   const expected = { text: 'a\nb\tc', problem: null };
   assert.deepEqual(checkText('a\r\nb\tc', TEXT_RULES.message), expected);
@@ -49,6 +60,7 @@ test('newlines and tabs pass, and other control characters do not', () => {
 
 test('few characters of very many bytes are too long', () => {
   assert.equal(problemOf(`a${'\u0301'.repeat(200)}b`), 'too_long');
+  assert.equal(problemOf(`a${'\u0301\u200b'.repeat(300)}`, TEXT_RULES.message), 'too_long');
   assert.equal(problemOf(`a${'\u0316\u0301'.repeat(15_000)}`, TEXT_RULES.message), 'too_long');
 });
 
