@@ -7,11 +7,13 @@ import { privacyRules } from './scripts/privacy-rules.js';
 /** A server feature imports only from the layers before its own. */
 const SERVER_LAYERS = [
   ['platform'],
+  ['screening', 'mail'],
   ['members'],
   ['photos', 'points'],
   ['profiles', 'board'],
   ['chat'],
-  ['reports', 'deletion', 'push'],
+  ['reports', 'deletion', 'push', 'refunds'],
+  ['journal'],
   ['pages'],
   ['demo', 'operator'],
 ];
