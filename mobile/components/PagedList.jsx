@@ -7,26 +7,33 @@ import { useShallow } from 'zustand/react/shallow';
 import { DRAW_DISTANCE, GUTTER, LIST_GAP } from '../constants/layout';
 import { useBottomClearance } from '../hooks/useBottomClearance';
 import { useColors } from '../hooks/useColors';
+import { useOnReturn } from '../hooks/useFreshData';
+import { errorText } from '../services/errorText';
 import { Button } from './Button';
+import { Notice } from './Notice';
 import { showFailure } from './overlays/Toast';
 import { EmptyView, ErrorView, LoadingView } from './StateViews';
 
 const SCREENS_TO_FETCH_AHEAD = 2;
 // Each cell pads itself by half the gap, which spaces rows and columns alike.
 const CELL = { padding: LIST_GAP / 2 };
-// Rows that are added at the top are meant to be seen.
-const LET_ROWS_MOVE = { disabled: true };
 
 const idOf = (item) => item.id;
+const isOffline = (error) => error?.code === 'offline';
+
+function drawnState({ items, status, error, hasMore, refreshing, loadingMore }) {
+  return { items, status, error, hasMore, refreshing, loadingMore };
+}
 
 /**
- * Loads and draws a store from `createPagedStore`, with pull to refresh and endless scroll.
+ * Draws a store from `cachedList`, with pull to refresh and endless scroll. It loads the list, and
+ * checks the rows on screen again on each return.
  *
  *   renderItem  ({ item }) => a row, with no margins of its own; a new function redraws all rows
  *   empty       EmptyView's props
  *   header      scrolls away with the rows
  *   loading     stands in for the spinner on the first load
- *   isHidden    says whether to ignore a press on its tab, which otherwise takes it to the top
+ *   isHidden    says whether it lies under another list, and so ignores a return and its tab
  *
  * Other props go to the FlashList.
  */
@@ -40,22 +47,31 @@ export function PagedList({
   isHidden,
   ...listProps
 }) {
-  const list = useList(useShallow((state) => state));
+  const list = useList(useShallow(drawnState));
   const listRef = useRef(null);
   const colors = useColors();
   const paddingBottom = useBottomClearance();
   useTopOnTabPress(listRef, isHidden);
   useImperativeHandle(ref, () => listRef.current);
 
-  useEffect(() => {
-    useList.getState().load();
-  }, [useList]);
+  useNewRowsAtTop(listRef, useList);
+  useOnReturn(
+    useCallback(() => {
+      if (!isHidden?.()) useList.getState().load();
+    }, [useList, isHidden]),
+  );
+
+  const loadMore = useCallback(() => useList.getState().loadMore(), [useList]);
+  const reportRows = useCallback(
+    ({ viewableItems }) => useList.getState().setIdsOnScreen?.(viewableItems.map(({ key }) => key)),
+    [useList],
+  );
 
   // The list reports its end only when it has rows, and they may all have been removed.
   const isRunningDry = list.items.length === 0 && list.hasMore && !list.error;
   useEffect(() => {
-    if (isRunningDry) useList.getState().loadMore();
-  }, [isRunningDry, useList]);
+    if (isRunningDry) loadMore();
+  }, [isRunningDry, loadMore]);
 
   const renderCell = useCallback(
     (row) => <View style={CELL}>{renderItem(row)}</View>,
@@ -64,39 +80,42 @@ export function PagedList({
 
   function whenEmpty() {
     if (list.status === 'loading' || isRunningDry) return loading;
-    if (list.error) return <ErrorView error={list.error} onRetry={list.refresh} />;
+    if (list.error) return <ErrorView error={list.error} onRetry={useList.getState().refresh} />;
     return <EmptyView {...empty} />;
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={list.items}
-      keyExtractor={idOf}
-      renderItem={renderCell}
-      drawDistance={DRAW_DISTANCE}
-      ListHeaderComponent={header ? <View style={CELL}>{header}</View> : null}
-      ListEmptyComponent={whenEmpty()}
-      ListFooterComponent={<ListEnd list={list} />}
-      onEndReached={list.loadMore}
-      onEndReachedThreshold={SCREENS_TO_FETCH_AHEAD}
-      maintainVisibleContentPosition={LET_ROWS_MOVE}
-      // Lets a keyboard scroll it, also while it holds no control.
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingHorizontal: GUTTER - CELL.padding, paddingBottom }}
-      refreshControl={
-        <RefreshControl
-          refreshing={list.refreshing}
-          onRefresh={() => refreshList(useList)}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.card}
-        />
-      }
-      {...listProps}
-    />
+    <>
+      <FailureNotice list={list} onRetry={() => retry(useList)} />
+      <FlashList
+        ref={listRef}
+        data={list.items}
+        keyExtractor={idOf}
+        renderItem={renderCell}
+        drawDistance={DRAW_DISTANCE}
+        ListHeaderComponent={header ? <View style={CELL}>{header}</View> : null}
+        ListEmptyComponent={whenEmpty()}
+        ListFooterComponent={<ListEnd list={list} onRetry={loadMore} />}
+        onEndReached={loadMore}
+        onEndReachedThreshold={SCREENS_TO_FETCH_AHEAD}
+        onViewableItemsChanged={reportRows}
+        // Lets a keyboard scroll it, also while it holds no control.
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingHorizontal: GUTTER - CELL.padding, paddingBottom }}
+        refreshControl={
+          <RefreshControl
+            refreshing={list.refreshing}
+            onRefresh={() => refreshList(useList)}
+            tintColor={colors.accent}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.card}
+          />
+        }
+        {...listProps}
+      />
+    </>
   );
 }
 
@@ -110,17 +129,46 @@ function useTopOnTabPress(listRef, isHidden) {
   }));
 }
 
-/** Starts a list again from its first page, and says so when its old rows had to stay. */
+/** FlashList holds the first row in view still. At the very top, rows that join are to be seen. */
+function useNewRowsAtTop(listRef, store) {
+  useEffect(
+    () =>
+      store.subscribe(({ items }, before) => {
+        const hasNewTop = items[0]?.id !== before.items[0]?.id;
+        const isAtTop = listRef.current?.getAbsoluteLastScrollOffset() <= 0;
+        if (hasNewTop && isAtTop) listRef.current.prepareForLayoutAnimationRender();
+      }),
+    [listRef, store],
+  );
+}
+
+/** Starts a list again from its first page. */
 export async function refreshList(store) {
   await store.getState().refresh();
   const { items, error } = store.getState();
-  if (error && items.length > 0) showFailure(error);
+  if (isOffline(error) && items.length > 0) showFailure(error);
 }
 
-function ListEnd({ list }) {
+function retry(store) {
+  const { revalidate, refresh } = store.getState();
+  (revalidate ?? refresh)();
+}
+
+/** For rows that could not be brought up to date. Being offline has its banner, and ends by itself. */
+function FailureNotice({ list: { error, items }, onRetry }) {
+  const { t } = useTranslation();
+  if (!error || isOffline(error) || items.length === 0) return null;
+  return (
+    <Notice tone="warning" message={errorText(error)} className="mx-4 mb-1.5">
+      <Button compact variant="secondary" label={t('common.retry')} onPress={onRetry} />
+    </Notice>
+  );
+}
+
+function ListEnd({ list, onRetry }) {
   const { t } = useTranslation();
   if (!list.hasMore || list.items.length === 0) return null;
-  if (!list.error) return list.loadingMore ? <LoadingView compact /> : null;
+  if (!isOffline(list.error)) return list.loadingMore ? <LoadingView compact /> : null;
   return (
     <Button
       compact
@@ -128,7 +176,7 @@ function ListEnd({ list }) {
       icon="refresh"
       label={t('common.retry')}
       className="my-3 self-center"
-      onPress={() => list.loadMore()}
+      onPress={onRetry}
     />
   );
 }

@@ -1,20 +1,29 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { appEvents } from '../services/appEvents';
+import { onForeground } from '../services/foreground';
 import { useOnceShown } from './useOnceShown';
 
 /**
- * Runs `load`, an async function from `useCallback`, whenever the screen comes to the front or the
- * connection returns. Gives the `error` of the last try, and `reload`.
+ * Runs `load`, from `useCallback`, whenever the screen comes to the front, and while it is there
+ * whenever the app or the connection returns.
  */
+export function useOnReturn(load) {
+  useOnceShown(
+    useCallback(() => {
+      load();
+      const stops = [appEvents.on('reconnected', load), onForeground(load)];
+      return () => stops.forEach((stop) => stop());
+    }, [load]),
+  );
+}
+
+/** As `useOnReturn`, for an async `load` that may fail. Gives the last try's `error`, and `reload`. */
 export function useFreshData(load) {
   const [error, setError] = useState(null);
-
   const reload = useCallback(() => {
     setError(null);
     load().catch(setError);
   }, [load]);
-  useOnceShown(reload);
-  useEffect(() => appEvents.on('reconnected', reload), [reload]);
-
+  useOnReturn(reload);
   return { error, reload };
 }

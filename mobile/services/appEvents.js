@@ -8,7 +8,6 @@ const listenersByEvent = new Map();
  *   reconnected                              the server answers again after being out of reach
  *   memberBlocked    { memberId }
  *   memberUnblocked  { memberId }
- *   profileSaved     { memberId }            the signed-in member's own profile
  *   postPublished    { post }                by the signed-in member
  */
 export const appEvents = {

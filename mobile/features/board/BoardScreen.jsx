@@ -1,36 +1,30 @@
 import { router } from 'expo-router';
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { TabHeader } from '../../components/Header';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { useOnceShown } from '../../hooks/useOnceShown';
 import { appEvents } from '../../services/appEvents';
+import { POSTS, records } from '../../services/cache/records';
 import { PostCard } from './PostCard';
 import { useFeed } from './posts';
 
-const drawPost = ({ item }) => <PostCard post={item} />;
-const photoCountOf = (post) => post.photos.length;
+const drawPost = ({ item }) => <PostCard postId={item.id} />;
+const photoCountOf = ({ id }) => records.getState().posts.get(id)?.photos.length;
 const write = () => router.navigate('/write-post');
 
 export function BoardScreen() {
   const { t } = useTranslation();
   const listRef = useRef(null);
-  const isAtTop = useRef(true);
-
-  // New posts join at the top, so looking for them further down would move the member's place.
-  useOnceShown(
-    useCallback(() => {
-      const feed = useFeed.getState();
-      if (feed.status === 'ready' && isAtTop.current) feed.revalidate();
-    }, []),
-  );
 
   useEffect(
     () =>
       appEvents.on('postPublished', ({ post }) => {
-        useFeed.getState().prependItem(post);
+        POSTS.keep([post]);
+        // Stops the list from holding its place, which would undo the scroll.
+        listRef.current.prepareForLayoutAnimationRender();
+        useFeed.getState().prependItem({ id: post.id });
         listRef.current.scrollToOffset({ offset: 0, animated: false });
       }),
     [],
@@ -50,9 +44,6 @@ export function BoardScreen() {
         store={useFeed}
         renderItem={drawPost}
         getItemType={photoCountOf}
-        onScroll={({ nativeEvent }) => {
-          isAtTop.current = nativeEvent.contentOffset.y <= 0;
-        }}
         empty={{
           icon: 'newspaper-outline',
           title: t('board.emptyTitle'),

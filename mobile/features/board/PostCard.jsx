@@ -3,13 +3,16 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useCachedPost } from '../../hooks/useRecords';
 import { dayAndTime } from '../chat/wording';
 import { Byline, PostPhotos } from './PostParts';
 
 const LINES_IN_FEED = 5;
 
-export const PostCard = memo(function PostCard({ post }) {
+export const PostCard = memo(function PostCard({ postId }) {
   const { t } = useTranslation();
+  const post = useCachedPost(postId);
+  if (!post) return null;
   const { id, author, text, photos, createdAt } = post;
   const photoCount = photos.length > 0 && t('board.photoCount', { count: photos.length });
   const spoken = [author.nickname, dayAndTime(createdAt), text, photoCount];

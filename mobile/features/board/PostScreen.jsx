@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { ErrorView, GoneView, LoadingView } from '../../components/StateViews';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { usePost } from '../../hooks/useRecords';
 import { openConversation } from '../chat/openConversation';
 import { dayAndTime } from '../chat/wording';
 import { reportPhotoAction } from '../reports/report';
@@ -16,17 +17,10 @@ import { SafetyActions } from '../reports/SafetyActions';
 import { useSession } from '../session/useSession';
 import { Byline, PostPhotos } from './PostParts';
 import { deletePost } from './posts';
-import { usePost } from './usePost';
 
 export function PostScreen() {
-  const { id } = useLocalSearchParams();
-  // A link to another post may reuse this screen, which must then forget the first.
-  return <PostDetail key={id} postId={id} />;
-}
-
-function PostDetail({ postId }) {
   const { t } = useTranslation();
-  const { post, error, reload } = usePost(postId);
+  const { post, error, reload } = usePost(useLocalSearchParams().id);
   const isOwn = useSession(({ me }) => me?.id === post?.author.id);
 
   function content() {

@@ -1,15 +1,11 @@
 import { confirm } from '../../components/overlays/Dialog';
 import { showFailure, showToast } from '../../components/overlays/Toast';
 import { api } from '../../services/api';
-import { appEvents } from '../../services/appEvents';
+import { cachedList } from '../../services/cache/lists';
+import { markGone, POSTS } from '../../services/cache/records';
 import { i18n } from '../../services/i18n';
-import { createPagedStore } from '../../services/pagedStore';
 
-export const useFeed = createPagedStore((cursor) => api.get('/posts', { cursor }));
-
-export function removeFromFeed(postId) {
-  useFeed.getState().removeItems(({ id }) => id === postId);
-}
+export const useFeed = cachedList('/posts', { table: POSTS });
 
 /** Asks first, and gives true once the post is gone. */
 export async function deletePost(post) {
@@ -27,19 +23,7 @@ export async function deletePost(post) {
     showFailure(error);
     return false;
   }
-  removeFromFeed(post.id);
+  markGone(POSTS, [post.id]);
   showToast(i18n.t('board.delete.done'));
   return true;
-}
-
-appEvents.on('memberBlocked', ({ memberId }) => {
-  useFeed.getState().removeItems(({ author }) => author.id === memberId);
-});
-
-// Posts come back, or change, anywhere in the pages, so all of them are fetched again.
-for (const event of ['memberUnblocked', 'profileSaved']) {
-  appEvents.on(event, () => {
-    const feed = useFeed.getState();
-    if (feed.status === 'ready') feed.refresh();
-  });
 }

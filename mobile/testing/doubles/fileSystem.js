@@ -46,6 +46,14 @@ export class File extends Entry {
     fs.writeFileSync(pathOf(this), content);
   }
 
+  async base64() {
+    return fs.readFileSync(pathOf(this), 'base64');
+  }
+
+  write(content, { encoding } = {}) {
+    fs.writeFileSync(pathOf(this), content, encoding);
+  }
+
   async bytes() {
     return fs.readFileSync(pathOf(this));
   }

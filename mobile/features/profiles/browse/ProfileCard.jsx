@@ -6,11 +6,14 @@ import { Photo } from '../../../components/photos/Photo';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { BAR_TEXT_SCALE } from '../../../constants/layout';
+import { useMember } from '../../../hooks/useRecords';
 
 const PLACEHOLDER_ROWS = 3;
 
-export const ProfileCard = memo(function ProfileCard({ card }) {
+export const ProfileCard = memo(function ProfileCard({ memberId }) {
   const { t } = useTranslation();
+  const card = useMember(memberId);
+  if (!card) return null;
   const ageBand = t(`common.ageBands.${card.ageBand}`);
   const region = t(`common.regions.${card.regionCode}`);
   const gender = t(`common.genders.${card.gender}`);

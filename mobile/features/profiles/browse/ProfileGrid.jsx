@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -13,13 +13,14 @@ import { useScrollMemory } from './useScrollMemory';
 // After a long jump the list would keep every card that it had drawn on the way.
 const SPARE_ROWS = 2;
 
-const drawCard = ({ item }) => <ProfileCard card={item} />;
+const drawCard = ({ item }) => <ProfileCard memberId={item.id} />;
 
 /** The cards of one filter's `list`, from `profileListFor`. */
 export const ProfileGrid = memo(function ProfileGrid({ list }) {
   const { t } = useTranslation();
   const columns = useGridColumns();
   const scrollMemory = useScrollMemory(list);
+  const isHidden = useCallback(() => list !== shownList(), [list]);
   const reset = {
     label: t('profiles.resetFilters'),
     onPress: () => useProfileFilter.setState(NO_FILTER),
@@ -30,7 +31,7 @@ export const ProfileGrid = memo(function ProfileGrid({ list }) {
       {...scrollMemory}
       testID="profile-grid"
       store={list.store}
-      isHidden={() => list !== shownList()}
+      isHidden={isHidden}
       numColumns={columns}
       maxItemsInRecyclePool={columns * SPARE_ROWS}
       renderItem={drawCard}

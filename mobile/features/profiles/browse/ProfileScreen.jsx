@@ -5,11 +5,11 @@ import { BackHeader } from '../../../components/Header';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ErrorView, GoneView, LoadingView } from '../../../components/StateViews';
+import { useProfile } from '../../../hooks/useRecords';
 import { errorText } from '../../../services/errorText';
 import { SafetyActions } from '../../reports/SafetyActions';
 import { MessageAction } from './MessageAction';
 import { ProfileSummary } from './ProfileSummary';
-import { useProfile } from './useProfile';
 
 export function ProfileScreen() {
   const { t } = useTranslation();

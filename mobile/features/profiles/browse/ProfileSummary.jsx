@@ -8,14 +8,21 @@ import { Text } from '../../../components/Text';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { reportPhotoAction } from '../../reports/report';
 
+/** A card, a post or a chat may have brought a newer main photo than the profile's set has. */
+function photosOf({ photo, photos }) {
+  if (!photo) return [];
+  return photos?.[0]?.id === photo.id ? photos : [photo];
+}
+
 /** A member's photos, name, status line and facts. `children` end the card. */
 export function ProfileSummary({ profile, children }) {
   const { t } = useTranslation();
-  const { photos, nickname, statusMessage, ageBand, gender, regionCode } = profile;
+  const photos = photosOf(profile);
+  const { nickname, statusMessage, ageBand, gender, regionCode } = profile;
   // A wide window is seldom tall, and Report and Block should not be out of sight.
   const photoShape = useIsWide() ? 'aspect-[4/3]' : 'aspect-square';
-  const genderName = t(`common.genders.${gender}`);
-  const ageBandName = t(`common.ageBands.${ageBand}`);
+  const genderName = gender && t(`common.genders.${gender}`);
+  const ageBandName = ageBand && t(`common.ageBands.${ageBand}`);
   return (
     <Card flush>
       {photos.length > 0 ? (
@@ -30,8 +37,8 @@ export function ProfileSummary({ profile, children }) {
       <View className="gap-3 p-4">
         <Text variant="title">{nickname}</Text>
         <View className="flex-row flex-wrap gap-x-5 gap-y-2">
-          <FactRow icon="person" text={`${genderName} · ${ageBandName}`} />
-          <FactRow icon="location" text={t(`common.regions.${regionCode}`)} />
+          <FactRow icon="person" text={[genderName, ageBandName].filter(Boolean).join(' · ')} />
+          <FactRow icon="location" text={regionCode && t(`common.regions.${regionCode}`)} />
         </View>
         {statusMessage ? (
           <View className="rounded-2xl rounded-tl bg-field px-4 py-3">

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TabHeader } from '../../../components/Header';
@@ -8,7 +8,7 @@ import { refreshList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { Wordmark } from '../../../components/Wordmark';
 import { useIsWide } from '../../../hooks/useIsWide';
-import { useOnceShown } from '../../../hooks/useOnceShown';
+import { afterPaint } from '../../../services/afterPaint';
 import { FilterBar } from './FilterBar';
 import { ProfileGrid } from './ProfileGrid';
 import { profileListFor, scrollListTo, shownList, useProfileFilter } from './profileLists';
@@ -46,13 +46,12 @@ function Grids() {
   const shown = profileListFor(useProfileFilter());
   const lists = useRecentLists(shown);
 
-  // Newcomers join at the top, so looking for them further down would move the member's place.
-  useOnceShown(
-    useCallback(() => {
-      const pages = shown.store.getState();
-      if (pages.status === 'ready' && shown.scrollOffset <= 0) pages.revalidate();
-      else pages.load();
-    }, [shown]),
+  useEffect(
+    () =>
+      afterPaint(() => {
+        shown.store.getState().load();
+      }),
+    [shown],
   );
 
   return (

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { appEvents } from '../../../services/appEvents';
-import { openAppAs, press, signIn, startServer, waitForPath } from '../../../testing/app';
+import { navigate, openAppAs, press, signIn, startServer, waitForPath } from '../../../testing/app';
 import { network } from '../../../testing/doubles/network';
 import { useSession } from '../../session/useSession';
 
@@ -67,6 +67,8 @@ test('a blocked member leaves every cached filter at once, and returns when unbl
   await act(async () => network.setConnected(true));
   await viewer.delete(`/blocks/${mina.id}`);
   await act(async () => appEvents.emit('memberUnblocked', { memberId: mina.id }));
+  await navigate('/my');
+  await navigate('/profiles');
   await expectCards('Jun', 'Mina');
   await press('Female', 'radio');
   await expectCards('Mina');

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { MAX_PROFILE_PHOTOS, TEXT_RULES } from '../../../../contract/limits';
 import { useForm } from '../../../hooks/useForm';
 import { api } from '../../../services/api';
-import { appEvents } from '../../../services/appEvents';
 import { problemWithText } from '../../../services/errorText';
 import { usePhotoDrafts } from '../../photos/usePhotoDrafts';
 import { useSession } from '../../session/useSession';
@@ -35,7 +34,6 @@ export function useProfileForm({ onSaved } = {}) {
     }),
     async send(values) {
       setMe(await api.put('/me/profile', { ...values, photoIds: await photos.uploadedIds() }));
-      appEvents.emit('profileSaved', { memberId: me.id });
       onSaved?.();
     },
   });
