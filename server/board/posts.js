@@ -5,9 +5,13 @@ import { visibleTo } from '../members/visibility.js';
 import { loadPhotos, setPhotos } from '../photos/attachments.js';
 import { removePhotos } from '../photos/photos.js';
 import { isoTime } from '../platform/clock.js';
-import { notFound } from '../platform/errors.js';
+import { anyOf } from '../platform/database/queries.js';
+import { notFound, Refusal } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { readPage } from '../platform/paging.js';
+
+const onABreak = () =>
+  new Refusal('forbidden', 'Come back from your break to post.', { reason: 'paused' });
 
 function visiblePosts(ctx, viewer) {
   return ctx.db
@@ -40,6 +44,10 @@ export function findVisiblePost(ctx, viewer, postId) {
   return visiblePosts(ctx, viewer).where('posts.id', '=', postId).executeTakeFirst();
 }
 
+export function findVisiblePosts(ctx, viewer, postIds) {
+  return visiblePosts(ctx, viewer).where('posts.id', 'in', anyOf(ctx, postIds)).execute();
+}
+
 export async function readPost(ctx, viewer, postId) {
   const post = await findVisiblePost(ctx, viewer, postId);
   if (!post) throw notFound();
@@ -67,6 +75,7 @@ export function publishPost(ctx, authorId, { clientId, text, photoIds }) {
     if (known) return known.id;
 
     refuseIfSuspended(tx, author);
+    if (author.pausedAt !== null) throw onABreak();
     const id = newId();
     await tx.db
       .insertInto('posts')

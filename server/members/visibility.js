@@ -1,5 +1,12 @@
 import { sql } from 'kysely';
 import { dateInSeoul, latestAdultBirthDate } from '../../contract/age.js';
+import { REPORT_GRACE_MS } from '../platform/limits.js';
+
+/**
+ * The viewer as reporting and blocking see them: a block or a break that has only just begun does
+ * not count, so that neither is a way out. Nothing found for this viewer may be sent to them.
+ */
+export const withReportGrace = (viewer) => ({ ...viewer, hasReportGrace: true });
 
 /** The values that the rule needs from the clock. */
 export function visibilityMoment(ctx) {
@@ -10,19 +17,22 @@ export function visibilityMoment(ctx) {
 /**
  * The one rule of who sees whom, as a condition on the table `members`. Each argument is a value
  * or an SQL expression. Age groups come from the birth dates, so they are right from midnight on.
- * Members always see themselves.
+ * Members always see themselves. A block or a break begun after `graceFrom`, if given, is ignored.
  */
-export function visibilityRule({ viewerId, viewerBirthDate, now, adultsBornBy }) {
+export function visibilityRule({ viewerId, viewerBirthDate, now, adultsBornBy, graceFrom }) {
+  const counts = (begunAt) => (graceFrom ? sql`${begunAt} <= ${graceFrom}` : sql`true`);
   const isAdult = (birthDate) => sql`(cast(${birthDate} as text) <= cast(${adultsBornBy} as text))`;
   // A scalar subquery stays one index look-up, however many blocks the viewer has.
   const hasNotBlocked = (blockerId, blockedId) =>
-    sql`(select 1 from blocks where "blockerId" = ${blockerId} and "blockedId" = ${blockedId}) is null`;
+    sql`(select 1 from blocks where "blockerId" = ${blockerId} and "blockedId" = ${blockedId}
+      and ${counts(sql`blocks."createdAt"`)}) is null`;
 
   // PostgreSQL does not look inside a CASE. As plain conditions it would guess that almost nobody
   // passes them, and test and sort every member instead of reading one page in index order.
   return sql`(members."listedAt" is not null and case when members.id = ${viewerId} then true else
     members."hiddenBy" is null
     and members."suspendedUntil" <= ${now}
+    and (members."pausedAt" is null or not (${counts(sql`members."pausedAt"`)}))
     and ${isAdult(sql`members."birthDate"`)} = ${isAdult(viewerBirthDate)}
     and ${hasNotBlocked(viewerId, sql`members.id`)}
     and ${hasNotBlocked(sql`members.id`, viewerId)}
@@ -33,6 +43,7 @@ export function visibleTo(ctx, viewer) {
   return visibilityRule({
     viewerId: viewer.id,
     viewerBirthDate: viewer.birthDate,
+    graceFrom: viewer.hasReportGrace && ctx.clock.now() - REPORT_GRACE_MS,
     ...visibilityMoment(ctx),
   });
 }

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY } from '../platform/limits.js';
+import { DAY, REPORT_GRACE_MS } from '../platform/limits.js';
 import { assertRefused, succeed } from '../testing/index.js';
 import { idsOf, readAll, serverForTest } from '../testing/suite.js';
-import { updateMember } from './members.js';
+import { findMember, updateMember } from './members.js';
+import { findVisibleMember, withReportGrace } from './visibility.js';
 
 const NOON = '2030-06-30T03:00:00Z';
 const SEVENTEEN = '2013-01-01';
@@ -109,6 +110,38 @@ test('a block hides both members from each other until it is lifted', async (t) 
   await assertUnseen(blocked, blocker);
   await succeed(blocker.delete(`/blocks/${blocked.id}`));
   await assertSeen(blocked, blocker);
+});
+
+test('a break hides the profile and posts, and an existing room goes on', async (t) => {
+  const server = await serverForTest(t);
+  const [viewer, member] = [await memberWithPost(server), await memberWithPost(server)];
+  const friend = await server.member({ points: 50 });
+  const roomId = await friend.openRoom(member);
+
+  await succeed(member.patch('/me/settings', { paused: true }));
+  await assertUnseen(viewer, member);
+  await assertSeen(member, viewer);
+  await assertRefused(member.post('/posts', { clientId: 'c', text: 'Hi' }), 403, 'forbidden');
+  assert.equal((await (await friend.connect()).say(roomId, 'Still there?')).seq, 2);
+  await succeed(friend.get((await friend.read(`/rooms/${roomId}`)).partner.photo.url));
+
+  await succeed(member.patch('/me/settings', { paused: false }));
+  await assertSeen(viewer, member);
+});
+
+test('for reporting, a block or a break counts only once it is an hour old', async (t) => {
+  const server = await serverForTest(t);
+  const [reporter, blocker, resting] = await server.members(3);
+  const teenager = await server.member({ birthDate: `${new Date().getFullYear() - 16}-01-01` });
+  await succeed(blocker.put(`/blocks/${reporter.id}`));
+  await succeed(resting.patch('/me/settings', { paused: true }));
+  const viewer = withReportGrace(await findMember(server.ctx, reporter.id));
+  const isFound = async ({ id }) => Boolean(await findVisibleMember(server.ctx, viewer, id));
+  const found = () => Promise.all([blocker, resting, teenager].map(isFound));
+
+  assert.deepEqual(await found(), [true, true, false]);
+  server.clock.advance(REPORT_GRACE_MS);
+  assert.deepEqual(await found(), [false, false, false]);
 });
 
 test('a suspension hides a member, stops their writing, and ends by itself', async (t) => {
