@@ -37,10 +37,17 @@ const FEATURES = [
 ];
 
 /** Opens the database and wires the features together, without serving anything. */
-export function openApp(config, options = {}) {
+export async function openApp(config, options = {}) {
   const { clock = systemClock, createPushGateway = createLocalPushGateway } = options;
   const log = createLog(config, options.logDestination);
-  return createContext({ config, clock, log, features: FEATURES, createPushGateway });
+  const ctx = await createContext({ config, clock, log, features: FEATURES, createPushGateway });
+  try {
+    if (config.mode) await ctx.runHook('onOpen');
+    return ctx;
+  } catch (error) {
+    await closeApp(ctx);
+    throw error;
+  }
 }
 
 export async function closeApp(ctx) {

@@ -4,14 +4,17 @@
  * transaction, with the members' rows locked.
  */
 export const HOOKS = [
+  'onOpen', // (ctx) once a server has opened its database, before any seeding
   'onSignUp', // (tx, memberId)
   'onUnderAge', // (tx, memberId)
   'onCameOfAge', // (tx, memberIds)
   'onProfileEdited', // (tx, memberId)
   'onSettingsChanged', // (tx, memberBefore, memberAfter)
   'onSuspensionChanged', // (tx, memberBefore, memberAfter)
+  'onRoleChanged', // (tx, memberId, role)
   'onDecisionChanged', // (tx, decision) when it is made or undone
   'onPurchaseChanged', // (tx, purchase) when it is credited or refunded, or a refund is reversed
+  'onRefundShortfall', // (tx, { points }) when a store refund finds too few points to take back
   'onBlockChanged', // (tx, { blockerId, blockedId, isBlocked, keepRoom })
   'onMessagesStored', // (tx, deliveries)
   'hasMet', // (ctx, viewerId, otherId) gives true if the viewer may block a member who is out of sight

@@ -39,6 +39,9 @@ export const ATTEMPT_LIMITS = {
   mailByAddress: { attempts: 100, windowMs: HOUR },
   photoKilobytes: { attempts: 60_000, windowMs: HOUR },
   photoKilobytesDaily: { attempts: 120_000, windowMs: DAY },
+  membersReported: { attempts: 30, windowMs: DAY },
+  membersReportedByNewAccount: { attempts: 10, windowMs: DAY },
+  membersReportedByNewAccountsAtAddress: { attempts: 60, windowMs: DAY },
 };
 
 /** What a message's row and index entries take, apart from its text. */
@@ -64,7 +67,8 @@ export const SOCKET_HEARTBEAT_MS = 30 * SECOND;
 export const REPORTERS_TO_HIDE = 3;
 export const COPIED_MESSAGES = 200;
 export const MESSAGES_BEFORE_REPORTED = 10;
-export const MEMBERS_REPORTED_A_DAY = { member: 30, newAccount: 10, newAccountsAtAddress: 60 };
+/** The console counts open cases up to here, so that a long queue costs no more. */
+export const MAX_COUNTED_CASES = 1000;
 export const NEW_ACCOUNT_MS = 3 * DAY;
 /** For this long, a block or a break does not stop the other member from reporting or blocking. */
 export const REPORT_GRACE_MS = HOUR;

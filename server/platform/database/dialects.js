@@ -24,7 +24,7 @@ import { takeServerLock } from './sqlite/serverLock.js';
 export const SQLITE_FILE = 'profile-chat.sqlite';
 
 const SCRUB = { tries: 10, pauseMs: 20 };
-const DISK_OUTAGE = /^(ENOSPC|EDQUOT|EMFILE|EIO)$/;
+const DISK_OUTAGE = /^(ENOSPC|EDQUOT|EMFILE|EIO|EROFS|ESTALE|ENOTCONN)$/;
 
 class AtomicMigrationAdapter extends SqliteAdapter {
   get supportsTransactionalDdl() {

@@ -12,7 +12,7 @@ import { SqliteSession } from './sqlite/driver.js';
 // Parameters, and tables that hold a handful of rows by design.
 const HARMLESS_SCAN = /^SCAN (jsonb?_each|CONSTANT|\(subquery|batch|installation|purges|products)/;
 // A first page walks its index from the top, and stops when it is full.
-const FIRST_PAGE = /^SCAN \w+ USING (COVERING )?INDEX (queueOrder|decisionsByTime)$/;
+const FIRST_PAGE = /^SCAN \w+ USING (COVERING )?INDEX (queueOrder\w*|decisionsByTime)$/;
 
 async function useEveryFeature(server) {
   const { a, b, roomId } = await startConversation(server, { role: 'moderator' });
