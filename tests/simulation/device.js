@@ -32,7 +32,15 @@ export function createDevice({ name, memberId, roomIds, link, onChat }) {
       device.chat?.stop();
       closeRoom = ignore;
       const newClientId = randomUUID;
-      device.chat = createChat({ ...link, memberId, storage, host, newClientId, timing: TIMING });
+      device.chat = createChat({
+        ...link,
+        memberId,
+        storage,
+        memberStorage: storage,
+        host,
+        newClientId,
+        timing: TIMING,
+      });
       onChat(device.chat);
       return device.chat.start({ hasNetwork: true, inForeground: true });
     },

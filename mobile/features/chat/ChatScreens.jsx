@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { goBack } from '../../components/Header';
@@ -7,6 +7,7 @@ import { EmptyView } from '../../components/StateViews';
 import { ChatList } from './list/ChatList';
 import { roomRoute } from './openConversation';
 import { Room } from './room/Room';
+import { useCloseWhenLeft } from './useCloseWhenLeft';
 
 /** The window width from which a list and a room fit beside the sidebar. */
 const SIDE_BY_SIDE_FROM = 940;
@@ -28,13 +29,19 @@ function SideBySide({ list, children }) {
   );
 }
 
+function OpenRoom({ roomId, isBesideList, onClose }) {
+  const isClosing = useCloseWhenLeft(roomId, onClose);
+  return isClosing ? null : <Room roomId={roomId} isBesideList={isBesideList} onClose={onClose} />;
+}
+
 export function ChatsScreen() {
   const { t } = useTranslation();
   const [roomId, setRoomId] = useState(null);
+  const closeRoom = useCallback(() => setRoomId(null), []);
   const isSideBySide = useIsSideBySide();
   const opening = isSideBySide ? { openRoomId: roomId, onOpen: setRoomId } : { onOpen: pushRoom };
   const room = roomId ? (
-    <Room key={roomId} roomId={roomId} isBesideList onClose={() => setRoomId(null)} />
+    <OpenRoom key={roomId} roomId={roomId} isBesideList onClose={closeRoom} />
   ) : (
     <EmptyView icon="chatbubble-ellipses-outline" title={t('chat.chooseRoom')} />
   );
@@ -46,7 +53,7 @@ export function RoomScreen() {
   const isSideBySide = useIsSideBySide();
   return (
     <SideBySide list={isSideBySide && <ChatList canGoBack openRoomId={id} onOpen={switchRoom} />}>
-      <Room key={id} roomId={id} isBesideList={isSideBySide} onClose={goBack} />
+      <OpenRoom key={id} roomId={id} isBesideList={isSideBySide} onClose={goBack} />
     </SideBySide>
   );
 }

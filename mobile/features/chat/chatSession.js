@@ -6,14 +6,18 @@ import { announce } from '../../services/announce';
 import { api, reportTokenRefused, serverUrl, sessionToken } from '../../services/api';
 import { appEvents } from '../../services/appEvents';
 import { reportServerReachable, useConnectivity } from '../../services/connectivity';
-import { errorText } from '../../services/errorText';
 import { haptics } from '../../services/haptics';
 import { i18n } from '../../services/i18n';
+import { memberStorage } from '../../services/memberStorage';
 import { uploadPhoto } from '../../services/photos/uploadPhoto';
 import { openWebSocket } from '../../services/socket/openWebSocket';
+import { provideKnownRooms } from '../blocks/knownRooms';
 import { useSession } from '../session/useSession';
+import { showOutcomeToast } from './compose/outcomeToast';
 import { createChat } from './engine/createChat';
+import { roomWith } from './engine/roomRules';
 import { createOutboxStorage } from './storage/outboxStorage';
+import { sendErrorText } from './wording';
 
 function announceArrival({ roomId }) {
   const name = currentChat().rooms.roomOf(roomId)?.partner.nickname;
@@ -30,6 +34,7 @@ function createChatFor(memberId) {
     uploadPhoto,
     newClientId: randomUUID,
     storage: createOutboxStorage(memberId),
+    memberStorage: memberStorage(memberId),
     connect: () => openWebSocket(serverUrl(SOCKET_PATH).replace(/^http/, 'ws'), token),
     host: {
       connected() {
@@ -45,7 +50,11 @@ function createChatFor(memberId) {
       lostSightOf: (partnerId) => appEvents.emit('memberBlocked', { memberId: partnerId }),
       messageFailed(error) {
         haptics.error();
-        announce(`${i18n.t('chat.status.refused')}. ${errorText(error)}`);
+        announce(`${i18n.t('chat.status.refused')}. ${sendErrorText(error)}`);
+      },
+      firstMessageEnded(outcome) {
+        const { recipient } = currentChat().firstMessages.draftOf(outcome.recipientId);
+        showOutcomeToast(outcome, recipient?.nickname);
       },
     },
   });
@@ -59,6 +68,26 @@ export const useChat = () => useCurrentChat((state) => state.chat);
 
 export const useRoom = (roomId) => useStore(useChat().rooms.store, ({ byId }) => byId[roomId]);
 export const useUnreadTotal = () => useStore(useChat().roomList.store, (list) => list.unreadTotal);
+
+export const knownRoomWith = (memberId) =>
+  roomWith(currentChat().rooms.store.getState().byId, memberId);
+
+provideKnownRooms({
+  isListed(memberId) {
+    const room = knownRoomWith(memberId);
+    if (room) return !room.left;
+    const { status, hasMore } = currentChat().roomList.store.getState();
+    return status === 'ready' && !hasMore ? false : null;
+  },
+  async refresh(memberId) {
+    const { rooms, outbox } = currentChat();
+    const roomId = knownRoomWith(memberId)?.id;
+    if (!roomId) return;
+    await rooms.refresh(roomId);
+    // A block that took the room away must not leave messages for an unblock to deliver.
+    if (rooms.roomOf(roomId).left) outbox.clearRoom(roomId);
+  },
+});
 
 /** How many messages signing out would throw away. */
 export const countUnsentMessages = () => currentChat().outbox.unsentCount();

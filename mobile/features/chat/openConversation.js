@@ -1,12 +1,7 @@
 import { router } from 'expo-router';
-import { currentChat } from './chatSession';
-import { roomWith } from './engine/roomRules';
+import { currentChat, knownRoomWith } from './chatSession';
 
 export const roomRoute = (roomId) => ({ pathname: '/room/[id]', params: { id: roomId } });
-
-export function knownRoomWith(memberId) {
-  return roomWith(currentChat().rooms.store.getState().byId, memberId);
-}
 
 /**
  * "Message" on a profile and "Talk to author" on a post. `recipient` is a Profile, a Card or a

@@ -3,26 +3,38 @@ import { confirm } from '../../components/overlays/Dialog';
 import { showFailure } from '../../components/overlays/Toast';
 import { haptics } from '../../services/haptics';
 import { i18n } from '../../services/i18n';
+import { nameOf } from '../../services/memberName';
 import { blockMember, unblockMember } from '../blocks/blockMember';
 import { report } from '../reports/report';
 import { currentChat } from './chatSession';
-import { nameOf } from './wording';
 
 function toggleFavorite(room) {
   haptics.tap();
   currentChat().rooms.setFavorite(room.id, !room.favorite).catch(showFailure);
 }
 
-async function leave(room) {
+export async function leaveRoom(room) {
+  const chat = currentChat();
+  const count = chat.outbox.queueOf(room.id).length;
+  const isForGood = room.partner.deleted || room.partnerRemoved;
+  const consequences = [
+    count > 0 && i18n.t('chat.leave.unsent', { count }),
+    i18n.t(isForGood ? 'chat.leave.forGood' : 'chat.leave.message'),
+  ];
   const isSure = await confirm({
     icon: 'exit-outline',
     destructive: true,
     title: i18n.t('chat.leave.title'),
-    message: i18n.t(room.partner.deleted ? 'chat.leave.forGood' : 'chat.leave.message'),
+    message: consequences.filter(Boolean).join('\n\n'),
     confirmLabel: i18n.t('chat.actions.leave'),
   });
-  if (isSure) await currentChat().rooms.leave(room.id).catch(showFailure);
+  if (isSure) await chat.leave(room.id).catch(showFailure);
 }
+
+export const blockPartner = (room) => blockMember(room.partner);
+
+export const reportPartner = (room) =>
+  report({ member: room.partner, isBlocked: room.blocked === 'by_me' });
 
 function blockAction(room) {
   if (room.partner.deleted) return null;
@@ -31,13 +43,13 @@ function blockAction(room) {
     label: i18n.t(isBlocked ? 'blocks.unblock' : 'blocks.block'),
     icon: 'ban-outline',
     destructive: !isBlocked,
-    onPress: () => (isBlocked ? unblockMember(room.partner) : blockMember(room.partner)),
+    onPress: () => (isBlocked ? unblockMember(room.partner) : blockPartner(room)),
   };
 }
 
-/** The menu of a row in Chats and of an open room. `onGone` is called if it took the room away. */
-export async function showRoomMenu(room, { onGone } = {}) {
-  await showActionMenu({
+/** The menu of a row in Chats and of an open room. */
+export function showRoomMenu(room) {
+  return showActionMenu({
     title: nameOf(room.partner),
     actions: [
       !room.left && {
@@ -48,15 +60,10 @@ export async function showRoomMenu(room, { onGone } = {}) {
       !room.left && {
         label: i18n.t('chat.actions.leave'),
         icon: 'exit-outline',
-        onPress: () => leave(room),
+        onPress: () => leaveRoom(room),
       },
-      {
-        label: i18n.t('reports.report'),
-        icon: 'flag-outline',
-        onPress: () => report({ member: room.partner, isBlocked: room.blocked === 'by_me' }),
-      },
+      { label: i18n.t('reports.report'), icon: 'flag-outline', onPress: () => reportPartner(room) },
       blockAction(room),
     ],
   });
-  if (!room.left && currentChat().rooms.roomOf(room.id)?.left) onGone?.();
 }

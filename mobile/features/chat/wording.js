@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
+import { errorText } from '../../services/errorText';
 import { i18n } from '../../services/i18n';
 
-export const nameOf = (person) => (person.deleted ? i18n.t('chat.deletedUser') : person.nickname);
+export { nameOf } from '../../services/memberName';
 
 export const clockTime = (time) => dayjs(time).format('LT');
 
@@ -24,4 +25,16 @@ export const dayAndTime = (time) => `${dayName(time, 'chat.dates.short')} ${cloc
 
 export function rowTime(time) {
   return isSameDay(dayjs(time), dayjs()) ? clockTime(time) : dayName(time, 'chat.dates.short');
+}
+
+/** Takes an outbox entry's `error`. A rate limit is told by what is left of its wait. */
+export function sendErrorText(error) {
+  const retryAfter = Math.max(0, Math.ceil((error.retryAt - Date.now()) / 1000));
+  return errorText({ ...error, retryAfter });
+}
+
+/** The line under a message that was not delivered, or null where "Failed" says it all. */
+export function undeliveredReason({ clientId, status, failedWith, error }) {
+  const isHeldByLimit = failedWith === clientId && error?.retryAt > Date.now();
+  return status === 'refused' || isHeldByLimit ? sendErrorText(error) : null;
 }

@@ -7,6 +7,7 @@ import { useChat } from '../chatSession';
 import { NEW_DRAFT } from '../engine/firstMessages';
 import { roomWith } from '../engine/roomRules';
 import { roomRoute } from '../openConversation';
+import { noteComposing } from './outcomeToast';
 
 function useSubject(recipientId, postId) {
   const [subject, setSubject] = useState(null);
@@ -38,6 +39,8 @@ export function useFirstMessage({ recipientId, postId }) {
     if (existingRoomId) firstMessages.moveToRoom(recipientId, existingRoomId);
   }, [firstMessages, recipientId, existingRoomId]);
 
+  useFocusEffect(useCallback(() => noteComposing(recipientId), [recipientId]));
+
   // Not from under the Point Shop, which it would replace instead.
   useFocusEffect(
     useCallback(() => {
@@ -48,7 +51,7 @@ export function useFirstMessage({ recipientId, postId }) {
   /** Gives the error, if there was one. */
   async function send() {
     await firstMessages.send({ recipientId, postId: post === null ? undefined : postId });
-    const { error } = firstMessages.store.getState()[recipientId];
+    const { error } = firstMessages.draftOf(recipientId);
     if (error?.code === 'not_found') reload();
     return error;
   }

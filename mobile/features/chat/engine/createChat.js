@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { FRAME } from '../../../../contract/events.js';
 import { createSocket } from '../../../services/socket/createSocket.js';
+import { addToDraft, createDraftKeeper } from './drafts.js';
 import { createFirstMessages } from './firstMessages.js';
 import { createHistories } from './histories.js';
 import { createOutbox } from './outbox.js';
@@ -13,11 +14,12 @@ import { createRooms } from './rooms.js';
  * All the chat state of one member's session, kept in step with the server. It knows nothing of
  * React or the phone, so it also runs in Node. `host` is told what matters outside it:
  * `connected()`, `sessionEnded()`, `balanceChanged(balance)`, `meChanged()`,
- * `messageArrived(message)`, `lostSightOf(memberId)` and `messageFailed(error)`.
+ * `messageArrived(message)`, `lostSightOf(memberId)`, `messageFailed(error)` and
+ * `firstMessageEnded(outcome)`.
  */
 export function createChat(options) {
   const { memberId, api, connect, storage, uploadPhoto, newClientId, host } = options;
-  const { timing = TIMING } = options;
+  const { memberStorage, timing = TIMING } = options;
   let hasNetwork = false;
 
   const socket = createSocket({
@@ -56,16 +58,19 @@ export function createChat(options) {
     rooms,
     roomDrafts,
     newClientId,
+    timing,
+    onOutcome: host.firstMessageEnded,
     onSent({ message, balance }) {
       receive(message);
       host.balanceChanged(balance);
     },
   });
+  const draftKeeper = createDraftKeeper({ memberStorage, roomDrafts, firstMessages });
 
   /** A stored copy of a message is as good as its ack. */
   function settleIfOwn(message) {
     if (message.senderId !== memberId) return;
-    outbox.remove(message.clientId);
+    outbox.settle(message.clientId);
     firstMessages.noticeOwnMessage(message);
   }
 
@@ -145,16 +150,31 @@ export function createChat(options) {
     setForeground,
     wake,
 
+    /** Takes a refused text back into its room's composer. */
+    editUnsent(clientId) {
+      const entry = outbox.entryOf(clientId);
+      if (!entry) return;
+      addToDraft(roomDrafts, entry.roomId, entry.text);
+      outbox.remove(clientId);
+    },
+
+    /** The unsent messages go first, since one that got through would bring the room back. */
+    leave(roomId) {
+      outbox.clearRoom(roomId);
+      return rooms.leave(roomId);
+    },
+
     start(device) {
       setNetwork(device.hasNetwork);
       setForeground(device.inForeground);
       roomList.reload();
-      return outbox.restore();
+      return Promise.all([outbox.restore(), draftKeeper.restore()]);
     },
 
     stop() {
       setNetwork(false);
-      for (const part of [outbox, histories, roomList, rooms]) part.stop();
+      const parts = [draftKeeper, firstMessages, outbox, histories, roomList, rooms];
+      for (const part of parts) part.stop();
     },
   };
 }

@@ -50,8 +50,10 @@ export function startDelivery({ entry, socket, upload, timing, onUploaded, onGiv
     clearTimeout(timer);
     awaitingAck = false;
     failures += 1;
-    if (!isRetryable(error) || failures >= TRIES_PER_MESSAGE) return onGivenUp(error);
     const askedPauseMs = (error.retryAfter ?? 0) * 1000;
+    // The member is told of a long wait, which "Sending" would hide.
+    const isWorthWaiting = isRetryable(error) && askedPauseMs <= timing.longestPauseMs;
+    if (!isWorthWaiting || failures >= TRIES_PER_MESSAGE) return onGivenUp(error);
     timer = setTimeout(attempt, Math.max(askedPauseMs, backoffMs(failures, timing)));
   }
 

@@ -1,14 +1,25 @@
 import { createStore } from 'zustand/vanilla';
 import { startDelivery } from './delivery.js';
 import { isRetryable } from './policy.js';
+import {
+  isSendable,
+  nextToSend,
+  restored,
+  withFailure,
+  withFields,
+  withRetry,
+} from './queueRules.js';
 
-/**
- * The messages that the server has not acknowledged, by room id, oldest first. Each room sends
- * one at a time. An entry's `status` is:
- *   sending   on its way, or waiting its turn or a network
- *   failed    out of tries; it holds back later ones until it is retried or removed
- *   refused   final, with the `error` that says why; it holds nothing back
- */
+/** The picker may give a photo's sides from before rotation, so its bubble starts as a square. */
+const NOT_RESIZED = { width: 1, height: 1 };
+
+function errorToKeep({ code, reason, match, until, retryAfter }) {
+  const retryAt = retryAfter && Date.now() + retryAfter * 1000;
+  // Only a photo's file that can no longer be read fails without a code.
+  return { code: code ?? 'not_jpeg', reason, match, until, retryAt };
+}
+
+/** The queue of each room, by its id: see queueRules.js. A room sends one message at a time. */
 export function createOutbox({ socket, storage, uploadPhoto, newClientId, timing, onGivenUp }) {
   const store = createStore(() => ({}));
   const queueOf = (roomId) => store.getState()[roomId] ?? [];
@@ -21,13 +32,14 @@ export function createOutbox({ socket, storage, uploadPhoto, newClientId, timing
   const gates = { restored: false, hasNetwork: false, running: true };
   let lastQueuedAt = 0;
 
+  function changeQueue(roomId, change) {
+    store.setState({ [roomId]: change(queueOf(roomId)) });
+    sendNext(roomId);
+  }
+
   function update(clientId, fields) {
-    const entry = entryOf(clientId);
-    if (!entry) return;
-    const queue = queueOf(entry.roomId).map((each) =>
-      each === entry ? { ...entry, ...fields } : each,
-    );
-    store.setState({ [entry.roomId]: queue });
+    const roomId = roomIdOf.get(clientId);
+    if (roomId) store.setState({ [roomId]: withFields(queueOf(roomId), clientId, fields) });
   }
 
   function updateAndKeep(clientId, fields) {
@@ -46,10 +58,9 @@ export function createOutbox({ socket, storage, uploadPhoto, newClientId, timing
   }
 
   function giveUp({ roomId, clientId }, cause) {
-    // Only a photo's file that can no longer be read fails without a code.
-    const error = { code: cause.code ?? 'not_jpeg', until: cause.until };
+    const error = errorToKeep(cause);
     endDelivery(roomId);
-    if (isRetryable(error)) update(clientId, { status: 'failed', error });
+    if (isRetryable(error)) changeQueue(roomId, (queue) => withFailure(queue, clientId, error));
     else updateAndKeep(clientId, { status: 'refused', error });
     onGivenUp({ roomId, error });
     sendNext(roomId);
@@ -57,8 +68,8 @@ export function createOutbox({ socket, storage, uploadPhoto, newClientId, timing
 
   function sendNext(roomId) {
     if (!Object.values(gates).every(Boolean) || deliveries.has(roomId)) return;
-    const entry = queueOf(roomId).find(({ status }) => status !== 'refused');
-    if (entry?.status !== 'sending') return;
+    const entry = nextToSend(queueOf(roomId));
+    if (!entry) return;
     const delivery = startDelivery({
       entry,
       socket,
@@ -82,9 +93,8 @@ export function createOutbox({ socket, storage, uploadPhoto, newClientId, timing
     const clientId = newClientId();
     const entry = { roomId, clientId, queuedAt: lastQueuedAt, status: 'sending', ...content };
     roomIdOf.set(clientId, roomId);
-    storage.keep(entry);
-    store.setState({ [roomId]: [...queueOf(roomId), entry] });
-    sendNext(roomId);
+    changeQueue(roomId, (queue) => [...queue, entry]);
+    return entry;
   }
 
   function remove(clientId) {
@@ -94,33 +104,60 @@ export function createOutbox({ socket, storage, uploadPhoto, newClientId, timing
     if (deliveries.get(roomId)?.clientId === clientId) endDelivery(roomId);
     roomIdOf.delete(clientId);
     storage.discard(entry);
-    store.setState({ [roomId]: queueOf(roomId).filter((each) => each !== entry) });
-    sendNext(roomId);
+    changeQueue(roomId, (queue) => queue.filter((each) => each !== entry));
   }
 
   function retry(clientId) {
-    const entry = entryOf(clientId);
-    if (entry?.status !== 'failed') return;
-    update(clientId, { status: 'sending', error: null });
-    sendNext(entry.roomId);
+    const { status, roomId, failedWith } = entryOf(clientId) ?? {};
+    if (status === 'failed') changeQueue(roomId, (queue) => withRetry(queue, failedWith));
+  }
+
+  /**
+   * Gives a picked photo its bubble and its turn. Call the function that it gives with the
+   * resized photo, whose file it takes over, or with null to give the place up.
+   */
+  function reservePhoto(roomId) {
+    const { clientId } = enqueue(roomId, { kind: 'photo', localPhoto: NOT_RESIZED });
+    return (photo) => {
+      if (!photo) return remove(clientId);
+      const isWanted = gates.running && entryOf(clientId);
+      if (!isWanted) return storage.discard({ clientId, localPhoto: photo });
+      updateAndKeep(clientId, { localPhoto: storage.adoptPhoto(photo) });
+      sendNext(roomId);
+    };
   }
 
   return {
     store,
+    queueOf,
     entryOf,
     remove,
     retry,
+    reservePhoto,
     unsentCount: () => entries().filter(({ status }) => status !== 'refused').length,
 
-    sendText: (roomId, text) => enqueue(roomId, { kind: 'text', text }),
+    sendText: (roomId, text) => storage.keep(enqueue(roomId, { kind: 'text', text })),
 
-    /** Takes over the picked photo's file. */
-    sendPhoto: (roomId, picked) =>
-      enqueue(roomId, { kind: 'photo', localPhoto: storage.adoptPhoto(picked) }),
+    sendPhoto: (roomId, resized) => reservePhoto(roomId)(resized),
+
+    /** For a message that the server has stored. If it had failed, so had others for no reason. */
+    settle(clientId) {
+      const entry = entryOf(clientId);
+      remove(clientId);
+      if (entry?.status === 'failed')
+        changeQueue(entry.roomId, (queue) => withRetry(queue, clientId));
+    },
+
+    /** Newest first, so that removing one does not start the next. */
+    clearRoom: (roomId) =>
+      [...queueOf(roomId)].reverse().forEach(({ clientId }) => remove(clientId)),
 
     /** What was left from the member's last session goes before anything written since. */
     async restore() {
-      const kept = (await storage.load()).filter(({ clientId }) => !roomIdOf.has(clientId));
+      const kept = (await storage.load())
+        .filter(isSendable)
+        .filter(({ clientId }) => !roomIdOf.has(clientId))
+        .map(restored);
       kept.sort((first, second) => first.queuedAt - second.queuedAt);
       const queues = {};
       for (const entry of [...kept, ...entries()]) {

@@ -1,4 +1,5 @@
 import { ME, pass, ROOM, startChat } from '../testing/chatOnEchoSocket';
+import { undeliveredReason } from '../wording';
 import { TIMING } from './policy';
 
 const LONG_ENOUGH_TO_FAIL = 3 * TIMING.answerMs + 3 * TIMING.firstPauseMs;
@@ -19,14 +20,14 @@ test('a message is "sending" on the tap, and joins the history on its ack', asyn
   expect(chat.rooms.roomOf(ROOM)).toMatchObject({ lastPreview: 'Hello', unreadCount: 0 });
 });
 
-test('after 3 tries a message fails and holds back later ones until it is retried', async () => {
+test('after 3 tries a message fails with those behind it, and they are retried together', async () => {
   const { chat, socket, queue, host } = await startChat();
   socket.rejection = { code: 'unavailable' };
   chat.outbox.sendText(ROOM, 'one');
   chat.outbox.sendText(ROOM, 'two');
   await pass(60_000);
   expect(socket.received.map(({ text }) => text)).toEqual(['one', 'one', 'one']);
-  expect(statuses(queue)).toEqual(['failed', 'sending']);
+  expect(statuses(queue)).toEqual(['failed', 'failed']);
   expect(host.messageFailed).toHaveBeenCalledTimes(1);
 
   socket.rejection = null;
@@ -35,7 +36,7 @@ test('after 3 tries a message fails and holds back later ones until it is retrie
   expect(contents(socket)).toEqual(['one', 'two']);
 });
 
-test('removing a failed message lets the next go, and other rooms never waited', async () => {
+test('removing a failed message sends nothing, and other rooms never waited', async () => {
   const { chat, socket, queue } = await startChat();
   socket.rejection = { code: 'internal' };
   chat.outbox.sendText(ROOM, 'one');
@@ -45,7 +46,96 @@ test('removing a failed message lets the next go, and other rooms never waited',
   chat.outbox.sendText('another', 'elsewhere');
   chat.outbox.remove(queue()[0].clientId);
   await pass();
+  expect(contents(socket)).toEqual(['elsewhere']);
+  chat.outbox.retry(queue()[0].clientId);
+  await pass();
   expect(contents(socket)).toEqual(['elsewhere', 'two']);
+});
+
+async function textBehindFailedPhoto() {
+  const world = await startChat();
+  world.uploadPhoto.mockRejectedValue({ code: 'offline' });
+  world.chat.outbox.sendPhoto(ROOM, PICKED);
+  world.chat.outbox.sendText(ROOM, 'behind');
+  await pass(LONG_ENOUGH_TO_FAIL);
+  world.uploadPhoto.mockResolvedValue({ id: 'photo' });
+  return world;
+}
+
+test('after a failed photo a new message goes by itself, and a retry of any keeps the order', async () => {
+  const { chat, socket, queue } = await textBehindFailedPhoto();
+  chat.outbox.sendText(ROOM, 'new');
+  await pass();
+  expect([contents(socket), statuses(queue)]).toEqual([['new'], ['failed', 'failed']]);
+
+  chat.outbox.retry(queue()[1].clientId);
+  await pass();
+  expect(contents(socket)).toEqual(['new', 'photo', 'behind']);
+});
+
+test('leaving a room drops what was not sent, so that no later connection delivers it', async () => {
+  const { chat, socket, queue, storage } = await textBehindFailedPhoto();
+  await chat.leave(ROOM);
+  socket.closeWith(1006);
+  await pass(60_000);
+  expect([socket.received, queue(), storage.kept.size]).toEqual([[], [], 0]);
+});
+
+test('when a failed message turns out to have arrived, those behind it go on', async () => {
+  const { chat, socket, queue } = await startChat();
+  chat.histories.open(ROOM);
+  socket.behaviour = 'loseAcks';
+  chat.outbox.sendText(ROOM, 'one');
+  chat.outbox.sendText(ROOM, 'two');
+  await pass(2 * LONG_ENOUGH_TO_FAIL);
+  expect([contents(socket), queue()]).toEqual([['one', 'two'], []]);
+});
+
+test('photos that are being resized have their bubbles, and text waits for them', async () => {
+  const { chat, socket, queue } = await startChat();
+  const [unreadable, readable] = [chat.outbox.reservePhoto(ROOM), chat.outbox.reservePhoto(ROOM)];
+  chat.outbox.sendText(ROOM, 'after');
+  await pass(60_000);
+  expect([statuses(queue), contents(socket)]).toEqual([['sending', 'sending', 'sending'], []]);
+
+  unreadable(null);
+  readable(PICKED);
+  await pass();
+  expect([contents(socket), queue()]).toEqual([['photo', 'after'], []]);
+});
+
+test('a photo that is resized after its room was left or its session ended is not kept', async () => {
+  const { chat, storage, uploadPhoto } = await startChat();
+  const places = [chat.outbox.reservePhoto(ROOM), chat.outbox.reservePhoto('another')];
+  await chat.leave(ROOM);
+  places[0](PICKED);
+  chat.stop();
+  places[1](PICKED);
+  expect([storage.kept.size, uploadPhoto.mock.calls]).toEqual([0, []]);
+});
+
+test('a long rate limit fails the message at once, and says for how long', async () => {
+  const { chat, socket, queue } = await startChat();
+  socket.rejection = { code: 'rate_limited', retryAfter: 900 };
+  chat.outbox.sendText(ROOM, 'Hello');
+  await pass();
+  expect([socket.received.length, statuses(queue)]).toEqual([1, ['failed']]);
+  expect(undeliveredReason(queue()[0])).toMatch(/in 15 minutes/);
+  await pass(600_000);
+  expect(undeliveredReason(queue()[0])).toMatch(/in 5 minutes/);
+});
+
+test('a screened text names the part to change, and can be taken back for editing', async () => {
+  const { chat, socket, queue, storage } = await startChat();
+  socket.rejection = { code: 'invalid', field: 'text', reason: 'objectionable', match: 'rude' };
+  chat.outbox.sendText(ROOM, 'A rude word');
+  await pass();
+  expect(undeliveredReason(queue()[0])).toMatch(/“rude” cannot be used/);
+
+  chat.roomDrafts.setState({ [ROOM]: 'Typed since' });
+  chat.editUnsent(queue()[0].clientId);
+  expect(chat.roomDrafts.getState()).toEqual({ [ROOM]: 'Typed since\nA rude word' });
+  expect([queue(), storage.kept.size]).toEqual([[], 0]);
 });
 
 test('a server that is down uses up the tries, and its return retries by itself', async () => {

@@ -1,7 +1,11 @@
 import { FRAME } from '../../../../contract/events.js';
 
-/** Tells the server what the member has seen: only the room on screen, in the foreground. */
+/**
+ * Tells the server what the member has seen: only of the room on screen, in the foreground, and
+ * only as far as they have scrolled.
+ */
 export function createReceipts({ socket, rooms, histories }) {
+  const seenSeqOf = new Map();
   const lastSentSeqOf = new Map();
   let shown = null;
   let inForeground = true;
@@ -10,19 +14,22 @@ export function createReceipts({ socket, rooms, histories }) {
     const room = rooms.roomOf(shown?.roomId);
     const history = histories.historyOf(shown?.roomId);
     if (!inForeground || !room?.unreadCount || history?.status !== 'ready') return;
-    const newest = history.messages.at(-1);
-    const showsEverything = newest && history.syncedSeq >= room.lastSeq;
-    if (!showsEverything || lastSentSeqOf.get(room.id) >= newest.seq) return;
+    // Past `syncedSeq` there is a gap, whose messages nobody has seen.
+    const seenSeq = Math.min(seenSeqOf.get(room.id) ?? 0, history.syncedSeq);
+    const newest = history.messages.findLast(({ seq }) => seq <= seenSeq);
+    if (!newest || lastSentSeqOf.get(room.id) >= newest.seq) return;
 
     if (!socket.send({ type: FRAME.receiptRead, roomId: room.id, messageId: newest.id })) return;
     lastSentSeqOf.set(room.id, newest.seq);
-    rooms.markRead(room.id, history.syncedSeq);
+    rooms.markRead(room.id, newest.seq);
   }
 
   rooms.store.subscribe(sendIfDue);
   histories.store.subscribe(sendIfDue);
 
   return {
+    isShown: (roomId) => shown?.roomId === roomId,
+
     /** Gives the function to call when the room is no longer on screen. */
     show(roomId) {
       // Two screens of one room may come and go in either order.
@@ -32,6 +39,13 @@ export function createReceipts({ socket, rooms, histories }) {
       return () => {
         if (shown === showing) shown = null;
       };
+    },
+
+    /** `seq` is that of the newest message in view. */
+    markSeen(roomId, seq) {
+      if (seq <= seenSeqOf.get(roomId)) return;
+      seenSeqOf.set(roomId, seq);
+      sendIfDue();
     },
 
     setForeground(isInForeground) {

@@ -2,19 +2,23 @@
 
 export function withMessage(room, message, memberId) {
   if (message.seq <= room.lastSeq || room.blocked) return room;
+  const isOwn = message.senderId === memberId;
+  const isAnswer = room.waitingFor === (isOwn ? 'me' : 'partner');
   return {
     ...room,
+    ...(isAnswer && { waitingFor: null, answeredSeq: message.seq }),
     lastSeq: message.seq,
     lastKind: message.kind,
     lastPreview: message.text ?? '',
     lastMessageAt: message.createdAt,
-    unreadCount: room.unreadCount + (message.senderId === memberId ? 0 : 1),
+    unreadCount: room.unreadCount + (isOwn ? 0 : 1),
     left: false,
   };
 }
 
+/** Too high when some of the messages after `seq` are the member's own. */
 export function withOwnRead(room, seq) {
-  return seq >= room.lastSeq ? { ...room, unreadCount: 0 } : room;
+  return { ...room, unreadCount: Math.min(room.unreadCount, Math.max(0, room.lastSeq - seq)) };
 }
 
 export function withPartnerRead(room, seq) {

@@ -43,7 +43,7 @@ export function createRooms({ api, memberId, timing }) {
     const fresh = {};
     for (const room of reply.items.filter(isNews)) {
       fresh[room.id] = room;
-      if (unconfirmedReads.has(room.id)) unconfirmedReads.get(room.id).overtaken = true;
+      if (unconfirmedReads.has(room.id)) unconfirmedReads.get(room.id).needsRecount = true;
     }
     for (const { roomId, apply } of request.changes) {
       if (fresh[roomId]) fresh[roomId] = apply(fresh[roomId]);
@@ -82,8 +82,9 @@ export function createRooms({ api, memberId, timing }) {
     },
 
     markRead(roomId, seq) {
-      const reads = unconfirmedReads.get(roomId) ?? { count: 0, overtaken: false };
-      unconfirmedReads.set(roomId, { ...reads, count: reads.count + 1 });
+      const { count = 0, needsRecount } = unconfirmedReads.get(roomId) ?? {};
+      const isPartial = seq < roomOf(roomId).lastSeq;
+      unconfirmedReads.set(roomId, { count: count + 1, needsRecount: needsRecount || isPartial });
       change(roomId, (room) => withOwnRead(room, seq));
     },
 
@@ -93,7 +94,7 @@ export function createRooms({ api, memberId, timing }) {
       if (!reads) return;
       reads.count -= 1;
       if (reads.count === 0) unconfirmedReads.delete(roomId);
-      if (reads.overtaken || requestsUnderWay.size > 0) refresher.request(roomId);
+      if (reads.needsRecount || requestsUnderWay.size > 0) refresher.request(roomId);
     },
 
     forgetUnconfirmedReads: () => unconfirmedReads.clear(),

@@ -71,22 +71,64 @@ test('a new revision drops the cached history', async () => {
 test('no receipt is sent for a room that is covered, or while the phone is locked', async () => {
   const { chat, socket, partnerSays } = await openedRoom();
   expect(receiptsIn(socket)).toEqual([]);
+  chat.receipts.markSeen(ROOM, 1);
+  expect(receiptsIn(socket)).toEqual([]);
   const hide = chat.receipts.show(ROOM);
   expect([receiptsIn(socket), chat.rooms.roomOf(ROOM).unreadCount]).toEqual([['room-1'], 0]);
 
   chat.setForeground(false);
   partnerSays('while locked');
   await pass();
+  chat.receipts.markSeen(ROOM, 2);
   expect([receiptsIn(socket), chat.rooms.roomOf(ROOM).unreadCount]).toEqual([['room-1'], 1]);
   chat.setForeground(true);
   hide();
   partnerSays('after leaving');
   await pass();
+  chat.receipts.markSeen(ROOM, 3);
   expect(receiptsIn(socket)).toEqual(['room-1', 'room-2']);
+});
+
+test('messages that arrive below what the reader sees stay unread until scrolled to', async () => {
+  const { chat, socket, partnerSays } = await openedRoom();
+  const unreadCount = () => chat.rooms.roomOf(ROOM).unreadCount;
+  chat.receipts.show(ROOM);
+  chat.receipts.markSeen(ROOM, 1);
+  for (const seq of range(2, 5)) partnerSays(`${seq}`);
+  await pass();
+  expect([receiptsIn(socket), unreadCount()]).toEqual([['room-1'], 4]);
+
+  for (const seq of [3, 2, 3]) chat.receipts.markSeen(ROOM, seq);
+  expect([receiptsIn(socket), unreadCount()]).toEqual([['room-1', 'room-3'], 2]);
+});
+
+test('Read marks go when the partner switches receipts off', async () => {
+  const { chat, socket, api } = await openedRoom();
+  socket.push({ type: 'receipt.update', roomId: ROOM, lastReadSeq: 1 });
+  await pass();
+  expect(chat.rooms.roomOf(ROOM).partnerLastReadSeq).toBe(1);
+  api.roomFields = { partnerLastReadSeq: null };
+  socket.push({ type: 'room.changed', roomId: ROOM });
+  await pass();
+  expect(chat.rooms.roomOf(ROOM).partnerLastReadSeq).toBeNull();
+});
+
+test('a request waits through follow-ups, and the answer ends the wait', async () => {
+  const { chat, api, partnerSays } = await openedRoom();
+  api.roomFields = { waitingFor: 'me', answeredSeq: null };
+  await chat.rooms.refresh(ROOM);
+  partnerSays('follow-up');
+  await pass();
+  expect(chat.rooms.roomOf(ROOM)).toMatchObject({ waitingFor: 'me', answeredSeq: null });
+  chat.outbox.sendText(ROOM, 'answer');
+  chat.outbox.sendText(ROOM, 'more');
+  await pass();
+  expect(chat.rooms.roomOf(ROOM)).toMatchObject({ waitingFor: null, answeredSeq: 3 });
 });
 
 test('a count fetched before a receipt was stored is put right by its ack', async () => {
   const { chat, socket, api } = await openedRoom();
+  chat.receipts.markSeen(ROOM, 1);
   chat.receipts.show(ROOM)();
   await chat.roomList.reload();
   api.roomFields = { unreadCount: 0 };

@@ -1,6 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { discardPhotoFile } from '../../../services/photos/photoFiles';
-import { clearUnsentPhotos, fromStoredUri, keepUnsentPhoto, toStoredUri } from './unsentPhotos';
+import {
+  clearUnsentPhotos,
+  fromStoredPhoto,
+  keepUnsentPhoto,
+  migrateUnsentPhotos,
+  toStoredPhoto,
+} from './unsentPhotos';
 
 let lastTask = Promise.resolve();
 
@@ -10,46 +16,63 @@ function inTurn(task, fallback) {
   return lastTask;
 }
 
-function withPhotoUri(entry, uri) {
-  return { ...entry, localPhoto: { ...entry.localPhoto, uri } };
+async function keysFrom(prefix) {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+async function write(key, entry) {
+  const localPhoto = entry.localPhoto && (await toStoredPhoto(entry.localPhoto));
+  await AsyncStorage.setItem(key, JSON.stringify({ ...entry, localPhoto }));
+}
+
+/** Gives null for an entry that cannot be read, so that it hides no other. */
+async function read(key) {
+  const [, memberId] = key.split(':');
+  try {
+    const entry = JSON.parse(await AsyncStorage.getItem(key));
+    if (!entry.localPhoto) return entry;
+    return { ...entry, localPhoto: fromStoredPhoto(memberId, entry.localPhoto) };
+  } catch {
+    return null;
+  }
+}
+
+async function storeAllAgain() {
+  for (const key of await keysFrom('outbox:')) {
+    const entry = await read(key);
+    if (entry) await write(key, entry);
+  }
 }
 
 /** One member's outbox on this device, with one key for each message. */
 export function createOutboxStorage(memberId) {
   const prefix = `outbox:${memberId}:`;
-  const storedKeys = async () =>
-    (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 
-  async function serialise(entry) {
-    if (!entry.localPhoto) return JSON.stringify(entry);
-    return JSON.stringify(withPhotoUri(entry, await toStoredUri(entry.localPhoto.uri)));
-  }
-
-  function parse([, json]) {
-    const entry = JSON.parse(json);
-    if (!entry.localPhoto) return entry;
-    return withPhotoUri(entry, fromStoredUri(memberId, entry.localPhoto.uri));
+  async function readAll() {
+    const entries = await Promise.all((await keysFrom(prefix)).map(read));
+    return entries.filter(Boolean);
   }
 
   return {
     adoptPhoto: (picked) => ({ ...picked, uri: keepUnsentPhoto(memberId, picked.uri) }),
 
-    load: () =>
-      inTurn(async () => (await AsyncStorage.multiGet(await storedKeys())).map(parse), []),
+    load() {
+      inTurn(() => migrateUnsentPhotos(storeAllAgain));
+      return inTurn(readAll, []);
+    },
 
-    keep: (entry) =>
-      inTurn(async () => AsyncStorage.setItem(prefix + entry.clientId, await serialise(entry))),
+    keep: (entry) => inTurn(() => write(prefix + entry.clientId, entry)),
 
     discard: ({ clientId, localPhoto }) =>
       inTurn(async () => {
         await AsyncStorage.removeItem(prefix + clientId);
-        if (localPhoto) discardPhotoFile(localPhoto.uri);
+        if (localPhoto?.uri) discardPhotoFile(localPhoto.uri);
       }),
 
     clear: () =>
       inTurn(async () => {
         clearUnsentPhotos(memberId);
-        await AsyncStorage.multiRemove(await storedKeys());
+        await AsyncStorage.multiRemove(await keysFrom(prefix));
       }),
   };
 }

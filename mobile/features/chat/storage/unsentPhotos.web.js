@@ -2,16 +2,18 @@
 
 export const keepUnsentPhoto = (memberId, uri) => uri;
 
-export async function toStoredUri(uri) {
-  const blob = await (await fetch(uri)).blob();
+export async function toStoredPhoto(photo) {
+  const blob = await (await fetch(photo.uri)).blob();
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
-    reader.onload = () => resolve(reader.result);
+    reader.onload = () => resolve({ ...photo, uri: reader.result });
     reader.onerror = reject;
     reader.readAsDataURL(blob);
   });
 }
 
-export const fromStoredUri = (memberId, dataUrl) => dataUrl;
+export const fromStoredPhoto = (memberId, photo) => photo;
+
+export async function migrateUnsentPhotos() {}
 
 export function clearUnsentPhotos() {}

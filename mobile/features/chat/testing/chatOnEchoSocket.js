@@ -60,11 +60,21 @@ export async function startChat({ hasNetwork = true, storage = createMemoryStora
     meChanged: jest.fn(),
     messageArrived: jest.fn(),
     messageFailed: jest.fn(),
+    firstMessageEnded: jest.fn(),
     lostSightOf: jest.fn(),
   };
   const newClientId = () => `client-${(lastClientId += 1)}`;
   const { connect } = socket;
-  const chat = createChat({ memberId: ME, api, connect, storage, uploadPhoto, newClientId, host });
+  const chat = createChat({
+    memberId: ME,
+    api,
+    connect,
+    storage,
+    memberStorage: storage,
+    uploadPhoto,
+    newClientId,
+    host,
+  });
   chat.start({ hasNetwork, inForeground: true });
   await pass();
 
