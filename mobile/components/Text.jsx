@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
+import { hasStackedMarks } from '../services/memberText';
 
 const LARGEST_SCALE = 2;
 
@@ -30,12 +31,13 @@ const TONES = {
 /** Size comes from `variant` and colour from `tone`; `className` is for layout. */
 export const Text = memo(function Text({ variant = 'body', tone, className = '', ...props }) {
   const style = VARIANTS[variant];
+  const spills = [props.children].flat().some((part) => hasStackedMarks(String(part)));
   return (
     <NativeText
       role={style.role}
       maxFontSizeMultiplier={style.maxScale ?? LARGEST_SCALE}
       lineBreakStrategyIOS="hangul-word"
-      className={`${style.classes} ${TONES[tone ?? style.tone]} ${className}`}
+      className={`${style.classes} ${TONES[tone ?? style.tone]} ${spills ? 'overflow-hidden' : ''} ${className}`}
       {...props}
     />
   );

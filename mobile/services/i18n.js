@@ -6,6 +6,7 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { TRANSLATIONS } from '../assets/locales';
+import { isolate } from './memberText';
 import { setPageLanguage } from './pageLanguage';
 
 const STORAGE_KEY = 'language';
@@ -36,8 +37,8 @@ i18n.use(initReactI18next).init({
   fallbackLng: 'en',
   resources: Object.fromEntries(LANGUAGES.map((language) => [language, resourcesFor(language)])),
   initAsync: false,
-  // Members' text is drawn as text, never as markup, so escaping would only garble it.
-  interpolation: { escapeValue: false },
+  // Values may be members' text. It is never drawn as markup, but it could reorder the sentence.
+  interpolation: { escapeValue: true, escape: isolate },
 });
 
 /** Until a member chooses, the app follows the device. */

@@ -57,7 +57,7 @@ function Rows({ title, rows, maxFontSizeMultiplier, onSelect }) {
       destructiveButtonIndex={rows.flatMap((row, index) => (row.destructive ? [index] : []))}
       destructiveColor={colors.danger}
       textStyle={{ ...text, fontWeight: '600', marginLeft: -4, flexShrink: 1 }}
-      titleTextStyle={{ ...text, fontWeight: '700', maxWidth: '100%' }}
+      titleTextStyle={{ ...text, fontWeight: '700', maxWidth: '100%', overflow: 'hidden' }}
       containerStyle={{
         flexShrink: 1,
         paddingHorizontal: 4,
