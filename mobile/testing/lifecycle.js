@@ -46,7 +46,8 @@ afterEach(async () => {
     useSession.getState().signOut();
     useSession.getState().dismissSignOutNotice();
   });
-  // With no network, nothing is left polling for the server.
+  // In the background and with no network, nothing is left polling for the server.
+  AppState.currentState = 'background';
   network.setConnected(false);
   await stopServers();
 });

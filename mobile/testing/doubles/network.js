@@ -11,6 +11,11 @@ export const network = {
     for (const listener of stateListeners) listener({ isConnected });
   },
 
+  /** The system says that the network has gone, though it works. */
+  reportStaleLoss() {
+    for (const listener of stateListeners) listener({ isConnected: false });
+  },
+
   /**
    * Until the test ends, `handler({ method, path }, send)` answers each request. It may return
    * `send()`, hold it back, or throw to lose the request or its reply. Null takes it away again.
