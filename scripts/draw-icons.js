@@ -1,4 +1,4 @@
-// Draws the app's icon, adaptive icon, splash mark and favicon into mobile/assets/images/.
+// Draws the app's icons, splash mark and favicon into mobile/assets/images/.
 import path from 'node:path';
 import sharp from 'sharp';
 
@@ -32,6 +32,8 @@ const IMAGES = [
   { name: 'icon', size: 1024, drawing: tile(0) + mark(1), isOpaque: true },
   // Android may cut away all but the middle 61%, and the bubble's corner has to stay.
   { name: 'adaptive-icon', size: 1024, drawing: mark(0.72) },
+  // Android draws only its shape, in one colour.
+  { name: 'notification-icon', size: 96, drawing: mark(1.5) },
   { name: 'logo', size: 512, drawing: tile(232) + mark(1) },
   { name: 'favicon', size: 96, drawing: tile(232) + mark(1.15) },
 ];

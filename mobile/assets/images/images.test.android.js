@@ -7,6 +7,7 @@ import { APP_ROOT } from '../../testing/sources';
 
 const PNG_WITH_ALPHA = 6;
 const [, splash] = config.plugins.find(([name]) => name === 'expo-splash-screen');
+const [, notifications] = config.plugins.find(([name]) => name === 'expo-notifications');
 
 function headerOf(file) {
   const png = readFileSync(path.join(APP_ROOT, file));
@@ -20,6 +21,7 @@ function headerOf(file) {
 test.each([
   ['icon', config.icon, 1024, false],
   ['adaptive icon', config.android.adaptiveIcon.foregroundImage, 1024, true],
+  ['notification icon', notifications.icon, 96, true],
   ['splash mark', splash.image, 512, true],
   ['favicon', config.web.favicon, 96, true],
 ])('the %s is a square of the size and opacity that its place needs', (_, file, size, hasAlpha) => {

@@ -8,8 +8,8 @@ import { APP_ROOT } from '../../testing/sources';
 const PROJECT_ROOT = path.dirname(APP_ROOT);
 const inPackages = (...parts) => path.join(PROJECT_ROOT, 'node_modules', ...parts);
 
-function runForJson(script, args, options) {
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+function runForJson(script, args, { settings, ...options }) {
+  const env = { ...process.env, ...settings, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   const { stdout } = spawnSync(process.execPath, [inPackages(script), ...args], {
     env,
     ...options,
@@ -29,14 +29,15 @@ function permissionsOfLibraries() {
 }
 
 describe('the resolved Expo config', () => {
-  let manifest, infoPlist;
+  let config, manifest, infoPlist, entitlements;
 
   beforeAll(() => {
     const args = ['config', '--type', 'introspect', '--json'];
-    const { android, ios } = runForJson('expo/bin/cli', args, { cwd: APP_ROOT })._internal
-      .modResults;
+    const settings = { BUILD_NUMBER: '42', IOS_PUSH: 'off' };
+    config = runForJson('expo/bin/cli', args, { cwd: APP_ROOT, settings });
+    const { android, ios } = config._internal.modResults;
     manifest = android.manifest.manifest;
-    infoPlist = ios.infoPlist;
+    ({ infoPlist, entitlements } = ios);
   });
 
   test('Android gets only the permissions that the app needs', () => {
@@ -61,8 +62,30 @@ describe('the resolved Expo config', () => {
     ]);
   });
 
-  test('Android makes no backups of the app', () => {
-    expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+  test('nothing private goes into a backup, or to a new phone', () => {
+    expect(manifest.application[0].$).toMatchObject({
+      'android:allowBackup': 'false',
+      'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
+    });
+    expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(true);
+  });
+
+  test('iOS launches with one scene, in which the capture guard finds a window that keeps its size', () => {
+    expect(infoPlist.UIApplicationSceneManifest.UIApplicationSupportsMultipleScenes).toBe(false);
+    expect(infoPlist.UISupportedInterfaceOrientations.join()).not.toContain('Landscape');
+    expect(config.ios.supportsTablet).toBe(false);
+    const guard = inPackages('expo-screen-capture/ios/ScreenCaptureModule.swift');
+    expect(readFileSync(guard, 'utf8')).toContain('SceneGeometry.keyWindow()');
+  });
+
+  test('both stores get the build number, and Android an icon for notifications', () => {
+    expect([infoPlist.CFBundleVersion, config.android.versionCode]).toEqual(['42', 42]);
+    const resources = manifest.application[0]['meta-data'].map(({ $ }) => $['android:resource']);
+    expect(resources).toContain('@drawable/notification_icon');
+  });
+
+  test('a build for a free Apple account asks for no entitlement', () => {
+    expect(entitlements).toEqual({});
   });
 
   test('iOS asks for the camera and photos alone, and cannot save photos or share files', () => {
@@ -70,6 +93,17 @@ describe('the resolved Expo config', () => {
     expect(keys.sort()).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
     expect(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
   });
+});
+
+test.each([
+  ['BUILD_NUMBER', '1.5'],
+  ['BUILD_NUMBER', '0'],
+  ['BUILD_NUMBER', '2100000001'],
+  ['IOS_PUSH', 'no'],
+])('a build stops at %s=%s, and names it', (name, value) => {
+  const settings = jest.replaceProperty(process, 'env', { ...process.env, [name]: value });
+  expect(() => jest.isolateModules(() => require('../../app.config'))).toThrow(`${name} must be`);
+  settings.restore();
 });
 
 test('the linter refuses each way out of the protected window', () => {
