@@ -6,6 +6,7 @@ import { CONTENT_WIDTH, GUTTER } from '../constants/layout';
 import { useBottomClearance } from '../hooks/useBottomClearance';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { OfflineBanner } from './OfflineBanner';
+import { useToastsAbove } from './overlays/Toast';
 
 const FILL = { flex: 1 };
 const GROUNDS = { page: 'bg-page', chatPage: 'bg-chat-page' };
@@ -35,9 +36,12 @@ export function Screen({
   return (
     <View
       className={`flex-1 ${GROUNDS[ground]}`}
-      style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+      style={{ paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      <View className="w-full flex-1 self-center" style={{ maxWidth: CONTENT_WIDTH[width] }}>
+      <View
+        className="w-full flex-1 self-center"
+        style={{ maxWidth: CONTENT_WIDTH[width], paddingTop: insets.top }}
+      >
         {header}
         {showsOffline ? <OfflineBanner /> : null}
         <Body
@@ -45,7 +49,7 @@ export function Screen({
           footer={
             footer ? (
               <View className={GROUNDS[ground]} style={{ paddingBottom: insets.bottom }}>
-                <View className="gap-2 px-4 pb-3 pt-2">{footer}</View>
+                <Footer>{footer}</Footer>
               </View>
             ) : null
           }
@@ -57,10 +61,22 @@ export function Screen({
   );
 }
 
+function Footer({ children }) {
+  return (
+    <View testID="footer" className="gap-2 px-4 pb-3 pt-2" onLayout={useToastsAbove()}>
+      {children}
+    </View>
+  );
+}
+
+/**
+ * Its parent starts at the top of the window, so its own layout tells how much the keyboard covers.
+ * `automaticOffset` would measure in the window: that fails while a screen slides in, and grows the
+ * padding without end in a hidden layer, which lies far below the window.
+ */
 function FixedBody({ footer, homeBarHeight, children }) {
   return (
     <KeyboardAvoidingView
-      automaticOffset
       behavior="padding"
       keyboardVerticalOffset={footer ? -homeBarHeight : 0}
       style={FILL}

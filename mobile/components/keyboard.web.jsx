@@ -18,3 +18,6 @@ export function KeyboardAwareScrollView({ bottomOffset, ...props }) {
 export function KeyboardStickyView({ children }) {
   return children;
 }
+
+/** A browser scrolls the focused field into view by itself. */
+export const focusedField = () => null;

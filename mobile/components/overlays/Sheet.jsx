@@ -9,6 +9,7 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { CentredPanel, OverlayFrame, Scrim } from './OverlayFrame';
+import { useFieldInView } from './useFieldInView';
 
 const SLIDE = { duration: 220 };
 const SHEET_RADIUS = 24;
@@ -19,12 +20,15 @@ const SHEET_RADIUS = 24;
  */
 export function Sheet({ title, onClose, children }) {
   const Panel = useIsWide() ? WidePanel : SlidingPanel;
+  const { scrollProps, contentRef } = useFieldInView();
   return (
     <OverlayFrame label={title} onDismiss={onClose}>
       <Scrim onPress={onClose}>
-        <Panel onClose={onClose}>
-          <SheetHeader title={title} onClose={onClose} />
-          <View className="gap-4 p-4">{children}</View>
+        <Panel scrollProps={scrollProps} onClose={onClose}>
+          <View ref={contentRef} collapsable={false}>
+            <SheetHeader title={title} onClose={onClose} />
+            <View className="gap-4 p-4">{children}</View>
+          </View>
         </Panel>
       </Scrim>
     </OverlayFrame>
@@ -48,15 +52,17 @@ function SheetHeader({ title, onClose }) {
   );
 }
 
-function WidePanel({ children }) {
+function WidePanel({ scrollProps, children }) {
   return (
     <CentredPanel maxWidth={CONTENT_WIDTH.narrow}>
-      <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled" {...scrollProps}>
+        {children}
+      </ScrollView>
     </CentredPanel>
   );
 }
 
-function SlidingPanel({ onClose, children }) {
+function SlidingPanel({ scrollProps, onClose, children }) {
   const sheetRef = useRef(null);
   const colors = useColors();
   const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
@@ -85,6 +91,7 @@ function SlidingPanel({ onClose, children }) {
         <BottomSheetScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingBottom }}
+          {...scrollProps}
         >
           {children}
         </BottomSheetScrollView>

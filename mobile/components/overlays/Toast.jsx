@@ -1,8 +1,9 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { FLOATING_SHADOW, TAB_BAR_CLEARANCE } from '../../constants/layout';
+import { FLOATING_SHADOW, LIST_GAP, TAB_BAR_CLEARANCE } from '../../constants/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { appEvents } from '../../services/appEvents';
 import { errorText } from '../../services/errorText';
@@ -15,7 +16,7 @@ import { Text } from '../Text';
 const SHOWN_MS = 4000;
 const ICONS = { success: 'checkmark-circle', danger: 'alert-circle' };
 
-const useToast = create(() => ({ toast: null }));
+const useToast = create(() => ({ toast: null, footer: null }));
 
 /** A short line that goes by itself. `tone` is 'success' or 'danger', which buzzes. */
 export function showToast(message, { tone = 'success' } = {}) {
@@ -33,9 +34,26 @@ export const hideToast = () => useToast.setState({ toast: null });
 
 appEvents.on('signedOut', hideToast);
 
+/** Gives an `onLayout` for a screen's footer. While that screen is in front, toasts stay above it. */
+export function useToastsAbove() {
+  const [height, setHeight] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      const footer = { height };
+      useToast.setState({ footer });
+      // The next screen may have put its own there already.
+      return () => useToast.setState((state) => (state.footer === footer ? { footer: null } : {}));
+    }, [height]),
+  );
+  return ({ nativeEvent }) => setHeight(nativeEvent.layout.height);
+}
+
 export function ToastHost() {
   const toast = useToast((state) => state.toast);
-  const bottom = useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE;
+  const clearance = useToast(({ footer }) =>
+    Math.max(TAB_BAR_CLEARANCE, footer ? footer.height + LIST_GAP : 0),
+  );
+  const bottom = useSafeAreaInsets().bottom + clearance;
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -44,7 +62,7 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  // Above the tab bar, the composer and the keyboard, and away from the top, where lists change.
+  // Above the tab bar, the footer and the keyboard, and away from the top, where lists change.
   return (
     <View aria-live="polite" pointerEvents="none" className="absolute inset-x-4" style={{ bottom }}>
       {toast ? (
