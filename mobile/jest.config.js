@@ -14,7 +14,10 @@ function projectFor(platform) {
     testEnvironment: '<rootDir>/testing/environment.mjs',
     setupFiles: [...preset.setupFiles, '<rootDir>/testing/installDoubles.js'],
     setupFilesAfterEnv: ['<rootDir>/testing/lifecycle.js'],
-    moduleNameMapper: { ...preset.moduleNameMapper, '\\.css$': '<rootDir>/testing/noStyles.js' },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '\\.css$': '<rootDir>/testing/nativeStyles.js',
+    },
     transform: {
       ...preset.transform,
       // Named, because contract/ and node_modules lie outside the folder that it governs.
@@ -28,6 +31,7 @@ function projectFor(platform) {
 }
 
 module.exports = {
+  globalSetup: '<rootDir>/testing/compileStyles.js',
   projects: ['android', 'ios'].map(projectFor),
   // Generous, because a file's first test may have to compile the whole app.
   testTimeout: 180_000,

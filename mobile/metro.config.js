@@ -1,6 +1,7 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const { NATIVEWIND_OPTIONS } = require('./nativewind.config');
 
 const config = getDefaultConfig(__dirname);
 
@@ -12,5 +13,4 @@ if (process.env.PHONE_VIEWS) {
   config.resolver.resolveRequest = require('./testing/phoneViews/resolveRequest');
 }
 
-// NativeWind's rem is 14 on phones and 16 on the web unless it is told.
-module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });
+module.exports = withNativeWind(config, NATIVEWIND_OPTIONS);
