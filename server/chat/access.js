@@ -1,8 +1,8 @@
-import { findMember } from '../members/members.js';
+import { findMember, today } from '../members/members.js';
 import { loadPhotos } from '../photos/attachments.js';
 import { findMessage } from './messages.js';
 import { isBlocked, roomOfMember, roomOfPair } from './pairs.js';
-import { showsPartnerPhoto } from './roomViews.js';
+import { isAgeApart, showsPartnerPhoto } from './partners.js';
 
 export async function maySeeChatPhoto(ctx, viewer, photo) {
   const message = await findMessage(ctx, photo.attachedTo);
@@ -11,10 +11,13 @@ export async function maySeeChatPhoto(ctx, viewer, photo) {
   return room !== undefined && (!isBlocked(room) || message.senderId === viewer.id);
 }
 
-/** A room's partner keeps their main photo there, even when their profile is out of reach. */
+/** Only the main photo, which is the one that the room shows. */
 export async function maySeePartnerPhoto(ctx, viewer, photo) {
   const room = await roomOfPair(ctx, viewer.id, photo.ownerId).executeTakeFirst();
-  if (!room || !showsPartnerPhoto(room, await findMember(ctx, photo.ownerId))) return false;
+  if (!room) return false;
+  const partner = await findMember(ctx, photo.ownerId);
+  const ageApart = isAgeApart([viewer.birthDate, partner.birthDate], today(ctx));
+  if (!showsPartnerPhoto(ctx, { room, partner, ageApart })) return false;
   const [main] = (await loadPhotos(ctx, [photo.ownerId])).rowsOf(photo.ownerId);
   return main?.id === photo.id;
 }

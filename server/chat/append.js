@@ -1,62 +1,31 @@
-import { sql } from 'kysely';
 import { FRAME } from '../../contract/events.js';
-import { isSuspended, suspended } from '../members/suspension.js';
-import { presentPhoto } from '../photos/links.js';
+import { today } from '../members/members.js';
+import { FOREVER, isSuspended, suspended } from '../members/suspension.js';
 import { attachPhoto, lockChatPhotos, unusablePhoto } from '../photos/attachments.js';
+import { presentPhoto } from '../photos/links.js';
 import { Refusal, notFound, unauthorized } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
-import { batchInsert, batchWrite } from '../platform/database/queries.js';
+import { storeMessages } from './messageRows.js';
 import { findMessage, presentMessage } from './messages.js';
 import { isBlocked } from './pairs.js';
-
-const insertMessages = batchInsert(
-  'messages',
-  {
-    id: 'text',
-    roomId: 'text',
-    seq: 'integer',
-    senderId: 'text',
-    clientId: 'text',
-    kind: 'text',
-    text: 'text',
-    createdAt: 'bigint',
-  },
-  ['senderId', 'clientId'],
-);
-
-const advanceRooms = batchWrite({ roomId: 'text', lastSeq: 'integer' }, ({ db, batch }) =>
-  db
-    .updateTable('rooms')
-    .from(batch)
-    .set({ lastSeq: sql`batch."lastSeq"` })
-    .whereRef('rooms.id', '=', 'batch.roomId'),
-);
-
-const advanceRoomMembers = batchWrite(
-  { roomId: 'text', memberId: 'text', lastSeq: 'integer', received: 'integer' },
-  ({ db, batch, param }) =>
-    db
-      .updateTable('roomMembers')
-      .from(batch)
-      .set({
-        lastSeq: sql`batch."lastSeq"`,
-        lastMessageAt: param('now'),
-        unreadCount: sql`"unreadCount" + batch.received`,
-        placement: sql.lit('listed'),
-      })
-      .whereRef('roomMembers.roomId', '=', 'batch.roomId')
-      .whereRef('roomMembers.memberId', '=', 'batch.memberId'),
-);
+import { isAgeApart } from './partners.js';
 
 export const clientIdReused = () =>
   new Refusal('client_id_reused', 'This clientId was used for a message to someone else.');
 
-function refusalFor(tx, membership) {
+function refusalFor(tx, membership, date) {
   if (membership.deletedAt !== null) return unauthorized();
   if (isSuspended(tx, membership)) return suspended(tx, membership);
-  if (membership.partnerDeleted)
+  if (membership.partnerDeleted) {
     return new Refusal('partner_deleted', 'This member has left for good.');
+  }
   if (isBlocked(membership)) return new Refusal('blocked', 'This room is blocked.');
+  if (membership.partnerSuspendedUntil === FOREVER) {
+    return new Refusal('partner_removed', 'This member is suspended for good.');
+  }
+  if (isAgeApart([membership.birthDate, membership.partnerBirthDate], date)) {
+    return new Refusal('age_apart', 'This room is read-only until both members are adults.');
+  }
   return null;
 }
 
@@ -65,45 +34,48 @@ async function storedBefore(tx, { roomId, membership }) {
   return message.roomId === roomId ? message : clientIdReused();
 }
 
+/** Whether this is the opener writing before the answer, which may be earlier in the same commit. */
+function isUnanswered(tallies, { roomId, memberId, membership }) {
+  const { answeredSeq } = tallies.get(roomId) ?? membership;
+  return answeredSeq === null && memberId === membership.openerId;
+}
+
 /** Counts a new message into its room's tally and gives its seq. */
 function takeSeq(tallies, { roomId, memberId, membership }) {
+  const { lastSeq, answeredSeq, openerId, partnerId } = membership;
   if (!tallies.has(roomId)) {
-    const sides = [memberId, membership.partnerId].map((id) => ({ memberId: id, received: 0 }));
-    tallies.set(roomId, { roomId, lastSeq: membership.lastSeq, sides });
+    const sides = [memberId, partnerId].map((id) => ({ memberId: id, received: 0 }));
+    tallies.set(roomId, { roomId, lastSeq, answeredSeq, gainsAnswer: false, sides });
   }
   const tally = tallies.get(roomId);
-  tally.sides.find((side) => side.memberId === membership.partnerId).received += 1;
+  tally.sides.find((side) => side.memberId === partnerId).received += 1;
   tally.lastSeq += 1;
+  if (tally.answeredSeq === null && memberId !== openerId) {
+    tally.answeredSeq = tally.lastSeq;
+    tally.gainsAnswer = true;
+  }
   return tally.lastSeq;
 }
 
-async function store(tx, messages, tallies, now) {
-  const rooms = tallies.map(({ roomId, lastSeq }) => ({ roomId, lastSeq }));
-  const roomMembers = tallies.flatMap(({ roomId, lastSeq, sides }) =>
-    sides.map(({ memberId, received }) => ({ roomId, memberId, lastSeq, received })),
-  );
-  await insertMessages(tx, messages);
-  await advanceRooms(tx, rooms);
-  await advanceRoomMembers(tx, roomMembers, { now });
-}
-
-function announce(tx, { message, photo, draft }) {
+function announce(tx, { message, photo, draft, isSilent }) {
   const frameFor = (viewerId) => ({
     type: FRAME.messageNew,
     message: presentMessage(message, photo ? presentPhoto(tx, viewerId, photo) : null),
   });
   const toPartner = frameFor(draft.membership.partnerId);
-  tx.notify(draft.membership.partnerId, toPartner);
+  tx.notify(draft.membership.partnerId, isSilent ? { ...toPartner, silent: true } : toPartner);
   tx.notify(draft.memberId, photo ? frameFor(draft.memberId) : toPartner, draft.socketId);
 }
 
 /**
  * The one way a message is stored. Each draft is `{ roomId, memberId, clientId, kind, text or
- * photoId, socketId, membership }`, with its membership from `lockMemberships`; no two share a sender and clientId.
- * Gives for each the stored message or a Refusal. A known clientId gives the earlier message.
+ * photoId, socketId, objection, membership }`, with its membership from `lockMemberships` and its
+ * objection from screening.js; no two share a sender and clientId. Gives for each the stored
+ * message or a Refusal. A known clientId gives the earlier message.
  */
 export async function appendMessages(tx, drafts) {
   const now = tx.clock.now();
+  const date = today(tx);
   const tallies = new Map();
   const accepted = [];
 
@@ -111,8 +83,9 @@ export async function appendMessages(tx, drafts) {
     const { roomId, memberId, clientId, kind, text = null, photoId, membership } = draft;
     if (!membership) return notFound();
     if (membership.knownId) return storedBefore(tx, draft);
-    const refusal = refusalFor(tx, membership);
+    const refusal = refusalFor(tx, membership, date);
     if (refusal) return refusal;
+    if (draft.objection && isUnanswered(tallies, draft)) return draft.objection;
 
     const id = newId();
     const photo =
@@ -122,7 +95,8 @@ export async function appendMessages(tx, drafts) {
 
     const seq = takeSeq(tallies, draft);
     const message = { id, roomId, seq, senderId: memberId, clientId, kind, text, createdAt: now };
-    accepted.push({ message, photo, draft });
+    // Before the answer only the first message rings.
+    accepted.push({ message, photo, draft, isSilent: seq > 1 && isUnanswered(tallies, draft) });
     return message;
   }
 
@@ -134,12 +108,12 @@ export async function appendMessages(tx, drafts) {
   for (const draft of drafts) outcomes.push(await consider(draft));
 
   const messages = accepted.map(({ message }) => message);
-  await store(tx, messages, [...tallies.values()], now);
+  await storeMessages(tx, messages, [...tallies.values()], now);
   accepted.forEach((entry) => announce(tx, entry));
-  const deliveries = accepted.map(({ message, draft: { membership } }) => ({
+  const deliveries = accepted.map(({ message, isSilent, draft: { membership } }) => ({
     message,
     recipientId: membership.partnerId,
-    wantsPush: Boolean(membership.partnerPushOn),
+    wantsPush: Boolean(membership.partnerPushOn) && !isSilent,
   }));
   await tx.runHook('onMessagesStored', deliveries);
   return outcomes;

@@ -10,6 +10,7 @@ import { lockMemberships } from './memberships.js';
 import { findSentMessage, presentMessages } from './messages.js';
 import { createRoom, lockRoom, roomOfPair } from './pairs.js';
 import { readRoom } from './rooms.js';
+import { screenOpening } from './screening.js';
 
 async function lockPair(tx, { senderId, recipientId }) {
   const members = await lockMembers(tx, [senderId, recipientId]);
@@ -30,6 +31,10 @@ async function refuseUnlessMayContact(tx, sender, recipientId) {
   if (sender.hiddenBy !== null) {
     throw new Refusal('forbidden', 'A hidden profile cannot start conversations.');
   }
+  if (sender.pausedAt !== null) {
+    const message = 'A member on a break cannot start conversations.';
+    throw new Refusal('forbidden', message, { reason: 'paused' });
+  }
   if (!(await findVisibleMember(tx, sender, recipientId))) throw notFound();
   if (sender.pointBalance < FIRST_MESSAGE_COST) {
     throw new Refusal('not_enough_points', `A first message costs ${FIRST_MESSAGE_COST} points.`);
@@ -42,8 +47,8 @@ function charge(tx, sender, roomId) {
   ]);
 }
 
-async function appendToRoom(tx, roomId, { senderId, clientId, text }) {
-  const draft = { roomId, memberId: senderId, clientId, kind: 'text', text };
+async function appendToRoom(tx, roomId, { senderId, clientId, text, objection }) {
+  const draft = { roomId, memberId: senderId, clientId, kind: 'text', text, objection };
   const [outcome] = await appendMessages(tx, await lockMemberships(tx, [draft]));
   if (!(outcome instanceof Refusal)) return outcome;
   // Over HTTP a blocked or deleted member answers like one who does not exist.
@@ -53,7 +58,7 @@ async function appendToRoom(tx, roomId, { senderId, clientId, text }) {
 async function replyWith(tx, sender, stored, charged = 0) {
   const [message] = await presentMessages(tx, sender.id, [stored]);
   return {
-    room: await readRoom(tx, sender.id, message.roomId),
+    room: await readRoom(tx, sender, message.roomId),
     message,
     charged,
     balance: sender.pointBalance - charged,
@@ -78,8 +83,9 @@ async function send(tx, request) {
 
 /** Takes `{ senderId, recipientId, clientId, text, postId }`. All of it happens, or none. */
 export async function sendFirstMessage(ctx, request) {
+  const objection = screenOpening(request.text);
   try {
-    return await ctx.transaction((tx) => send(tx, request));
+    return await ctx.transaction((tx) => send(tx, { ...request, objection }));
   } catch (error) {
     // The locks cover the pair's room, so the row stored first is this clientId in another room.
     throw ctx.dialect.lostRace(error) ? clientIdReused() : error;

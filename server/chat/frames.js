@@ -4,6 +4,8 @@ import { TEXT_RULES } from '../../contract/limits.js';
 import { isoTime } from '../platform/clock.js';
 import { invalid, toRefusal } from '../platform/errors.js';
 import { clientId, id, parseInput, text } from '../platform/schemas.js';
+import { spendMessageBytes } from './messages.js';
+import { screenUnlessAnswered } from './screening.js';
 import { writeToRoom } from './writes.js';
 
 const messageFrame = z.discriminatedUnion('kind', [
@@ -22,7 +24,10 @@ function write(ctx, connection, request) {
 async function sendMessage(ctx, connection, frame) {
   try {
     ctx.rateLimiter.spend('message', connection.memberId);
-    const message = await write(ctx, connection, parseInput(messageFrame, frame));
+    const draft = parseInput(messageFrame, frame);
+    spendMessageBytes(ctx, connection.memberId, draft.text);
+    draft.objection = screenUnlessAnswered(ctx, draft);
+    const message = await write(ctx, connection, draft);
     return {
       type: FRAME.messageAck,
       clientId: message.clientId,

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { batchQuery, byKey } from '../platform/database/queries.js';
+import { inBatches } from '../platform/jobs.js';
 
 const REQUEST = {
   position: 'integer',
@@ -23,11 +24,16 @@ const selectMemberships = batchQuery(REQUEST, ({ db, dialect, batch }) => {
     .select([
       'batch.position',
       'rooms.lastSeq',
+      'rooms.openerId',
+      'rooms.answeredSeq',
       'rooms.blockedByA',
       'rooms.blockedByB',
       'self.deletedAt',
       'self.suspendedUntil',
+      'self.birthDate',
       'partner.id as partnerId',
+      'partner.birthDate as partnerBirthDate',
+      'partner.suspendedUntil as partnerSuspendedUntil',
       'partner.pushOn as partnerPushOn',
       sql`case when rooms.closed = 1 or partner."deletedAt" is not null then 1 else 0 end`.as(
         'partnerDeleted',
@@ -59,4 +65,23 @@ export async function lockMemberships(tx, requests) {
     membership: memberships.get(position),
     ...request,
   }));
+}
+
+/** Hands `handle` all of a member's `{ roomId, partnerId }`, a batch at a time. */
+export function forMembershipBatches(ctx, memberId, handle) {
+  let lastRoomId = '';
+  return inBatches(ctx, async (limit) => {
+    const memberships = await ctx.db
+      .selectFrom('roomMembers')
+      .select(['roomId', 'partnerId'])
+      .where('memberId', '=', memberId)
+      .where('roomId', '>', lastRoomId)
+      .orderBy('roomId')
+      .limit(limit)
+      .execute();
+    if (memberships.length === 0) return 0;
+    await handle(memberships);
+    lastRoomId = memberships.at(-1).roomId;
+    return memberships.length;
+  });
 }

@@ -2,6 +2,7 @@ import { MESSAGE_PAGE_SIZE } from '../../contract/limits.js';
 import { loadPhotos } from '../photos/attachments.js';
 import { isoTime } from '../platform/clock.js';
 import { notFound } from '../platform/errors.js';
+import { MESSAGE_ROW_BYTES } from '../platform/limits.js';
 import { readRun } from '../platform/paging.js';
 import { isBlocked, roomOfMember } from './pairs.js';
 
@@ -28,6 +29,10 @@ export async function presentMessages(ctx, viewerId, messages) {
     withPhoto.map((message) => message.id),
   );
   return messages.map((message) => presentMessage(message, photos.first(message.id, viewerId)));
+}
+
+export function spendMessageBytes(ctx, senderId, text = '') {
+  ctx.rateLimiter.spend('messageBytes', senderId, Buffer.byteLength(text) + MESSAGE_ROW_BYTES);
 }
 
 export function findMessage(ctx, id) {

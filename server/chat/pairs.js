@@ -55,6 +55,7 @@ export async function createRoom(tx, { senderId, recipientId, postId }) {
     .values({
       id: roomId,
       ...sortedPair(senderId, recipientId),
+      openerId: senderId,
       originType: postId ? 'post' : 'profile',
       originPostId: postId ?? null,
       createdAt: now,
@@ -63,8 +64,14 @@ export async function createRoom(tx, { senderId, recipientId, postId }) {
   await tx.db
     .insertInto('roomMembers')
     .values([
-      { roomId, memberId: senderId, partnerId: recipientId, lastMessageAt: now },
-      { roomId, memberId: recipientId, partnerId: senderId, lastMessageAt: now },
+      {
+        roomId,
+        memberId: senderId,
+        partnerId: recipientId,
+        waitingFor: 'partner',
+        lastMessageAt: now,
+      },
+      { roomId, memberId: recipientId, partnerId: senderId, waitingFor: 'me', lastMessageAt: now },
     ])
     .execute();
   return roomId;

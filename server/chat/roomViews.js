@@ -1,15 +1,26 @@
 import { sql } from 'kysely';
-import { presentPerson } from '../members/members.js';
+import { findVisiblePost } from '../board/posts.js';
+import { ageBandOfMember, presentPerson, today } from '../members/members.js';
+import { isSuspended } from '../members/suspension.js';
+import { visibilityMoment, visibilityRule } from '../members/visibility.js';
 import { loadPhotos } from '../photos/attachments.js';
 import { isoTime } from '../platform/clock.js';
-import { batchQuery } from '../platform/database/queries.js';
-import { blockedStateFor, isBlocked, membershipKeyOf } from './pairs.js';
+import { batchQuery, byKey } from '../platform/database/queries.js';
+import { isRoomRefunded } from '../points/ledger.js';
+import { blockedStateFor, isBlocked } from './pairs.js';
+import { isAgeApart, isRemoved, showsPartnerPhoto } from './partners.js';
 
 const PREVIEW_CODE_POINTS = 200;
 
-const selectRoomViews = batchQuery({ roomId: 'text', memberId: 'text' }, ({ db, batch }) => {
+const selectRoomViews = batchQuery({ roomId: 'text', memberId: 'text' }, ({ db, batch, param }) => {
   const on = (table, roomId, column, value) => (join) =>
     join.onRef(`${table}.roomId`, '=', roomId).onRef(`${table}.${column}`, '=', value);
+  const isVisible = visibilityRule({
+    viewerId: sql`self.id`,
+    viewerBirthDate: sql`self."birthDate"`,
+    now: param('now'),
+    adultsBornBy: param('adultsBornBy'),
+  });
   return db
     .selectFrom(batch)
     .innerJoin('roomMembers as mine', on('mine', 'batch.roomId', 'memberId', 'batch.memberId'))
@@ -26,10 +37,17 @@ const selectRoomViews = batchQuery({ roomId: 'text', memberId: 'text' }, ({ db, 
       'rooms.blockedByB',
       'rooms.originType',
       'rooms.originPostId',
+      'rooms.answeredSeq',
       'rooms.revision',
       'partner.nickname',
+      'partner.birthDate',
+      'partner.regionCode',
+      'partner.statusMessage',
       'partner.deletedAt',
       'partner.hiddenBy',
+      'partner.suspendedUntil',
+      sql`(select 1 from members where id = partner.id and ${isVisible})`.as('seesProfile'),
+      sql`case when rooms."openerId" = self.id and ${isRoomRefunded} then 1 end`.as('refunded'),
       'latest.kind as latestKind',
       'latest.hidden as latestHidden',
       sql`substr(latest.text, 1, ${sql.lit(PREVIEW_CODE_POINTS)})`.as('latestText'),
@@ -39,20 +57,40 @@ const selectRoomViews = batchQuery({ roomId: 'text', memberId: 'text' }, ({ db, 
     ]);
 });
 
-/** Inside a room the partner's main photo depends on blocks and hiding alone. */
-export function showsPartnerPhoto(room, partner) {
-  return !isBlocked(room) && partner.hiddenBy === null;
+/** The partner's side of the contract's Room. `view` holds the partner's columns beside the room's. */
+function presentPartner(ctx, viewer, view, photos) {
+  const { partnerId, nickname, deletedAt, regionCode, statusMessage } = view;
+  const ageApart = isAgeApart([viewer.birthDate, view.birthDate], today(ctx));
+  const showsPhoto = showsPartnerPhoto(ctx, { room: view, partner: view, ageApart });
+  const isMember = deletedAt === null;
+  return {
+    partner: presentPerson(
+      { id: partnerId, nickname, deletedAt },
+      showsPhoto ? photos.first(partnerId, viewer.id) : null,
+    ),
+    partnerProfile: view.seesProfile
+      ? { ageBand: ageBandOfMember(ctx, view), regionCode, statusMessage }
+      : null,
+    partnerRemoved: isMember && isRemoved(view),
+    partnerSuspended: isMember && isSuspended(ctx, view) && !isRemoved(view),
+    ageApart,
+  };
 }
 
-function presentRoom(view, photos) {
-  const { memberId, partnerId, nickname, deletedAt } = view;
-  const photo = showsPartnerPhoto(view, view) ? photos.first(partnerId, memberId) : null;
-  const showsReceipt = view.sharesReceipts && !isBlocked(view) && deletedAt === null;
+function presentRoom(ctx, viewer, view, { photos, posts }) {
+  const showsReceipt = view.sharesReceipts && !isBlocked(view) && view.deletedAt === null;
+  const post = posts.get(view.originPostId);
   return {
     id: view.roomId,
-    partner: presentPerson({ id: partnerId, nickname, deletedAt }, photo),
+    ...presentPartner(ctx, viewer, view, photos),
     originType: view.originType,
     originPostId: view.originPostId,
+    originPost: post
+      ? { id: post.id, text: post.text, photo: photos.first(post.id, viewer.id) }
+      : null,
+    waitingFor: view.waitingFor,
+    answeredSeq: view.answeredSeq,
+    refunded: Boolean(view.refunded),
     lastKind: view.latestHidden ? null : view.latestKind,
     lastPreview: view.latestHidden ? '' : (view.latestText ?? ''),
     lastMessageAt: isoTime(view.lastMessageAt),
@@ -61,20 +99,24 @@ function presentRoom(view, photos) {
     favorite: Boolean(view.favorite),
     left: view.placement !== 'listed',
     revision: view.revision,
-    blocked: blockedStateFor(view, memberId),
+    blocked: blockedStateFor(view, viewer.id),
     partnerLastReadMessageId: showsReceipt ? view.seenId : null,
     partnerLastReadSeq: showsReceipt ? view.seenSeq : null,
   };
 }
 
-/** The contract's Room for each `{ roomId, memberId }`, or undefined where that is no member of it. */
-export async function presentRooms(ctx, wanted) {
-  const rows = wanted.map(({ roomId, memberId }) => ({ roomId, memberId }));
-  const views = await selectRoomViews(ctx, rows);
-  const photos = await loadPhotos(
-    ctx,
-    views.map((view) => view.partnerId),
-  );
-  const rooms = new Map(views.map((view) => [membershipKeyOf(view), presentRoom(view, photos)]));
-  return rows.map((row) => rooms.get(membershipKeyOf(row)));
+async function findOriginPosts(ctx, viewer, views) {
+  const postIds = new Set(views.flatMap((view) => view.originPostId ?? []));
+  const posts = await Promise.all([...postIds].map((id) => findVisiblePost(ctx, viewer, id)));
+  return byKey(posts.filter((post) => post && !post.hidden));
+}
+
+/** The contract's Room for each of these rooms that the viewer is in, in the same order. */
+export async function presentRooms(ctx, viewer, roomIds) {
+  const wanted = roomIds.map((roomId) => ({ roomId, memberId: viewer.id }));
+  const views = await selectRoomViews(ctx, wanted, visibilityMoment(ctx));
+  const posts = await findOriginPosts(ctx, viewer, views);
+  const photos = await loadPhotos(ctx, [...views.map((view) => view.partnerId), ...posts.keys()]);
+  const rooms = byKey(views.map((view) => presentRoom(ctx, viewer, view, { photos, posts })));
+  return roomIds.flatMap((roomId) => rooms.get(roomId) ?? []);
 }

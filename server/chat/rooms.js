@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { FRAME } from '../../contract/events.js';
-import { searchKey } from '../../contract/text.js';
+import { nameMatcher } from '../../contract/nicknames.js';
+import { anyOf } from '../platform/database/queries.js';
 import { notFound } from '../platform/errors.js';
 import { readPage } from '../platform/paging.js';
 import { lockRoom, roomOfMember, updateRoomMember } from './pairs.js';
@@ -8,25 +9,36 @@ import { presentRooms } from './roomViews.js';
 
 // The literals in these queries let the planner tell that a partial index applies.
 
-function partnerNicknameHas(search) {
-  const pattern = `%${searchKey(search).replace(/[!%_]/g, '!$&')}%`;
-  return sql`(select "nicknameKey" from members where id = "partnerId") like ${pattern} escape '!'`;
+const listed = (rooms) => rooms.where('placement', '=', sql.lit('listed'));
+
+export const ROOM_FILTERS = {
+  new: (rooms) => listed(rooms).where('waitingFor', '=', sql.lit('me')),
+  talking: (rooms) => listed(rooms).where('waitingFor', 'is', null),
+  // Leaving and blocking clear the count, so a room with unread messages is a listed one.
+  unread: (rooms) => rooms.where('unreadCount', '>', sql.lit(0)),
+};
+
+/** Half-typed Hangul cannot be matched in SQL, so a search reads the name of each room's partner. */
+async function searchRoomIds(rooms, search) {
+  const named = await rooms
+    .select(sql`(select nickname from members where id = "partnerId")`.as('nickname'))
+    .execute();
+  const matches = nameMatcher(search);
+  return named.filter(({ nickname }) => nickname && matches(nickname)).map((room) => room.roomId);
 }
 
-export async function listRooms(ctx, memberId, { search, cursor }) {
-  const listed = ctx.db
-    .selectFrom('roomMembers')
-    .select(['roomId', 'memberId'])
-    .where('memberId', '=', memberId)
-    .where('placement', '=', sql.lit('listed'))
-    .$if(Boolean(search), (query) => query.where(partnerNicknameHas(search)));
+export async function listRooms(ctx, viewer, { show, search, cursor }) {
+  const own = ctx.db.selectFrom('roomMembers').select('roomId').where('memberId', '=', viewer.id);
+  let shown = show ? ROOM_FILTERS[show](own) : listed(own);
+  if (search) shown = own.where('roomId', 'in', anyOf(ctx, await searchRoomIds(shown, search)));
   const order = ['favorite', 'lastMessageAt', 'roomId'];
-  const { rows, nextCursor } = await readPage(listed, order, cursor);
-  return { items: (await presentRooms(ctx, rows)).filter(Boolean), nextCursor };
+  const { rows, nextCursor } = await readPage(shown, order, cursor);
+  const roomIds = rows.map((row) => row.roomId);
+  return { items: await presentRooms(ctx, viewer, roomIds), nextCursor };
 }
 
-export async function readRoom(ctx, memberId, roomId) {
-  const [room] = await presentRooms(ctx, [{ roomId, memberId }]);
+export async function readRoom(ctx, viewer, roomId) {
+  const [room] = await presentRooms(ctx, viewer, [roomId]);
   if (!room) throw notFound();
   return room;
 }
@@ -36,7 +48,7 @@ export function countUnread(ctx, memberId) {
     .selectFrom('roomMembers')
     .select(sql`coalesce(sum("unreadCount"), 0)`.as('count'))
     .where('memberId', '=', memberId)
-    .where('unreadCount', '>', sql.lit(0))
+    .$call(ROOM_FILTERS.unread)
     .executeTakeFirstOrThrow();
 }
 

@@ -4,8 +4,8 @@ import { pageQuery, seqParam } from '../platform/paging.js';
 import { clientId, id, idParams, optionalParam, text } from '../platform/schemas.js';
 import { count, pageOf, runOf } from '../platform/shapes.js';
 import { sendFirstMessage } from './firstMessage.js';
-import { readHistory } from './messages.js';
-import { countUnread, leaveRoom, listRooms, readRoom, setFavorite } from './rooms.js';
+import { readHistory, spendMessageBytes } from './messages.js';
+import { ROOM_FILTERS, countUnread, leaveRoom, listRooms, readRoom, setFavorite } from './rooms.js';
 import { messageShape, roomShape } from './shapes.js';
 
 const historyQuery = z
@@ -30,6 +30,7 @@ export const routes = [
     reply: z.object({ room: roomShape, message: messageShape, charged: count, balance: count }),
     otherStatuses: [201],
     async handle(ctx, { me, body, reply }) {
+      spendMessageBytes(ctx, me.id, body.text);
       const result = await sendFirstMessage(ctx, { ...body, senderId: me.id });
       if (result.charged > 0) reply.code(201);
       return result;
@@ -39,9 +40,12 @@ export const routes = [
     method: 'GET',
     url: '/rooms',
     summary: "The caller's rooms, favorites first and then by last message",
-    query: pageQuery.extend({ search: optionalParam(text(TEXT_RULES.search)) }),
+    query: pageQuery.extend({
+      show: optionalParam(z.enum(Object.keys(ROOM_FILTERS))),
+      search: optionalParam(text(TEXT_RULES.search)),
+    }),
     reply: pageOf(roomShape),
-    handle: (ctx, { me, query }) => listRooms(ctx, me.id, query),
+    handle: (ctx, { me, query }) => listRooms(ctx, me, query),
   },
   {
     method: 'GET',
@@ -56,7 +60,7 @@ export const routes = [
     summary: 'One room',
     params: idParams,
     reply: roomShape,
-    handle: (ctx, { me, params }) => readRoom(ctx, me.id, params.id),
+    handle: (ctx, { me, params }) => readRoom(ctx, me, params.id),
   },
   {
     method: 'GET',
@@ -76,7 +80,7 @@ export const routes = [
     reply: roomShape,
     async handle(ctx, { me, params, body }) {
       await setFavorite(ctx, me.id, params.id, body.favorite);
-      return readRoom(ctx, me.id, params.id);
+      return readRoom(ctx, me, params.id);
     },
   },
   {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { personShape, photoShape } from '../members/shapes.js';
+import { ageBand, personShape, photoShape, regionCode } from '../members/shapes.js';
 import { count, id, named, time } from '../platform/shapes.js';
 
 const kind = z.enum(['text', 'photo']);
@@ -7,8 +7,16 @@ const kind = z.enum(['text', 'photo']);
 export const roomShape = named('Room', {
   id,
   partner: personShape,
+  partnerProfile: z.object({ ageBand, regionCode, statusMessage: z.string() }).nullable(),
+  partnerRemoved: z.boolean(),
+  partnerSuspended: z.boolean(),
+  ageApart: z.boolean(),
   originType: z.enum(['profile', 'post']),
   originPostId: id.nullable(),
+  originPost: z.object({ id, text: z.string(), photo: photoShape.nullable() }).nullable(),
+  waitingFor: z.enum(['me', 'partner']).nullable(),
+  answeredSeq: count.nullable(),
+  refunded: z.boolean(),
   lastKind: kind.nullable(),
   lastPreview: z.string(),
   lastMessageAt: time,

@@ -2,12 +2,14 @@ import { createGroupCommit } from '../platform/database/groupCommit.js';
 import { appendMessages } from './append.js';
 import { recordReads } from './receipts.js';
 import { lockMemberships } from './memberships.js';
+import { rememberAnsweredRooms } from './screening.js';
 
 const isSend = (request) => request.clientId !== undefined;
 const isRead = (request) => !isSend(request);
 
 async function apply(tx, requests) {
   const locked = await lockMemberships(tx, requests);
+  rememberAnsweredRooms(tx, locked);
   const sent = (await appendMessages(tx, locked.filter(isSend))).values();
   const read = (await recordReads(tx, locked.filter(isRead))).values();
   return requests.map((request) => (isSend(request) ? sent : read).next().value);

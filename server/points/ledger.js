@@ -12,8 +12,14 @@ const ENTRY = {
   delta: 'bigint',
   reason: 'text',
   refId: 'text',
+  cause: 'text',
+  unseen: 'integer',
   createdAt: 'bigint',
 };
+
+/** A condition on the table `rooms`. It repeats that of the index oneRefundPerRoom, to use it. */
+export const isRoomRefunded = sql`(select 1 from ledger
+  where "refId" = rooms.id and cause in ('recipient_deleted', 'recipient_removed')) is not null`;
 
 const addToBalances = batchQuery(ENTRY, ({ db, batch }) =>
   db
@@ -37,12 +43,12 @@ const insertEntries = batchWrite(ENTRY, ({ db, batch }) => {
 
 /**
  * The one function that changes a balance. Takes `{ memberId, delta, reason, refId }` entries for
- * different members, whose rows are locked, and gives the new balances by member id.
- * The database refuses a balance below 0.
+ * different members, whose rows are locked, and gives the new balances by member id. A refund
+ * also has a `cause`. The database refuses a balance below 0.
  */
 export async function changeBalances(tx, changes) {
   const createdAt = tx.clock.now();
-  const entries = changes.map((change) => ({ ...change, id: newId(), createdAt }));
+  const entries = changes.map((change) => ({ unseen: 0, ...change, id: newId(), createdAt }));
   const changed = await addToBalances(tx, entries);
   if (changed.length !== entries.length) throw new Error('Each entry needs a member of its own.');
   await insertEntries(tx, entries);

@@ -26,6 +26,9 @@ const tokensOf = async (member) =>
 async function openChat(on = server, text = 'Hello') {
   const [sender, recipient] = [await on.member({ points: 50 }), await on.member()];
   const roomId = await sender.openRoom(recipient, { text });
+  await succeed(sender.patch('/me/settings', { pushOn: false }));
+  await succeed(recipient.sendFirst(sender));
+  await succeed(sender.patch('/me/settings', { pushOn: true }));
   return { sender, recipient, roomId, socket: await sender.connect() };
 }
 
@@ -121,7 +124,7 @@ for (const [how, fail] of Object.entries(FAILURES)) {
 
     await succeed(register(recipient, 'a-token'));
     assert.equal((await socket.say(roomId, 'Still here')).type, 'message.ack');
-    assert.equal((await recipient.read(`/rooms/${roomId}/messages`)).items.length, 2);
+    assert.equal((await recipient.read(`/rooms/${roomId}/messages`)).items.length, 3);
   });
 }
 

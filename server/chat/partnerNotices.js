@@ -1,0 +1,31 @@
+import { FRAME } from '../../contract/events.js';
+import { MINUTE } from '../platform/limits.js';
+import { forMembershipBatches } from './memberships.js';
+
+const createChangedMembers = () => new Map();
+
+/** A member may have thousands of rooms, so changes that come meanwhile share the next walk. */
+async function announceChanges(ctx) {
+  const changed = ctx.instance(createChangedMembers);
+  for (const [memberId, { tellsSelf }] of changed) {
+    changed.delete(memberId);
+    await forMembershipBatches(ctx, memberId, (memberships) => {
+      for (const { roomId, partnerId } of memberships) {
+        const frame = { type: FRAME.roomChanged, roomId };
+        ctx.notify(partnerId, frame);
+        if (tellsSelf) ctx.notify(memberId, frame);
+      }
+    });
+  }
+}
+
+export const announceJob = { name: 'room-announcements', everyMs: MINUTE, run: announceChanges };
+
+/** After the commit, has each of the member's partners fetch their room again. */
+export function announceToPartners(tx, memberId, { tellsSelf = false } = {}) {
+  tx.afterCommit(() => {
+    const changed = tx.instance(createChangedMembers);
+    changed.set(memberId, { tellsSelf: tellsSelf || changed.get(memberId)?.tellsSelf });
+    tx.jobs.run(announceJob);
+  });
+}
