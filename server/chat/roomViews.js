@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { findVisiblePost } from '../board/posts.js';
+import { findVisiblePosts } from '../board/posts.js';
 import { ageBandOfMember, presentPerson, today } from '../members/members.js';
 import { isSuspended } from '../members/suspension.js';
 import { visibilityMoment, visibilityRule } from '../members/visibility.js';
@@ -106,9 +106,8 @@ function presentRoom(ctx, viewer, view, { photos, posts }) {
 }
 
 async function findOriginPosts(ctx, viewer, views) {
-  const postIds = new Set(views.flatMap((view) => view.originPostId ?? []));
-  const posts = await Promise.all([...postIds].map((id) => findVisiblePost(ctx, viewer, id)));
-  return byKey(posts.filter((post) => post && !post.hidden));
+  const postIds = views.flatMap((view) => view.originPostId ?? []);
+  return byKey(postIds.length > 0 ? await findVisiblePosts(ctx, viewer, postIds) : []);
 }
 
 /** The contract's Room for each of these rooms that the viewer is in, in the same order. */
