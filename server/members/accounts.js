@@ -5,9 +5,11 @@ import { Refusal, invalid } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { countAttempt } from './attempts.js';
 import { ageGroupToday } from './birthdays.js';
-import { emailKeyOf, findMember, lockCaller, lockMembers, today, updateMember } from './members.js';
+import { signInDevice } from './deviceKeys.js';
+import { emailColumns, emailTaken } from './emails.js';
+import { findMember, lockCaller, lockMembers, today, updateMember } from './members.js';
 import { checkCredentials, hashPassword, wrongCredentials } from './passwords.js';
-import { endSessions, lockSession, startSession } from './sessions.js';
+import { endSessions, lockSession } from './sessions.js';
 import { isEmailHeld } from './suspension.js';
 
 // When a row outgrows its page, SQLite moves rows and can leave copies that secure_delete never
@@ -21,8 +23,7 @@ export function createAccount(ctx, { email, passwordHash }) {
       .insertInto('members')
       .values({
         id,
-        email,
-        emailKey: emailKeyOf(tx, email),
+        ...emailColumns(tx, email),
         passwordHash,
         roomToGrow: ROOM_TO_GROW,
         purchaseAccountId: randomUUID(),
@@ -31,31 +32,28 @@ export function createAccount(ctx, { email, passwordHash }) {
       .onConflict((conflict) => conflict.column('emailKey').doNothing())
       .returning('id')
       .executeTakeFirst();
-    // A held email answers like a taken one, or anybody could learn who is suspended.
-    if (!inserted || (await isEmailHeld(tx, email))) {
-      throw new Refusal('email_taken', 'This email is already in use.', { field: 'email' });
-    }
+    if (!inserted || (await isEmailHeld(tx, email))) throw emailTaken();
     await tx.runHook('onSignUp', id);
     return findMember(tx, id);
   });
 }
 
-export async function signUp(ctx, { email, password, address }) {
+export async function signUp(ctx, { email, password, keepSignedIn, address }) {
   await countAttempt(ctx, ['signUpByAddress', address]);
   const passwordHash = await hashPassword(password);
   return ctx.transaction(async (tx) => {
     const member = await createAccount(tx, { email, passwordHash });
-    return { member, token: await startSession(tx, member.id) };
+    return signInDevice(tx, member, keepSignedIn);
   });
 }
 
-export async function signIn(ctx, credentials) {
+export async function signIn(ctx, { keepSignedIn, ...credentials }) {
   const checked = await checkCredentials(ctx, credentials);
   return ctx.transaction(async (tx) => {
     const [member] = await lockMembers(tx, [checked.id]);
     // The password may have been changed, or the account deleted, while it was being checked.
     if (member.passwordHash !== checked.passwordHash) throw wrongCredentials();
-    return { member, token: await startSession(tx, member.id) };
+    return signInDevice(tx, member, keepSignedIn);
   });
 }
 
@@ -110,6 +108,8 @@ export async function eraseIdentity(tx, member) {
   await updateMember(tx, member.id, {
     email: null,
     emailKey: null,
+    emailConfirmedAt: null,
+    pendingEmail: null,
     passwordHash: null,
     role: 'member',
     birthDate: null,

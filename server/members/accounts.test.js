@@ -176,3 +176,11 @@ test('a database made by one mode is refused by the other', async (t) => {
   const production = startTestServer({ mode: 'production', env: { ...demo.settings, PORT: '0' } });
   await assert.rejects(production, /belongs to "profile-chat demo"/);
 });
+
+test('a new password equal to the old one is refused, once the old one is proved', async () => {
+  const member = await server.signUp();
+  const change = (password) => member.put('/me/password', { current: password, next: password });
+  await assertRefused(change('not the password'), 401, 'wrong_credentials');
+  const { field, reason } = await assertRefused(change(PASSWORD), 400, 'invalid');
+  assert.deepEqual([field, reason], ['next', 'same_password']);
+});

@@ -8,6 +8,7 @@ export async function presentMe(ctx, member) {
   return {
     id: member.id,
     email: member.email,
+    emailConfirmed: member.emailConfirmedAt !== null,
     stage: stageOf(member),
     role: member.role,
     state: isSuspended(ctx, member) ? 'suspended' : 'active',
@@ -27,4 +28,9 @@ export async function presentMe(ctx, member) {
     hidden: member.hiddenBy !== null,
     ...Object.assign({}, ...fromOtherFeatures),
   };
+}
+
+/** The reply of every way to sign in. */
+export async function presentSession(ctx, { member, ...secrets }) {
+  return { ...secrets, me: await presentMe(ctx, member) };
 }

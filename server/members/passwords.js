@@ -1,5 +1,5 @@
 import { hash, verify } from '@node-rs/argon2';
-import { Refusal } from '../platform/errors.js';
+import { Refusal, invalid } from '../platform/errors.js';
 import { PASSWORD_HASHING } from '../platform/limits.js';
 import { createWorkQueue } from '../platform/workQueue.js';
 import { countAttempt, forgetAttempts } from './attempts.js';
@@ -10,12 +10,15 @@ const inTurn = createWorkQueue(PASSWORD_HASHING);
 export const wrongCredentials = () =>
   new Refusal('wrong_credentials', 'The email or password is wrong.');
 
+export const samePassword = (field) =>
+  invalid(field, `${field}: is the current password`, 'same_password');
+
 /** Argon2id at the library's defaults: 19 MiB, two passes. */
 export function hashPassword(password) {
   return inTurn(() => hash(password));
 }
 
-async function isPasswordOf(member, password) {
+export async function isPasswordOf(member, password) {
   if (member) return inTurn(() => verify(member.passwordHash, password));
   // An unknown email takes as long to refuse as a wrong password.
   await hashPassword(password);

@@ -1,17 +1,16 @@
 import { z } from 'zod';
 import { changeSettings, replacePassword, setBirthDate, signIn, signUp } from './accounts.js';
-import { presentMe } from './me.js';
-import { checkCredentials } from './passwords.js';
-import { email, newPassword, typedPassword } from './schemas.js';
+import { resumeSession, revokeDeviceKey } from './deviceKeys.js';
+import { presentMe, presentSession } from './me.js';
+import { checkCredentials, samePassword } from './passwords.js';
+import { email, keepSignedIn, newEmail, newPassword, typedPassword } from './schemas.js';
 import { endSessions } from './sessions.js';
-import { meShape, sessionShape } from './shapes.js';
+import { meShape, sessionShape, signInShape } from './shapes.js';
 
 const enterBy =
   (enter) =>
-  async (ctx, { body, request }) => {
-    const { member, token } = await enter(ctx, { ...body, address: request.ip });
-    return { token, me: await presentMe(ctx, member) };
-  };
+  async (ctx, { body, request }) =>
+    presentSession(ctx, await enter(ctx, { ...body, address: request.ip }));
 
 export const routes = [
   {
@@ -20,8 +19,8 @@ export const routes = [
     summary: 'Make an account and start a session',
     access: 'public',
     status: 201,
-    body: z.object({ email, password: newPassword }),
-    reply: sessionShape,
+    body: z.object({ email: newEmail, password: newPassword, keepSignedIn }),
+    reply: signInShape,
     handle: enterBy(signUp),
   },
   {
@@ -29,9 +28,27 @@ export const routes = [
     url: '/auth/sign-in',
     summary: 'Start a session',
     access: 'public',
-    body: z.object({ email, password: typedPassword }),
-    reply: sessionShape,
+    body: z.object({ email, password: typedPassword, keepSignedIn }),
+    reply: signInShape,
     handle: enterBy(signIn),
+  },
+  {
+    method: 'POST',
+    url: '/auth/resume',
+    summary: 'Trade a device key for a token, which replaces the one before it',
+    access: 'public',
+    body: z.object({ deviceKey: z.string() }),
+    reply: sessionShape,
+    handle: enterBy(resumeSession),
+  },
+  {
+    method: 'POST',
+    url: '/auth/revoke-key',
+    summary: "End a device key's session, if it has one",
+    access: 'public',
+    status: 204,
+    body: z.object({ deviceKey: z.string() }),
+    handle: (ctx, { body }) => revokeDeviceKey(ctx, body.deviceKey),
   },
   {
     method: 'POST',
@@ -81,6 +98,7 @@ export const routes = [
     body: z.object({ current: typedPassword, next: newPassword }),
     async handle(ctx, { me, session, body, request }) {
       await checkCredentials(ctx, { email: me.email, password: body.current, address: request.ip });
+      if (body.next === body.current) throw samePassword('next');
       await replacePassword(ctx, me.id, body.next, session);
     },
   },

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { checkEmail, checkPassword } from '../../contract/credentials.js';
+import { checkEmail, checkNewEmail, checkPassword } from '../../contract/credentials.js';
 import { PASSWORD_LENGTH } from '../../contract/limits.js';
 import { checkedString } from '../platform/schemas.js';
 
@@ -7,6 +7,13 @@ export const email = checkedString(checkEmail, 'email', {
   empty: 'is empty',
   not_an_email: 'is not an email address',
 });
+
+export const newEmail = checkedString(checkNewEmail, 'email', {
+  empty: 'is empty',
+  not_an_email: 'is not an address that can receive mail',
+});
+
+export const keepSignedIn = z.boolean().default(false);
 
 export const newPassword = checkedString(checkPassword, 'password', {
   too_short: `needs at least ${PASSWORD_LENGTH.min} characters`,

@@ -1,29 +1,43 @@
 import { hash, randomBytes } from 'node:crypto';
 import { Refusal, unauthorized } from '../platform/errors.js';
-import { SESSION_LIFETIME_MS } from '../platform/limits.js';
+import { newId } from '../platform/ids.js';
+import { DEVICE_KEY_IDLE_MS, SESSION_LIFETIME_MS } from '../platform/limits.js';
 import { prepared } from '../platform/database/queries.js';
 import { lockCaller, lockMembers, stageOf } from './members.js';
 import { refuseIfSuspended } from './suspension.js';
 
 const BEARER = /^bearer +(\S+)$/i;
 
-// Only the hash is stored, so a copy of the database opens no session.
-const sessionIdOf = (token) => hash('sha256', token, 'base64url');
+export const newSecret = () => randomBytes(32).toString('base64url');
+
+/** Only the hash of a token or device key is stored, so a copy of the database opens no session. */
+export const hashSecret = (secret) => hash('sha256', secret, 'base64url');
+
+export function tokenColumns(ctx, token) {
+  return { tokenHash: hashSecret(token), tokenExpiresAt: ctx.clock.now() + SESSION_LIFETIME_MS };
+}
 
 const selectSession = prepared(({ db, param }) =>
   db
     .selectFrom('sessions')
     .innerJoin('members', 'members.id', 'sessions.memberId')
     .selectAll('members')
-    .select('sessions.expiresAt')
-    .where('sessions.id', '=', param('id')),
+    .select(['sessions.id as sessionId', 'sessions.tokenExpiresAt'])
+    .where('sessions.tokenHash', '=', param('tokenHash')),
 );
 
-export async function startSession(ctx, memberId) {
-  const token = randomBytes(32).toString('base64url');
+/** Gives the token. With a device key, the session outlasts it. */
+export async function startSession(ctx, memberId, deviceKey = null) {
+  const token = newSecret();
   await ctx.db
     .insertInto('sessions')
-    .values({ id: sessionIdOf(token), memberId, expiresAt: ctx.clock.now() + SESSION_LIFETIME_MS })
+    .values({
+      id: newId(),
+      memberId,
+      ...tokenColumns(ctx, token),
+      deviceKeyHash: deviceKey && hashSecret(deviceKey),
+      expiresAt: ctx.clock.now() + (deviceKey ? DEVICE_KEY_IDLE_MS : SESSION_LIFETIME_MS),
+    })
     .execute();
   return token;
 }
@@ -34,18 +48,22 @@ export function bearerToken(headers) {
 
 export async function findSession(ctx, token) {
   if (!token) return null;
-  const id = sessionIdOf(token);
-  const [row] = await selectSession(ctx, { id });
-  if (!row || row.expiresAt <= ctx.clock.now()) return null;
-  const { expiresAt, ...member } = row;
-  return { id, expiresAt, member };
+  const [row] = await selectSession(ctx, { tokenHash: hashSecret(token) });
+  if (!row || row.tokenExpiresAt <= ctx.clock.now()) return null;
+  const { sessionId, tokenExpiresAt, ...member } = row;
+  return { id: sessionId, expiresAt: tokenExpiresAt, member };
 }
 
-/** Locks the session's member, and refuses a session that has ended since it was authenticated. */
-export async function lockSession(tx, { id, member }) {
-  await lockCaller(tx, member.id);
-  const [stillThere] = await selectSession(tx, { id });
+/** Locks and gives the member, and refuses a session that has ended since it was authenticated. */
+export async function lockSession(tx, session) {
+  const member = await lockCaller(tx, session.member.id);
+  const stillThere = await tx.db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', session.id)
+    .executeTakeFirst();
   if (!stillThere) throw unauthorized();
+  return member;
 }
 
 /** Ends all of a member's sessions, or `only` one, or all `except` one, and closes their sockets. */

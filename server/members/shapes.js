@@ -25,6 +25,7 @@ export const personShape = named('Person', {
 export const meShape = named('Me', {
   id,
   email: z.string(),
+  emailConfirmed: z.boolean(),
   stage: z.enum(['age_gate', 'profile_setup', 'ready']),
   role: z.enum(['member', 'moderator']),
   state: z.enum(['active', 'suspended']),
@@ -46,3 +47,4 @@ export const meShape = named('Me', {
 });
 
 export const sessionShape = z.object({ token: z.string(), me: meShape });
+export const signInShape = sessionShape.extend({ deviceKey: z.string().nullable() });
