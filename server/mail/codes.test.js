@@ -179,7 +179,7 @@ test('codes, a pending address and demo mail go with the account', async () => {
   assert.ok(!kept.includes('pending@example.com') && !kept.includes(member.email));
 });
 
-test('a reset lifts a lock-out, and mails are limited by address and by caller', async (t) => {
+test('a reset lifts a lock-out, and mails are limited by mailbox and by caller', async (t) => {
   const own = await serverForTest(t, { env: { RATE_LIMITS: 'on' } });
   const guest = own.client();
   const member = await confirmEmail(own, await own.signUp());
@@ -192,9 +192,9 @@ test('a reset lifts a lock-out, and mails are limited by address and by caller',
   await succeed(guest.post('/auth/password-reset', { email, code, password: NEW_PASSWORD }));
   const again = await own.signIn({ email, password: NEW_PASSWORD });
 
-  const ask = () => guest.post('/auth/password-code', { email: 'nobody@example.com' });
-  for (let mails = 0; mails < 5; mails++) await succeed(ask());
-  assert.ok((await assertRefused(ask(), 429, 'rate_limited')).retryAfter > 3000);
+  const ask = (tag) => guest.post('/auth/password-code', { email: `nobody+${tag}@example.com` });
+  for (let mails = 0; mails < 5; mails++) await succeed(ask(mails));
+  assert.ok((await assertRefused(ask('more'), 429, 'rate_limited')).retryAfter > 3000);
 
   for (let mails = 1; mails < 10; mails++)
     await askForEmailCode(own, again, `${mails}@example.com`);

@@ -1,4 +1,5 @@
 import { countAttempt } from '../members/attempts.js';
+import { mailboxOf } from '../members/mailboxes.js';
 import { Refusal } from '../platform/errors.js';
 import { createDemoInbox } from './demoInbox.js';
 import { readSmtpSettings } from './settings.js';
@@ -31,6 +32,6 @@ export function refuseWithoutMail(ctx) {
 export async function countMail(ctx, { to, address, memberId }) {
   await countAttempt(ctx, ['mailByAddress', address]);
   if (memberId) await countAttempt(ctx, ['mailByMember', memberId]);
-  await countAttempt(ctx, ['mailByEmail', to]);
-  await countAttempt(ctx, ['mailByEmailDaily', to]);
+  await countAttempt(ctx, ['mailByEmail', mailboxOf(to)]);
+  await countAttempt(ctx, ['mailByEmailDaily', mailboxOf(to)]);
 }

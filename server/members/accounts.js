@@ -82,7 +82,10 @@ export async function setBirthDate(ctx, memberId, birthDate) {
       await tx.runHook('onUnderAge', memberId);
       return null;
     }
-    return updateMember(tx, memberId, { birthDate, ageGroup: ageGroupToday(tx, { birthDate }) });
+    const ageGroup = ageGroupToday(tx, { birthDate });
+    // The role may have been given before the age was known, and no teenager moderates.
+    const role = ageGroup === 'teen' ? 'member' : member.role;
+    return updateMember(tx, memberId, { birthDate, ageGroup, role });
   });
   if (saved) return saved;
   throw new Refusal('under_age', `Members must be at least ${ctx.config.minAge} years old.`);

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { ATTEMPT_LIMITS, DAY } from '../platform/limits.js';
 import { PASSWORD, assertRefused, startTestServer, succeed } from '../testing/index.js';
 import { serverForFile, serverForTest } from '../testing/suite.js';
+import { updateMember } from './members.js';
 
 const server = serverForFile();
 
@@ -183,4 +184,11 @@ test('a new password equal to the old one is refused, once the old one is proved
   await assertRefused(change('not the password'), 401, 'wrong_credentials');
   const { field, reason } = await assertRefused(change(PASSWORD), 400, 'invalid');
   assert.deepEqual([field, reason], ['next', 'same_password']);
+});
+
+test('a role given before the Age Gate is taken back from a teenager', async () => {
+  const member = await server.signUp();
+  await updateMember(server.ctx, member.id, { role: 'moderator' });
+  const birthDate = `${new Date().getFullYear() - 16}-01-01`;
+  assert.equal((await succeed(member.put('/me/birth-date', { birthDate }))).role, 'member');
 });
