@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { MAX_POST_PHOTOS, TEXT_RULES } from '../../contract/limits.js';
 import { pageQuery } from '../platform/paging.js';
-import { clientId, distinctIds, idParams, text } from '../platform/schemas.js';
+import { clientId, distinctIds, id, idParams, optionalParam, text } from '../platform/schemas.js';
 import { pageOf } from '../platform/shapes.js';
+import { screenText } from '../screening/screenText.js';
 import { deletePost, listPosts, publishPost, readPost } from './posts.js';
 import { postShape } from './shapes.js';
 
@@ -22,10 +23,15 @@ export const routes = [
   {
     method: 'GET',
     url: '/posts',
-    summary: 'The board, newest first',
-    query: pageQuery,
+    summary: "The board, or one author's posts, newest first",
+    query: pageQuery.extend({ author: optionalParam(id) }),
     reply: pageOf(postShape),
-    handle: (ctx, { me, query }) => listPosts(ctx, me, query.cursor),
+    handle(ctx, { me, query }) {
+      // Each opened profile asks for its member's posts, and they lead to nobody else.
+      const rates = query.author ? [] : ['listPage', 'listPageDaily'];
+      for (const rate of rates) ctx.rateLimiter.spend(rate, me.id);
+      return listPosts(ctx, me, query);
+    },
   },
   {
     method: 'GET',
@@ -40,10 +46,13 @@ export const routes = [
     url: '/posts',
     summary: 'Publish a post; a repeat gives the same one',
     status: 201,
-    rate: 'post',
     body: newPost,
     reply: postShape,
-    handle: async (ctx, { me, body }) => readPost(ctx, me, await publishPost(ctx, me.id, body)),
+    async handle(ctx, { me, body }) {
+      const refusal = screenText('text', body.text);
+      if (refusal) throw refusal;
+      return readPost(ctx, me, await publishPost(ctx, me.id, body));
+    },
   },
   {
     method: 'DELETE',

@@ -1,25 +1,45 @@
 import { invalid } from '../platform/errors.js';
 import { anyOf, prepared } from '../platform/database/queries.js';
 import { presentPhoto } from './links.js';
-import { removePhotos, shownPhotos } from './photos.js';
+import { removePhotos } from './photos.js';
 
+const OWNER_SEES_HIDDEN = ['profile', 'post'];
+
+// A deleted member's photos are out of sight before the purge reaches them.
 const selectAttached = prepared(({ db, dialect, param }) =>
-  shownPhotos(db)
+  db
+    .selectFrom('photos')
+    .leftJoin('members', 'members.id', 'photos.ownerId')
+    .selectAll('photos')
+    .where('members.deletedAt', 'is', null)
     .where('photos.attachedTo', 'in', dialect.valuesOf(param('targetIds')))
     .orderBy('photos.position'),
 );
 
-/** Loads the photos of many profiles, posts or messages at once; the result gives them by target. */
+/** Owners see the hidden photos of their profile and posts, so that only they remove them. */
+export function isHiddenFrom(photo, viewerId) {
+  const isOwn = photo.ownerId === viewerId && OWNER_SEES_HIDDEN.includes(photo.context);
+  return Boolean(photo.hidden) && !isOwn;
+}
+
+/**
+ * Loads the photos of many profiles, posts or messages at once. The result gives them by target:
+ * `rowsOf` and `first` never give a hidden photo, and `all` gives its owner's.
+ */
 export async function loadPhotos(ctx, targetIds) {
   const byTarget = new Map();
   const rows = targetIds.length > 0 ? await selectAttached(ctx, { targetIds }) : [];
   for (const row of rows) {
     byTarget.set(row.attachedTo, [...(byTarget.get(row.attachedTo) ?? []), row]);
   }
-  const rowsOf = (targetId) => byTarget.get(targetId) ?? [];
+  const attachedTo = (targetId) => byTarget.get(targetId) ?? [];
+  const rowsOf = (targetId) => attachedTo(targetId).filter((row) => !row.hidden);
   return {
     rowsOf,
-    all: (targetId, viewerId) => rowsOf(targetId).map((row) => presentPhoto(ctx, viewerId, row)),
+    all: (targetId, viewerId) =>
+      attachedTo(targetId)
+        .filter((row) => !isHiddenFrom(row, viewerId))
+        .map((row) => presentPhoto(ctx, viewerId, row)),
     first(targetId, viewerId) {
       const [row] = rowsOf(targetId);
       return row ? presentPhoto(ctx, viewerId, row) : null;

@@ -5,6 +5,8 @@ import { routes } from './routes.js';
 export const profiles = {
   routes,
   photoAccess: { profile: (ctx, viewer, photo) => findVisibleMember(ctx, viewer, photo.ownerId) },
+  deletionPolicy: { memberActivity: { memberId: 'removed' } },
+  erase: (tx, { id }) => tx.db.deleteFrom('memberActivity').where('memberId', '=', id).execute(),
   async describeMe(ctx, { id }) {
     return { photos: (await loadPhotos(ctx, [id])).all(id, id) };
   },

@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { recordActivity } from '../members/activity.js';
+import { findMember, updateMember } from '../members/members.js';
+import { DAY, MEMBER_RATES } from '../platform/limits.js';
 import { assertRefused, succeed } from '../testing/index.js';
+import { addModerator, report } from '../testing/reports.js';
 import { idsOf, readAll, serverForFile, serverForTest } from '../testing/suite.js';
 
 const server = serverForFile();
@@ -95,4 +99,88 @@ test('paging never repeats or skips a card while members join, edit and leave', 
   const stayed = (id) => !gone.has(id);
   assert.equal(cursor, null);
   assert.deepEqual(seen.filter(stayed).sort(), idsOf(members).filter(stayed).sort());
+});
+
+test('changed words are screened, and stored ones stay until they are changed', async () => {
+  const member = await server.member();
+  const save = (fields) => member.put('/me/profile', { ...member.profile, ...fields });
+  const refusals = [
+    [{ nickname: '[운 영 자]' }, 'reserved'],
+    [{ nickname: 'ＭＯＤＥＲＡＴＯＲ' }, 'reserved'],
+    [{ nickname: '시발놈' }, 'objectionable'],
+    [{ statusMessage: '010-1234-5678' }, 'contact_details'],
+  ];
+  for (const [fields, reason] of refusals) {
+    const error = await assertRefused(save(fields), 400, 'invalid');
+    assert.deepEqual([error.field, error.reason], [Object.keys(fields)[0], reason]);
+  }
+  await succeed(save({ nickname: '운영자친구' }));
+
+  const stored = { nickname: '운영자', statusMessage: '010-1234-5678' };
+  await updateMember(server.ctx, member.id, stored);
+  await succeed(save({ ...stored, regionCode: 'KR-49' }));
+  await updateMember(server.ctx, member.id, { role: 'moderator' });
+  await succeed(save({ nickname: '관리자' }));
+});
+
+test('a hidden photo stays with its owner through a save, until they remove it', async () => {
+  const [owner, viewer] = await server.members(2, { photos: 2 });
+  const [hiddenId, shownId] = owner.photoIds;
+  await (await addModerator(server)).decide(await report(viewer, 'photo', hiddenId), 'hide');
+  const save = (photoIds) => succeed(owner.put('/me/profile', { ...owner.profile, photoIds }));
+
+  const { photos } = await save(idsOf((await owner.read('/me')).photos));
+  assert.deepEqual(
+    photos.map(({ hidden }) => hidden),
+    [true, false],
+  );
+  await succeed(owner.get(photos[0].url));
+  const profile = await viewer.read(`/profiles/${owner.id}`);
+  assert.deepEqual(idsOf([profile.photo, ...profile.photos]), [shownId, shownId]);
+  await assertRefused(viewer.get(`/photos/${hiddenId}`), 404, 'not_found');
+
+  await save([shownId]);
+  await assertRefused(owner.get(photos[0].url), 404, 'not_found');
+});
+
+test("a card tells of a room, and of activity by Seoul's date at one write a day", async (t) => {
+  const own = await serverForTest(t);
+  own.clock.set('2030-06-01T14:59:00Z');
+  const [viewer, member] = await own.members(2, { points: 50 });
+  const card = async () => (await (await own.signIn(viewer)).read('/profiles')).items[0];
+  assert.equal((await card()).roomId, null);
+  const roomId = await viewer.openRoom(member);
+  assert.deepEqual([(await card()).roomId, (await card()).activity], [roomId, 'today']);
+
+  const midnight = Date.parse('2030-06-01T15:00:00Z');
+  const labels = {
+    1: 'this_week',
+    6: 'this_week',
+    7: 'this_month',
+    30: 'this_month',
+    31: 'earlier',
+  };
+  for (const [daysAway, activity] of Object.entries(labels)) {
+    own.clock.set(new Date(midnight + (daysAway - 1) * DAY).toISOString());
+    assert.equal((await card()).activity, activity);
+  }
+
+  const row = await findMember(own.ctx, member.id);
+  const writes = t.mock.method(own.ctx, 'transaction');
+  await Promise.all([1, 2, 3].map(() => recordActivity(own.ctx, row)));
+  await recordActivity(own.ctx, row);
+  assert.equal(writes.mock.callCount(), 1);
+  assert.equal((await card()).activity, 'today');
+});
+
+test('the card and post lists share an allowance, which an opened profile does not spend', async (t) => {
+  const now = Date.now();
+  const own = await serverForTest(t, { env: { RATE_LIMITS: 'on' }, clock: { now: () => now } });
+  const viewer = await own.member();
+  own.ctx.rateLimiter.spend('listPage', viewer.id, MEMBER_RATES.listPage.burst - 2);
+
+  for (const path of ['/profiles', '/posts']) await succeed(viewer.get(path));
+  for (const path of ['/profiles', '/posts'])
+    await assertRefused(viewer.get(path), 429, 'rate_limited');
+  await succeed(viewer.get(`/posts?author=${viewer.id}`));
 });

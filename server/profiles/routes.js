@@ -7,7 +7,7 @@ import { pageQuery } from '../platform/paging.js';
 import { distinctIds, idParams, optionalParam, text } from '../platform/schemas.js';
 import { pageOf } from '../platform/shapes.js';
 import { listCards, readProfile } from './browsing.js';
-import { saveProfile } from './editing.js';
+import { saveProfile, screenProfile } from './editing.js';
 import { cardShape, profileShape } from './shapes.js';
 
 const gender = z.string().trim().toLowerCase().pipe(z.enum(GENDERS));
@@ -27,12 +27,16 @@ export const routes = [
       photoIds: distinctIds(1, MAX_PROFILE_PHOTOS),
     }),
     reply: meShape,
-    handle: async (ctx, { me, body }) => presentMe(ctx, await saveProfile(ctx, me.id, body)),
+    async handle(ctx, { me, body }) {
+      screenProfile(me, body);
+      return presentMe(ctx, await saveProfile(ctx, me.id, body));
+    },
   },
   {
     method: 'GET',
     url: '/profiles',
     summary: 'Cards by region and gender, newest first; free of charge',
+    rate: ['listPage', 'listPageDaily'],
     query: pageQuery.extend({ region: optionalParam(regionCode), gender: optionalParam(gender) }),
     reply: pageOf(cardShape),
     handle: (ctx, { me, query }) => listCards(ctx, me, query),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ACTIVITIES } from '../members/activity.js';
 import { ageBand, gender, photoShape, regionCode } from '../members/shapes.js';
 import { id, named } from '../platform/shapes.js';
 
@@ -9,11 +10,12 @@ export const cardShape = named('Card', {
   ageBand,
   regionCode,
   photo: photoShape.nullable(),
+  activity: z.enum(ACTIVITIES),
+  roomId: id.nullable(),
 });
 
 export const profileShape = named('Profile', {
   ...cardShape.shape,
   statusMessage: z.string(),
   photos: z.array(photoShape),
-  roomId: id.nullable(),
 });
