@@ -1,105 +1,107 @@
 import { createWriteStream } from 'node:fs';
 import fs from 'node:fs/promises';
+import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { PHOTO_SIZES, photoPath } from '../photos/files.js';
+import { PHOTO_SIZES, openPhotoStore, readFiles, writeFiles } from '../photos/store.js';
+import { ifAbsent } from '../photos/stores/folder.js';
+import { finishAll, inGroups } from '../photos/stores/index.js';
 import { connectUsedDatabase } from '../platform/database/open.js';
 import { OperatorError } from '../platform/errors.js';
-import {
-  copyDurably,
-  emptyFolder,
-  entriesOf,
-  ifAbsent,
-  manifestPath,
-  tablePath,
-  tablesDir,
-} from './backupFolder.js';
+import { newId } from '../platform/ids.js';
+import { MINUTE, SECOND } from '../platform/limits.js';
+import { photosOfBackup, tablePath, tablesDir, writeManifest } from './backupFolder.js';
 import { inSnapshot, listTables, streamRows } from './tables.js';
 
-const MAX_SNAPSHOTS = 20;
+const HOLD = { lastsMs: 2 * MINUTE, renewEveryMs: 20 * SECOND };
 
-/** Keeps the backup's photos in step with one snapshot after another, copying each file once. */
-function createPhotoMirror(config, folder) {
-  const copied = new Set();
-  const sourceOf = (photoId, size) => photoPath({ config }, photoId, size);
-  const copyOf = (photoId, size) => photoPath({ config: { dataDir: folder } }, photoId, size);
+const entriesOf = (folder) => fs.readdir(folder).catch(ifAbsent([]));
 
-  async function copy(photoId) {
-    for (const size of PHOTO_SIZES) {
-      await copyDurably(sourceOf(photoId, size), copyOf(photoId, size));
-    }
-    copied.add(photoId);
-    return true;
+/**
+ * Has the servers put off removing photo files while `work` runs, so that the snapshot's photos
+ * all keep theirs. A full disk or an earlier release's database allows no hold, and needs the
+ * backup all the more, so a failure here is passed over.
+ */
+async function whileHoldingFiles({ db }, log, work) {
+  const id = newId();
+  const passOver = (error) => log.debug({ err: error }, 'could not hold the photo files');
+  function hold() {
+    const expiresAt = Date.now() + HOLD.lastsMs;
+    return db
+      .insertInto('runningBackups')
+      .values({ id, expiresAt })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet({ expiresAt }))
+      .execute()
+      .catch(passOver);
   }
 
-  async function discard(photoId) {
-    for (const size of PHOTO_SIZES) await fs.rm(copyOf(photoId, size), { force: true });
-    copied.delete(photoId);
+  await hold();
+  const renewal = setInterval(hold, HOLD.renewEveryMs);
+  try {
+    return await work();
+  } finally {
+    clearInterval(renewal);
+    await db
+      .deleteFrom('runningBackups')
+      .where((is) => is.or([is('id', '=', id), is('expiresAt', '<', Date.now())]))
+      .execute()
+      .catch(passOver);
   }
-
-  return {
-    countFiles: () => copied.size * PHOTO_SIZES.length,
-    /** Gives the ids of the snapshot's photos whose files are not there. */
-    async match(snapshot) {
-      const wanted = new Set();
-      for await (const { id } of streamRows(snapshot, 'photos')) wanted.add(id);
-      const missing = [];
-      for (const id of wanted) {
-        if (!copied.has(id) && !(await copy(id).catch(ifAbsent(false)))) missing.push(id);
-      }
-      const unwanted = [...copied].filter((id) => !wanted.has(id));
-      for (const id of [...unwanted, ...missing]) await discard(id);
-      return missing;
-    },
-  };
 }
 
-async function writeTables(snapshot, folder) {
-  const rowCounts = {};
-  async function* linesOf(table) {
-    rowCounts[table] = 0;
-    for await (const row of streamRows(snapshot, table)) {
-      rowCounts[table] += 1;
+/** Passes on the photos' rows while it copies their files, and keeps count in `totals`. */
+async function* copyingFiles(photos, { live, folder, totals }) {
+  const [source, target] = [openPhotoStore(live), photosOfBackup(folder)];
+
+  async function copy(photo) {
+    const files = await readFiles(source, photo.id);
+    if (files) {
+      await writeFiles(target, photo.id, files);
+      totals.photoFiles += PHOTO_SIZES.length;
+      return [photo];
+    }
+    const row = live.db.selectFrom('photos').select('id').where('id', '=', photo.id);
+    // Its member has removed it since the snapshot, which had no hold.
+    if (!(await row.executeTakeFirst())) return [];
+    totals.lostPhotos += 1;
+    return [photo];
+  }
+
+  for await (const group of inGroups(photos)) yield* (await finishAll(group.map(copy))).flat();
+}
+
+async function writeTable(folder, table, rows) {
+  let count = 0;
+  async function* lines() {
+    for await (const row of rows) {
+      count += 1;
       yield `${JSON.stringify(row)}\n`;
     }
   }
-  for (const table of await listTables(snapshot)) {
-    const file = createWriteStream(tablePath(folder, table), { mode: 0o600, flush: true });
-    await pipeline(linesOf(table), file);
-  }
-  return rowCounts;
+  await pipeline(lines, createWriteStream(tablePath(folder, table), { mode: 0o600, flush: true }));
+  return count;
 }
 
-/**
- * A running server may remove a photo between the snapshot and its copy. Then a new snapshot is
- * taken, which no longer has it. A photo that two snapshots in a row have and lack was lost before.
- */
-async function writeBackup(source, folder) {
-  const mirror = createPhotoMirror(source.config, folder);
-  let missingBefore = new Set();
-
-  async function tryWriting(snapshot) {
-    const madeAt = new Date().toISOString();
-    const missing = await mirror.match(snapshot);
-    if (!missing.every((id) => missingBefore.has(id))) {
-      missingBefore = new Set(missing);
-      return null;
-    }
-    const manifest = {
-      madeAt,
-      migration: source.applied.at(-1),
-      rowCounts: await writeTables(snapshot, folder),
-      photoFiles: mirror.countFiles(),
-    };
-    const json = `${JSON.stringify(manifest, null, 2)}\n`;
-    await fs.writeFile(manifestPath(folder), json, { flush: true });
-    return { ...manifest, lostPhotos: missing.length };
+async function writeBackup(snapshot, live, folder) {
+  const madeAt = new Date().toISOString();
+  const installation = await snapshot.db.selectFrom('installation').selectAll().executeTakeFirst();
+  const totals = { photoFiles: 0, lostPhotos: 0 };
+  const rowCounts = {};
+  for (const table of await listTables(snapshot)) {
+    let rows = streamRows(snapshot, table);
+    if (table === 'photos') rows = copyingFiles(rows, { live, folder, totals });
+    rowCounts[table] = await writeTable(folder, table, rows);
   }
 
-  for (let tries = 0; tries < MAX_SNAPSHOTS; tries += 1) {
-    const written = await inSnapshot(source, tryWriting);
-    if (written) return written;
-  }
-  throw new OperatorError('Photos were removed faster than they could be copied. Try again.');
+  const { journalPlace: place, journalName: name } = installation ?? {};
+  const manifest = {
+    madeAt,
+    migration: snapshot.applied.at(-1),
+    rowCounts,
+    photoFiles: totals.photoFiles,
+    ...(name && { journal: { place, name } }),
+  };
+  await writeManifest(folder, manifest);
+  return { ...manifest, lostPhotos: totals.lostPhotos };
 }
 
 /** Copies the database and photos as they are at one moment. It never migrates what it reads. */
@@ -107,14 +109,22 @@ export async function backUp(config, log, folder) {
   if ((await entriesOf(folder)).length > 0) {
     throw new OperatorError(`${folder} is not empty. Give each backup a new folder.`);
   }
-  const source = { config, ...(await connectUsedDatabase(config, log)) };
+  const source = await connectUsedDatabase(config, log);
+  let live;
   try {
+    // A second connection, since on SQLite a snapshot occupies the first.
+    live = { config, ...(await connectUsedDatabase(config, log)) };
     await fs.mkdir(tablesDir(folder), { recursive: true, mode: 0o700 });
-    return await writeBackup(source, folder);
+    return await whileHoldingFiles(live, log, () =>
+      inSnapshot(source, (snapshot) => writeBackup(snapshot, live, folder)),
+    );
   } catch (error) {
-    await emptyFolder(folder);
+    for (const name of await entriesOf(folder)) {
+      await fs.rm(path.join(folder, name), { recursive: true });
+    }
     throw error;
   } finally {
+    await live?.db.destroy();
     await source.db.destroy();
   }
 }

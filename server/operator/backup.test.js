@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
-import path from 'node:path';
 import { test } from 'node:test';
 import { closeApp, openApp } from '../app.js';
-import { photoPath, photosDir } from '../photos/files.js';
+import { photoKey, photoStore } from '../photos/store.js';
 import { assertRefused, succeed } from '../testing/index.js';
 import {
   assertCleanCheck,
@@ -13,7 +12,7 @@ import {
   serverFor,
   storageFor,
 } from '../testing/operating.js';
-import { manifestPath, tablePath } from './backupFolder.js';
+import { manifestPath, photosOfBackup, tablePath } from './backupFolder.js';
 import { inSnapshot } from './tables.js';
 
 async function backedUpChat(t) {
@@ -101,13 +100,9 @@ test('nothing is overwritten: not a backup, not a running server, not its data',
 });
 
 test('a damaged backup restores nothing, and the same place takes a sound one', async (t) => {
-  const { folder } = await backedUpChat(t);
+  const { sender, folder } = await backedUpChat(t);
   const env = await storageFor(t);
-  const photos = await fs.readdir(photosDir({ dataDir: folder }), { recursive: true });
-  const photo = path.join(
-    photosDir({ dataDir: folder }),
-    photos.find((name) => name.endsWith('.jpg')),
-  );
+  const photo = photosOfBackup(folder).locate(photoKey(sender.photoIds[0], 'full'));
   const harms = [
     [manifestPath(folder), fs.rm, /is not a finished backup/],
     [tablePath(folder, 'messages'), fs.truncate, /damaged: messages has 0 of its 1 rows/],
@@ -127,7 +122,7 @@ test('a damaged backup restores nothing, and the same place takes a sound one', 
 test('a lost photo file is reported, and the rest is still backed up', async (t) => {
   const server = await serverFor(t);
   const [member] = await server.members(2);
-  await fs.rm(photoPath(server.ctx, member.photoIds[0], 'thumb'));
+  await photoStore(server.ctx).remove(photoKey(member.photoIds[0], 'thumb'));
   const folder = await folderFor(t);
 
   await assertCommandFails(['backup', folder], server.settings, /1 photos have no files/);

@@ -1,10 +1,12 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { PHOTO_SIZES, photoPath, photosDir } from '../photos/files.js';
+import { hasMark, isMarkKey } from '../photos/mark.js';
+import { hasFiles, photoKeys, photoStore } from '../photos/store.js';
+import { inGroups } from '../photos/stores/index.js';
 import { anyOf } from '../platform/database/queries.js';
 import { AUDITS } from './audits.js';
-import { filesByFolder } from './backupFolder.js';
 import { findDamage, inSnapshot, streamRows } from './tables.js';
+
+const KEYS_PER_QUERY = 1000;
 
 async function auditRows(snapshot) {
   const damage = await findDamage(snapshot);
@@ -23,8 +25,9 @@ async function auditRows(snapshot) {
 async function findPhotosWithoutFiles(ctx) {
   const suspects = [];
   await inSnapshot(ctx, async (snapshot) => {
-    for await (const { id } of streamRows(snapshot, 'photos')) {
-      if (!PHOTO_SIZES.every((size) => existsSync(photoPath(ctx, id, size)))) suspects.push(id);
+    for await (const photos of inGroups(streamRows(snapshot, 'photos'))) {
+      const found = await Promise.all(photos.map(({ id }) => hasFiles(photoStore(ctx), id)));
+      suspects.push(...photos.filter((_, index) => !found[index]).map(({ id }) => id));
     }
   });
   const stillThere = ctx.db.selectFrom('photos').where('id', 'in', anyOf(ctx, suspects));
@@ -32,10 +35,11 @@ async function findPhotosWithoutFiles(ctx) {
 }
 
 async function findFilesWithoutPhotos(ctx) {
-  const idOf = (file) => path.basename(file).split('.')[0];
+  const store = photoStore(ctx);
+  const idOf = (key) => path.basename(key).split('.')[0];
   const strays = [];
-  for await (const files of filesByFolder(photosDir(ctx.config))) {
-    const ids = anyOf(ctx, files.map(idOf));
+  for await (const keys of inGroups(store.keys(), KEYS_PER_QUERY)) {
+    const ids = anyOf(ctx, keys.map(idOf));
     const known = await ctx.db
       .selectFrom('photos')
       .select('id')
@@ -44,18 +48,28 @@ async function findFilesWithoutPhotos(ctx) {
         ctx.db.selectFrom('fileRemovals').select('photoId as id').where('photoId', 'in', ids),
       )
       .execute();
-    const knownFiles = new Set(
-      known.flatMap(({ id }) => PHOTO_SIZES.map((size) => photoPath(ctx, id, size))),
-    );
-    strays.push(files.filter((file) => !knownFiles.has(file) && existsSync(file)));
+    const knownKeys = new Set(known.flatMap(({ id }) => photoKeys(id)));
+    for (const key of keys.filter((each) => !knownKeys.has(each) && !isMarkKey(each))) {
+      if (await store.has(key)) strays.push(store.locate(key));
+    }
   }
-  return strays.flat();
+  return strays;
+}
+
+async function auditPlaces(ctx) {
+  return [
+    {
+      fault: "A photo store that lacks this database's mark",
+      subjects: (await hasMark(ctx)) ? [] : [photoStore(ctx).place],
+    },
+  ];
 }
 
 /** Gives `{ fault, subjects }` for each kind of fault in the stored data. It changes nothing. */
 export async function findFaults(ctx) {
   const findings = [
     ...(await inSnapshot(ctx, auditRows)),
+    ...(await auditPlaces(ctx)),
     { fault: 'Photos that lack a file', subjects: await findPhotosWithoutFiles(ctx) },
     { fault: 'Files that belong to no photo', subjects: await findFilesWithoutPhotos(ctx) },
   ];

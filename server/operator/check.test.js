@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
-import fs from 'node:fs/promises';
-import path from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'kysely';
-import { photoPath } from '../photos/files.js';
+import { photoKey, photoStore } from '../photos/store.js';
 import { runCommand, succeed } from '../testing/index.js';
 import { assertCleanCheck, serverFor } from '../testing/operating.js';
 import { AUDITS } from './audits.js';
@@ -21,6 +19,7 @@ async function serverWithChat(t) {
 }
 
 const copyEntry = (reason) => `insert into ledger
+  (id, "memberId", position, delta, reason, "refId", "createdAt")
   select 'copy', "memberId", 9, delta, reason, "refId", 0 from ledger where reason = '${reason}'`;
 
 const DAMAGE = {
@@ -71,9 +70,10 @@ test('leaving, blocking, unblocking and deleting are no faults', async (t) => {
 test('check names a wrong balance, a lost file and a stray file, and exits 1', async (t) => {
   const { server, sender } = await serverWithChat(t);
   await assertCleanCheck(server.settings);
-  const lost = photoPath(server.ctx, sender.photoIds[0], 'thumb');
-  const stray = path.join(path.dirname(lost), 'stray.full.jpg');
-  await fs.rename(lost, stray);
+  const store = photoStore(server.ctx);
+  const stray = photoKey('stray', 'full');
+  await store.remove(photoKey(sender.photoIds[0], 'thumb'));
+  await store.write(stray, 'bytes');
   await sql`update members set "pointBalance" = 7 where id = ${sender.id}`.execute(server.ctx.db);
 
   const { status, stdout } = await runCommand(['check'], server.settings);
@@ -85,6 +85,6 @@ test('check names a wrong balance, a lost file and a stray file, and exits 1', a
     'Photos that lack a file: 1',
     `  ${sender.photoIds[0]}`,
     'Files that belong to no photo: 1',
-    `  ${stray}`,
+    `  ${store.locate(stray)}`,
   ]);
 });

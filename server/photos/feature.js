@@ -1,6 +1,7 @@
 import { inBatches } from '../platform/jobs.js';
 import { DAY, HOUR } from '../platform/limits.js';
-import { fileRemovalJob, removeDueFiles } from './files.js';
+import { fileRemovalJob } from './files.js';
+import { checkStoreAtStart } from './mark.js';
 import { removePhotos } from './photos.js';
 import { routes } from './routes.js';
 
@@ -21,9 +22,14 @@ export const photos = {
     // Their files go too. Copies in reports have no owner, and go with the report.
     photos: { ownerId: 'removed', attachedTo: 'removed' },
     fileRemovals: {},
+    runningBackups: {},
+    journalQueue: { entry: 'removed' },
+    journalPositions: { subjectId: 'kept' },
   },
+  onOpen: checkStoreAtStart,
   async purge(ctx, memberId) {
     await removeInBatches(ctx, (rows) => rows.where('ownerId', '=', memberId));
-    await removeDueFiles(ctx);
+    // Files that cannot be removed yet stay scheduled, and hold up nothing else.
+    await ctx.jobs.run(fileRemovalJob);
   },
 };

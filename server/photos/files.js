@@ -1,75 +1,31 @@
-import fs from 'node:fs/promises';
-import path from 'node:path';
-import { inBatches } from '../platform/jobs.js';
-import { MINUTE } from '../platform/limits.js';
 import { anyOf, batchInsert } from '../platform/database/queries.js';
+import { newId } from '../platform/ids.js';
+import { inBatches } from '../platform/jobs.js';
+import { MINUTE, SECOND } from '../platform/limits.js';
+import { spendOnCopy } from './allowance.js';
+import { isStoreReady, requireStore } from './mark.js';
+import { photoKey, photoStore, readFiles, removeFiles, writeFiles } from './store.js';
+import { inGroups } from './stores/index.js';
 
 // Every photo file has a row in `photos` or in `fileRemovals`, so a crash strands none.
 
-export const PHOTO_SIZES = ['full', 'thumb'];
+export { PHOTO_SIZES } from './store.js';
+export const photosDir = (config) => `${config.dataDir}/photos`;
+export const photoPath = (ctx, id, size) => `${photosDir(ctx.config)}/${photoKey(id, size)}`;
+
 const TIME_TO_CLAIM_FILES_MS = 10 * MINUTE;
 
 const insertRemovals = batchInsert('fileRemovals', { photoId: 'text', dueAt: 'bigint' });
-
-export function photosDir(config) {
-  return path.join(config.dataDir, 'photos');
-}
-
-export function photoPath(ctx, photoId, size) {
-  // An id ends in random digits, which spread the files evenly over 256 folders.
-  return path.join(photosDir(ctx.config), photoId.slice(-2), `${photoId}.${size}.jpg`);
-}
-
-async function syncFolder(folder) {
-  const handle = await fs.open(folder, 'r');
-  await handle.sync().finally(() => handle.close());
-}
-
-async function writeFiles(ctx, photoId, files) {
-  const folder = path.dirname(photoPath(ctx, photoId, 'full'));
-  const madeFolder = await fs.mkdir(folder, { recursive: true, mode: 0o700 });
-  for (const size of PHOTO_SIZES) {
-    await fs.writeFile(photoPath(ctx, photoId, size), files[size], { flush: true });
-  }
-  await syncFolder(folder);
-  if (madeFolder) await syncFolder(path.dirname(folder));
-}
-
-function unlinkFiles(ctx, photoId) {
-  return Promise.all(
-    PHOTO_SIZES.map((size) => fs.rm(photoPath(ctx, photoId, size), { force: true })),
-  );
-}
-
-function forgetRemovals(ctx, photoIds) {
-  return ctx.db.deleteFrom('fileRemovals').where('photoId', 'in', anyOf(ctx, photoIds)).execute();
-}
-
-/**
- * Writes `{ id, files: { full, thumb } }` for each photo, then runs `insertRows(tx)`.
- * The files stay only if that transaction commits.
- */
-export async function storeFiles(ctx, photos, insertRows) {
-  const photoIds = photos.map((photo) => photo.id);
-  await scheduleRemovals(ctx, photoIds, ctx.clock.now() + TIME_TO_CLAIM_FILES_MS);
-  try {
-    for (const { id, files } of photos) await writeFiles(ctx, id, files);
-    return await ctx.transaction(async (tx) => {
-      await forgetRemovals(tx, photoIds);
-      return insertRows(tx);
-    });
-  } catch (error) {
-    // Through the schedule, since a commit whose answer was lost may have claimed the files.
-    await hastenRemovals(ctx, photoIds);
-    throw error;
-  }
-}
 
 function scheduleRemovals(ctx, photoIds, dueAt) {
   return insertRemovals(
     ctx,
     photoIds.map((photoId) => ({ photoId, dueAt })),
   );
+}
+
+function forgetRemovals(ctx, photoIds) {
+  return ctx.db.deleteFrom('fileRemovals').where('photoId', 'in', anyOf(ctx, photoIds)).execute();
 }
 
 async function hastenRemovals(ctx, photoIds) {
@@ -81,25 +37,92 @@ async function hastenRemovals(ctx, photoIds) {
   await ctx.jobs.run(fileRemovalJob);
 }
 
+/**
+ * Writes the files of each `{ id, load }`, then runs `insertRows(tx, storedPhotos)`. `load()` gives
+ * `{ full, thumb }`, or null to leave the photo out. The files stay only if that transaction commits.
+ */
+export async function storeFiles(ctx, photos, insertRows) {
+  if (photos.length === 0) return ctx.transaction((tx) => insertRows(tx, []));
+  await requireStore(ctx);
+  const photoIds = photos.map((photo) => photo.id);
+  await scheduleRemovals(ctx, photoIds, ctx.clock.now() + TIME_TO_CLAIM_FILES_MS);
+
+  // A failure here leaves the removals at their time, since a write that timed out may still land.
+  const stored = [];
+  for (const photo of photos) {
+    const files = photo.load ? await photo.load() : photo.files;
+    if (!files) continue;
+    await writeFiles(photoStore(ctx), photo.id, files);
+    stored.push(photo);
+  }
+
+  try {
+    return await ctx.transaction(async (tx) => {
+      await forgetRemovals(tx, photoIds);
+      return insertRows(tx, stored);
+    });
+  } catch (error) {
+    // Through the schedule, since a commit whose answer was lost may have claimed the files.
+    await hastenRemovals(ctx, photoIds);
+    throw error;
+  }
+}
+
+/**
+ * Copies photos one at a time, then runs `insertRows(tx, copies)` with an `{ id, original }` for
+ * each. It leaves out those whose files have gone, and those past the member's allowance.
+ */
+export function copyFiles(ctx, memberId, originals, insertRows) {
+  let hasAllowance = true;
+
+  async function load(original) {
+    if (!hasAllowance) return null;
+    const files = await readFiles(photoStore(ctx), original.id);
+    if (files) hasAllowance = await spendOnCopy(ctx, memberId, files);
+    else await requireStore(ctx);
+    return hasAllowance ? files : null;
+  }
+
+  const copies = originals.map((original) => ({
+    id: newId(),
+    original,
+    load: () => load(original),
+  }));
+  return storeFiles(ctx, copies, insertRows);
+}
+
 export async function removeFilesAfterCommit(tx, photoIds) {
   if (photoIds.length === 0) return;
   await scheduleRemovals(tx, photoIds, 0);
   tx.afterCommit(() => tx.jobs.run(fileRemovalJob));
 }
 
-export function removeDueFiles(ctx) {
+/** None is due while a backup runs. One statement asks both, so no backup can start in between. */
+async function findDueRemovals(ctx, limit) {
+  const now = ctx.clock.now();
+  const backups = ctx.db.selectFrom('runningBackups').select('id').where('expiresAt', '>', now);
+  const due = await ctx.db
+    .selectFrom('fileRemovals')
+    .select('photoId')
+    .where('dueAt', '<=', now)
+    .where((is) => is.not(is.exists(backups)))
+    .limit(limit)
+    .execute();
+  return due.map((row) => row.photoId);
+}
+
+function removeDueFiles(ctx) {
   return inBatches(ctx, async (limit) => {
-    const due = await ctx.db
-      .selectFrom('fileRemovals')
-      .select('photoId')
-      .where('dueAt', '<=', ctx.clock.now())
-      .limit(limit)
-      .execute();
-    const photoIds = due.map((row) => row.photoId);
-    for (const photoId of photoIds) await unlinkFiles(ctx, photoId);
-    if (photoIds.length > 0) await forgetRemovals(ctx, photoIds);
+    const photoIds = await findDueRemovals(ctx, limit);
+    // On a volume that is not mounted, every file would seem to be gone already.
+    if (photoIds.length === 0 || !(await isStoreReady(ctx))) return 0;
+    for await (const group of inGroups(photoIds, 4)) {
+      await Promise.all(group.map((photoId) => removeFiles(photoStore(ctx), photoId)));
+    }
+    if (!(await isStoreReady(ctx))) return 0;
+    await forgetRemovals(ctx, photoIds);
     return photoIds.length;
   });
 }
 
-export const fileRemovalJob = { name: 'photo-files', everyMs: MINUTE, run: removeDueFiles };
+export const fileRemovalJob = { name: 'photo-files', everyMs: 5 * SECOND, run: removeDueFiles };

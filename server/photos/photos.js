@@ -3,6 +3,7 @@ import { setupIncomplete } from '../members/sessions.js';
 import { refuseIfSuspended } from '../members/suspension.js';
 import { newId } from '../platform/ids.js';
 import { anyOf, prepared } from '../platform/database/queries.js';
+import { spendOnUpload } from './allowance.js';
 import { removeFilesAfterCommit, storeFiles } from './files.js';
 import { prepareImage } from './images.js';
 
@@ -31,7 +32,8 @@ export async function uploadPhoto(ctx, owner, context, bytes) {
   refuseUnlessMayUpload(ctx, owner, context);
   const { width, height, files } = await prepareImage(bytes);
   const photo = { id: newId(), ownerId: owner.id, context, width, height };
-  await storeFiles(ctx, [{ id: photo.id, files }], async (tx) => {
+  const load = () => spendOnUpload(ctx, owner.id, files).then(() => files);
+  await storeFiles(ctx, [{ id: photo.id, load }], async (tx) => {
     refuseUnlessMayUpload(tx, await lockCaller(tx, owner.id), context);
     await tx.db
       .insertInto('photos')

@@ -1,17 +1,15 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { MAX_PHOTO_BYTES } from '../../contract/limits.js';
 import { DAY, MINUTE } from '../platform/limits.js';
 import { assertRefused, makeJpeg, succeed } from '../testing/index.js';
 import { serverForFile, serverForTest } from '../testing/suite.js';
-import { photoPath } from './files.js';
+import { photoKeys, photoStore } from './store.js';
 
 const server = serverForFile();
 
-const hasFiles = (target, { id }) =>
-  ['full', 'thumb'].map((size) => existsSync(photoPath(target.ctx, id, size)));
+const hasFiles = (target, { id }) => Promise.all(photoKeys(id).map(photoStore(target.ctx).has));
 
 /** A portrait whose upright top-left corner is red, stored as a camera would with this orientation. */
 async function cameraPortrait(orientation) {
@@ -134,11 +132,11 @@ test('files go with a replaced photo, and a day after an upload that was never u
   await succeed(member.put('/me/profile', { ...member.profile, photoIds: [kept.id] }));
 
   await own.runJobs();
-  assert.deepEqual(hasFiles(own, replaced), [false, false]);
-  assert.deepEqual(hasFiles(own, abandoned), [true, true]);
+  assert.deepEqual(await hasFiles(own, replaced), [false, false]);
+  assert.deepEqual(await hasFiles(own, abandoned), [true, true]);
 
   own.clock.advance(DAY);
   await own.runJobs();
-  assert.deepEqual(hasFiles(own, abandoned), [false, false]);
-  assert.deepEqual(hasFiles(own, kept), [true, true]);
+  assert.deepEqual(await hasFiles(own, abandoned), [false, false]);
+  assert.deepEqual(await hasFiles(own, kept), [true, true]);
 });

@@ -1,4 +1,3 @@
-import fs from 'node:fs/promises';
 import { z } from 'zod';
 import { PHOTO_CONTEXTS } from '../../contract/choices.js';
 import { MAX_PHOTO_BYTES } from '../../contract/limits.js';
@@ -6,9 +5,10 @@ import { findMember } from '../members/members.js';
 import { photoShape } from '../members/shapes.js';
 import { notFound } from '../platform/errors.js';
 import { id, idParams } from '../platform/schemas.js';
-import { PHOTO_SIZES, photoPath } from './files.js';
 import { isLinkValid, presentPhoto } from './links.js';
+import { requireStore } from './mark.js';
 import { findAllowedPhoto, uploadPhoto } from './photos.js';
+import { PHOTO_SIZES, photoKey, photoStore } from './store.js';
 import { createUploadBudget } from './uploadBudget.js';
 
 const CACHEABLE_CONTEXTS = ['profile', 'post'];
@@ -28,9 +28,11 @@ async function serveFile(ctx, { params, request, reply }) {
   const photo = viewer?.deletedAt === null && (await findAllowedPhoto(ctx, viewer, params.id));
   if (!photo) throw notFound();
 
-  const bytes = await fs.readFile(photoPath(ctx, photo.id, params.size)).catch((error) => {
-    throw error.code === 'ENOENT' ? notFound() : error;
-  });
+  const bytes = await photoStore(ctx).read(photoKey(photo.id, params.size));
+  if (!bytes) {
+    await requireStore(ctx);
+    throw notFound();
+  }
   if (CACHEABLE_CONTEXTS.includes(photo.context)) {
     reply.header('cache-control', 'private, max-age=300');
   }

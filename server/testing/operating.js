@@ -26,8 +26,8 @@ export async function serverFor(t, options) {
 }
 
 /** The settings of empty storage that lasts as long as the test. */
-export async function storageFor(t) {
-  const storage = await createStorage();
+export async function storageFor(t, options) {
+  const storage = await createStorage(options);
   afterTest(t, storage.remove);
   return storage.env;
 }

@@ -1,6 +1,5 @@
-import { existsSync } from 'node:fs';
 import { findMember } from '../members/members.js';
-import { PHOTO_SIZES, photoPath } from '../photos/files.js';
+import { photoKeys, photoStore } from '../photos/store.js';
 import { succeed } from './clients.js';
 
 const OWNED_BY = {
@@ -55,8 +54,8 @@ export async function remainsOf(server, { member, photoIds }) {
     const rows = await server.rows(table);
     remains.push(...rows.filter((each) => each[column] === member.id).map(() => table));
   }
-  const files = photoIds.flatMap((id) =>
-    PHOTO_SIZES.map((size) => photoPath(server.ctx, id, size)),
-  );
-  return [...remains, ...files.filter(existsSync)];
+  for (const key of photoIds.flatMap(photoKeys)) {
+    if (await photoStore(server.ctx).has(key)) remains.push(key);
+  }
+  return remains;
 }

@@ -30,16 +30,16 @@ export async function appliedMigrations(db) {
 
 /**
  * Applies what is pending in one transaction, under a lock that other processes wait for.
- * `after[name](db)` runs right after that migration, as part of the same transaction.
+ * `afterEach(name, db)` runs right after each migration, as part of the same transaction.
  */
-export async function migrate(db, dialect, after = {}) {
+export async function migrate(db, dialect, afterEach) {
   const migrations = {};
   for (const name of MIGRATIONS) {
     const { up } = await import(new URL(`${name}.js`, MIGRATIONS_URL));
     migrations[name] = {
       async up(trx) {
         await up(trx, dialect.textType);
-        await after[name]?.(trx);
+        await afterEach?.(name, trx);
       },
     };
   }
