@@ -1,6 +1,6 @@
 // ESLint rules that keep the app's content inside its protected window and on the phone.
 const OWN_WINDOW = 'It draws outside the window where captures are blocked: use showOverlay.';
-const LEAVES_THE_APP = "The app offers no way to save or share members' photos and words.";
+const LEAVES_THE_APP = "The app offers no way to save or share members' photos, or a whole chat.";
 
 const RESTRICTED_IMPORTS = [
   {
@@ -15,13 +15,16 @@ const RESTRICTED_IMPORTS = [
     importNames: ['connectActionSheet', 'useActionSheet'],
     message: OWN_WINDOW,
   },
-  ...[
-    'expo-clipboard',
-    'expo-media-library',
-    'expo-print',
-    'expo-sharing',
-    'react-native-view-shot',
-  ].map((name) => ({ name, message: LEAVES_THE_APP })),
+  ...['expo-media-library', 'expo-print', 'expo-sharing', 'react-native-view-shot'].map((name) => ({
+    name,
+    message: LEAVES_THE_APP,
+  })),
+  {
+    name: 'expo-clipboard',
+    allowImportNames: ['setStringAsync'],
+    message:
+      'The app may copy the text of one message. It copies no photo, and reads no clipboard.',
+  },
   {
     name: 'expo-screen-capture',
     allowImportNames: [

@@ -1,85 +1,136 @@
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
+import { pressOnce } from '../../../components/DoubleTapShield';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { showMessageMenu } from '../../reports/reportMessage';
+import { BAR_TEXT_SCALE } from '../../../constants/layout';
+import { currentChat } from '../chatSession';
 import { clockTime } from '../wording';
-import { PhotoContent } from './PhotoContent';
+import { DaySeparator } from './DaySeparator';
+import { showMessageMenu } from './messageMenu';
+import { CoveredPhoto, PhotoContent } from './PhotoContent';
+import { isUndelivered } from './timelineRows';
 import { UndeliveredActions } from './UndeliveredActions';
 
-const LOOKS = {
-  own: { frame: 'rounded-tr bg-primary', text: 'onPrimary', detail: 'onPrimary' },
-  partner: { frame: 'rounded-tl bg-line', text: 'title', detail: 'body' },
-  undelivered: { frame: 'rounded-tr bg-danger-fill', text: 'title', detail: 'danger' },
+const SIDES = {
+  own: {
+    row: 'flex-row-reverse self-end',
+    detail: 'items-end',
+    top: 'rounded-tr',
+    bottom: 'rounded-br',
+  },
+  partner: {
+    row: 'flex-row self-start',
+    detail: 'items-start',
+    top: 'rounded-tl',
+    bottom: 'rounded-bl',
+  },
 };
-const STATUS_ICONS = {
-  sending: 'time-outline',
-  sent: 'checkmark',
-  read: 'checkmark-done',
-  failed: 'alert-circle',
-  refused: 'alert-circle',
+const FILLS = {
+  own: { frame: 'bg-primary', text: 'onPrimary' },
+  partner: { frame: 'bg-line', text: 'title' },
+  undelivered: { frame: 'bg-danger-line', text: 'title' },
+};
+const STATUS_MARKS = {
+  sending: { icon: 'time-outline', tone: 'muted' },
+  sent: { icon: 'checkmark', tone: 'muted' },
+  read: { icon: 'checkmark-done', tone: 'link' },
+  failed: { icon: 'alert-circle', tone: 'danger' },
+  refused: { icon: 'alert-circle', tone: 'danger' },
 };
 
-function standInFor(message, t) {
-  if (message.hidden) return t('room.hiddenMessage');
-  const isPhotoGone = message.kind === 'photo' && !message.photo && !message.localPhoto;
-  return isPhotoGone ? t('chat.photoRemoved') : null;
+/** What is said in the place of a message that cannot be shown, or null. */
+function standInFor({ hidden, kind, photo, localPhoto }, t) {
+  if (hidden) return t('room.hiddenMessage');
+  if (kind === 'text') return null;
+  if (kind !== 'photo') return t('room.unknownMessage');
+  return photo || localPhoto ? null : t('chat.photoRemoved');
 }
 
 /**
- * `message` is a stored Message or an outbox entry. `status` is null for the partner's. The list
- * hands down `t`, because `useTranslation` copies the i18n instance for each view that mounts.
+ * One of `timelineRows`. The list hands down `t`, because `useTranslation` copies the i18n
+ * instance for each view that mounts.
  */
-export const Bubble = memo(function Bubble({ message, time, status, partnerName, t }) {
-  const isOwn = status !== null;
-  const isUndelivered = status === 'failed' || status === 'refused';
-  const ownLook = isUndelivered ? LOOKS.undelivered : LOOKS.own;
-  const look = isOwn ? ownLook : LOOKS.partner;
+export const Bubble = memo(function Bubble({ row, partnerName, onUncover, t }) {
+  const { message, status, isCovered, joinsNext, nextDay } = row;
+  const sender = status ? 'own' : 'partner';
+  const side = SIDES[sender];
+  const fill = FILLS[isUndelivered(status) ? 'undelivered' : sender];
+  const corners = `rounded-[18px] ${side.top} ${joinsNext ? side.bottom : ''}`;
+
   const standIn = standInFor(message, t);
   const showsPhoto = message.kind === 'photo' && !standIn;
-  const statusText = isOwn && t(`chat.status.${status}`);
-  const sender = isOwn ? t('room.you') : partnerName;
   const content = standIn ?? message.text ?? t('chat.photo');
-  const clock = clockTime(time);
-  const spoken = [`${sender}: ${content}`, clock, statusText].filter(Boolean).join(', ');
-  const openMenu = isOwn || standIn ? undefined : () => showMessageMenu(message);
+  const clock = clockTime(row.time);
+  const statusText = status && t(`chat.status.${status}`);
+  const name = status ? t('room.you') : partnerName;
+  const spoken = [`${name}: ${content}`, clock, statusText].filter(Boolean).join(', ');
+
+  const openMenu = standIn ? undefined : () => showMessageMenu(message);
+  const retry =
+    status === 'failed' ? () => currentChat().outbox.retry(message.clientId) : undefined;
+  const photoProps = { message, label: spoken, className: corners, onLongPress: openMenu };
+
+  function renderContent() {
+    if (!showsPhoto) {
+      return (
+        <View className={`shrink overflow-hidden px-3 py-2 ${corners} ${fill.frame}`}>
+          <Text tone={fill.text} className={standIn ? 'italic' : ''}>
+            {content}
+          </Text>
+        </View>
+      );
+    }
+    if (isCovered) return <CoveredPhoto {...photoProps} onUncover={onUncover} />;
+    return <PhotoContent {...photoProps} isOwn={Boolean(status)} onRetry={retry} />;
+  }
 
   return (
-    <View className={`py-1 ${isOwn ? 'items-end' : 'items-start'}`}>
+    <>
       <Pressable
         testID="bubble"
         tabIndex={-1}
+        onPress={retry && (() => pressOnce(retry))}
         onLongPress={openMenu}
         role="group"
         // A photo is a control of its own, which a screen reader must be able to reach.
         aria-label={showsPhoto ? undefined : spoken}
         accessible={!showsPhoto}
-        className={`max-w-[85%] rounded-[18px] ${look.frame} ${showsPhoto ? 'p-1' : 'px-3 pb-1.5 pt-2'}`}
+        className={`max-w-full items-end gap-1 ${side.row} ${joinsNext ? 'mb-0.5' : 'mb-2.5'}`}
       >
-        {showsPhoto ? (
-          <PhotoContent message={message} label={spoken} onReportMenu={openMenu} />
-        ) : (
-          <Text tone={look.text} className={standIn ? 'italic' : ''}>
-            {content}
-          </Text>
-        )}
-        <View
-          className={`mt-0.5 flex-row flex-wrap items-center justify-end gap-x-1 ${showsPhoto ? 'px-2 py-0.5' : ''}`}
-        >
-          <Text variant="caption" tone={look.detail}>
-            {clock}
-          </Text>
-          {isOwn ? (
-            <>
-              <Icon name={STATUS_ICONS[status]} size={14} tone={look.detail} />
-              <Text variant="caption" tone={look.detail}>
-                {statusText}
-              </Text>
-            </>
-          ) : null}
-        </View>
+        {renderContent()}
+        <Details
+          clock={joinsNext ? null : clock}
+          mark={STATUS_MARKS[status]}
+          statusText={row.namesStatus ? statusText : null}
+          className={side.detail}
+        />
       </Pressable>
-      {isUndelivered ? <UndeliveredActions entry={message} /> : null}
-    </View>
+      {isUndelivered(status) ? <UndeliveredActions entry={message} /> : null}
+      {nextDay ? <DaySeparator time={nextDay} /> : null}
+    </>
   );
 });
+
+/** Beside the bubble, in a column of steady width, so that a change of status wraps no text anew. */
+function Details({ clock, mark, statusText, className }) {
+  return (
+    <View className={`min-w-[72px] flex-col-reverse ${className}`}>
+      {clock ? (
+        <Text variant="caption" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          {clock}
+        </Text>
+      ) : null}
+      {mark ? (
+        <View className="flex-row items-center gap-0.5">
+          {statusText ? (
+            <Text variant="caption" tone={mark.tone} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+              {statusText}
+            </Text>
+          ) : null}
+          <Icon name={mark.icon} size={14} tone={mark.tone} />
+        </View>
+      ) : null}
+    </View>
+  );
+}

@@ -5,19 +5,18 @@ import { useStore } from 'zustand';
 import { TEXT_RULES } from '../../../../contract/limits';
 import { checkText } from '../../../../contract/text';
 import { IconButton } from '../../../components/IconButton';
+import { SendButton } from '../../../components/SendButton';
 import { CharacterCounter, FieldError } from '../../../components/TextField';
 import { BAR_TEXT_SCALE } from '../../../constants/layout';
 import { useColors } from '../../../hooks/useColors';
 import { textProblemText } from '../../../services/errorText';
 import { haptics } from '../../../services/haptics';
-import { discardPhotoFile } from '../../../services/photos/photoFiles';
-import { choosePhotos } from '../../photos/choosePhotos';
-import { currentChat, useChat } from '../chatSession';
+import { useChat } from '../chatSession';
+import { sendPhotos } from '../sendPhotos';
 import { ComposerInput } from './ComposerInput';
 import { createEchoGuard } from './echoGuard';
 
 const RULE = TEXT_RULES.message;
-const PHOTOS_AT_ONCE = 10;
 
 /** It alone follows the draft, so typing redraws nothing else. */
 export const Composer = memo(function Composer({ roomId }) {
@@ -46,16 +45,6 @@ export const Composer = memo(function Composer({ roomId }) {
     inputRef.current?.focus();
   }
 
-  async function sendPhotos() {
-    const photos = await choosePhotos({ limit: PHOTOS_AT_ONCE });
-    const isSameSession = currentChat() === chat;
-    for (const photo of photos) {
-      if (isSameSession) chat.outbox.sendPhoto(roomId, photo);
-      else discardPhotoFile(photo.uri);
-    }
-    if (photos.length > 0) haptics.tap();
-  }
-
   return (
     <>
       {error ? (
@@ -74,7 +63,7 @@ export const Composer = memo(function Composer({ roomId }) {
           tone="plain"
           size={44}
           label={t('room.composer.photo')}
-          onPress={sendPhotos}
+          onPress={() => sendPhotos(roomId)}
         />
         <ComposerInput
           ref={inputRef}
@@ -88,14 +77,7 @@ export const Composer = memo(function Composer({ roomId }) {
           onChangeText={edit}
           onSend={send}
         />
-        <IconButton
-          icon="send"
-          tone="primary"
-          size={36}
-          label={t('room.send')}
-          disabled={Boolean(problem)}
-          onPress={send}
-        />
+        <SendButton label={t('room.send')} disabled={Boolean(problem)} onPress={send} />
       </View>
     </>
   );

@@ -1,110 +1,103 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import { LoadingView } from '../../../components/StateViews';
-import { Text } from '../../../components/Text';
 import { DRAW_DISTANCE, FLOATING_SHADOW, GUTTER } from '../../../constants/layout';
-import { separatorDate } from '../wording';
+import { useChat } from '../chatSession';
 import { Bubble } from './Bubble';
+import { listItems, seqRangeOf } from './listItems';
+import { RoomIntro } from './RoomIntro';
 import { useFollowNewest } from './useFollowNewest';
-import { useListRows } from './useListRows';
+import { useOlderItems } from './useOlderItems';
 
 const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
-// The list would open at the top of its last row, which may be taller than the screen.
+// The list would open at the top of its last item, which may be taller than the screen.
 const PAST_THE_END = { viewOffset: 100_000 };
 const PADDING = { paddingHorizontal: GUTTER };
-// At the very top the list's edge would lie between two rows once older ones have loaded, and
-// rounding could make it hold the wrong one in place. This puts the edge inside the first row.
-const INSIDE_FIRST_ROW = { marginTop: -2 };
+// At the very top the list's edge would lie between two items once older ones have loaded, and
+// rounding could make it hold the wrong one in place. This puts the edge inside the first item.
+const INSIDE_FIRST_ITEM = { marginTop: -2 };
 const SCREENS_TO_FETCH_AHEAD = 1;
 
-const keyOf = (row) => row.key;
-// Only the member's own bubbles have a status, so the two sides are recycled apart.
-const typeOf = ({ type, status }) => (status ? `own ${type}` : type);
+const keyOf = (item) => item.key;
 
-export function MessageList({ rows, history, partnerName, onLoadOlder }) {
+function typeOf({ key, rows, message }) {
+  if (rows) return `block of ${rows.length}`;
+  return message ? message.kind : key;
+}
+
+/** `showsIntro` once the room's first message is among the `rows`. */
+export function MessageList({ roomId, rows, showsIntro, partnerName, onUncover, onLoadOlder }) {
   const { t } = useTranslation();
-  const listRows = useListRows(rows);
-  const { listProps, isAway, hasNews, jumpToNewest } = useFollowNewest(rows);
+  const { receipts } = useChat();
+  const listRef = useRef(null);
+  const [openedWith] = useState(() => seqRangeOf(rows));
+  const allItems = useMemo(() => {
+    const items = listItems(rows, openedWith);
+    return showsIntro ? [{ key: 'intro', time: rows[0].time }, ...items] : items;
+  }, [rows, openedWith, showsIntro]);
 
-  const renderRow = useCallback(
-    ({ item }) => <Row row={item} partnerName={partnerName} t={t} />,
-    [partnerName, t],
+  const older = useOlderItems(allItems, listRef);
+  const newest = useFollowNewest(rows, listRef);
+  const onScroll = useBoth(older.onScroll, newest.onScroll);
+  const onCommit = useBoth(older.onCommit, newest.onCommit);
+
+  const seenSeq = newest.isAway ? 0 : seqRangeOf(rows).lastSeq;
+  useEffect(() => receipts.markSeen(roomId, seenSeq), [receipts, roomId, seenSeq]);
+
+  const renderItem = useCallback(
+    ({ item }) => {
+      if (item.key === 'intro') return <RoomIntro roomId={roomId} startedAt={item.time} />;
+      // Keyed by place, so that a recycled block keeps its views.
+      return (item.rows ?? [item]).map((row, place) => (
+        <Bubble key={place} row={row} partnerName={partnerName} onUncover={onUncover} t={t} />
+      ));
+    },
+    [roomId, partnerName, onUncover, t],
   );
 
   return (
     <View className="flex-1">
       <FlashList
+        ref={listRef}
         testID="messages"
         // Lets a keyboard scroll it.
         tabIndex={0}
-        data={listRows}
+        data={older.items}
+        extraData={older.extraData}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        renderItem={renderRow}
+        renderItem={renderItem}
         drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={View}
-        ListHeaderComponentStyle={INSIDE_FIRST_ROW}
+        ListHeaderComponentStyle={INSIDE_FIRST_ITEM}
         maintainVisibleContentPosition={FROM_THE_BOTTOM}
         initialScrollIndexParams={PAST_THE_END}
-        onStartReached={history.error ? undefined : onLoadOlder}
+        onStartReached={onLoadOlder}
         onStartReachedThreshold={SCREENS_TO_FETCH_AHEAD}
+        onScroll={onScroll}
+        onCommitLayoutEffect={onCommit}
+        onContentSizeChange={newest.onResize}
+        onLayout={newest.onResize}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={PADDING}
-        {...listProps}
       />
-      <OlderMessages history={history} onRetry={onLoadOlder} />
-      {isAway ? <JumpButton hasNews={hasNews} onPress={jumpToNewest} /> : null}
+      {newest.isAway ? <JumpButton hasNews={newest.hasNews} onPress={newest.jumpToNewest} /> : null}
     </View>
   );
 }
 
-function Row({ row: { type, parts, message, time, status }, ...wording }) {
-  if (type === 'joined') return parts.map((part) => <Row key={part.key} row={part} {...wording} />);
-  if (type === 'day') return <DaySeparator time={time} />;
-  return <Bubble message={message} time={time} status={status} {...wording} />;
-}
-
-/**
- * Floats over the list. As its header, it would leave room for an older row whose height is
- * still a guess, and the list would then hold that one in place instead of the one being read.
- */
-function OlderMessages({ history: { hasOlder, loadingOlder, error, status }, onRetry }) {
-  const { t } = useTranslation();
-  return (
-    <View pointerEvents="box-none" className="absolute inset-x-0 top-1 items-center">
-      {loadingOlder || status === 'loading' ? <LoadingView compact /> : null}
-      {hasOlder && error ? (
-        <Button
-          compact
-          variant="secondary"
-          icon="refresh"
-          label={t('room.loadOlder')}
-          onPress={onRetry}
-        />
-      ) : null}
-    </View>
+function useBoth(first, second) {
+  return useCallback(
+    (event) => {
+      first(event);
+      second(event);
+    },
+    [first, second],
   );
 }
-
-const DaySeparator = memo(function DaySeparator({ time }) {
-  // Draws it again when the language changes.
-  useTranslation();
-  return (
-    <View className="flex-row items-center gap-3 py-3">
-      <View className="h-px flex-1 bg-line" />
-      <View className="shrink rounded-full bg-field px-3 py-1">
-        <Text variant="caption" className="text-center font-medium">
-          {separatorDate(time)}
-        </Text>
-      </View>
-      <View className="h-px flex-1 bg-line" />
-    </View>
-  );
-});
 
 function JumpButton({ hasNews, onPress }) {
   const { t } = useTranslation();

@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { IconDisc } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
 import { Photo } from '../../../components/photos/Photo';
 import { showPhotoViewer } from '../../../components/photos/PhotoViewer';
 import { UploadProgress } from '../../../components/photos/UploadProgress';
+import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { reportChatPhotoAction } from '../../reports/reportMessage';
+import { BAR_TEXT_SCALE } from '../../../constants/layout';
+import { reportAction } from './messageMenu';
 
 const WIDTH = 220;
 const HEIGHT = { min: 120, max: 290 };
@@ -15,34 +19,56 @@ function boxFor({ width, height }) {
   return { width: WIDTH, height: Math.min(Math.max(fitted, HEIGHT.min), HEIGHT.max) };
 }
 
-/** Only a partner's photo has `onReportMenu`. */
-export function PhotoContent({ message, label, onReportMenu }) {
+/** A tap opens it, or with `onRetry` sends it again. */
+export function PhotoContent({ message, label, isOwn, className, onRetry, onLongPress }) {
   const { t } = useTranslation();
   const { photo, localPhoto, status, progress, uploadedPhoto } = message;
 
   function view() {
-    const action = onReportMenu && reportChatPhotoAction(message);
+    const action = isOwn ? null : reportAction(message);
     showPhotoViewer({ photos: [photo], private: true, action });
   }
 
   return (
-    <View>
-      <Touchable label={label} disabled={!photo} onPress={view} onLongPress={onReportMenu}>
-        <Photo
-          private
-          photo={photo}
-          localUri={localPhoto?.uri}
-          className="max-w-full rounded-[14px]"
-          style={boxFor(photo ?? localPhoto)}
-        />
+    <View className={`shrink overflow-hidden ${className}`} style={boxFor(photo ?? localPhoto)}>
+      <Touchable
+        label={label}
+        disabled={!photo && !onRetry}
+        className="flex-1"
+        onPress={onRetry ?? view}
+        onLongPress={onLongPress}
+      >
+        <Photo private photo={photo} localUri={localPhoto?.uri} className="flex-1" />
       </Touchable>
       {status === 'sending' ? (
-        <UploadProgress
-          label={t('room.uploading')}
-          share={uploadedPhoto ? 1 : progress}
-          className="rounded-[14px]"
-        />
+        <UploadProgress label={t('room.uploading')} share={uploadedPhoto ? 1 : progress} />
       ) : null}
+    </View>
+  );
+}
+
+/** Takes the photo's place and size, and fetches nothing of it. */
+export function CoveredPhoto({ message, label, className, onUncover, onLongPress }) {
+  const { t } = useTranslation();
+  return (
+    <View className={`shrink overflow-hidden bg-line ${className}`} style={boxFor(message.photo)}>
+      <Touchable
+        label={`${label}. ${t('room.covered.title')}, ${t('room.covered.hint')}`}
+        className="flex-1 items-center justify-center px-2"
+        onPress={() => onUncover(message.id)}
+        onLongPress={onLongPress}
+      >
+        <IconDisc name="eye-off-outline" tone="neutral" />
+        <Text variant="label" tone="title" className="mt-2" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          {t('room.covered.title')}
+        </Text>
+        <Text variant="caption" tone="body" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          {t('room.covered.hint')}
+        </Text>
+      </Touchable>
+      <View className="absolute right-0.5 top-0.5">
+        <IconButton {...reportAction(message)} tone="neutral" size={32} />
+      </View>
     </View>
   );
 }

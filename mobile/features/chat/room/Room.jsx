@@ -43,7 +43,7 @@ export function Room({ roomId, isBesideList, onClose }) {
         <RoomHeader
           roomId={roomId}
           partner={room.partner}
-          blocked={room.blocked}
+          hasProfile={Boolean(room.partnerProfile)}
           isBesideList={isBesideList}
           onClose={onClose}
         />

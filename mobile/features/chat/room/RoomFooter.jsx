@@ -1,33 +1,67 @@
 import { useTranslation } from 'react-i18next';
+import { ADULT_AGE, FIRST_MESSAGE_COST } from '../../../../contract/limits';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { unblockMember } from '../../blocks/blockMember';
+import { SuspensionNotice } from '../../session/SuspensionNotice';
 import { useSession } from '../../session/useSession';
-import { SuspensionNotice } from '../SuspensionNotice';
 import { Composer } from './Composer';
+import { RequestBar } from './RequestBar';
+
+const CLOSED_ICONS = {
+  deleted: 'person-remove',
+  byPartner: 'ban',
+  byMe: 'ban',
+  removed: 'person-remove',
+  ageApart: 'shield-checkmark',
+};
+
+/** Why the room takes no messages, or null. */
+function closedReasonOf(room) {
+  if (room.partner.deleted) return 'deleted';
+  if (room.blocked) return room.blocked === 'by_me' ? 'byMe' : 'byPartner';
+  if (room.partnerRemoved) return 'removed';
+  return room.ageApart ? 'ageApart' : null;
+}
 
 /** The composer, or in its place why nothing can be sent. */
 export function RoomFooter({ room }) {
   const { t } = useTranslation();
   const isSuspended = useSession(({ me }) => me?.state === 'suspended');
+  const closedReason = closedReasonOf(room);
+  const canSend = !closedReason && !isSuspended;
+  const isRequest = room.waitingFor === 'me' && !room.blocked && !room.partner.deleted;
+  return (
+    <>
+      {isRequest ? <RequestBar room={room} canAnswer={canSend} /> : null}
+      {closedReason ? <ClosedNotice room={room} reason={closedReason} /> : null}
+      {isSuspended && !closedReason ? (
+        <SuspensionNotice message={t('room.closed.suspended')} />
+      ) : null}
+      {canSend && room.partnerSuspended ? (
+        <Notice icon="time" message={t('room.partnerSuspended')} />
+      ) : null}
+      {canSend ? <Composer roomId={room.id} /> : null}
+    </>
+  );
+}
 
-  if (room.partner.deleted) {
-    return <Notice tone="warning" icon="person-remove" message={t('room.closed.deleted')} />;
-  }
-  if (room.blocked === 'by_partner') {
-    return <Notice tone="warning" icon="ban" message={t('room.closed.byPartner')} />;
-  }
-  if (room.blocked === 'by_me') {
-    return (
-      <Notice tone="warning" icon="ban" message={t('room.closed.byMe')}>
+function ClosedNotice({ room, reason }) {
+  const { t } = useTranslation();
+  const lines = [
+    t(`room.closed.${reason}`, { age: ADULT_AGE }),
+    room.refunded && t('room.refunded', { points: FIRST_MESSAGE_COST }),
+  ];
+  return (
+    <Notice tone="warning" icon={CLOSED_ICONS[reason]} message={lines.filter(Boolean).join(' ')}>
+      {reason === 'byMe' ? (
         <Button
           compact
           variant="secondary"
           label={t('blocks.unblock')}
           onPress={() => unblockMember(room.partner)}
         />
-      </Notice>
-    );
-  }
-  return isSuspended ? <SuspensionNotice /> : <Composer roomId={room.id} />;
+      ) : null}
+    </Notice>
+  );
 }

@@ -8,41 +8,44 @@ import { Avatar } from '../../../components/photos/Avatar';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { BAR_TEXT_SCALE } from '../../../constants/layout';
+import { nameOf } from '../../../services/memberName';
 import { useChat } from '../chatSession';
 import { showRoomMenu } from '../roomActions';
-import { nameOf } from '../wording';
+import { HistoryProgress } from './HistoryProgress';
 
 /** It takes only what it shows of the room, so that a new message does not draw it again. */
 export const RoomHeader = memo(function RoomHeader({
   roomId,
   partner,
-  blocked,
+  hasProfile,
   isBesideList,
   onClose,
 }) {
   const { t } = useTranslation();
   const { rooms } = useChat();
   const Header = isBesideList ? TabHeader : BackHeader;
-  const menu = (
-    <IconButton
-      icon="ellipsis-vertical"
-      label={t('chat.menu')}
-      onPress={() => showRoomMenu(rooms.roomOf(roomId), { onGone: onClose })}
-    />
+  const actions = (
+    <>
+      <HistoryProgress roomId={roomId} />
+      <IconButton
+        icon="ellipsis-vertical"
+        label={t('chat.menu')}
+        onPress={() => showRoomMenu(rooms.roomOf(roomId))}
+      />
+    </>
   );
   return (
-    <View className="mb-1 border-b border-line">
-      <Header actions={menu} onBack={onClose}>
-        <Partner partner={partner} blocked={blocked} />
+    <View className="border-b border-line">
+      <Header actions={actions} onBack={onClose}>
+        <Partner partner={partner} hasProfile={hasProfile} />
       </Header>
     </View>
   );
 });
 
-function Partner({ partner, blocked }) {
+function Partner({ partner, hasProfile }) {
   const { t } = useTranslation();
   const name = nameOf(partner);
-  const hasProfile = !partner.deleted && !blocked;
   const identity = (
     <View className="flex-row items-center gap-3">
       <Avatar photo={partner.photo} size={40} />

@@ -2,18 +2,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
-import { errorText } from '../../../services/errorText';
 import { useChat } from '../chatSession';
+import { undeliveredReason } from '../wording';
 
-/** Under a message that failed, retry and remove; under one that was refused, why, and remove. */
-export function UndeliveredActions({ entry: { clientId, status, error } }) {
+/** Under a message that failed or was refused: why, and what can be done about it. */
+export function UndeliveredActions({ entry }) {
   const { t } = useTranslation();
-  const { outbox } = useChat();
+  const { outbox, editUnsent } = useChat();
+  const { clientId, kind, status, error } = entry;
+  const reason = undeliveredReason(entry);
+  const canBeReworded = status === 'refused' && kind === 'text' && error.code === 'invalid';
   return (
-    <View className="max-w-[85%] items-end gap-1 pt-1">
-      {status === 'refused' ? (
-        <Text variant="secondary" tone="danger" className="text-right">
-          {errorText(error)}
+    <View className="-mt-1.5 mb-2.5 max-w-[85%] items-end gap-1 self-end">
+      {reason ? (
+        <Text variant="secondary" tone="danger" className="max-w-full text-right">
+          {reason}
         </Text>
       ) : null}
       <View className="flex-row flex-wrap justify-end gap-2">
@@ -30,6 +33,15 @@ export function UndeliveredActions({ entry: { clientId, status, error } }) {
             icon="refresh"
             label={t('room.retry')}
             onPress={() => outbox.retry(clientId)}
+          />
+        ) : null}
+        {canBeReworded ? (
+          <Button
+            compact
+            variant="tinted"
+            icon="create-outline"
+            label={t('room.edit')}
+            onPress={() => editUnsent(clientId)}
           />
         ) : null}
       </View>

@@ -1,45 +1,74 @@
-const dayOf = (time) => new Date(time).toDateString();
+import { shallow } from 'zustand/shallow';
+
+const GROUP_WITHIN_MS = 60_000;
+
+const startOfDay = (time) => new Date(time).setHours(0, 0, 0, 0);
+
+export const isUndelivered = (status) => status === 'failed' || status === 'refused';
 
 // A row that stays the same object is not drawn again when another message arrives.
 const rowsByMessage = new WeakMap();
 
-function rowFor(message, { key, time, status }) {
-  const known = rowsByMessage.get(message);
-  if (known && known.key === key && known.status === status) return known;
-  const row = { key, type: message.kind, message, time, status };
-  rowsByMessage.set(message, row);
+function reuse(row) {
+  const known = rowsByMessage.get(row.message);
+  if (shallow(known, row)) return known;
+  rowsByMessage.set(row.message, row);
   return row;
 }
 
-/**
- * What a room shows, oldest first: stored messages, then the outbox's, split into days. A message
- * keeps its key when it leaves the outbox, so its bubble stays in place.
- */
-export function timelineRows({ messages, hasOlder, queue, memberId, isBlocked, readSeq }) {
-  const stored = messages
-    .filter((message) => !isBlocked || message.senderId === memberId)
-    .map((message) => {
-      const isOwn = message.senderId === memberId;
-      const ownStatus = message.seq <= readSeq ? 'read' : 'sent';
-      const key = isOwn ? `own:${message.clientId}` : message.id;
-      return rowFor(message, { key, time: message.createdAt, status: isOwn ? ownStatus : null });
-    });
-  const storedKeys = new Set(stored.map(({ key }) => key));
-  const unsent = queue
-    .map((entry) => {
-      const key = `own:${entry.clientId}`;
-      return rowFor(entry, { key, time: entry.queuedAt, status: entry.status });
-    })
-    .filter(({ key }) => !storedKeys.has(key));
+/** A message keeps its key when it leaves the outbox, so its bubble stays in place. */
+const ownKey = ({ clientId }) => `own:${clientId}`;
 
-  const rows = [];
-  // A day that may go on in the older page gets no separator yet, since that would have to move.
-  const days = new Set(hasOlder && stored.length > 0 ? [dayOf(stored[0].time)] : []);
-  for (const row of [...stored, ...unsent]) {
-    const day = dayOf(row.time);
-    if (!days.has(day)) rows.push({ key: day, type: 'day', time: row.time });
-    days.add(day);
-    rows.push(row);
+function storedRow(message, { memberId, readSeq, answeredSeq, uncoveredIds }) {
+  const row = { message, time: Date.parse(message.createdAt) };
+  if (message.senderId === memberId) {
+    return { ...row, key: ownKey(message), status: message.seq <= readSeq ? 'read' : 'sent' };
   }
-  return rows;
+  const isBeforeAnswer = message.seq < (answeredSeq ?? Infinity);
+  const isCovered = Boolean(message.photo) && isBeforeAnswer && !uncoveredIds.has(message.id);
+  return { ...row, key: message.id, status: null, isCovered };
+}
+
+function unsentRow(entry) {
+  return { message: entry, time: entry.queuedAt, key: ownKey(entry), status: entry.status };
+}
+
+function areGrouped(row, next) {
+  const isSameSender = (row.status === null) === (next.status === null);
+  const hasActionsBetween = isUndelivered(row.status);
+  return isSameSender && !hasActionsBetween && Math.abs(next.time - row.time) < GROUP_WITHIN_MS;
+}
+
+/**
+ * A room's messages, oldest first: the stored ones, then the outbox's. A row's look depends only
+ * on newer rows, so loading older ones changes none.
+ *
+ *   status       null for the partner's
+ *   namesStatus  the status is also written out
+ *   isCovered    a photo that a stranger sent before the member answered
+ *   joinsNext    it sits close to the next, and leaves the time to it
+ *   nextDay      the day that begins after it, or null
+ */
+export function timelineRows({ messages, queue, isBlocked, ...viewer }) {
+  const stored = messages
+    .filter((message) => !isBlocked || message.senderId === viewer.memberId)
+    .map((message) => storedRow(message, viewer));
+  const storedKeys = new Set(stored.map(({ key }) => key));
+  const rows = [...stored, ...queue.map(unsentRow).filter(({ key }) => !storedKeys.has(key))];
+
+  const newestSent = stored.findLast(({ status }) => status === 'sent');
+  const newestRead = stored.findLast(({ status }) => status === 'read');
+  // An unsent message may be older than the stored ones above it, and starts no day.
+  let latestDay = startOfDay(rows[0]?.time);
+  return rows.map((row, index) => {
+    const next = rows[index + 1];
+    const nextDay = next && startOfDay(next.time) > latestDay ? startOfDay(next.time) : null;
+    latestDay = nextDay ?? latestDay;
+    return reuse({
+      ...row,
+      namesStatus: index >= stored.length || row === newestSent || row === newestRead,
+      joinsNext: Boolean(next) && !nextDay && areGrouped(row, next),
+      nextDay,
+    });
+  });
 }

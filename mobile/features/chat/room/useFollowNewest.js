@@ -5,10 +5,9 @@ const NEAR_BOTTOM = 80;
 /**
  * Keeps a list at its newest row until the member scrolls up, and again from when they come
  * back down or send something. Meanwhile it `isAway`, and `hasNews` if more has arrived.
- * The `listProps` never change, since the list measures all its rows each time that it is drawn.
+ * Its callbacks for the list never change, since the list measures its rows whenever it is drawn.
  */
-export function useFollowNewest(rows) {
-  const listRef = useRef(null);
+export function useFollowNewest(rows, listRef) {
   const isFollowing = useRef(true);
   const lastScroll = useRef({ offset: 0, distance: 0 });
   const [newestKeyWhenLeft, setNewestKeyWhenLeft] = useState(null);
@@ -18,7 +17,7 @@ export function useFollowNewest(rows) {
     if (!isFollowing.current) return;
     // The list's own scrollToEnd waits for layouts, and would then undo a scroll made meanwhile.
     listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-  }, []);
+  }, [listRef]);
 
   const follow = useCallback(() => {
     isFollowing.current = true;
@@ -44,7 +43,7 @@ export function useFollowNewest(rows) {
         setNewestKeyWhenLeft(listRef.current?.props.data.at(-1).key);
       }
     },
-    [follow],
+    [follow, listRef],
   );
 
   const justSentKey = newest?.status === 'sending' ? newest.key : null;
@@ -56,23 +55,19 @@ export function useFollowNewest(rows) {
 
   // The content's new size is reported only after a frame, which would not show the new row yet.
   const lastPlacedKey = useRef(newest?.key);
-  const showNewRow = useCallback(() => {
+  const onCommit = useCallback(() => {
     const placedKey = listRef.current?.props.data.at(-1)?.key;
     if (placedKey !== lastPlacedKey.current) scrollIfFollowing();
     lastPlacedKey.current = placedKey;
-  }, [scrollIfFollowing]);
+  }, [listRef, scrollIfFollowing]);
 
   const isAway = newestKeyWhenLeft !== null;
   return {
     isAway,
     hasNews: isAway && newest?.key !== newestKeyWhenLeft,
     jumpToNewest,
-    listProps: {
-      ref: listRef,
-      onScroll,
-      onCommitLayoutEffect: showNewRow,
-      onContentSizeChange: scrollIfFollowing,
-      onLayout: scrollIfFollowing,
-    },
+    onScroll,
+    onCommit,
+    onResize: scrollIfFollowing,
   };
 }
