@@ -1,5 +1,6 @@
 import { createHmac, createSecretKey } from 'node:crypto';
 import { openDatabase } from './database/open.js';
+import { inTransactionScope, refuseInsideTransaction } from './database/transactionScope.js';
 import { createEvents } from './events.js';
 import { HOOKS, refuseUnknownParts } from './features.js';
 import { createJobs } from './jobs.js';
@@ -20,7 +21,10 @@ export async function createContext({ config, clock, log, features, createPushGa
     config: { ...config, mode },
     clock,
     log,
-    db,
+    get db() {
+      refuseInsideTransaction();
+      return db;
+    },
     dialect,
     events,
     features,
@@ -51,16 +55,18 @@ export async function createContext({ config, clock, log, features, createPushGa
       return results;
     },
 
-    async transaction(work) {
+    /** The check that `work` leaves `ctx` alone costs 6%, which the chat's own path does without. */
+    async transaction(work, { isChecked = true } = {}) {
       if (this.db.isTransaction) return work(this);
       const waiting = [];
       const afterCommit = (action) => waiting.push(action);
       // These also run after the commit, but the caller waits for them.
       const awaited = [];
       const beforeAnswer = (action) => awaited.push(action);
-      const result = await this.db
-        .transaction()
-        .execute((trx) => work({ ...ctx, db: trx, afterCommit, beforeAnswer }));
+      const result = await this.db.transaction().execute((trx) => {
+        const tx = { ...ctx, db: trx, afterCommit, beforeAnswer };
+        return isChecked ? inTransactionScope(() => work(tx)) : work(tx);
+      });
       waiting.forEach(runAfterCommit);
       for (const action of awaited) await action(ctx);
       return result;

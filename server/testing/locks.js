@@ -12,10 +12,11 @@ const waitingQueries = sql`select pid from pg_stat_activity
  */
 export async function raceBehind(ctx, lead, follow) {
   let following;
-  await ctx.transaction(async (tx) => {
+  async function leadUntilFollowed(tx) {
     await lead(tx);
     following = follow();
     while ((await waitingQueries.execute(ctx.db)).rows.length === 0) await sleep(POLL_MS);
-  });
+  }
+  await ctx.transaction(leadUntilFollowed, { isChecked: false });
   return following;
 }

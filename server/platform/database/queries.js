@@ -58,11 +58,16 @@ export function batchWrite(columns, build) {
 /** `uniqueKey` names the columns on which two batches could collide, and so must go in one order. */
 export function batchInsert(table, columns, uniqueKey = []) {
   const names = Object.keys(columns);
-  return batchWrite(columns, ({ db, batch }) => {
+  const insert = batchWrite(columns, ({ db, batch }) => {
     const rows = db.selectFrom(batch).select(names);
     const inOrder = uniqueKey.reduce((query, column) => query.orderBy(column), rows);
     return db.insertInto(table).columns(names).expression(inOrder);
   });
+  return async (ctx, rows) => {
+    const unknown = rows.flatMap(Object.keys).find((field) => !Object.hasOwn(columns, field));
+    if (unknown) throw new Error(`"${unknown}" is not among the columns given for ${table}.`);
+    await insert(ctx, rows);
+  };
 }
 
 /** The right side of `in`, as one parameter however long the list. */

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { serverForFile } from '../../testing/suite.js';
 import { batchInsert } from './queries.js';
@@ -44,4 +45,24 @@ test('a failure in an abandoned transaction does not reach the next one', async 
 
   await server.ctx.transaction((tx) => insert(tx, 'once'));
   assert.deepEqual(await storedIds(), ['once']);
+});
+
+test('a write through ctx inside a transaction throws, and one beside it goes through', async () => {
+  const { ctx } = server;
+  const mistakes = [() => insert(ctx, 'outside'), () => ctx.transaction(() => {})];
+  for (const mistake of mistakes) {
+    const failing = ctx.transaction(async (tx) => {
+      await insert(tx, 'inside');
+      await mistake();
+    });
+    await Promise.all([assert.rejects(failing, /through its `tx`/), insert(ctx, randomUUID())]);
+  }
+  const stored = await storedIds();
+  assert.deepEqual([stored.includes('inside'), stored.includes('outside')], [false, false]);
+});
+
+test('a batch refuses a field that it was not told of', async () => {
+  const row = { id: 'typo', count: 1, expiresAt: 8e15 };
+  await assert.rejects(insertAttempts(server.ctx, [row, { ...row, cuont: 2 }]), /"cuont"/);
+  assert.ok(!(await storedIds()).includes('typo'));
 });
