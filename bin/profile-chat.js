@@ -11,6 +11,9 @@ import { addMemberCommands } from './memberCommands.js';
 import { addProductCommand } from './productCommand.js';
 import { serveUntilStopped } from './running.js';
 
+// Whatever this program writes is for its own user alone, wherever it lies.
+process.umask(0o077);
+
 program
   .name('profile-chat')
   .description('The Profile Chat server. Settings come from the environment.');

@@ -30,7 +30,7 @@ const SETTINGS = z.object({
     .optional(),
   MIN_AGE: wholeNumber(MIN_AGE, MAX_AGE).default(MIN_AGE),
   STARTING_POINTS: wholeNumber(0, MAX_GRANTED_POINTS).default(0),
-  TRUST_PROXY: proxyCount.default(0),
+  TRUST_PROXY: proxyCount.optional(),
   RATE_LIMITS: oneOf('on', 'off').default('on'),
   CONTACT_EMAIL: z.email({ error: 'must be an email address' }).optional(),
   OPERATOR_NAME: z.string().max(200).optional(),
@@ -59,6 +59,8 @@ export function readConfig(mode, env) {
     metricsPort: settings.METRICS_PORT,
     dataDir: path.resolve(settings.DATA_DIR),
     databaseUrl: settings.DATABASE_URL,
+    // A backup or an audit may rightly take long over one statement.
+    hasDeadlines: mode !== null,
     minAge: settings.MIN_AGE,
     startingPoints: settings.STARTING_POINTS,
     trustedProxies: settings.TRUST_PROXY,

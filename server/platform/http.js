@@ -7,6 +7,7 @@ import { MAX_JSON_BYTES, REQUEST_TIMEOUT_MS, STOP_TIMEOUT_MS } from './limits.js
 // Room for every phone to reconnect at once. The system may allow fewer (somaxconn).
 const CONNECTION_BACKLOG = 8192;
 const IDLE_SWEEP_MS = 20;
+const LOOPBACK = /^((::ffff:)?127\.|::1$)/;
 
 const CONTENT_SECURITY_POLICY = {
   directives: {
@@ -33,6 +34,9 @@ class RequestWithWebSocketUpgrade extends IncomingMessage {
     return this.offersUpgrade && this.headers.upgrade?.toLowerCase() === 'websocket';
   }
 }
+
+/** Unless TRUST_PROXY says otherwise, a peer on this machine is taken for the site's one proxy. */
+const proxiesBehind = (address) => (LOOPBACK.test(address) ? 1 : 0);
 
 const notJson = () => new Refusal('invalid', 'Send the body as application/json.');
 
@@ -90,7 +94,8 @@ export function createHttpServer(ctx) {
     frameworkErrors: sendError,
     // While stopping, a request on an open connection is still served.
     return503OnClosing: false,
-    trustProxy: (_address, hop) => hop < ctx.config.trustedProxies,
+    routerOptions: { ignoreTrailingSlash: true },
+    trustProxy: (address, hop) => hop < (ctx.config.trustedProxies ?? proxiesBehind(address)),
   });
   http.addHook('onRequest', (request, reply, done) =>
     addSecurityHeaders(request.raw, reply.raw, done),

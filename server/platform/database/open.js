@@ -90,7 +90,7 @@ export async function openDatabase(config, log) {
           "This database is from an earlier release. Start this release's server first.",
         );
       }
-      await dialect.asServer(config, () => migrate(db, dialect));
+      await dialect.forMigration(db, config, log, (migrating) => migrate(migrating, dialect));
     }
     const { mode, secret } = await readInstallation(db, config);
     return { db, dialect, mode, secret };

@@ -16,11 +16,56 @@ function nameOf(text) {
 }
 
 /**
+ * Cuts its connection when PostgreSQL owes it an answer and has been silent for `silenceMs`, and
+ * emits 'silence'. The library's own `query_timeout` leaves such a connection in use.
+ */
+export class DeadlineClient extends pg.Client {
+  #awaited = 0;
+
+  constructor({ silenceMs = 0, ...options }) {
+    super({ ...options, keepAlive: true });
+    // A lost connection fails its own queries; without a listener it would also end the process.
+    this.on('error', () => {});
+    this.once('connect', () =>
+      this.connection.stream.setTimeout(silenceMs).on('timeout', () => this.#cutIfAwaited()),
+    );
+  }
+
+  #cutIfAwaited() {
+    if (this.#awaited === 0) return;
+    this.cut();
+    this.emit('silence');
+  }
+
+  async #awaiting(answer) {
+    this.#awaited += 1;
+    try {
+      return await answer;
+    } finally {
+      this.#awaited -= 1;
+    }
+  }
+
+  cut() {
+    const error = new Error('PostgreSQL did not answer in time.');
+    this.connection.stream.destroy(Object.assign(error, { code: 'ETIMEDOUT' }));
+  }
+
+  query(...args) {
+    return this.#awaiting(super.query(...args));
+  }
+
+  end(callback) {
+    return this.#awaiting(super.end()).then(callback);
+  }
+}
+
+/**
  * Saves round trips inside a transaction: BEGIN and statements marked SEND_AHEAD do not wait for
  * their answers. If one fails, its error is thrown by the next statement that does wait, at the
  * latest by COMMIT, and PostgreSQL has aborted the transaction either way.
  */
-export class PipeliningClient extends pg.Client {
+export class PipeliningClient extends DeadlineClient {
   #inTransaction = false;
   #failureAhead = null;
 

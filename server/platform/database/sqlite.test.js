@@ -9,7 +9,8 @@ import { startConversation } from '../../testing/conversation.js';
 import { assertRefused, onPostgres } from '../../testing/index.js';
 import { serverForTest } from '../../testing/suite.js';
 import { SQLITE_FILE } from './dialects.js';
-import { LOCK_TIMEOUT_MS, LOG_PAGES } from './sqlite/connection.js';
+import { DATABASE_TIMEOUT_MS } from '../limits.js';
+import { LOG_PAGES } from './sqlite/connection.js';
 
 const PAGE_BYTES = 4096;
 
@@ -41,7 +42,7 @@ describe('SQLite, with its writer on another thread', { skip: onPostgres }, () =
     assert.equal((await Promise.race([health, ...writes])).status, 200);
 
     await Promise.race(writes);
-    await sleep(LOCK_TIMEOUT_MS / 5);
+    await sleep(DATABASE_TIMEOUT_MS.work / 5);
     // One that was still waiting would now succeed.
     otherProcess.close();
     for (const write of writes) await assertRefused(write, 503, 'unavailable');

@@ -1,12 +1,11 @@
-import pg from 'pg';
-import { SECOND } from '../limits.js';
+import { DeadlineClient } from '../database/postgresClient.js';
+import { DATABASE_TIMEOUT_MS } from '../limits.js';
 
 const CHANNEL = 'profile_chat';
 /** Every server shares this advisory lock, so its holders are the servers that are alive. */
 const PRESENCE_LOCK = 1_886_546_287;
 // NOTIFY takes under 8,000 bytes, so a longer notice goes in parts.
 const PART_LENGTH = 7900;
-const TIMEOUT_MS = 10 * SECOND;
 
 const SELECT_SERVERS = `select pid from pg_locks
   where locktype = 'advisory' and objid = ${PRESENCE_LOCK} and pid != pg_backend_pid()
@@ -37,14 +36,12 @@ function joinParts(onNotice) {
 
 /** One connection for LISTEN and NOTIFY, outside the pool. A server is known by its `pid`. */
 export async function openChannel(databaseUrl) {
-  const client = new pg.Client({
+  const client = new DeadlineClient({
     connectionString: databaseUrl,
     application_name: 'profile-chat events',
-    connectionTimeoutMillis: TIMEOUT_MS,
-    query_timeout: TIMEOUT_MS,
+    connectionTimeoutMillis: DATABASE_TIMEOUT_MS.work,
+    silenceMs: DATABASE_TIMEOUT_MS.silence,
   });
-  // A lost connection fails its next query, which is where it is noticed.
-  client.on('error', () => {});
   await client.connect();
 
   let lastQuery = Promise.resolve();

@@ -1,7 +1,7 @@
 import Database from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
+import { DATABASE_TIMEOUT_MS } from '../../limits.js';
 
-export const LOCK_TIMEOUT_MS = 5000;
 /** The size of log at which a server begins it again. */
 export const LOG_PAGES = 8000;
 
@@ -9,7 +9,7 @@ const CACHED_STATEMENTS = 1000;
 
 /** One thread's connection. `run({ sql, parameters })` gives a result as Kysely takes it. */
 export function openConnection(file) {
-  const database = new Database(file, { timeout: LOCK_TIMEOUT_MS });
+  const database = new Database(file, { timeout: DATABASE_TIMEOUT_MS.work });
   database.pragma('journal_mode = WAL');
   // Not kept in the file: a WAL database reopens at NORMAL, which can lose acknowledged commits.
   database.pragma('synchronous = FULL');

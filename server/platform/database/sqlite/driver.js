@@ -1,7 +1,9 @@
+import fs from 'node:fs/promises';
 import { SelectQueryNode } from 'kysely';
+import { DATABASE_TIMEOUT_MS } from '../../limits.js';
 import { SEND_AHEAD } from '../queries.js';
 import { startCheckpoints } from './checkpoints.js';
-import { LOCK_TIMEOUT_MS, openConnection } from './connection.js';
+import { openConnection } from './connection.js';
 import { startThread } from './thread.js';
 
 // A plain BEGIN cannot wait for another process's write lock once it has read.
@@ -38,7 +40,7 @@ export class SqliteSession {
 
   async #takeTurn() {
     // Counted from now, or those queued behind another process's lock would add up their waits.
-    this.#deadline ??= Date.now() + LOCK_TIMEOUT_MS;
+    this.#deadline ??= Date.now() + DATABASE_TIMEOUT_MS.work;
     this.#endTurn ??= await this.#writer.takeTurn();
   }
 
@@ -83,6 +85,15 @@ export class SqliteSession {
   }
 }
 
+/** DATA_DIR may be open to other users. SQLite gives its later files the database's own mode. */
+async function makePrivate(file) {
+  for (const ending of ['', '-wal', '-shm']) {
+    await fs.chmod(file + ending, 0o600).catch((error) => {
+      if (error.code !== 'ENOENT') throw error;
+    });
+  }
+}
+
 /** Kysely's driver for a file that this thread reads and another writes. */
 export function createSqliteDriver({ file, isServer, log }) {
   let reader;
@@ -91,6 +102,7 @@ export function createSqliteDriver({ file, isServer, log }) {
   return {
     async init() {
       reader = openConnection(file);
+      if (isServer) await makePrivate(file);
       writer = startThread(file);
       if (isServer) checkpoints = await startCheckpoints({ file, reader, writer, log });
     },
