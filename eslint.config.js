@@ -7,9 +7,9 @@ import { privacyRules } from './scripts/privacy-rules.js';
 /** A server feature imports only from the layers before its own. */
 const SERVER_LAYERS = [
   ['platform'],
-  ['screening', 'mail'],
+  ['screening'],
   ['members'],
-  ['photos', 'points'],
+  ['mail', 'photos', 'points'],
   ['profiles', 'board'],
   ['chat'],
   ['reports', 'deletion', 'push', 'refunds'],

@@ -2,11 +2,14 @@ import { board } from './board/feature.js';
 import { chat } from './chat/feature.js';
 import { deletion } from './deletion/feature.js';
 import { demo } from './demo/seed.js';
+import { journal } from './journal/feature.js';
+import { mail } from './mail/feature.js';
 import { members } from './members/feature.js';
 import { authenticate } from './members/sessions.js';
 import { operator } from './operator/feature.js';
 import { pages } from './pages/feature.js';
 import { photos } from './photos/feature.js';
+import { refuseNewDatabaseBesidePhotos } from './photos/mark.js';
 import { systemClock } from './platform/clock.js';
 import { createContext } from './platform/context.js';
 import { createHttpServer, startHttpServer, stopHttpServer } from './platform/http.js';
@@ -22,6 +25,7 @@ import { reports } from './reports/feature.js';
 /** A feature imports only from those before it. platform/features.js lists what one declares. */
 const FEATURES = [
   members,
+  mail,
   photos,
   points,
   shop,
@@ -32,6 +36,7 @@ const FEATURES = [
   deletion,
   push,
   pages,
+  journal,
   operator,
   demo,
 ];
@@ -40,6 +45,7 @@ const FEATURES = [
 export async function openApp(config, options = {}) {
   const { clock = systemClock, createPushGateway = createLocalPushGateway } = options;
   const log = createLog(config, options.logDestination);
+  if (config.mode) await refuseNewDatabaseBesidePhotos(config, log);
   const ctx = await createContext({ config, clock, log, features: FEATURES, createPushGateway });
   try {
     if (config.mode) await ctx.runHook('onOpen');

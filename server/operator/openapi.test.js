@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { errorShape } from '../platform/shapes.js';
 import { buildCommunity } from '../testing/community.js';
 import { makeJpeg } from '../testing/index.js';
+import { sampleAccountCalls } from '../testing/mail.js';
 import { serverFor } from '../testing/operating.js';
 import { routesOf } from './openapi.js';
 
@@ -16,6 +17,7 @@ async function sampleCalls(server, community) {
   const { member, partner, moderator, roomId, postId, photoId, reportId } = community;
   const credentials = { email: 'new@example.com', password: member.password };
   return {
+    ...(await sampleAccountCalls(server)),
     'POST /auth/sign-up': [server.client(), '/auth/sign-up', credentials],
     'POST /auth/sign-in': [server.client(), '/auth/sign-in', member],
     'POST /auth/deleted': [

@@ -1,20 +1,27 @@
 import { z } from 'zod';
+import { describeMail } from '../mail/mailer.js';
+import { requireStoreForHealth } from '../photos/mark.js';
 import { count } from '../platform/shapes.js';
 import { deletionRoutes } from './deletionPage.js';
 import { legalRoutes } from './legalPages.js';
+import { attachMailPage } from './mailPage.js';
 import { attachWebApp } from './webApp.js';
 
 export const pages = {
-  attach: attachWebApp,
+  attach(ctx, http) {
+    attachWebApp(ctx, http);
+    attachMailPage(ctx, http);
+  },
   routes: [
     {
       method: 'GET',
       url: '/health',
-      summary: 'Whether the server can reach its database',
+      summary: 'Whether the server can reach its database and has its photo store',
       access: 'public',
       reply: z.object({ status: z.literal('ok') }),
       async handle(ctx) {
         await ctx.db.selectFrom('installation').select('mode').where('id', '=', 1).execute();
+        await requireStoreForHealth(ctx);
         return { status: 'ok' };
       },
     },
@@ -27,8 +34,13 @@ export const pages = {
         mode: z.enum(['demo', 'production']),
         minAge: count,
         contactEmail: z.string().nullable(),
+        mail: z.boolean(),
+        mailPage: z.string().nullable().describe('Where a demo shows the mail that it cannot send'),
       }),
-      handle: ({ config: { mode, minAge, contactEmail } }) => ({ mode, minAge, contactEmail }),
+      handle(ctx) {
+        const { mode, minAge, contactEmail } = ctx.config;
+        return { mode, minAge, contactEmail, ...describeMail(ctx) };
+      },
     },
     ...legalRoutes,
     ...deletionRoutes,

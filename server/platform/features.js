@@ -8,7 +8,7 @@ export const HOOKS = [
   'onSignUp', // (tx, memberId)
   'onUnderAge', // (tx, memberId)
   'onCameOfAge', // (tx, memberIds)
-  'onProfileEdited', // (tx, memberId)
+  'onProfileEdited', // (tx, memberId, { hasNewContent }) after a save that changed something
   'onSettingsChanged', // (tx, memberBefore, memberAfter)
   'onSuspensionChanged', // (tx, memberBefore, memberAfter)
   'onRoleChanged', // (tx, memberId, role)

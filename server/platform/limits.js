@@ -54,6 +54,8 @@ export const DEVICE_KEY_IDLE_MS = 90 * DAY;
 export const MAILED_CODE = { lifetimeMs: 10 * MINUTE, wrongTries: 5 };
 /** `work` is for a connection, a lock or a statement; `silence` is for any answer at all. */
 export const DATABASE_TIMEOUT_MS = { work: 5 * SECOND, silence: 7 * SECOND };
+export const MAIL_SENDING = { atOnce: 5, waiting: 1000 };
+export const SMTP_TIMEOUT_MS = 30 * SECOND;
 export const STOP_TIMEOUT_MS = 8 * SECOND;
 export const MAX_GRANTED_POINTS = 1_000_000;
 

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { openSocket } from './sockets.js';
 
@@ -86,14 +86,15 @@ export async function signUp(serverUrl, email = `${randomUUID()}@example.com`) {
 /** A client for a member with a finished profile, made over HTTP alone. */
 export async function join(
   serverUrl,
-  { email, birthDate = '1996-05-17', photos = 1, ...fields } = {},
+  { email, birthDate = '1996-05-17', photos = 1, prepare, ...fields } = {},
 ) {
   const member = await signUp(serverUrl, email);
   await succeed(member.put('/me/birth-date', { birthDate }));
+  await prepare?.(member);
   const photoIds = [];
   while (photoIds.length < photos) photoIds.push((await member.upload('profile')).id);
   const profile = {
-    nickname: `m${randomUUID().slice(0, 8)}`,
+    nickname: `m${randomInt(10_000_000, 100_000_000)}`,
     gender: 'female',
     regionCode: 'KR-11',
     statusMessage: 'Nice to meet you',

@@ -63,9 +63,10 @@ export async function startTestServer({ mode = 'demo', env, ...appOptions } = {}
 
     /** A client for a new member with a finished profile. Takes `join`'s fields, `points` and `role`. */
     async member({ points = 0, role, ...fields } = {}) {
-      const member = await join(server.url, fields);
+      // The role comes before the profile, since only moderators may take a staff nickname.
+      const prepare = ({ id }) => role && updateMember(server.ctx, id, { role });
+      const member = await join(server.url, { ...fields, prepare });
       if (points > 0) await server.grant(member, points);
-      if (role) await updateMember(server.ctx, member.id, { role });
       return member;
     },
     members: (count, fields) =>
