@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { pageQuery } from '../platform/paging.js';
 import { id } from '../platform/schemas.js';
-import { pageOf } from '../platform/shapes.js';
+import { pageOf, time } from '../platform/shapes.js';
 import { blockMember, listBlocked, unblockMember } from './blocks.js';
 import { personShape } from './shapes.js';
 
@@ -11,7 +11,7 @@ export const blockRoutes = [
     url: '/blocks',
     summary: 'The members whom the caller has blocked',
     query: pageQuery,
-    reply: pageOf(personShape),
+    reply: pageOf(personShape.extend({ blockedAt: time })),
     handle: (ctx, { me, query }) => listBlocked(ctx, me.id, query.cursor),
   },
   {

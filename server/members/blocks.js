@@ -1,7 +1,8 @@
+import { isoTime } from '../platform/clock.js';
 import { notFound } from '../platform/errors.js';
 import { readPage } from '../platform/paging.js';
 import { lockCaller, lockMembers, presentPerson } from './members.js';
-import { findVisibleMember } from './visibility.js';
+import { findVisibleMember, withReportGrace } from './visibility.js';
 
 async function hasBlocked(ctx, blockerId, blockedId) {
   const block = await ctx.db
@@ -13,12 +14,32 @@ async function hasBlocked(ctx, blockerId, blockedId) {
   return block !== undefined;
 }
 
-/** Whether the viewer sees the other member now, or has met them and so may block or report them. */
+/** Whether the viewer sees the other member, just saw them or has met them, and so may block or report them. */
 export async function knowsMember(ctx, viewer, otherId) {
   if (otherId === viewer.id) return false;
-  if (await findVisibleMember(ctx, viewer, otherId)) return true;
+  if (await findVisibleMember(ctx, withReportGrace(viewer), otherId)) return true;
   if (await hasBlocked(ctx, viewer.id, otherId)) return true;
   return (await ctx.runHook('hasMet', viewer.id, otherId)).includes(true);
+}
+
+/** Stores a block or its end, whoever sees whom. Both members must be locked. Safe to repeat. */
+export async function setBlock(tx, change) {
+  const { blockerId, blockedId, isBlocked } = change;
+  if (isBlocked) {
+    await tx.db
+      .insertInto('blocks')
+      .values({ blockerId, blockedId, createdAt: tx.clock.now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  } else {
+    const { numDeletedRows } = await tx.db
+      .deleteFrom('blocks')
+      .where('blockerId', '=', blockerId)
+      .where('blockedId', '=', blockedId)
+      .executeTakeFirst();
+    if (numDeletedRows === 0n) return;
+  }
+  await tx.runHook('onBlockChanged', change);
 }
 
 export function blockMember(ctx, blockerId, blockedId, { keepRoom }) {
@@ -26,12 +47,7 @@ export function blockMember(ctx, blockerId, blockedId, { keepRoom }) {
     await lockMembers(tx, [blockerId, blockedId]);
     const blocker = await lockCaller(tx, blockerId);
     if (!(await knowsMember(tx, blocker, blockedId))) throw notFound();
-    await tx.db
-      .insertInto('blocks')
-      .values({ blockerId, blockedId, createdAt: tx.clock.now() })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    await tx.runHook('onBlockChanged', { blockerId, blockedId, isBlocked: true, keepRoom });
+    await setBlock(tx, { blockerId, blockedId, isBlocked: true, keepRoom });
   });
 }
 
@@ -39,13 +55,7 @@ export function unblockMember(ctx, blockerId, blockedId) {
   return ctx.transaction(async (tx) => {
     await lockMembers(tx, [blockerId, blockedId]);
     await lockCaller(tx, blockerId);
-    const { numDeletedRows } = await tx.db
-      .deleteFrom('blocks')
-      .where('blockerId', '=', blockerId)
-      .where('blockedId', '=', blockedId)
-      .executeTakeFirst();
-    if (numDeletedRows === 0n) return;
-    await tx.runHook('onBlockChanged', { blockerId, blockedId, isBlocked: false, keepRoom: true });
+    await setBlock(tx, { blockerId, blockedId, isBlocked: false, keepRoom: true });
   });
 }
 
@@ -53,9 +63,13 @@ export async function listBlocked(ctx, blockerId, cursor) {
   const blocked = ctx.db
     .selectFrom('blocks')
     .innerJoin('members', 'members.id', 'blocks.blockedId')
-    .select(['members.id', 'members.nickname', 'members.deletedAt'])
+    .select(['members.id', 'members.nickname', 'members.deletedAt', 'blocks.createdAt'])
     .where('blocks.blockerId', '=', blockerId);
   const order = ['blocks.createdAt', 'blocks.blockedId'];
   const { rows, nextCursor } = await readPage(blocked, order, cursor);
-  return { items: rows.map((member) => presentPerson(member, null)), nextCursor };
+  const items = rows.map((row) => ({
+    ...presentPerson(row, null),
+    blockedAt: isoTime(row.createdAt),
+  }));
+  return { items, nextCursor };
 }

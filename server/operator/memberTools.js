@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { checkEmail } from '../../contract/credentials.js';
 import { FRAME } from '../../contract/events.js';
 import { replacePassword } from '../members/accounts.js';
+import { ageGroupToday } from '../members/birthdays.js';
 import { findMemberByEmail, lockCaller, updateMember } from '../members/members.js';
 import { OperatorError } from '../platform/errors.js';
 import { MAX_GRANTED_POINTS } from '../platform/limits.js';
@@ -12,7 +13,7 @@ import { grantPoints } from '../points/ledger.js';
 const PASSWORD_LETTERS = 'abcdefghjkmnpqrstuvwxyz23456789';
 const NEW_PASSWORD_LENGTH = 16;
 
-async function memberWithEmail(ctx, typed) {
+export async function memberWithEmail(ctx, typed) {
   const { email, problem } = checkEmail(typed);
   if (problem) throw new OperatorError(`${JSON.stringify(typed)} is not an email address.`);
   const member = await findMemberByEmail(ctx, email);
@@ -25,8 +26,14 @@ async function memberWithEmail(ctx, typed) {
 export async function setRole(ctx, typedEmail, role) {
   const { id, email } = await memberWithEmail(ctx, typedEmail);
   await ctx.transaction(async (tx) => {
-    await lockCaller(tx, id);
+    const member = await lockCaller(tx, id);
+    if (role === 'moderator' && ageGroupToday(tx, member) === 'teen') {
+      throw new OperatorError(
+        `${email} is a teenager. Moderators see reported sexual content, so they must be adults.`,
+      );
+    }
     await updateMember(tx, id, { role });
+    await tx.runHook('onRoleChanged', id, role);
     tx.notify(id, { type: FRAME.meChanged });
   });
   return `${email} is now a ${role}.`;

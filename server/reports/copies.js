@@ -1,8 +1,6 @@
-import fs from 'node:fs/promises';
-import { PHOTO_SIZES, photoPath, removeFilesAfterCommit, storeFiles } from '../photos/files.js';
+import { copyFiles, removeFilesAfterCommit } from '../photos/files.js';
 import { loadPhotos } from '../photos/attachments.js';
 import { removePhotos } from '../photos/photos.js';
-import { newId } from '../platform/ids.js';
 import { anyOf, batchInsert } from '../platform/database/queries.js';
 
 // A photo is copied once, however many reports hold it. The copy is a photo with no owner that is
@@ -23,16 +21,6 @@ async function notYetCopied(ctx, originals) {
     originals.map(({ id }) => id),
   );
   return originals.filter(({ id }) => copies.rowsOf(id).length === 0);
-}
-
-// Read only when its turn comes to be written, so a long chat's photos are never all in memory.
-async function* bytesOf(file) {
-  yield await fs.readFile(file);
-}
-
-function planCopy(ctx, original) {
-  const files = PHOTO_SIZES.map((size) => [size, bytesOf(photoPath(ctx, original.id, size))]);
-  return { id: newId(), original, files: Object.fromEntries(files) };
 }
 
 /** Keeps the copies that no other report has made in the meantime. */
@@ -56,21 +44,14 @@ async function claimCopies(tx, copies) {
 
 /**
  * Copies these photos in the transaction that runs `save(tx)`, and gives what that gives. `save`
- * locks their owners. A photo that is removed before its turn is left out.
+ * locks their owners. The last ones are left out if the reporter's photo allowance runs out.
  */
-export async function withCopiesOf(ctx, originals, save) {
-  const copies = (await notYetCopied(ctx, originals)).map((original) => planCopy(ctx, original));
-  try {
-    return await storeFiles(ctx, copies, async (tx) => {
-      const saved = await save(tx);
-      await claimCopies(tx, copies);
-      return saved;
-    });
-  } catch (error) {
-    const remaining = originals.filter(({ id }) => !error.path?.includes(id));
-    if (error.code !== 'ENOENT' || remaining.length === originals.length) throw error;
-    return withCopiesOf(ctx, remaining, save);
-  }
+export async function withCopiesOf(ctx, reporterId, originals, save) {
+  return copyFiles(ctx, reporterId, await notYetCopied(ctx, originals), async (tx, copies) => {
+    const saved = await save(tx);
+    await claimCopies(tx, copies);
+    return saved;
+  });
 }
 
 /** Lets go of a report's photos, and removes the copies that no other report holds. */

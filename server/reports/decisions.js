@@ -1,12 +1,13 @@
-import { sql } from 'kysely';
 import { lockCaller, lockMembers } from '../members/members.js';
 import { FOREVER, refuseIfSuspended } from '../members/suspension.js';
-import { Refusal, notFound } from '../platform/errors.js';
+import { Refusal, invalid, notFound } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { DAY } from '../platform/limits.js';
-import { hasOtherReport, updateSuspension, updateTargetState } from './moderationState.js';
+import { applyDecision, applyUndo } from './effects.js';
+import { isEditReview, openReportsOn } from './reportRows.js';
+import { findSuccessorIds } from './suspensions.js';
 
-function findRow(tx, table, key, value) {
+export function findRow(tx, table, key, value) {
   return tx.db.selectFrom(table).selectAll().where(key, '=', value).executeTakeFirst();
 }
 
@@ -14,7 +15,8 @@ function findRow(tx, table, key, value) {
 async function lockCase(tx, moderatorId, table, id) {
   const found = await findRow(tx, table, 'id', id);
   if (!found) throw notFound();
-  await lockMembers(tx, [moderatorId, found.subjectId]);
+  const successorIds = await findSuccessorIds(tx, found.subjectId);
+  await lockMembers(tx, [moderatorId, found.subjectId, ...successorIds]);
   refuseIfSuspended(tx, await lockCaller(tx, moderatorId));
   if (found.subjectId === moderatorId) {
     throw new Refusal('forbidden', 'A report about a moderator is for another one to decide.');
@@ -22,11 +24,6 @@ async function lockCase(tx, moderatorId, table, id) {
   const current = await findRow(tx, table, 'id', id);
   if (!current) throw notFound();
   return current;
-}
-
-async function settle(tx, decision) {
-  if (decision.action === 'suspend') await updateSuspension(tx, decision.subjectId);
-  await updateTargetState(tx, decision);
 }
 
 function effectsOf({ action, days }, targetType, now) {
@@ -49,8 +46,32 @@ async function refuseUnlessRetry(tx, report, moderatorId, { action, days }) {
   if (!isRetry) throw notFound();
 }
 
-/** Closes every open report on this report's target. `verdict` is `{ action, days }`. */
-export function decide(ctx, moderatorId, reportId, verdict) {
+/** A revision also tells apart a repeat of a report, which keeps the report's id. */
+async function lastRevisionShown(tx, targetId, { revision, lastReportId }) {
+  if (Number.isInteger(revision)) return revision;
+  if (!lastReportId) return Infinity;
+  const last = await findRow(tx, 'reports', 'id', lastReportId);
+  if (last?.targetId === targetId) return last.revision;
+  throw invalid('lastReportId', 'lastReportId: is not a report on this target');
+}
+
+/** The open reports on the target that the moderator was shown, the most recently changed last. */
+async function findShownReports(tx, targetId, shown) {
+  const lastRevision = await lastRevisionShown(tx, targetId, shown);
+  const open = await openReportsOn(tx, targetId)
+    .select(['id', 'reporterId', 'subjectId', 'reason', 'revision'])
+    .orderBy('revision')
+    .execute();
+  const reports = open.filter(({ revision }) => revision <= lastRevision);
+  if (reports.length > 0) return reports;
+  throw invalid('revision', 'This case has changed since it was shown.', 'outdated');
+}
+
+/**
+ * Decides the case that this report is in. `verdict` is `{ action, days }`. `shown` may have the
+ * case's `revision` or `lastReportId`; reports that came or changed after that stay open.
+ */
+export function decide(ctx, moderatorId, reportId, verdict, shown = {}) {
   return ctx.transaction(async (tx) => {
     const report = await lockCase(tx, moderatorId, 'reports', reportId);
     if (report.status !== 'open') {
@@ -58,31 +79,24 @@ export function decide(ctx, moderatorId, reportId, verdict) {
       return;
     }
     const { subjectId, targetType, targetId } = report;
-    const { reportCount } = await findRow(tx, 'reportQueue', 'targetId', targetId);
+    const reports = await findShownReports(tx, targetId, shown);
+    const lead = reports.find(({ id }) => id === reportId) ?? reports[0];
     const now = tx.clock.now();
-    const decision = {
+    await applyDecision(tx, {
       id: newId(),
       moderatorId,
       subjectId,
       targetType,
       targetId,
-      reportId,
-      reportCount,
+      reportId: lead.id,
+      reason: lead.reason,
+      reportCount: reports.filter((each) => !isEditReview(each)).length,
+      revision: reports.at(-1).revision,
+      endsHiding: Number(verdict.action === 'dismiss' && reports.some(isEditReview)),
       ...verdict,
       ...effectsOf(verdict, targetType, now),
       createdAt: now,
-    };
-    await tx.db.insertInto('decisions').values(decision).execute();
-    await tx.db
-      .updateTable('reports')
-      .set({
-        status: verdict.action === 'dismiss' ? 'dismissed' : 'actioned',
-        decisionId: decision.id,
-      })
-      .where('targetId', '=', targetId)
-      .where('status', '=', sql.lit('open'))
-      .execute();
-    await settle(tx, decision);
+    });
   });
 }
 
@@ -91,18 +105,6 @@ export function undoDecision(ctx, moderatorId, decisionId) {
   return ctx.transaction(async (tx) => {
     const decision = await lockCase(tx, moderatorId, 'decisions', decisionId);
     if (decision.undoneAt !== null) return;
-    await tx.db
-      .updateTable('decisions')
-      .set({ undoneAt: tx.clock.now(), undoneBy: moderatorId })
-      .where('id', '=', decisionId)
-      .execute();
-    await tx.db
-      .updateTable('reports')
-      // Whoever has reported the target again since keeps that one open report.
-      .set({ status: sql`case when ${hasOtherReport('open')} then 'superseded' else 'open' end` })
-      .where('targetId', '=', decision.targetId)
-      .where('decisionId', '=', decisionId)
-      .execute();
-    await settle(tx, decision);
+    await applyUndo(tx, decisionId, { undoneAt: tx.clock.now(), undoneBy: moderatorId });
   });
 }

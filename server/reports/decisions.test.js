@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
+import { FOREVER } from '../members/suspension.js';
 import { DAY } from '../platform/limits.js';
 import { assertRefused, startTestServer, succeed } from '../testing/index.js';
-import { addModerator, report } from '../testing/reports.js';
+import { addModerator, report, sendReport } from '../testing/reports.js';
+import { idsOf } from '../testing/suite.js';
+import { replayDecision } from './replay.js';
 
 let server;
 let moderator;
@@ -59,9 +62,9 @@ test('dismissing lifts the hiding, and those reporters do not count towards anot
   assert.equal(await moderator.entryFor(id), undefined);
 
   await reportByAll([...dismissed, fresh[0], fresh[1]], 'post', id);
-  assert.ok(await sees(author, `/posts/${id}`));
+  assert.ok(await sees(fresh[2], `/posts/${id}`));
   await report(fresh[2], 'post', id);
-  assert.ok(!(await sees(author, `/posts/${id}`)));
+  assert.ok(!(await sees(fresh[2], `/posts/${id}`)));
   assert.equal((await moderator.read(`/moderation/targets/${id}/reports`)).items.length, 9);
 });
 
@@ -89,24 +92,147 @@ test('hiding a message or a chat photo revises the room for both, and undo resto
   assert.equal((await victim.read(`/rooms/${room.id}`)).revision, room.revision + 4);
 });
 
-test('a profile that a moderator hid returns by changing it, and stays back', async () => {
-  const [subject, reporter] = await server.members(2);
-  await moderator.decide(await report(reporter, 'profile', subject.id), 'hide');
+test('dismissed reporters count again once the profile has changed', async () => {
+  const [subject, ...reporters] = await server.members(4);
   const save = (fields) => succeed(subject.put('/me/profile', { ...subject.profile, ...fields }));
+  await moderator.decide(await reportByAll(reporters, 'profile', subject.id), 'dismiss');
 
-  assert.equal((await save({})).hidden, true);
-  assert.equal((await save({ statusMessage: 'Edited' })).hidden, false);
-  await report(reporter, 'profile', subject.id);
-  assert.ok(await sees(reporter, `/profiles/${subject.id}`));
+  await save({ regionCode: 'KR-26' });
+  await reportByAll(reporters, 'profile', subject.id);
+  assert.equal((await subject.read('/me')).hidden, false);
+
+  await save({ photoIds: [(await subject.upload('profile')).id] });
+  await reportByAll(reporters, 'profile', subject.id);
+  assert.equal((await subject.read('/me')).hidden, true);
 });
 
-test('changing a profile does not lift the hiding of three newer reports', async () => {
+test('edits to a hidden profile open one case, and it returns when that is dismissed', async () => {
+  const [subject, reporter] = await server.members(2);
+  const reportId = await report(reporter, 'profile', subject.id, { reason: 'sexual_content' });
+  await moderator.decide(reportId, 'hide');
+  const save = (fields) => succeed(subject.put('/me/profile', { ...subject.profile, ...fields }));
+  const isShown = () => sees(reporter, `/profiles/${subject.id}`);
+
+  await save({});
+  assert.equal(await moderator.entryFor(subject.id), undefined);
+  assert.equal((await save({ statusMessage: 'Nice to meet you.' })).hidden, true);
+  const first = await moderator.entryFor(subject.id);
+  const photoIds = [(await subject.upload('profile')).id];
+  await save({ nickname: 'Renamed', statusMessage: 'Edited', photoIds });
+
+  const stale = moderator.resolve(first.id, 'dismiss', undefined, { revision: first.revision });
+  assert.equal((await assertRefused(stale, 400, 'invalid')).reason, 'outdated');
+  const { id, afterEdit, reason, reportCount, hiddenBy, preview, ...entry } =
+    await moderator.entryFor(subject.id);
+  assert.deepEqual(
+    [id, afterEdit, reason, reportCount, hiddenBy, entry.reporter, entry.subject.nickname],
+    [first.id, true, 'sexual_content', 0, 'moderator', { ageBand: null }, 'Renamed'],
+  );
+  assert.deepEqual([preview.text, idsOf(preview.photos)], ['Edited', photoIds]);
+  assert.ok(await sees(moderator, preview.photos[0].url));
+  assert.deepEqual((await subject.read('/me/reports')).items, []);
+  await assertRefused(sendReport(subject, 'profile', subject.id), 404, 'not_found');
+  assert.ok(!(await isShown()));
+
+  const dismissal = await moderator.decide(id, 'dismiss');
+  assert.ok(await isShown());
+  await moderator.undo(dismissal);
+  assert.ok(!(await isShown()));
+  await moderator.decide(id, 'hide');
+  assert.ok(!(await sees(moderator, preview.photos[0].url)));
+});
+
+test('accepting an edit does not lift the hiding of three newer reports', async () => {
   const [subject, ...reporters] = await server.members(4);
   await moderator.decide(await reportByAll(reporters, 'profile', subject.id), 'hide');
+  await succeed(subject.put('/me/profile', { ...subject.profile, nickname: 'New' }));
+  const { id, lastReportId } = await moderator.entryFor(subject.id);
   await reportByAll(reporters, 'profile', subject.id);
 
-  const me = await succeed(subject.put('/me/profile', { ...subject.profile, nickname: 'New' }));
-  assert.equal(me.hidden, true);
+  await moderator.decide(id, 'dismiss', undefined, { lastReportId });
+
+  assert.equal((await subject.read('/me')).hidden, true);
+  assert.equal((await moderator.entryFor(subject.id)).hiddenBy, 'reports');
+});
+
+test('a decision leaves open what came or changed after its card was loaded', async () => {
+  const [author, early, repeating, late] = await server.members(4);
+  const { id: postId } = await author.publish();
+  await reportByAll([early, repeating], 'post', postId);
+  const { id, lastReportId, revision } = await moderator.entryFor(postId);
+  await report(repeating, 'post', postId, { reason: 'harassment' });
+  await report(late, 'post', postId, { reason: 'underage' });
+  const foreign = { lastReportId: await report(early, 'profile', author.id) };
+  await assertRefused(moderator.resolve(id, 'dismiss', undefined, foreign), 400, 'invalid');
+
+  const dismiss = () => moderator.decide(id, 'dismiss', undefined, { lastReportId, revision });
+  assert.equal(await dismiss(), await dismiss());
+
+  const { reportCount, reasons } = await moderator.entryFor(postId);
+  assert.deepEqual([reportCount, reasons], [2, ['underage', 'harassment', 'spam']]);
+});
+
+test("a permanent suspension closes all of a member's cases, and undo reopens them", async () => {
+  const [subject, reporter] = await server.members(2, { points: 50 });
+  const { room, message } = await succeed(subject.sendFirst(reporter, { text: 'Rude' }));
+  const photoId = (await subject.upload('chat')).id;
+  await (await subject.connect()).say(room.id, { kind: 'photo', photoId });
+  const reportId = await report(reporter, 'post', (await subject.publish()).id, {
+    reason: 'other',
+  });
+  await report(reporter, 'message', message.id);
+  await report(reporter, 'photo', photoId);
+  const openCases = async () => (await moderator.queue(`member=${subject.id}`)).length;
+  const shownText = async () => (await reporter.read(`/rooms/${room.id}/messages`)).items[0].text;
+
+  const permanent = await moderator.decide(reportId, 'suspend', null);
+  assert.deepEqual([await openCases(), await shownText()], [0, null]);
+
+  const laterId = await report(reporter, 'profile', subject.id, { reason: 'harassment' });
+  await moderator.decide(laterId, 'suspend', 7);
+  const { items } = await moderator.read(`/moderation/decisions?member=${subject.id}`);
+  assert.deepEqual(
+    items.map(({ days, outlasted }) => [days, outlasted]),
+    [
+      [7, true],
+      [null, false],
+    ],
+  );
+  assert.equal((await subject.read('/me')).suspensionReason, 'other');
+
+  await moderator.undo(permanent);
+  assert.deepEqual([await openCases(), await shownText()], [3, 'Rude']);
+  assert.equal((await subject.read('/me')).suspensionReason, 'harassment');
+});
+
+test('a replayed decision needs neither its report nor its moderator, and is safe twice', async () => {
+  const [subject, reporter] = await server.members(2);
+  await report(reporter, 'profile', subject.id);
+  const made = {
+    reportCount: 1,
+    hides: 1,
+    undoneAt: null,
+    id: 'replayed',
+    moderatorId: 'missing',
+    reportId: 'missing',
+    targetType: 'post',
+    targetId: 'missing',
+    subjectId: subject.id,
+    action: 'suspend',
+    suspendedUntil: FOREVER,
+    createdAt: server.clock.now(),
+  };
+  const undone = { ...made, undoneBy: 'missing', undoneAt: server.clock.now() };
+  async function stateAfter(...rows) {
+    for (const row of rows) await server.ctx.transaction((tx) => replayDecision(tx, row));
+    return [(await subject.read('/me')).state, Boolean(await moderator.entryFor(subject.id))];
+  }
+
+  assert.deepEqual(await stateAfter(made, made), ['suspended', false]);
+  await assert.rejects(server.signUp(subject.email.replace('@', '+1@')), /email_taken/);
+  assert.deepEqual(await stateAfter(undone, made, undone), ['active', true]);
+  const [shown] = (await moderator.read(`/moderation/decisions?member=${subject.id}`)).items;
+  assert.deepEqual([shown.report, shown.moderator.deleted], [null, true]);
 });
 
 test('a suspension hides the post, stops an open socket at once, and ends by itself', async () => {
@@ -169,7 +295,7 @@ test('of two moderators at once, one decides; only that one may repeat it', asyn
     statuses,
   );
   assert.equal((await moderator.decisions()).filter(({ targetId }) => targetId === id).length, 1);
-  assert.equal(await sees(author, `/posts/${id}`), statuses[0] === 204);
+  assert.equal(await sees(reporters[0], `/posts/${id}`), statuses[0] === 204);
 });
 
 test('a moderator cannot decide or undo their own case, or act while suspended', async () => {

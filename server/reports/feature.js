@@ -1,36 +1,35 @@
 import { isSuspended } from '../members/suspension.js';
 import { HOUR } from '../platform/limits.js';
+import { hasReported } from './allowance.js';
+import { findEditReview, openEditReview } from './editReviews.js';
 import { removeExpiredReports, startRetention } from './retention.js';
 import { routes } from './routes.js';
-import { endHidingOfProfile } from './moderationState.js';
+import { holdMailboxIfReported, recordSuccessor } from './suspensions.js';
 
-/** A report may hide the member whom it is about, and its reporter must still be able to block. */
-async function hasReported(ctx, reporterId, subjectId) {
-  const report = await ctx.db
-    .selectFrom('reports')
-    .select('id')
-    .where('reporterId', '=', reporterId)
-    .where('subjectId', '=', subjectId)
-    .limit(1)
-    .executeTakeFirst();
-  return report !== undefined;
-}
+const isActiveModerator = (ctx, viewer) => viewer.role === 'moderator' && !isSuspended(ctx, viewer);
 
 export const reports = {
   routes,
   jobs: [{ name: 'expired-reports', everyMs: HOUR, run: removeExpiredReports }],
   photoAccess: {
-    report: (ctx, viewer) => viewer.role === 'moderator' && !isSuspended(ctx, viewer),
+    report: isActiveModerator,
+    profile: (ctx, viewer, photo) =>
+      isActiveModerator(ctx, viewer) && findEditReview(ctx, photo.ownerId),
   },
   deletionPolicy: {
     reports: { reporterId: 'expires', subjectId: 'expires', targetId: 'expires' },
     reportMessages: { senderId: 'expires' },
     reportPhotos: {},
-    reportQueue: { targetId: 'expires' },
-    // Ids, times and the action stay, so that a suspension or a hiding can be undone.
+    reportQueue: { subjectId: 'expires', targetId: 'expires' },
+    // Ids, times, the reason and the action stay, so that a suspension or a hiding can be undone.
     decisions: { moderatorId: 'kept', subjectId: 'kept', targetId: 'kept', undoneBy: 'kept' },
+    // Two ids, for as long as the former account's mailbox is held.
+    mailboxSuccessors: { formerId: 'kept', memberId: 'kept' },
   },
+  // A report may hide the member whom it is about, and its reporter must still be able to block.
   hasMet: hasReported,
-  onProfileEdited: endHidingOfProfile,
+  onSignUp: recordSuccessor,
+  onProfileEdited: openEditReview,
+  erase: holdMailboxIfReported,
   purge: startRetention,
 };

@@ -1,59 +1,56 @@
 import { TEXT_RULES } from '../../contract/limits.js';
 import { countCharacters } from '../../contract/text.js';
-import { ageBandOfMember, findMember, lockCaller, lockMembers } from '../members/members.js';
+import { findMember, lockCaller, lockMembers } from '../members/members.js';
 import { notFound } from '../platform/errors.js';
-import { newId } from '../platform/ids.js';
-import { COPIED_MESSAGES, REPORT_RETENTION_MS } from '../platform/limits.js';
+import { REPORT_RETENTION_MS } from '../platform/limits.js';
+import { countReportedMember, isNewAccount } from './allowance.js';
 import { withCopiesOf } from './copies.js';
-import { isUrgent, openReportsOn, updateTargetState } from './moderationState.js';
-import { findTarget, readChatOfPair } from './targets.js';
+import { updateTargets } from './moderationState.js';
+import {
+  findOpenReport,
+  insertReport,
+  isUrgent,
+  rankReasons,
+  reasonsOf,
+  reviseReport,
+} from './reportRows.js';
+import { findTarget } from './targets.js';
 
 const MAX_JOINED_LENGTH = 5 * TEXT_RULES.reportNote.max;
 
-function findOpenReport(ctx, reporterId, { targetType, targetId }) {
-  return openReportsOn(ctx, targetId)
-    .selectAll()
-    .where('reporterId', '=', reporterId)
-    .where('targetType', '=', targetType)
-    .executeTakeFirst();
+/** Differs once the words or the set of photos do. Of all targets only a profile can be edited. */
+function profileContentOf({ nickname, statusMessage }, photos) {
+  const photoIds = photos.map(({ id }) => id).sort();
+  return `${nickname} ${statusMessage} ${photoIds.join(' ')}`;
 }
 
 /** What the report is to keep. A repeat is taken even if the first report has hidden its target. */
 async function gatherEvidence(ctx, reporter, request) {
-  const earlier = await findOpenReport(ctx, reporter.id, request);
-  const target = (await findTarget(ctx, reporter, request)) ?? earlier;
-  if (!target) throw notFound();
-  const { subjectId, text, photos = [] } = target;
-  const messages =
-    request.targetType === 'profile'
-      ? await readChatOfPair(ctx, [reporter.id, subjectId], COPIED_MESSAGES)
-      : [];
-  return { subject: await findMember(ctx, subjectId), text, photos, messages };
+  const target =
+    (await findTarget(ctx, reporter, request)) ?? (await findOpenReport(ctx, reporter.id, request));
+  if (!target || target.subjectId === reporter.id) throw notFound();
+  const { subjectId, text, photos = [], messages = [] } = target;
+  const subject = await findMember(ctx, subjectId);
+  const profileContent =
+    request.targetType === 'profile' ? profileContentOf(subject, photos) : null;
+  return { subject, text, photos, messages, profileContent };
 }
 
-async function insertReport(tx, reporter, request, { subject, text }) {
-  const { targetType, targetId, reason, note } = request;
-  const now = tx.clock.now();
+async function addReport(tx, reporter, request, { subject, text, profileContent }) {
+  const { targetType, targetId, reason, note, address } = request;
+  await countReportedMember(tx, reporter, subject.id, address);
   // A deletion sets the expiry only of the reports that it finds.
   const cameAfterDeletion = (await findMember(tx, subject.id)).deletedAt !== null;
-  const report = {
-    id: newId(),
-    reporterId: reporter.id,
-    reporterAgeBand: ageBandOfMember(tx, reporter),
-    subjectId: subject.id,
-    subjectNickname: subject.nickname,
-    subjectAgeBand: ageBandOfMember(tx, subject),
+  return insertReport(tx, reporter, subject, {
     targetType,
     targetId,
     reason,
-    urgent: Number(isUrgent(reason)),
     note: note || null,
     text,
-    createdAt: now,
-    expiresAt: cameAfterDeletion ? now + REPORT_RETENTION_MS : null,
-  };
-  await tx.db.insertInto('reports').values(report).execute();
-  return report;
+    profileContent,
+    reporterIsNew: Number(isNewAccount(tx, reporter)),
+    expiresAt: cameAfterDeletion ? tx.clock.now() + REPORT_RETENTION_MS : null,
+  });
 }
 
 function joinTexts(earlier, later) {
@@ -62,19 +59,17 @@ function joinTexts(earlier, later) {
   return countCharacters(joined) > MAX_JOINED_LENGTH ? earlier : joined;
 }
 
-/** A repeat adds its note and any changed text, and its reason if that is the more urgent one. */
-function amendReport(tx, report, { reason, note }, { text }) {
-  const escalates = isUrgent(reason) && !report.urgent;
-  return tx.db
-    .updateTable('reports')
-    .set({
-      note: joinTexts(report.note, note),
-      text: joinTexts(report.text, text),
-      ...(escalates && { reason, urgent: 1 }),
-    })
-    .where('id', '=', report.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+/** A repeat adds its note, its reason and any changed text. */
+function amendReport(tx, report, request, { text, profileContent }) {
+  const [reason, ...otherReasons] = rankReasons([...reasonsOf(report), request.reason]);
+  return reviseReport(tx, report, {
+    reason,
+    otherReasons: otherReasons.join() || null,
+    urgent: Number(isUrgent(reason)),
+    note: joinTexts(report.note, request.note),
+    text: joinTexts(report.text, text),
+    profileContent,
+  });
 }
 
 async function insertNew(tx, table, rows) {
@@ -109,21 +104,21 @@ async function keepEvidence(tx, reportId, { photos, messages }) {
 }
 
 /**
- * Takes `{ targetType, targetId, reason, note }` and gives the report's id. What the reporter could
- * see when they asked is kept, even if it is hidden or deleted while it is being copied.
+ * Takes `{ targetType, targetId, reason, note, address }` and gives the report's id. What the
+ * reporter could see when they asked is kept, even if it is hidden or deleted during the copying.
  */
 export async function fileReport(ctx, reporter, request) {
   const evidence = await gatherEvidence(ctx, reporter, request);
   const originals = [...evidence.photos, ...photosIn(evidence.messages)];
-  return withCopiesOf(ctx, originals, async (tx) => {
+  return withCopiesOf(ctx, reporter.id, originals, async (tx) => {
     await lockMembers(tx, [reporter.id, evidence.subject.id]);
     await lockCaller(tx, reporter.id);
     const earlier = await findOpenReport(tx, reporter.id, request);
     const report = earlier
       ? await amendReport(tx, earlier, request, evidence)
-      : await insertReport(tx, reporter, request, evidence);
+      : await addReport(tx, reporter, request, evidence);
     await keepEvidence(tx, report.id, evidence);
-    await updateTargetState(tx, report);
+    await updateTargets(tx, report.subjectId, [report]);
     return report.id;
   });
 }

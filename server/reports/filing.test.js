@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import { after, before, test } from 'node:test';
-import { photoPath } from '../photos/files.js';
-import { MEMBER_RATES } from '../platform/limits.js';
 import { assertRefused, startTestServer, succeed } from '../testing/index.js';
 import { addModerator, report, sendReport } from '../testing/reports.js';
+import { photoPath } from '../testing/storage.js';
 
 let server;
 let moderator;
@@ -44,7 +43,7 @@ test('a report reaches the queue with a copy that outlives the post', async () =
   assert.equal(await statusOf(author, `/photos/${copy.id}`), 404);
 });
 
-test('a repeat gives the same id, keeps both notes and can raise the reason', async () => {
+test('a repeat gives the same id, and keeps both notes and both reasons', async () => {
   const [subject, reporter] = await server.members(2);
   const ids = await Promise.all(
     Array.from({ length: 5 }, () => report(reporter, 'profile', subject.id, { note: 'Odd' })),
@@ -52,8 +51,9 @@ test('a repeat gives the same id, keeps both notes and can raise the reason', as
   ids.push(await report(reporter, 'profile', subject.id, { reason: 'underage', note: 'Says 12' }));
 
   assert.equal(new Set(ids).size, 1);
-  const { reason, note, reportCount, preview } = await moderator.entryFor(subject.id);
+  const { reason, reasons, note, reportCount, preview } = await moderator.entryFor(subject.id);
   assert.deepEqual([reason, note, reportCount], ['underage', 'Odd\nSays 12', 1]);
+  assert.deepEqual(reasons, ['underage', 'spam']);
   assert.equal(preview.photos.length, 1);
 });
 
@@ -140,13 +140,23 @@ test('three reporters hide one photo and leave the rest of the profile', async (
   );
 });
 
-test('a report on a message shows the moderator nothing else of the chat', async () => {
-  const { victim, roomId, message, socket } = await startChat();
+test('a report on a message or a chat photo has the ten before it, and nothing else', async () => {
+  const { sender, victim, roomId, message, socket } = await startChat();
+  for (let seq = 2; seq <= 12; seq += 1) await socket.say(roomId, `Line ${seq}`);
+  const photoId = (await sender.upload('chat')).id;
+  await socket.say(roomId, { kind: 'photo', photoId });
+  const threat = await socket.say(roomId, 'A threat');
   await socket.say(roomId, 'Something private');
-  await report(victim, 'message', message.id);
+  async function copyOf(targetType, targetId) {
+    await report(victim, targetType, targetId);
+    const { preview } = await moderator.entryFor(targetId);
+    assert.equal(preview.hasEarlierMessages, false);
+    return [preview.text, preview.photos.length, preview.messages.map(({ seq }) => seq).join()];
+  }
 
-  const { preview } = await moderator.entryFor(message.id);
-  assert.deepEqual([preview.text, preview.messages], ['Send money', []]);
+  assert.deepEqual(await copyOf('message', message.id), ['Send money', 0, '']);
+  assert.deepEqual(await copyOf('photo', photoId), [null, 1, '3,4,5,6,7,8,9,10,11,12']);
+  assert.deepEqual(await copyOf('message', threat.id), ['A threat', 0, '4,5,6,7,8,9,10,11,12,13']);
   assert.equal(await statusOf(moderator, `/rooms/${roomId}/messages`), 404);
 });
 
@@ -155,13 +165,13 @@ test('a report on a partner keeps the last 200 messages, and a repeat adds newer
   await Promise.all(Array.from({ length: 209 }, (_, n) => socket.say(roomId, `Line ${n}`)));
   const id = await report(victim, 'profile', sender.id);
   const seqRange = (messages) => [messages[0].seq, messages.at(-1).seq];
-  assert.deepEqual(seqRange((await moderator.entryFor(sender.id)).preview.messages), [11, 210]);
+  assert.deepEqual(seqRange((await moderator.entryFor(sender.id)).preview.messages), [201, 210]);
 
   await socket.say(roomId, { kind: 'photo', photoId: (await sender.upload('chat')).id });
   await report(victim, 'profile', sender.id);
 
   const { preview } = await moderator.entryFor(sender.id);
-  assert.deepEqual([seqRange(preview.messages), preview.hasEarlierMessages], [[12, 211], true]);
+  assert.deepEqual([seqRange(preview.messages), preview.hasEarlierMessages], [[202, 211], true]);
   assert.equal(await statusOf(moderator, preview.messages.at(-1).photo.url), 200);
   const first = await moderator.read(`/moderation/reports/${id}/messages`);
   assert.deepEqual([seqRange(first.items), first.hasMore], [[11, 210], true]);
@@ -208,12 +218,20 @@ test('a photo whose file has gone does not stop the report', async () => {
   assert.equal((await moderator.entryFor(subject.id)).preview.photos.length, 1);
 });
 
-test('a member who reports too fast is told to wait', async (t) => {
-  const limited = await startTestServer({ env: { RATE_LIMITS: 'on' } });
-  t.after(() => limited.stop());
-  const reporter = await limited.member();
-  for (let sent = 0; sent < MEMBER_RATES.report.burst; sent += 1) {
-    await assertRefused(sendReport(reporter, 'post', 'gone'), 404, 'not_found');
-  }
-  await assertRefused(sendReport(reporter, 'post', 'gone'), 429, 'rate_limited');
+test('a reporter gets a case number, and sees the outcome', async () => {
+  const [author, reporter] = await server.members(2);
+  const { id, caseNumber } = await succeed(sendReport(reporter, 'profile', author.id));
+  const [{ createdAt, ...listed }] = (await reporter.read('/me/reports')).items;
+  assert.match(caseNumber, /^[0-9A-F]{4}-[0-9A-F]{4}$/);
+  assert.deepEqual(listed, {
+    id,
+    caseNumber,
+    targetType: 'profile',
+    reason: 'spam',
+    status: 'open',
+  });
+
+  await moderator.decide(id, 'hide');
+  assert.equal((await reporter.read('/me/reports')).items[0].status, 'actioned');
+  assert.deepEqual((await author.read('/me/reports')).items, []);
 });

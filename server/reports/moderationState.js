@@ -1,95 +1,64 @@
 import { sql } from 'kysely';
-import { setSuspension } from '../members/suspension.js';
+import { byKey } from '../platform/database/queries.js';
 import { REPORTERS_TO_HIDE } from '../platform/limits.js';
-import { HIDE } from './hiding.js';
+import { HIDE, lockRoomsOf } from './hiding.js';
+import { markLeadingCase, placeInQueue } from './queue.js';
+import { openReportsOn, otherReports } from './reportRows.js';
 
-// Hiding, suspension and the queue are worked out afresh from the reports and decisions that stand,
-// so decisions can be undone in any order. Every write here needs the subject's row locked.
+// Hiding and the queue are worked out afresh from the reports and decisions that stand, so
+// decisions can be undone in any order. Every write here needs the subject's row locked.
 
-const URGENT_REASONS = ['underage', 'sexual_content'];
-// Pages run from high to low, so the longest wait is counted down from a time that is far off.
-const FAR_OFF = 1e14;
-
-export const isUrgent = (reason) => URGENT_REASONS.includes(reason);
-
-export function openReportsOn(ctx, targetId) {
-  return (
-    ctx.db
-      .selectFrom('reports')
-      .where('targetId', '=', targetId)
-      // A literal, so that the planner can tell that the partial indexes apply.
-      .where('status', '=', sql.lit('open'))
-  );
-}
-
-/** Whether this reporter has another report on this target, with this status. */
-export const hasOtherReport = (status) =>
-  sql`exists (select 1 from reports as other where other."targetId" = reports."targetId"
-    and other."reporterId" = reports."reporterId" and other.status = ${sql.lit(status)})`;
-
+/** A reporter who was dismissed does not count again, unless the content has changed since. */
 async function hasEnoughReporters(tx, targetId) {
+  const isSameContent = sql`other."profileContent" is not distinct from reports."profileContent"`;
   const counted = await openReportsOn(tx, targetId)
     .select('id')
-    .where(sql`not ${hasOtherReport('dismissed')}`)
+    .whereRef('reporterId', '!=', 'subjectId')
+    .where(sql`not exists (${otherReports('dismissed')} and ${isSameContent})`)
     .limit(REPORTERS_TO_HIDE)
     .execute();
   return counted.length === REPORTERS_TO_HIDE;
 }
 
-async function whoHides(tx, targetId) {
-  const decision = await tx.db
+/** The decision that hides this target, unless a later one has accepted an edit to it. */
+export async function findHidingDecision(tx, targetId) {
+  const latest = await tx.db
     .selectFrom('decisions')
-    .select('id')
+    .selectAll()
     .where('targetId', '=', targetId)
-    .where('hides', '=', 1)
     .where('undoneAt', 'is', null)
+    .where((is) => is.or([is('hides', '=', 1), is('endsHiding', '=', 1)]))
+    .orderBy('createdAt', 'desc')
     .limit(1)
     .executeTakeFirst();
-  if (decision) return 'moderator';
+  return latest?.hides ? latest : undefined;
+}
+
+/** A permanent suspension acts on all of a member's cases, though its decision names only one. */
+function findActionedReport(tx, targetId) {
+  return tx.db
+    .selectFrom('reports')
+    .select('id')
+    .where('targetId', '=', targetId)
+    .where('status', '=', 'actioned')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+async function whoHides(tx, { targetType, targetId }) {
+  if (await findHidingDecision(tx, targetId)) return 'moderator';
+  if (targetType !== 'profile' && (await findActionedReport(tx, targetId))) return 'moderator';
   return (await hasEnoughReporters(tx, targetId)) ? 'reports' : null;
 }
 
-/** A target has one place in the queue, under the oldest of its most urgent reports. */
-async function placeInQueue(tx, targetId) {
-  await tx.db.deleteFrom('reportQueue').where('targetId', '=', targetId).execute();
-  const open = openReportsOn(tx, targetId);
-  const lead = await open
-    .select(['id', 'urgent', 'createdAt'])
-    .orderBy('urgent', 'desc')
-    .orderBy('createdAt')
-    .limit(1)
-    .executeTakeFirst();
-  if (!lead) return;
-  await tx.db
-    .insertInto('reportQueue')
-    .values({
-      targetId,
-      reportId: lead.id,
-      reportCount: open.select(sql`count(*)`.as('count')),
-      urgent: lead.urgent,
-      seniority: FAR_OFF - lead.createdAt,
-    })
-    .execute();
-}
-
-export async function updateTargetState(tx, { targetType, targetId }) {
-  await HIDE[targetType](tx, targetId, await whoHides(tx, targetId));
-  await placeInQueue(tx, targetId);
-}
-
-/** The longest suspension that stands is the one that runs. */
-export async function updateSuspension(tx, subjectId) {
-  const { until } = await tx.db
-    .selectFrom('decisions')
-    .select(sql`coalesce(max("suspendedUntil"), 0)`.as('until'))
-    .where('subjectId', '=', subjectId)
-    .where('undoneAt', 'is', null)
-    .executeTakeFirstOrThrow();
-  await setSuspension(tx, subjectId, until);
-}
-
-/** Changing a profile ends every moderator's hiding of it, though not that of newer reports. */
-export async function endHidingOfProfile(tx, memberId) {
-  await tx.db.updateTable('decisions').set({ hides: 0 }).where('targetId', '=', memberId).execute();
-  await updateTargetState(tx, { targetType: 'profile', targetId: memberId });
+/** Hides or shows each `{ targetType, targetId }` of one member, and updates its case. */
+export async function updateTargets(tx, subjectId, targets) {
+  const targetsById = byKey(targets, 'targetId');
+  if (targetsById.size > 1) await lockRoomsOf(tx, [...targetsById.keys()]);
+  for (const [targetId, target] of targetsById) {
+    const hiddenBy = await whoHides(tx, target);
+    await HIDE[target.targetType](tx, targetId, hiddenBy);
+    await placeInQueue(tx, { subjectId, targetId, hiddenBy });
+  }
+  await markLeadingCase(tx, subjectId);
 }

@@ -1,13 +1,16 @@
 import { loadPhotos } from '../photos/attachments.js';
 import { isoTime } from '../platform/clock.js';
-import { COPIED_MESSAGES } from '../platform/limits.js';
+import { MESSAGES_BEFORE_REPORTED } from '../platform/limits.js';
 import { readRun } from '../platform/paging.js';
 import { anyOf } from '../platform/database/queries.js';
+import { caseNumberOf, isEditReview, reasonsOf } from './reportRows.js';
+
+const NO_CHAT = { items: [], hasMore: false };
 
 /** A report's copied messages after a seq, or without one the newest, as `{ items, hasMore }`. */
-export async function readCopiedMessages(ctx, viewerId, reportId, after) {
+export async function readCopiedMessages(ctx, viewerId, reportId, { after, limit }) {
   const copied = ctx.db.selectFrom('reportMessages').where('reportId', '=', reportId);
-  const { rows: messages, hasMore } = await readRun(copied, { after }, COPIED_MESSAGES);
+  const { rows: messages, hasMore } = await readRun(copied, { after }, limit);
   const copies = await loadPhotos(
     ctx,
     messages.flatMap(({ originalPhotoId }) => originalPhotoId ?? []),
@@ -42,39 +45,57 @@ async function loadCopiedPhotos(ctx, viewerId, reportIds) {
       .flatMap(({ originalId }) => copies.all(originalId, viewerId));
 }
 
-/** Reports as a moderator sees them: made of the copies alone, and never of what is live. */
+function presentReport(report, preview) {
+  const { id, targetType, targetId, reason, note, status } = report;
+  const afterEdit = isEditReview(report);
+  return {
+    id,
+    caseNumber: caseNumberOf(id),
+    targetType,
+    targetId,
+    reason,
+    reasons: reasonsOf(report),
+    urgent: Boolean(report.urgent),
+    note,
+    status,
+    afterEdit,
+    reporter: { ageBand: afterEdit ? null : report.reporterAgeBand },
+    subject: {
+      id: report.subjectId,
+      nickname: report.subjectNickname,
+      ageBand: report.subjectAgeBand,
+    },
+    preview,
+    createdAt: isoTime(report.createdAt),
+  };
+}
+
+/**
+ * Reports as a moderator sees them, with only the end of a copied chat. They are made of copies,
+ * except that an open review of an edit has the photos which dismissing it would show to members.
+ */
 export async function presentReports(ctx, viewerId, reports) {
-  const photosOf = await loadCopiedPhotos(
+  const copiesOf = await loadCopiedPhotos(
     ctx,
     viewerId,
     reports.map(({ id }) => id),
   );
+  const isUnderReview = (report) => isEditReview(report) && report.status === 'open';
+  const livePhotos = await loadPhotos(
+    ctx,
+    reports.filter(isUnderReview).map(({ subjectId }) => subjectId),
+  );
+
   const presented = [];
   for (const report of reports) {
-    const { id, targetType, targetId, reason, note, status, text } = report;
-    const chat = targetType === 'profile' ? await readCopiedMessages(ctx, viewerId, id) : null;
-    presented.push({
-      id,
-      targetType,
-      targetId,
-      reason,
-      urgent: Boolean(report.urgent),
-      note,
-      status,
-      reporter: { ageBand: report.reporterAgeBand },
-      subject: {
-        id: report.subjectId,
-        nickname: report.subjectNickname,
-        ageBand: report.subjectAgeBand,
-      },
-      preview: {
-        text,
-        photos: photosOf(id),
-        messages: chat?.items ?? [],
-        hasEarlierMessages: chat?.hasMore ?? false,
-      },
-      createdAt: isoTime(report.createdAt),
-    });
+    const { id, subjectId, targetType, text } = report;
+    const chat =
+      targetType === 'post'
+        ? NO_CHAT
+        : await readCopiedMessages(ctx, viewerId, id, { limit: MESSAGES_BEFORE_REPORTED });
+    const photos = isUnderReview(report) ? livePhotos.all(subjectId, viewerId) : copiesOf(id);
+    const preview = { text, photos, messages: chat.items, hasEarlierMessages: chat.hasMore };
+    presented.push(presentReport(report, preview));
   }
   return presented;
 }

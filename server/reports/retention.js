@@ -3,7 +3,8 @@ import { inBatches } from '../platform/jobs.js';
 import { REPORT_RETENTION_MS } from '../platform/limits.js';
 import { anyOf } from '../platform/database/queries.js';
 import { releaseCopies } from './copies.js';
-import { updateTargetState } from './moderationState.js';
+import { updateTargets } from './moderationState.js';
+import { updateMailboxHold } from './suspensions.js';
 
 /** Gives the reports by and about a deleted member their expiry, unless they have an earlier one. */
 export async function startRetention(ctx, memberId) {
@@ -41,7 +42,8 @@ function removeReport(ctx, report) {
     await lockMembers(tx, [report.reporterId, report.subjectId]);
     await tx.db.deleteFrom('reportMessages').where('reportId', '=', report.id).execute();
     await tx.db.deleteFrom('reports').where('id', '=', report.id).execute();
-    await updateTargetState(tx, report);
+    await updateTargets(tx, report.subjectId, [report]);
+    await updateMailboxHold(tx, report.subjectId);
     await releaseCopies(tx, report.id);
   });
 }

@@ -2,17 +2,47 @@ import { z } from 'zod';
 import { REPORT_REASONS, REPORT_TARGET_TYPES, SUSPENSION_DAYS } from '../../contract/choices.js';
 import { TEXT_RULES } from '../../contract/limits.js';
 import { pageQuery, seqParam } from '../platform/paging.js';
-import { id, idParams, text } from '../platform/schemas.js';
-import { count, pageOf, runOf } from '../platform/shapes.js';
+import { id, idParams, optionalParam, text } from '../platform/schemas.js';
+import { pageOf, runOf } from '../platform/shapes.js';
 import { decide, undoDecision } from './decisions.js';
 import { fileReport } from './filing.js';
-import { listCopiedMessages, listDecisions, listQueue, listReportsOn } from './lists.js';
-import { copiedMessageShape, decisionShape, reportShape } from './shapes.js';
+import {
+  listCopiedMessages,
+  listDecisions,
+  listOwnReports,
+  listQueue,
+  listReportsOn,
+} from './lists.js';
+import { summariseQueue } from './queue.js';
+import { caseNumberOf } from './reportRows.js';
+import {
+  caseShape,
+  copiedMessageShape,
+  decisionShape,
+  ownReportShape,
+  receiptShape,
+  reportShape,
+  summaryShape,
+} from './shapes.js';
+
+const memberQuery = pageQuery.extend({ member: optionalParam(id) });
+
+const queueQuery = memberQuery
+  .extend({
+    reason: optionalParam(z.enum(REPORT_REASONS)),
+    group: optionalParam(z.literal('member').describe("Gives only each member's first case")),
+  })
+  .refine(({ group, member, reason }) => !group || !(member || reason), {
+    path: ['group'],
+    error: 'cannot be combined with a filter',
+  });
 
 const verdict = z
   .object({
     action: z.enum(['dismiss', 'hide', 'suspend']),
     days: z.literal(SUSPENSION_DAYS).optional(),
+    lastReportId: id.nullish(),
+    revision: z.int().min(0).nullish(),
   })
   // A forgotten field must not suspend anybody for good.
   .refine(({ action, days }) => action !== 'suspend' || days !== undefined, {
@@ -25,9 +55,16 @@ const moderationRoutes = [
     method: 'GET',
     url: '/moderation/reports',
     summary: 'The queue: one entry for each reported target, urgent ones first, then the oldest',
-    query: pageQuery,
-    reply: pageOf(reportShape.extend({ reportCount: count })),
-    handle: (ctx, { me, query }) => listQueue(ctx, me.id, query.cursor),
+    query: queueQuery,
+    reply: pageOf(caseShape),
+    handle: (ctx, { me, query }) => listQueue(ctx, me.id, query),
+  },
+  {
+    method: 'GET',
+    url: '/moderation/summary',
+    summary: 'How many cases are open, and since when the oldest has waited',
+    reply: summaryShape,
+    handle: (ctx, { me }) => summariseQueue(ctx, me.id),
   },
   {
     method: 'GET',
@@ -51,20 +88,20 @@ const moderationRoutes = [
   {
     method: 'POST',
     url: '/moderation/reports/:id/resolve',
-    summary: "Decide every open report on this report's target",
+    summary: "Decide the open reports on this report's target, up to the last one that was shown",
     status: 204,
     params: idParams,
     body: verdict,
-    handle: (ctx, { me, params, body: { action, days } }) =>
-      decide(ctx, me.id, params.id, { action, days: action === 'suspend' ? days : null }),
+    handle: (ctx, { me, params, body: { action, days, ...shown } }) =>
+      decide(ctx, me.id, params.id, { action, days: action === 'suspend' ? days : null }, shown),
   },
   {
     method: 'GET',
     url: '/moderation/decisions',
     summary: 'Past decisions, newest first',
-    query: pageQuery,
+    query: memberQuery,
     reply: pageOf(decisionShape),
-    handle: (ctx, { me, query }) => listDecisions(ctx, me.id, query.cursor),
+    handle: (ctx, { me, query }) => listDecisions(ctx, me.id, query),
   },
   {
     method: 'POST',
@@ -89,8 +126,19 @@ export const routes = [
       reason: z.enum(REPORT_REASONS),
       note: text(TEXT_RULES.reportNote).nullish(),
     }),
-    reply: z.object({ id: z.string() }),
-    handle: async (ctx, { me, body }) => ({ id: await fileReport(ctx, me, body) }),
+    reply: receiptShape,
+    async handle(ctx, { me, body, request }) {
+      const reportId = await fileReport(ctx, me, { ...body, address: request.ip });
+      return { id: reportId, caseNumber: caseNumberOf(reportId) };
+    },
+  },
+  {
+    method: 'GET',
+    url: '/me/reports',
+    summary: "The caller's own reports with their outcomes, newest first",
+    query: pageQuery,
+    reply: pageOf(ownReportShape),
+    handle: (ctx, { me, query }) => listOwnReports(ctx, me.id, query.cursor),
   },
   ...moderationRoutes.map((route) => ({ ...route, access: 'moderator' })),
 ];

@@ -3,8 +3,10 @@ import { findMessage } from '../chat/messages.js';
 import { roomOfMember, roomOfPair } from '../chat/pairs.js';
 import { knowsMember } from '../members/blocks.js';
 import { findMember } from '../members/members.js';
+import { withReportGrace } from '../members/visibility.js';
 import { loadPhotos } from '../photos/attachments.js';
 import { findAllowedPhoto } from '../photos/photos.js';
+import { COPIED_MESSAGES, MESSAGES_BEFORE_REPORTED } from '../platform/limits.js';
 
 async function photosOf(ctx, targetId) {
   return (await loadPhotos(ctx, [targetId])).rowsOf(targetId);
@@ -18,59 +20,13 @@ async function findMessageTo(ctx, reporter, messageId) {
   return room ? message : null;
 }
 
-async function findChatPhoto(ctx, reporter, photoId) {
-  const photo = await ctx.db
-    .selectFrom('photos')
-    .select('attachedTo')
-    .where('id', '=', photoId)
-    .executeTakeFirst();
-  const message = photo?.attachedTo && (await findMessageTo(ctx, reporter, photo.attachedTo));
-  return message ? (await photosOf(ctx, message.id))[0] : null;
-}
-
-const FINDERS = {
-  async profile(ctx, reporter, memberId) {
-    if (!(await knowsMember(ctx, reporter, memberId))) return null;
-    const { statusMessage } = await findMember(ctx, memberId);
-    return { subjectId: memberId, text: statusMessage, photos: await photosOf(ctx, memberId) };
-  },
-
-  async post(ctx, reporter, postId) {
-    const post = await findVisiblePost(ctx, reporter, postId);
-    if (!post) return null;
-    return { subjectId: post.authorId, text: post.text, photos: await photosOf(ctx, postId) };
-  },
-
-  async photo(ctx, reporter, photoId) {
-    const photo =
-      (await findAllowedPhoto(ctx, reporter, photoId)) ??
-      (await findChatPhoto(ctx, reporter, photoId));
-    if (!photo?.ownerId) return null;
-    return { subjectId: photo.ownerId, text: null, photos: [photo] };
-  },
-
-  async message(ctx, reporter, messageId) {
-    const message = await findMessageTo(ctx, reporter, messageId);
-    if (!message) return null;
-    const photos = await photosOf(ctx, messageId);
-    return { subjectId: message.senderId, text: message.text, photos };
-  },
-};
-
-/** Gives `{ subjectId, text, photos }` if the reporter may report this. The subject is who made it. */
-export async function findTarget(ctx, reporter, { targetType, targetId }) {
-  const target = await FINDERS[targetType](ctx, reporter, targetId);
-  return target?.subjectId === reporter.id ? null : target;
-}
-
-/** The newest messages in the pair's room, of both sides, each with its `photo`. */
-export async function readChatOfPair(ctx, pair, limit) {
-  const room = await roomOfPair(ctx, ...pair).executeTakeFirst();
-  if (!room) return [];
+/** The newest messages of a room, of both sides, each with its `photo`. */
+async function readChat(ctx, roomId, { beforeSeq, limit }) {
   const messages = await ctx.db
     .selectFrom('messages')
     .selectAll()
-    .where('roomId', '=', room.id)
+    .where('roomId', '=', roomId)
+    .$if(beforeSeq !== undefined, (query) => query.where('seq', '<', beforeSeq))
     .orderBy('seq', 'desc')
     .limit(limit)
     .execute();
@@ -79,4 +35,59 @@ export async function readChatOfPair(ctx, pair, limit) {
     messages.filter(({ kind }) => kind === 'photo').map(({ id }) => id),
   );
   return messages.map((message) => ({ ...message, photo: photos.rowsOf(message.id)[0] }));
+}
+
+const FINDERS = {
+  async profile(ctx, reporter, memberId) {
+    if (!(await knowsMember(ctx, reporter, memberId))) return null;
+    const { statusMessage } = await findMember(ctx, memberId);
+    const room = await roomOfPair(ctx, reporter.id, memberId).executeTakeFirst();
+    return {
+      subjectId: memberId,
+      text: statusMessage,
+      photos: await photosOf(ctx, memberId),
+      messages: room ? await readChat(ctx, room.id, { limit: COPIED_MESSAGES }) : [],
+    };
+  },
+
+  async post(ctx, reporter, postId) {
+    const post = await findVisiblePost(ctx, withReportGrace(reporter), postId);
+    if (!post) return null;
+    const photos = await photosOf(ctx, postId);
+    return { subjectId: post.authorId, text: post.text, photos, messages: [] };
+  },
+
+  async message(ctx, reporter, messageId) {
+    const message = await findMessageTo(ctx, reporter, messageId);
+    if (!message) return null;
+    const before = { beforeSeq: message.seq, limit: MESSAGES_BEFORE_REPORTED };
+    return {
+      subjectId: message.senderId,
+      text: message.text,
+      photos: await photosOf(ctx, messageId),
+      messages: await readChat(ctx, message.roomId, before),
+    };
+  },
+
+  async photo(ctx, reporter, photoId) {
+    const stored = await ctx.db
+      .selectFrom('photos')
+      .select(['context', 'attachedTo', 'hidden'])
+      .where('id', '=', photoId)
+      .executeTakeFirst();
+    if (!stored?.attachedTo || stored.hidden) return null;
+    if (stored.context === 'chat') return FINDERS.message(ctx, reporter, stored.attachedTo);
+    const photo = await findAllowedPhoto(ctx, withReportGrace(reporter), photoId);
+    if (!photo?.ownerId) return null;
+    return { subjectId: photo.ownerId, text: null, photos: [photo], messages: [] };
+  },
+};
+
+/**
+ * Gives `{ subjectId, text, photos, messages }` if the reporter may report this. The subject is who
+ * made it, and the messages are those of their chat that come with it, newest first.
+ */
+export async function findTarget(ctx, reporter, { targetType, targetId }) {
+  const target = await FINDERS[targetType](ctx, reporter, targetId);
+  return target?.subjectId === reporter.id ? null : target;
 }

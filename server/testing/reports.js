@@ -10,10 +10,10 @@ export const report = async (...args) => (await succeed(sendReport(...args))).id
 /** A client for a new moderator, with the console's calls. */
 export async function addModerator(server) {
   const client = await server.member({ role: 'moderator' });
-  const queue = () => readAll(client, '/moderation/reports');
+  const queue = (query = '') => readAll(client, `/moderation/reports?${query}`);
   const decisions = () => readAll(client, '/moderation/decisions');
-  const resolve = (reportId, action, days) =>
-    client.post(`/moderation/reports/${reportId}/resolve`, { action, days });
+  const resolve = (reportId, action, days, shown) =>
+    client.post(`/moderation/reports/${reportId}/resolve`, { action, days, ...shown });
   return {
     ...client,
     queue,

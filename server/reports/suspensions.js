@@ -1,0 +1,79 @@
+import { findMailboxHolders, holdMailbox } from '../members/mailboxes.js';
+import { findMember, lockMembers } from '../members/members.js';
+import { FOREVER, setSuspension } from '../members/suspension.js';
+import { anyOf } from '../platform/database/queries.js';
+import { hasOpenCase } from './queue.js';
+
+// Deleting a reported account and signing up again is no way out. Its mailbox is held while a case
+// is open, an account made on that mailbox is its successor, and its suspension reaches them too.
+
+export async function findSuccessorIds(ctx, formerId) {
+  const links = await ctx.db
+    .selectFrom('mailboxSuccessors')
+    .select('memberId')
+    .where('formerId', '=', formerId)
+    .execute();
+  return links.map(({ memberId }) => memberId);
+}
+
+export async function findFormerIds(ctx, memberId) {
+  const links = await ctx.db
+    .selectFrom('mailboxSuccessors')
+    .select('formerId')
+    .where('memberId', '=', memberId)
+    .execute();
+  return links.map(({ formerId }) => formerId);
+}
+
+/** `member` is as they were just before their deletion. */
+export async function holdMailboxIfReported(tx, member) {
+  if (await hasOpenCase(tx, member.id)) await holdMailbox(tx, member, FOREVER);
+}
+
+/** Once a deleted member's last case has closed, their hold lasts only as long as a suspension. */
+export async function updateMailboxHold(tx, memberId) {
+  const member = await findMember(tx, memberId);
+  if (member.deletedAt === null) return;
+  const expiresAt = (await hasOpenCase(tx, memberId)) ? FOREVER : member.suspendedUntil;
+  await holdMailbox(tx, member, expiresAt);
+}
+
+/** The longest suspension that stands is the one that runs. */
+async function applyLongestSuspension(tx, member) {
+  const subjectIds = [member.id, ...(await findFormerIds(tx, member.id))];
+  const longest = await tx.db
+    .selectFrom('decisions')
+    .select(['suspendedUntil', 'reason'])
+    .where('subjectId', 'in', anyOf(tx, subjectIds))
+    .where('action', '=', 'suspend')
+    .where('undoneAt', 'is', null)
+    .orderBy('suspendedUntil', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const { suspendedUntil = 0, reason = null } = longest ?? {};
+  if (suspendedUntil === member.suspendedUntil && reason === member.suspensionReason) return;
+  await setSuspension(tx, member.id, suspendedUntil, reason);
+  await updateMailboxHold(tx, member.id);
+}
+
+/** Works out the suspension of a locked member, and of their successors, from the decisions. */
+export async function updateSuspension(tx, subjectId) {
+  const members = await lockMembers(tx, [subjectId, ...(await findSuccessorIds(tx, subjectId))]);
+  for (const member of members) await applyLongestSuspension(tx, member);
+}
+
+/** Links a new account to the deleted ones for which its mailbox is held. */
+export async function recordSuccessor(tx, memberId) {
+  const member = await findMember(tx, memberId);
+  const findFormer = async () =>
+    (await findMailboxHolders(tx, member.email)).filter(({ deletedAt }) => deletedAt !== null);
+  const formerIds = (await findFormer()).map(({ id }) => id);
+  if (formerIds.length === 0) return;
+
+  // A decision that is being made either comes before this lock, or finds the link.
+  await lockMembers(tx, formerIds);
+  for (const { id: formerId } of await findFormer()) {
+    await tx.db.insertInto('mailboxSuccessors').values({ formerId, memberId }).execute();
+  }
+  await applyLongestSuspension(tx, member);
+}
