@@ -9,7 +9,7 @@ const signatureOf = (ctx, photoId, viewerId, expires) =>
   ctx.sign('photo', photoId, viewerId, expires);
 
 /** The contract's Photo, with links that work for this viewer only while they may see it. */
-export function presentPhoto(ctx, viewerId, { id, width, height }) {
+export function presentPhoto(ctx, viewerId, { id, width, height, hidden }) {
   const expires = (Math.floor(ctx.clock.now() / LINK_STEP_MS) + 2) * LINK_STEP_MS;
   const signature = signatureOf(ctx, id, viewerId, expires);
   const query = `viewer=${viewerId}&expires=${expires}&signature=${signature}`;
@@ -19,6 +19,7 @@ export function presentPhoto(ctx, viewerId, { id, width, height }) {
     thumbUrl: `/media/${id}/thumb?${query}`,
     width,
     height,
+    hidden: Boolean(hidden),
     expiresAt: isoTime(expires),
   };
 }

@@ -2,24 +2,12 @@ import { lockCaller, stageOf } from '../members/members.js';
 import { setupIncomplete } from '../members/sessions.js';
 import { refuseIfSuspended } from '../members/suspension.js';
 import { newId } from '../platform/ids.js';
-import { anyOf, prepared } from '../platform/database/queries.js';
+import { anyOf } from '../platform/database/queries.js';
 import { spendOnUpload } from './allowance.js';
 import { removeFilesAfterCommit, storeFiles } from './files.js';
 import { prepareImage } from './images.js';
 
-// A deleted member's photos are out of sight before the purge reaches them.
-export function shownPhotos(db) {
-  return db
-    .selectFrom('photos')
-    .leftJoin('members', 'members.id', 'photos.ownerId')
-    .selectAll('photos')
-    .where('photos.hidden', '=', 0)
-    .where('members.deletedAt', 'is', null);
-}
-
-const selectShown = prepared(({ db, param }) =>
-  shownPhotos(db).where('photos.id', '=', param('photoId')),
-);
+export { findAllowedPhoto } from './access.js';
 
 function refuseUnlessMayUpload(ctx, member, context) {
   const stage = stageOf(member);
@@ -41,17 +29,6 @@ export async function uploadPhoto(ctx, owner, context, bytes) {
       .execute();
   });
   return photo;
-}
-
-/** The photo, if the viewer may see it now. Each feature's `photoAccess` answers for its context. */
-export async function findAllowedPhoto(ctx, viewer, photoId) {
-  const [photo] = await selectShown(ctx, { photoId });
-  if (!photo) return null;
-  if (photo.attachedTo === null) return photo.ownerId === viewer.id ? photo : null;
-  for (const { photoAccess } of ctx.features) {
-    if (await photoAccess?.[photo.context]?.(ctx, viewer, photo)) return photo;
-  }
-  return null;
 }
 
 /** Removes the photos that `narrow` selects, files included, and gives their number. */

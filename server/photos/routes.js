@@ -1,17 +1,15 @@
 import { z } from 'zod';
 import { PHOTO_CONTEXTS } from '../../contract/choices.js';
 import { MAX_PHOTO_BYTES } from '../../contract/limits.js';
-import { findMember } from '../members/members.js';
 import { photoShape } from '../members/shapes.js';
 import { notFound } from '../platform/errors.js';
 import { id, idParams } from '../platform/schemas.js';
-import { isLinkValid, presentPhoto } from './links.js';
-import { requireStore } from './mark.js';
-import { findAllowedPhoto, uploadPhoto } from './photos.js';
-import { PHOTO_SIZES, photoKey, photoStore } from './store.js';
+import { findAllowedPhoto } from './access.js';
+import { presentPhoto } from './links.js';
+import { uploadPhoto } from './photos.js';
+import { serveFile } from './serving.js';
+import { PHOTO_SIZES } from './store.js';
 import { createUploadBudget } from './uploadBudget.js';
-
-const CACHEABLE_CONTEXTS = ['profile', 'post'];
 
 function acceptPhotoBytes(scope, ctx) {
   scope.removeAllContentTypeParsers();
@@ -19,25 +17,6 @@ function acceptPhotoBytes(scope, ctx) {
   const options = { parseAs: 'buffer', bodyLimit: MAX_PHOTO_BYTES };
   scope.addContentTypeParser('*', options, async (_request, bytes) => bytes);
   scope.addHook('preParsing', createUploadBudget(ctx));
-}
-
-async function serveFile(ctx, { params, request, reply }) {
-  if (!isLinkValid(ctx, params.id, request.query)) throw notFound();
-  ctx.rateLimiter.spend('photoFetch', request.query.viewer);
-  const viewer = await findMember(ctx, request.query.viewer);
-  const photo = viewer?.deletedAt === null && (await findAllowedPhoto(ctx, viewer, params.id));
-  if (!photo) throw notFound();
-
-  const bytes = await photoStore(ctx).read(photoKey(photo.id, params.size));
-  if (!bytes) {
-    await requireStore(ctx);
-    throw notFound();
-  }
-  if (CACHEABLE_CONTEXTS.includes(photo.context)) {
-    reply.header('cache-control', 'private, max-age=300');
-  }
-  reply.type('image/jpeg');
-  return bytes;
 }
 
 export const routes = [
