@@ -118,7 +118,6 @@ export async function eraseIdentity(tx, member) {
     birthDate: null,
     ageGroup: null,
     nickname: null,
-    nicknameKey: null,
     gender: null,
     regionCode: null,
     statusMessage: null,

@@ -4,7 +4,6 @@ import { eraseIdentity } from './accounts.js';
 import { catchUpOnBirthdays } from './birthdays.js';
 import { blockRoutes } from './blockRoutes.js';
 import { routes } from './routes.js';
-import { holdEmailIfSuspended } from './suspension.js';
 
 async function removeExpiredRows(ctx) {
   for (const table of ['sessions', 'attempts', 'heldEmails']) {
@@ -34,9 +33,6 @@ export const members = {
     // Those who blocked the member can still report them.
     blocks: { blockerId: 'removed', blockedId: 'kept' },
   },
-  async erase(tx, member) {
-    await holdEmailIfSuspended(tx, member);
-    await eraseIdentity(tx, member);
-  },
+  erase: eraseIdentity,
   purge: removeBlocksBy,
 };

@@ -3,6 +3,7 @@ import { Refusal, unauthorized } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { DEVICE_KEY_IDLE_MS, SESSION_LIFETIME_MS } from '../platform/limits.js';
 import { prepared } from '../platform/database/queries.js';
+import { recordActivity } from './activity.js';
 import { lockCaller, lockMembers, stageOf } from './members.js';
 import { refuseIfSuspended } from './suspension.js';
 
@@ -89,6 +90,7 @@ export const setupIncomplete = () =>
 export async function authenticate(ctx, access, request) {
   const session = await findSession(ctx, bearerToken(request.headers));
   if (!session) throw unauthorized();
+  recordActivity(ctx, session.member);
   if (access === 'ready' && stageOf(session.member) !== 'ready') throw setupIncomplete();
   if (access === 'moderator') {
     if (session.member.role !== 'moderator') {

@@ -13,6 +13,7 @@ export const photoShape = named('Photo', {
   width: count,
   height: count,
   expiresAt: time,
+  hidden: z.boolean().describe('True only for its owner'),
 });
 
 export const personShape = named('Person', {
