@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import formBody from '@fastify/formbody';
 import { z } from 'zod';
 import { checkEmail, checkPassword, isDeletionWord } from '../../contract/credentials.js';
 import { deleteAccount } from '../deletion/deletion.js';
 import { checkCredentials } from '../members/passwords.js';
 import { toRefusal } from '../platform/errors.js';
+import { hasDeletedAccount, rememberSubmission } from './deletionSubmissions.js';
 import { html } from './html.js';
 import { DELETION_PATH, card, renderPage, textsFor } from './layout.js';
 
@@ -11,7 +13,12 @@ const MAX_FORM_BYTES = 16 * 1024;
 
 // A field that is missing or repeated counts as empty, and gets the page's own complaint.
 const typedText = z.string().catch('');
-const typedForm = z.object({ email: typedText, password: typedText, confirmation: typedText });
+const typedForm = z.object({
+  email: typedText,
+  password: typedText,
+  confirmation: typedText,
+  formId: typedText,
+});
 
 const INPUT_ATTRIBUTES = {
   email: html`type="text" inputmode="email" autocomplete="username" autocapitalize="none"`,
@@ -43,6 +50,7 @@ function renderForm(ctx, reply, texts, { typed = {}, problems = {} } = {}) {
     <p>${intro}</p>
     ${card(goes)} ${card(stays)}
     <form method="post" action="${DELETION_PATH}?lang=${texts.language}">
+      <input type="hidden" name="formId" value="${typed.formId || randomUUID()}" />
       ${field('email', labels.email, typed.email, problems.email)}
       ${field('password', labels.password, '', problems.password)}
       ${field('confirmation', labels.confirmation, typed.confirmation, problems.confirmation)}
@@ -76,15 +84,22 @@ async function submitForm(ctx, { request, reply, body: typed }) {
   try {
     const { password } = checkPassword(typed.password);
     const member = await checkCredentials(ctx, { email, password, address: request.ip });
+    await rememberSubmission(ctx, typed.formId, email);
     await deleteAccount(ctx, member.id);
   } catch (error) {
     const { code, status, details } = toRefusal(ctx, error);
-    // The button was pressed twice, and the other request got there first.
-    if (code === 'unauthorized') return renderDone(ctx, reply, texts);
+    // The button was pressed twice or the page reloaded, and the other request got there first.
+    const isRepeat =
+      code === 'unauthorized' ||
+      (code === 'wrong_credentials' && (await hasDeletedAccount(ctx, typed.formId, email)));
+    if (isRepeat) return renderDone(ctx, reply, texts);
     if (code === 'wrong_credentials') return refuse(status, { password: complaints.credentials });
     if (details.retryAfter) reply.header('retry-after', details.retryAfter);
     return refuse(status, {
-      form: code === 'rate_limited' ? complaints.tooMany : complaints.fault,
+      form:
+        code === 'rate_limited'
+          ? complaints.tooMany(Math.ceil(details.retryAfter / 60))
+          : complaints.fault,
     });
   }
   return renderDone(ctx, reply, texts);

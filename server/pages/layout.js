@@ -27,9 +27,10 @@ export function card({ title, points }) {
   </section>`;
 }
 
-function contactCard({ contact }, email) {
+function contactCard({ contact }, { contactEmail: email, operatorName }) {
   return html`<section>
     <h2>${contact.title}</h2>
+    ${operatorName && html`<p>${contact.operator} ${operatorName}</p>`}
     <p>${email ? html`${contact.writeTo} <a href="mailto:${email}">${email}</a>` : contact.none}</p>
   </section>`;
 }
@@ -54,7 +55,7 @@ export function renderPage(ctx, reply, { texts, path, title, content }) {
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>${title} · Profile Chat</title>
+        <title>${title} · ${texts.product}</title>
         ${STYLES}
       </head>
       <body>
@@ -64,7 +65,7 @@ export function renderPage(ctx, reply, { texts, path, title, content }) {
         </header>
         <main>
           <h1>${title}</h1>
-          ${content} ${contactCard(texts, ctx.config.contactEmail)}
+          ${content} ${contactCard(texts, ctx.config)}
         </main>
         <nav>${navigation(texts, path)}</nav>
       </body>
