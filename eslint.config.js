@@ -18,6 +18,17 @@ const SERVER_LAYERS = [
   ['demo', 'operator'],
 ];
 const APP_LAYERS = [['constants'], ['services'], ['hooks'], ['components'], ['features'], ['app']];
+/** An app feature does the same. */
+const APP_FEATURE_LAYERS = [
+  ['session', 'about', 'crashes', 'photos'],
+  ['auth', 'blocks', 'points'],
+  ['reports'],
+  ['chat'],
+  ['board'],
+  ['profiles'],
+  ['push', 'moderation', 'deletion'],
+  ['settings', 'onboarding'],
+];
 const TESTS = ['**/*.test.*', '**/testing/**'];
 
 function layerZones(root, layers) {
@@ -35,6 +46,7 @@ function layerZones(root, layers) {
 const zones = [
   ...layerZones('server', SERVER_LAYERS),
   ...layerZones('mobile', APP_LAYERS),
+  ...layerZones('mobile/features', APP_FEATURE_LAYERS),
   { target: 'contract', from: ['server', 'mobile'] },
   { target: 'server', from: 'mobile' },
   { target: 'mobile', from: 'server' },
