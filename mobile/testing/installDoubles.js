@@ -42,6 +42,7 @@ jest.mock(
   'expo-screen-capture/build/ExpoScreenCapture',
   () => require('./doubles/screenCapture').nativeScreenCapture,
 );
+jest.mock('expo-secure-store', () => require('./doubles/secureStore').expoSecureStore);
 jest.mock('react-native-keyboard-controller', () => require('./doubles/keyboardController'));
 jest.mock('react-native-pager-view', () => require('react-native').View);
 jest.mock('react-native-reanimated', () => ({

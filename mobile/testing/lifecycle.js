@@ -9,6 +9,7 @@ import { picker } from './doubles/imagePicker';
 import { network } from './doubles/network';
 import { notifications } from './doubles/notifications';
 import { phoneWindow } from './doubles/screenCapture';
+import { keychain } from './doubles/secureStore';
 import { stopServers } from './server';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -22,6 +23,7 @@ console.error = (message, ...details) => {
 beforeEach(async () => {
   AppState.currentState = 'active';
   emptyStorage();
+  keychain.clear();
   notifications.reset();
   phoneWindow.reset();
   picker.willChoose();
