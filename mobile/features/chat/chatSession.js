@@ -1,10 +1,13 @@
 import { randomUUID } from 'expo-crypto';
+import { useMemo } from 'react';
 import { AppState } from 'react-native';
 import { create, useStore } from 'zustand';
 import { SOCKET_PATH } from '../../../contract/events';
+import { useMember } from '../../hooks/useRecords';
 import { announce } from '../../services/announce';
 import { api, reportTokenRefused, serverUrl, sessionToken } from '../../services/api';
 import { appEvents } from '../../services/appEvents';
+import { keepMembers, memberOf } from '../../services/cache/records';
 import { reportServerReachable, useConnectivity } from '../../services/connectivity';
 import { haptics } from '../../services/haptics';
 import { i18n } from '../../services/i18n';
@@ -15,7 +18,6 @@ import { provideKnownRooms } from '../blocks/knownRooms';
 import { useSession } from '../session/useSession';
 import { showOutcomeToast } from './compose/outcomeToast';
 import { createChat } from './engine/createChat';
-import { roomWith } from './engine/roomRules';
 import { createOutboxStorage } from './storage/outboxStorage';
 import { sendErrorText } from './wording';
 
@@ -52,9 +54,12 @@ function createChatFor(memberId) {
         haptics.error();
         announce(`${i18n.t('chat.status.refused')}. ${sendErrorText(error)}`);
       },
-      firstMessageEnded(outcome) {
-        const { recipient } = currentChat().firstMessages.draftOf(outcome.recipientId);
-        showOutcomeToast(outcome, recipient?.nickname);
+      firstMessageEnded: showOutcomeToast,
+      roomsFetched(rooms, askedAt) {
+        const partners = rooms.map(({ partner }) => partner);
+        keepMembers(partners, askedAt);
+        // A room is for good, so this outranks a profile that was fetched while it was being made.
+        keepMembers(rooms.map(({ id, partner }) => ({ id: partner.id, roomId: id })));
       },
     },
   });
@@ -66,11 +71,16 @@ const useCurrentChat = create(() => ({ chat: createChatFor(null) }));
 export const currentChat = () => useCurrentChat.getState().chat;
 export const useChat = () => useCurrentChat((state) => state.chat);
 
-export const useRoom = (roomId) => useStore(useChat().rooms.store, ({ byId }) => byId[roomId]);
+/** A room with its partner as the cache knows them, which a card or a profile may have renewed. */
+export function useRoom(roomId) {
+  const room = useStore(useChat().rooms.store, ({ byId }) => byId[roomId]);
+  const partner = useMember(room?.partner.id);
+  return useMemo(() => (partner ? { ...room, partner } : room), [room, partner]);
+}
+
 export const useUnreadTotal = () => useStore(useChat().roomList.store, (list) => list.unreadTotal);
 
-export const knownRoomWith = (memberId) =>
-  roomWith(currentChat().rooms.store.getState().byId, memberId);
+const knownRoomWith = (memberId) => currentChat().rooms.roomOf(memberOf(memberId)?.roomId);
 
 provideKnownRooms({
   isListed(memberId) {

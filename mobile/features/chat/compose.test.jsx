@@ -1,9 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { Avatar } from '../../components/photos/Avatar';
 import { navigate, openAppAs, press, startServer, type, waitForPath } from '../../testing/app';
 import { network } from '../../testing/doubles/network';
 import { useSession } from '../session/useSession';
 
 const SEND = 'Send for 50 points';
+const QUOTE = /^50 points for the first message/;
 
 async function minaWritesToJoon({ aboutPost = false } = {}) {
   const server = await startServer();
@@ -78,4 +80,57 @@ test('a draft left in Compose waits in the room that the recipient opens later',
   await screen.findByText('Hello first');
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Where is that?');
   expect(await mina.balance()).toBe(120);
+});
+
+/** Holds a first message on its way to the server. Gives the function that lets it go on. */
+function slowFirstMessage() {
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  network.intercept(({ path }, send) => (path === '/rooms/first' ? held.then(send) : send()));
+  return () => act(async () => release());
+}
+
+async function backDuringFirstMessage() {
+  const server = await startServer();
+  const mina = await server.member({ points: 120 });
+  const joon = await server.member({ nickname: 'Joon' });
+  await openAppAs(mina, `/profile/${joon.id}`);
+  await press('Message');
+  await type('Your message', 'Slow');
+  const release = slowFirstMessage();
+  await press(SEND);
+  await press('Back');
+  await screen.findByText(QUOTE);
+  return { mina, joon, release };
+}
+
+test('after Back during a slow first message, the charge is told and no longer quoted', async () => {
+  const { joon, release } = await backDuringFirstMessage();
+  await release();
+  await screen.findByText('Sent to Joon for 50 points');
+  await waitFor(() => expect(screen.queryByText(QUOTE)).toBeNull());
+  await waitForPath(`/profile/${joon.id}`);
+});
+
+test('after Back during a slow first message, a failure is told', async () => {
+  const { mina, joon, release } = await backDuringFirstMessage();
+  await joon.put(`/blocks/${mina.id}`, {});
+  await release();
+  await screen.findByText(/^Not sent to Joon. No points were used/);
+  expect(await mina.balance()).toBe(120);
+});
+
+test("Chats shows a partner's new nickname and photo when they write", async () => {
+  const server = await startServer();
+  const mina = await server.member();
+  const joon = await server.member({ nickname: 'Joon', points: 50 });
+  const roomId = await joon.openRoom(mina);
+  await openAppAs(mina, '/chats');
+  await screen.findByLabelText(/^Joon, .*Hello/);
+
+  const photo = await joon.upload('profile');
+  await joon.put('/me/profile', { ...joon.profile, nickname: 'Junho', photoIds: [photo.id] });
+  await (await joon.connect()).say(roomId, 'It is me');
+  const row = await screen.findByLabelText(/^Junho, .*It is me/);
+  expect(within(row).UNSAFE_getByType(Avatar.type).props.photo.id).toBe(photo.id);
 });

@@ -1,19 +1,18 @@
 import { router } from 'expo-router';
-import { currentChat, knownRoomWith } from './chatSession';
+import { memberOf } from '../../services/cache/records';
 
 export const roomRoute = (roomId) => ({ pathname: '/room/[id]', params: { id: roomId } });
 
 /**
- * "Message" on a profile and "Talk to author" on a post. `recipient` is a Profile, a Card or a
- * Person. It opens the pair's room, or else Compose, which moves on if there is one after all.
+ * "Message" on a profile and "Talk to author" on a post. It opens the pair's room, or else
+ * Compose, which moves on if there is one after all.
  */
 export function openConversation({ recipient, post }) {
-  const roomId = recipient.roomId ?? knownRoomWith(recipient.id)?.id;
+  const roomId = memberOf(recipient.id)?.roomId;
   if (roomId) {
     router.navigate(roomRoute(roomId));
     return;
   }
-  currentChat().firstMessages.introduce(recipient, post);
   const params = { recipientId: recipient.id, ...(post && { postId: post.id }) };
   router.navigate({ pathname: '/compose/[recipientId]', params });
 }

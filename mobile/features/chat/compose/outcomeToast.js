@@ -1,4 +1,5 @@
 import { showToast } from '../../../components/overlays/Toast';
+import { memberOf } from '../../../services/cache/records';
 import { i18n } from '../../../services/i18n';
 
 let composingTo = null;
@@ -12,9 +13,10 @@ export function noteComposing(recipientId) {
 }
 
 /** Tells a member who did not wait for a first message what became of it, and of their points. */
-export function showOutcomeToast({ recipientId, charged, error, unconfirmed }, name) {
+export function showOutcomeToast({ recipientId, charged, error, unconfirmed }) {
   if (composingTo === recipientId || ['session_ended', 'unauthorized'].includes(error?.code))
     return;
+  const name = memberOf(recipientId)?.nickname;
   if (error) {
     const key = unconfirmed ? 'chat.outcome.unconfirmed' : 'chat.outcome.failed';
     showToast(i18n.t(key, { name }), { tone: 'danger' });

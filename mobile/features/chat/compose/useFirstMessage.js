@@ -1,40 +1,24 @@
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
-import { useFreshData } from '../../../hooks/useFreshData';
-import { getIfVisible } from '../../../services/api';
+import { useMember, usePost, useProfile } from '../../../hooks/useRecords';
 import { useChat } from '../chatSession';
 import { NEW_DRAFT } from '../engine/firstMessages';
-import { roomWith } from '../engine/roomRules';
 import { roomRoute } from '../openConversation';
 import { noteComposing } from './outcomeToast';
-
-function useSubject(recipientId, postId) {
-  const [subject, setSubject] = useState(null);
-
-  const load = useCallback(async () => {
-    const [recipient, post] = await Promise.all([
-      getIfVisible('profiles', recipientId),
-      postId ? getIfVisible('posts', postId) : null,
-    ]);
-    setSubject({ recipient, post: post?.author.id === recipientId ? post : null });
-  }, [recipientId, postId]);
-
-  return { subject, ...useFreshData(load) };
-}
 
 /**
  * Compose's state. `recipient` and `post` are undefined until known, and null when they are gone.
  * As soon as the pair has a room, whoever opened it, the screen gives way to that room.
  */
 export function useFirstMessage({ recipientId, postId }) {
-  const { firstMessages, rooms } = useChat();
+  const { firstMessages } = useChat();
   const draft = useStore(firstMessages.store, (drafts) => drafts[recipientId] ?? NEW_DRAFT);
-  const { subject, error: loadError, reload } = useSubject(recipientId, postId);
-  const { recipient, post } = subject ?? draft;
+  const { profile: recipient, error: loadError, reload } = useProfile(recipientId);
+  const linked = usePost(postId);
+  const post = linked.post && linked.post.author.id !== recipientId ? null : linked.post;
 
-  const knownRoomId = useStore(rooms.store, ({ byId }) => roomWith(byId, recipientId)?.id);
-  const existingRoomId = knownRoomId ?? recipient?.roomId;
+  const existingRoomId = useMember(recipientId)?.roomId;
   useEffect(() => {
     if (existingRoomId) firstMessages.moveToRoom(recipientId, existingRoomId);
   }, [firstMessages, recipientId, existingRoomId]);
@@ -52,7 +36,10 @@ export function useFirstMessage({ recipientId, postId }) {
   async function send() {
     await firstMessages.send({ recipientId, postId: post === null ? undefined : postId });
     const { error } = firstMessages.draftOf(recipientId);
-    if (error?.code === 'not_found') reload();
+    if (error?.code === 'not_found') {
+      reload();
+      linked.reload();
+    }
     return error;
   }
 

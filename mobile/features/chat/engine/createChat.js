@@ -14,8 +14,8 @@ import { createRooms } from './rooms.js';
  * All the chat state of one member's session, kept in step with the server. It knows nothing of
  * React or the phone, so it also runs in Node. `host` is told what matters outside it:
  * `connected()`, `sessionEnded()`, `balanceChanged(balance)`, `meChanged()`,
- * `messageArrived(message)`, `lostSightOf(memberId)`, `messageFailed(error)` and
- * `firstMessageEnded(outcome)`.
+ * `messageArrived(message)`, `lostSightOf(memberId)`, `messageFailed(error)`,
+ * `firstMessageEnded(outcome)` and `roomsFetched(rooms, askedAt)`.
  */
 export function createChat(options) {
   const { memberId, api, connect, storage, uploadPhoto, newClientId, host } = options;
@@ -31,7 +31,7 @@ export function createChat(options) {
     onUnreachable: fetchWhatIsShown,
     onSessionEnded: host.sessionEnded,
   });
-  const rooms = createRooms({ api, memberId, timing });
+  const rooms = createRooms({ api, memberId, timing, onFetched: host.roomsFetched });
   const roomList = createRoomList({ api, rooms, timing });
   const histories = createHistories({
     api,

@@ -72,9 +72,6 @@ export function createFirstMessages(options) {
     draftOf,
     stop: mover.stop,
 
-    /** Keeps what the last screen knew of the recipient and the post, to be shown at once. */
-    introduce: (recipient, post) => update(recipient.id, { recipient, post, error: null }),
-
     edit: (recipientId, text) => update(recipientId, { text, error: null }),
 
     /** Never throws: the outcome is the draft's `roomId` or `error`. */

@@ -38,10 +38,6 @@ export function listedRooms(roomsById) {
     .sort(inListOrder);
 }
 
-export function roomWith(roomsById, partnerId) {
-  return Object.values(roomsById).find(({ partner }) => partner.id === partnerId);
-}
-
 export function unreadIn(rooms) {
   return rooms.reduce((sum, room) => sum + room.unreadCount, 0);
 }

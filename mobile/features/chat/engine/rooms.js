@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { tick } from '../../../services/cache/session.js';
 import { createRefresher } from './refresher.js';
 import { withMessage, withOwnRead, withPartnerRead } from './roomRules.js';
 
@@ -7,14 +8,13 @@ import { withMessage, withOwnRead, withPartnerRead } from './roomRules.js';
  * cannot settle is fetched. A reply and an event may overtake each other, so the changes made
  * while a request was under way are applied to its reply again.
  */
-export function createRooms({ api, memberId, timing }) {
+export function createRooms({ api, memberId, timing, onFetched }) {
   const store = createStore(() => ({ byId: {}, errorById: {} }));
   const roomOf = (roomId) => store.getState().byId[roomId];
   const put = (rooms) => store.setState(({ byId }) => ({ byId: { ...byId, ...rooms } }));
 
   const requestsUnderWay = new Set();
-  const lastRequestNumberOf = new Map();
-  let requestCount = 0;
+  const askedAtOf = new Map();
   // Rooms with a receipt that the server has yet to confirm.
   const unconfirmedReads = new Map();
 
@@ -35,10 +35,10 @@ export function createRooms({ api, memberId, timing }) {
 
   /** `send()` gives `{ items }` of rooms. With `isWholeList`, the rooms left out are outdated. */
   async function fetchRooms(send, { isWholeList = false } = {}) {
-    const request = { number: (requestCount += 1), changes: [] };
+    const request = { askedAt: tick(), changes: [] };
     requestsUnderWay.add(request);
     const reply = await send().finally(() => requestsUnderWay.delete(request));
-    const isNews = ({ id }) => (lastRequestNumberOf.get(id) ?? 0) < request.number;
+    const isNews = ({ id }) => (askedAtOf.get(id) ?? 0) < request.askedAt;
 
     const fresh = {};
     for (const room of reply.items.filter(isNews)) {
@@ -50,11 +50,12 @@ export function createRooms({ api, memberId, timing }) {
       // It may have moved to a page that was already fetched.
       else if (isWholeList) refresher.request(roomId);
     }
-    for (const roomId of Object.keys(fresh)) lastRequestNumberOf.set(roomId, request.number);
+    for (const roomId of Object.keys(fresh)) askedAtOf.set(roomId, request.askedAt);
     if (isWholeList) {
       const leftOut = Object.values(store.getState().byId).filter(isNews);
       for (const room of leftOut) fresh[room.id] = { ...room, outdated: true };
     }
+    onFetched(reply.items, request.askedAt);
     put(fresh);
     return reply;
   }

@@ -8,9 +8,11 @@ import { Avatar } from '../../../components/photos/Avatar';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { BAR_TEXT_SCALE } from '../../../constants/layout';
+import { useMember } from '../../../hooks/useRecords';
+import { nameOf } from '../../../services/memberName';
 import { useChat } from '../chatSession';
 import { showRoomMenu } from '../roomActions';
-import { nameOf, rowTime } from '../wording';
+import { rowTime } from '../wording';
 
 function previewOf(room, t) {
   if (room.blocked === 'by_me') return t('chat.preview.blocked');
@@ -23,8 +25,9 @@ const hasUndelivered = (queue = []) => queue.some(({ status }) => status !== 'se
 export const ChatRow = memo(function ChatRow({ room, isOpen, onOpen }) {
   const { t } = useTranslation();
   const isStuck = useStore(useChat().outbox.store, (queues) => hasUndelivered(queues[room.id]));
+  const partner = useMember(room.partner.id) ?? room.partner;
   const isUnread = room.unreadCount > 0;
-  const name = nameOf(room.partner);
+  const name = nameOf(partner);
   const preview = isStuck ? t('chat.preview.notSent') : previewOf(room, t);
   const previewTone = isUnread ? 'title' : 'muted';
   const time = rowTime(room.lastMessageAt);
@@ -48,7 +51,7 @@ export const ChatRow = memo(function ChatRow({ room, isOpen, onOpen }) {
       onPress={() => onOpen(room.id)}
       onLongPress={() => showRoomMenu(room)}
     >
-      <Avatar photo={room.partner.photo} />
+      <Avatar photo={partner.photo} />
       <View className="flex-1 gap-1">
         <View className="flex-row items-center gap-1.5">
           <Text

@@ -61,6 +61,7 @@ export async function startChat({ hasNetwork = true, storage = createMemoryStora
     messageArrived: jest.fn(),
     messageFailed: jest.fn(),
     firstMessageEnded: jest.fn(),
+    roomsFetched: jest.fn(),
     lostSightOf: jest.fn(),
   };
   const newClientId = () => `client-${(lastClientId += 1)}`;
