@@ -16,15 +16,11 @@ import { uploadPhoto } from '../../services/photos/uploadPhoto';
 import { openWebSocket } from '../../services/socket/openWebSocket';
 import { provideKnownRooms } from '../blocks/knownRooms';
 import { useSession } from '../session/useSession';
+import { tellOfArrival } from './arrivals';
 import { showOutcomeToast } from './compose/outcomeToast';
 import { createChat } from './engine/createChat';
 import { createOutboxStorage } from './storage/outboxStorage';
 import { sendErrorText } from './wording';
-
-function announceArrival({ roomId }) {
-  const name = currentChat().rooms.roomOf(roomId)?.partner.nickname;
-  announce(name ? i18n.t('chat.newMessageFrom', { name }) : i18n.t('chat.newMessage'));
-}
 
 function createChatFor(memberId) {
   const token = sessionToken();
@@ -48,7 +44,7 @@ function createChatFor(memberId) {
       sessionEnded: () => reportTokenRefused(token),
       balanceChanged: setBalance,
       meChanged: refreshMe,
-      messageArrived: announceArrival,
+      messageArrived: tellOfArrival,
       lostSightOf: (partnerId) => appEvents.emit('memberBlocked', { memberId: partnerId }),
       messageFailed(error) {
         haptics.error();

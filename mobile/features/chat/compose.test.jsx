@@ -1,8 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Avatar } from '../../components/photos/Avatar';
-import { navigate, openAppAs, press, startServer, type, waitForPath } from '../../testing/app';
+import { reportTokenRefused, sessionToken } from '../../services/api';
+import { i18n } from '../../services/i18n';
+import {
+  navigate,
+  openAppAs,
+  press,
+  signIn,
+  startServer,
+  type,
+  waitForPath,
+} from '../../testing/app';
 import { network } from '../../testing/doubles/network';
 import { useSession } from '../session/useSession';
+import { currentChat } from './chatSession';
 
 const SEND = 'Send for 50 points';
 const QUOTE = /^50 points for the first message/;
@@ -82,6 +94,49 @@ test('a draft left in Compose waits in the room that the recipient opens later',
   expect(await mina.balance()).toBe(120);
 });
 
+test('a screened first message names the part to change, stays as typed and costs nothing', async () => {
+  const { mina } = await minaWritesToJoon();
+  await type('Your message', '야 씨발 안녕');
+  await press(SEND);
+  await screen.findByText(/씨발.* cannot be used here/);
+  expect(screen.getByText('No points were used.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your message')).toHaveDisplayValue('야 씨발 안녕');
+  expect(await mina.balance()).toBe(120);
+
+  await type('Your message', 'Where is that?');
+  await press(SEND);
+  await expectRoomOpenedFor50(mina);
+});
+
+test('on a break, Send first offers to come back', async () => {
+  const { mina } = await minaWritesToJoon();
+  await mina.patch('/me/settings', { paused: true });
+  await waitFor(() => expect(useSession.getState().me.paused).toBe(true));
+  await press(SEND);
+  await press(i18n.t('settings.break.stay'));
+  expect(await mina.balance()).toBe(120);
+
+  await press(SEND);
+  await press(i18n.t('settings.break.comeBack'));
+  await expectRoomOpenedFor50(mina);
+});
+
+test('a draft outlasts an expired session for its member alone, and goes at sign-out', async () => {
+  const { server, mina, joon } = await minaWritesToJoon();
+  const draftText = () => currentChat().firstMessages.draftOf(joon.id).text;
+  const stored = async () => String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  await waitFor(async () => expect(await stored()).toContain('Where is that?'));
+  act(() => reportTokenRefused(sessionToken()));
+
+  await signIn(await server.member());
+  expect(draftText()).toBe('');
+  await signIn(mina);
+  await waitFor(() => expect(draftText()).toBe('Where is that?'));
+
+  await act(async () => useSession.getState().signOut());
+  await waitFor(async () => expect(await stored()).not.toContain('Where is that?'));
+});
+
 /** Holds a first message on its way to the server. Gives the function that lets it go on. */
 function slowFirstMessage() {
   let release;
@@ -107,7 +162,7 @@ async function backDuringFirstMessage() {
 test('after Back during a slow first message, the charge is told and no longer quoted', async () => {
   const { joon, release } = await backDuringFirstMessage();
   await release();
-  await screen.findByText('Sent to Joon for 50 points');
+  await screen.findByText(/^Sent to Joon for 50 points$/);
   await waitFor(() => expect(screen.queryByText(QUOTE)).toBeNull());
   await waitForPath(`/profile/${joon.id}`);
 });
@@ -116,7 +171,7 @@ test('after Back during a slow first message, a failure is told', async () => {
   const { mina, joon, release } = await backDuringFirstMessage();
   await joon.put(`/blocks/${mina.id}`, {});
   await release();
-  await screen.findByText(/^Not sent to Joon. No points were used/);
+  await screen.findByText(/^Not sent to Joon\. No points were used/);
   expect(await mina.balance()).toBe(120);
 });
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FIRST_MESSAGE_COST } from '../../../../contract/limits';
+import { FIRST_MESSAGE_COST, FIRST_MESSAGE_REFUND_DAYS } from '../../../../contract/limits';
 import { Card } from '../../../components/Card';
 import { Avatar } from '../../../components/photos/Avatar';
-import { Photo } from '../../../components/photos/Photo';
 import { Text } from '../../../components/Text';
+import { QuotedPost } from '../QuotedPost';
 
 /** `children` are the message to them. */
 export function RecipientCard({ recipient, post, children }) {
@@ -23,24 +23,11 @@ export function RecipientCard({ recipient, post, children }) {
           ) : null}
         </View>
       </View>
-      {post ? <QuotedPost post={post} /> : null}
+      {post ? (
+        <QuotedPost caption={t('chat.compose.aboutPost')} text={post.text} photo={post.photos[0]} />
+      ) : null}
       {children}
     </Card>
-  );
-}
-
-function QuotedPost({ post: { text, photos } }) {
-  const { t } = useTranslation();
-  return (
-    <View className="flex-row items-center gap-3 rounded-xl bg-field p-3">
-      <View className="flex-1">
-        <Text variant="caption">{t('chat.compose.aboutPost')}</Text>
-        <Text variant="secondary" tone="body" numberOfLines={2}>
-          {text || t('chat.photo')}
-        </Text>
-      </View>
-      {photos.length > 0 ? <Photo photo={photos[0]} className="h-12 w-12 rounded-lg" /> : null}
-    </View>
   );
 }
 
@@ -54,6 +41,9 @@ export function CostCard({ balance }) {
       {remaining >= 0 ? <Amount label={t('chat.compose.after')} points={remaining} /> : null}
       <Text variant="secondary" className="mt-1 border-t border-line pt-3">
         {t('chat.compose.freeAfter')}
+      </Text>
+      <Text variant="secondary">
+        {t('chat.compose.refund', { days: FIRST_MESSAGE_REFUND_DAYS })}
       </Text>
     </Card>
   );

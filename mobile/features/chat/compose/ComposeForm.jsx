@@ -6,12 +6,15 @@ import { checkText } from '../../../../contract/text';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import { useIsOffline } from '../../../services/connectivity';
 import { errorText } from '../../../services/errorText';
 import { haptics } from '../../../services/haptics';
+import { offerToComeBack } from '../../session/offerToComeBack';
+import { SuspensionNotice } from '../../session/SuspensionNotice';
 import { useSession } from '../../session/useSession';
-import { SuspensionNotice } from '../SuspensionNotice';
+import { mayHaveArrived } from '../engine/firstMessages';
 import { CostCard, RecipientCard } from './ComposeCards';
 
 const RULE = TEXT_RULES.firstMessage;
@@ -26,14 +29,16 @@ function obstacleFor({ me, isOffline, draft }) {
   return isOffline ? 'offline' : null;
 }
 
-export function ComposeForm({ header, draft, recipient, post, edit, send }) {
+export function ComposeForm({ header, draft, recipient, post, isChecking, edit, send }) {
   const { t } = useTranslation();
   const { me, refreshMe } = useSession();
   const isOffline = useIsOffline();
   if (!me) return null;
   const obstacle = obstacleFor({ me, isOffline, draft });
+  const refusedText = draft.error?.match && errorText(draft.error);
 
   async function submit() {
+    if (!(await offerToComeBack())) return;
     const error = await send();
     if (!error) return haptics.success();
     haptics.error();
@@ -48,7 +53,7 @@ export function ComposeForm({ header, draft, recipient, post, edit, send }) {
       icon="send"
       label={t('chat.compose.send', { cost: FIRST_MESSAGE_COST })}
       busy={draft.sending}
-      disabled={Boolean(obstacle || checkText(draft.text, RULE).problem)}
+      disabled={Boolean(obstacle || isChecking || checkText(draft.text, RULE).problem)}
       onPress={submit}
     />
   );
@@ -62,6 +67,14 @@ export function ComposeForm({ header, draft, recipient, post, edit, send }) {
       showsOffline={obstacle !== 'offline'}
     >
       {obstacle ? <Obstacle obstacle={obstacle} me={me} /> : null}
+      {recipient.activity === 'earlier' ? (
+        <Notice
+          tone="warning"
+          icon="moon"
+          title={t('chat.compose.awayTitle')}
+          message={t('chat.compose.awayMessage')}
+        />
+      ) : null}
       <RecipientCard recipient={recipient} post={post}>
         <TextField
           multiline
@@ -69,6 +82,7 @@ export function ComposeForm({ header, draft, recipient, post, edit, send }) {
           placeholder={t('chat.compose.placeholder')}
           rule={RULE}
           value={draft.text}
+          error={refusedText}
           onChangeText={edit}
         />
         {obstacle ? null : <SendProblem draft={draft} />}
@@ -84,7 +98,7 @@ function Obstacle({ obstacle, me }) {
     return <Notice tone="warning" icon="cloud-offline" message={t('chat.compose.offline')} />;
   }
   if (obstacle === 'hidden') return <Notice tone="warning" message={t('chat.compose.hidden')} />;
-  if (obstacle === 'suspended') return <SuspensionNotice />;
+  if (obstacle === 'suspended') return <SuspensionNotice message={t('chat.compose.suspended')} />;
   return (
     <Notice
       tone="warning"
@@ -105,11 +119,27 @@ function Obstacle({ obstacle, me }) {
 function SendProblem({ draft: { error, unconfirmed, sending } }) {
   const { t } = useTranslation();
   if (sending) return null;
-  if (unconfirmed) {
-    const title = t('chat.compose.unconfirmedTitle');
-    return <Notice tone="warning" title={title} message={t('chat.compose.unconfirmedMessage')} />;
-  }
   // Being short of points is told by the balance, which may have been topped up since.
-  if (!error || error.code === 'not_enough_points') return null;
-  return <Notice tone="danger" title={errorText(error)} message={t('chat.compose.notCharged')} />;
+  const isRefused = error && error.code !== 'not_enough_points' && !mayHaveArrived(error);
+  return (
+    <>
+      {isRefused ? <Refusal error={error} isFree={!unconfirmed} /> : null}
+      {unconfirmed ? (
+        <Notice
+          tone="warning"
+          title={t('chat.compose.unconfirmedTitle')}
+          message={t('chat.compose.unconfirmedMessage')}
+        />
+      ) : null}
+    </>
+  );
+}
+
+function Refusal({ error, isFree }) {
+  const { t } = useTranslation();
+  const message = isFree ? t('chat.compose.notCharged') : null;
+  // The field itself names a part of the text to change.
+  if (error.match) return message && <Text variant="secondary">{message}</Text>;
+  const title = error.reason === 'paused' ? t('chat.compose.paused') : errorText(error);
+  return <Notice tone="danger" title={title} message={message} />;
 }

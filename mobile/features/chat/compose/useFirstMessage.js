@@ -14,7 +14,7 @@ import { noteComposing } from './outcomeToast';
 export function useFirstMessage({ recipientId, postId }) {
   const { firstMessages } = useChat();
   const draft = useStore(firstMessages.store, (drafts) => drafts[recipientId] ?? NEW_DRAFT);
-  const { profile: recipient, error: loadError, reload } = useProfile(recipientId);
+  const { profile: recipient, isWhole, error: loadError, reload } = useProfile(recipientId);
   const linked = usePost(postId);
   const post = linked.post && linked.post.author.id !== recipientId ? null : linked.post;
 
@@ -44,5 +44,7 @@ export function useFirstMessage({ recipientId, postId }) {
   }
 
   const edit = (text) => firstMessages.edit(recipientId, text);
-  return { draft, recipient, post, loadError, reload, edit, send };
+  // A post's author comes without the activity that Compose may have to warn of.
+  const isChecking = !isWhole && !recipient?.activity && !loadError;
+  return { draft, isChecking, recipient, post, loadError, reload, edit, send };
 }

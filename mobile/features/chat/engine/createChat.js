@@ -14,7 +14,7 @@ import { createRooms } from './rooms.js';
  * All the chat state of one member's session, kept in step with the server. It knows nothing of
  * React or the phone, so it also runs in Node. `host` is told what matters outside it:
  * `connected()`, `sessionEnded()`, `balanceChanged(balance)`, `meChanged()`,
- * `messageArrived(message)`, `lostSightOf(memberId)`, `messageFailed(error)`,
+ * `messageArrived(message, { needsBanner })`, `lostSightOf(memberId)`, `messageFailed(error)`,
  * `firstMessageEnded(outcome)` and `roomsFetched(rooms, askedAt)`.
  */
 export function createChat(options) {
@@ -76,8 +76,16 @@ export function createChat(options) {
 
   function receive(message) {
     histories.addMessage(message);
-    rooms.addMessage(message);
+    const fetchingRoom = rooms.addMessage(message);
     settleIfOwn(message);
+    return fetchingRoom;
+  }
+
+  /** The server marks a follow-up to an unanswered request as `silent`. */
+  function tellOfArrival({ message, silent }) {
+    const isShown = receipts.isShown(message.roomId);
+    if (!rooms.roomOf(message.roomId) || (silent && !isShown)) return;
+    host.messageArrived(message, { needsBanner: !isShown && receipts.isInForeground() });
   }
 
   function fetchWhatIsShown() {
@@ -104,9 +112,9 @@ export function createChat(options) {
       const { kind, text = null, uploadedPhoto: photo = null, localPhoto } = entry;
       receive({ ...stored, senderId: memberId, kind, text, photo, localPhoto, hidden: false });
     },
-    [FRAME.messageNew]({ message }) {
-      receive(message);
-      if (message.senderId !== memberId) host.messageArrived(message);
+    async [FRAME.messageNew]({ message, silent }) {
+      await receive(message);
+      if (message.senderId !== memberId) tellOfArrival({ message, silent });
     },
     [FRAME.messageRejected]: ({ clientId, error }) => outbox.reject(clientId, error),
     [FRAME.receiptAck]: ({ roomId }) => rooms.confirmRead(roomId),

@@ -20,6 +20,8 @@ export const NEW_DRAFT = {
 /** The server gives these before it looks for the clientId, so they say nothing of an earlier try. */
 const EARLY_REFUSALS = ['rate_limited', 'invalid'];
 
+export const mayHaveArrived = (error) => isRetryable(error) && !EARLY_REFUSALS.includes(error.code);
+
 /**
  * First-message drafts, by recipient id. A draft keeps one clientId through every retry and
  * edit, so however many replies are lost, it is paid for once. Only `send` ever sends it.
@@ -59,9 +61,8 @@ export function createFirstMessages(options) {
   function fail(recipientId, error) {
     const draft = draftOf(recipientId);
     if (draft.roomId) return;
-    const unconfirmed = EARLY_REFUSALS.includes(error.code)
-      ? draft.unconfirmed
-      : isRetryable(error);
+    const staysUnconfirmed = draft.unconfirmed && EARLY_REFUSALS.includes(error.code);
+    const unconfirmed = staysUnconfirmed || mayHaveArrived(error);
     update(recipientId, { sending: false, error, unconfirmed });
     onOutcome({ recipientId, error, unconfirmed });
     if (foundRoomIdOf.has(recipientId)) mover.request(recipientId);

@@ -29,6 +29,7 @@ export function createReceipts({ socket, rooms, histories }) {
 
   return {
     isShown: (roomId) => shown?.roomId === roomId,
+    isInForeground: () => inForeground,
 
     /** Gives the function to call when the room is no longer on screen. */
     show(roomId) {

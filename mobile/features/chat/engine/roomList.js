@@ -1,65 +1,66 @@
-import { createStore } from 'zustand/vanilla';
-import { UNLOADED } from '../../../services/unloadedList.js';
 import { createRefresher } from './refresher.js';
-import { listedRooms, unreadIn } from './roomRules.js';
+import { unreadIn } from './roomRules.js';
+import { createRoomView } from './roomView.js';
 
-const MOST_PAGES_RELOADED = 5;
-
-/** The Chats tab's pages of rooms, and the unread total over all of the member's rooms. */
+/** The Chats tab's views of the rooms, and the unread total over all of the member's rooms. */
 export function createRoomList({ api, rooms, timing }) {
-  const store = createStore(() => ({ ...UNLOADED, unreadTotal: 0 }));
-  let loaded = { pageCount: 1, nextCursor: null };
-  let unreadInLaterPages = 0;
+  const allRooms = createRoomView({ api, rooms });
+  const { store } = allRooms;
+  const filteredViews = new Set();
+  const views = () => [allRooms, ...filteredViews];
+  const knownUnread = () => unreadIn(rooms.all());
+  let unknownUnread = 0;
   let recountTimer = null;
+  store.setState({ unreadTotal: 0 });
 
   function publish(fields) {
-    const items = listedRooms(rooms.store.getState().byId);
-    store.setState({ ...fields, items, unreadTotal: unreadIn(items) + unreadInLaterPages });
+    if (allRooms.isComplete()) unknownUnread = 0;
+    allRooms.publish({ ...fields, unreadTotal: knownUnread() + unknownUnread });
+    for (const view of filteredViews) view.publish(fields);
   }
 
   const recounter = createRefresher({
     timing,
     async refresh() {
+      if (!store.getState().hasMore) return;
       const { count } = await api.get('/rooms/unread');
-      if (!loaded.nextCursor) return;
-      unreadInLaterPages = Math.max(0, count - unreadIn(store.getState().items));
+      unknownUnread = Math.max(0, count - knownUnread());
       publish();
     },
   });
 
   /** Only a list with pages still to load has unread messages that it cannot count by itself. */
   function recountSoon() {
-    if (!loaded.nextCursor || recountTimer) return;
+    if (!store.getState().hasMore || recountTimer) return;
     recountTimer = setTimeout(() => {
       recountTimer = null;
       recounter.request();
     }, timing.recountMs);
   }
 
-  function showPages(pageCount, nextCursor) {
-    loaded = { pageCount, nextCursor };
-    if (nextCursor) recounter.request();
-    else unreadInLaterPages = 0;
-    publish({ status: 'ready', error: null, hasMore: Boolean(nextCursor) });
-  }
-
-  async function fetchFirstPages() {
-    const wanted = Math.min(loaded.pageCount, MOST_PAGES_RELOADED);
-    const pages = [await api.get('/rooms')];
-    while (pages.length < wanted && pages.at(-1).nextCursor) {
-      pages.push(await api.get('/rooms', { cursor: pages.at(-1).nextCursor }));
-    }
-    return { pages, items: pages.flatMap((page) => page.items) };
+  /** One reply for all the views, since a room that it leaves out is no longer shown in any. */
+  async function fetchViewsAgain() {
+    const fetched = [await allRooms.fetchAgain()];
+    const others = fetched[0].isLast ? [] : [...filteredViews];
+    fetched.push(...(await Promise.all(others.map((view) => view.fetchAgain()))));
+    return { fetched, items: fetched.flatMap(({ items }) => items) };
   }
 
   const reloader = createRefresher({
     timing,
     async refresh() {
-      const { pages } = await rooms.fetchRooms(fetchFirstPages, { isWholeList: true });
-      showPages(pages.length, pages.at(-1).nextCursor);
+      const { fetched } = await rooms.fetchRooms(fetchViewsAgain, { isWholeList: true });
+      for (const { show } of fetched) show();
+      publish({ error: null });
+      recounter.request();
     },
     onError(_, error) {
-      store.setState(({ status }) => ({ error, status: status === 'ready' ? status : 'error' }));
+      for (const view of views()) {
+        view.store.setState(({ status }) => ({
+          error,
+          status: status === 'ready' ? status : 'error',
+        }));
+      }
     },
   });
 
@@ -69,29 +70,40 @@ export function createRoomList({ api, rooms, timing }) {
     recountSoon();
   });
 
+  /** For pull to refresh and retry. */
+  async function refresh(view) {
+    const isShown = view.store.getState().status === 'ready';
+    view.store.setState(isShown ? { refreshing: true } : { status: 'loading' });
+    await reloader.request();
+    view.store.setState({ refreshing: false });
+  }
+
+  async function loadMore(view) {
+    if (!(await view.loadMore())) return;
+    // The page's unread messages were counted as unknown until now.
+    recounter.request();
+    publish();
+  }
+
   return {
     store,
     reload: () => reloader.request(),
 
-    /** For pull to refresh and retry. */
-    async refresh() {
-      const isShown = store.getState().status === 'ready';
-      store.setState(isShown ? { refreshing: true } : { status: 'loading' });
-      await reloader.request();
-      store.setState({ refreshing: false });
-    },
-
-    async loadMore() {
-      const before = loaded;
-      if (!before.nextCursor || store.getState().loadingMore) return;
-      store.setState({ loadingMore: true, error: null });
-      try {
-        const page = await rooms.fetchRooms(() => api.get('/rooms', { cursor: before.nextCursor }));
-        if (loaded === before) showPages(before.pageCount + 1, page.nextCursor);
-        store.setState({ loadingMore: false });
-      } catch (error) {
-        store.setState({ loadingMore: false, error });
-      }
+    /** The rooms under `{ show, search }`. They are kept up to date from `follow()` until its end. */
+    view(filter = {}) {
+      const isFiltered = Boolean(filter.show || filter.search);
+      const view = isFiltered ? createRoomView({ api, rooms, filter, allRooms }) : allRooms;
+      if (isFiltered) view.publish();
+      return {
+        store: view.store,
+        refresh: () => refresh(view),
+        loadMore: () => loadMore(view),
+        follow() {
+          if (isFiltered) filteredViews.add(view);
+          view.publish();
+          return () => filteredViews.delete(view);
+        },
+      };
     },
 
     stop() {

@@ -1,3 +1,5 @@
+import { nameMatcher } from '../../../../contract/nicknames.js';
+
 // Each change gives the same room when applied twice, or to a room that already shows it.
 
 export function withMessage(room, message, memberId) {
@@ -25,19 +27,30 @@ export function withPartnerRead(room, seq) {
   return seq > (room.partnerLastReadSeq ?? 0) ? { ...room, partnerLastReadSeq: seq } : room;
 }
 
-function inListOrder(first, second) {
+/** The values of `show` in GET /rooms, with what the server means by each. */
+export const ROOM_FILTERS = {
+  new: (room) => room.waitingFor === 'me',
+  talking: (room) => room.waitingFor === null,
+  unread: (room) => room.unreadCount > 0,
+};
+
+export function roomFilter({ show, search }) {
+  const hasName = search && nameMatcher(search);
+  return (room) => {
+    if (show && !ROOM_FILTERS[show](room)) return false;
+    return !search || (!room.partner.deleted && hasName(room.partner.nickname));
+  };
+}
+
+/** Favorites first, then by last message. */
+export function inListOrder(first, second) {
   if (first.favorite !== second.favorite) return first.favorite ? -1 : 1;
   if (first.lastMessageAt === second.lastMessageAt) return first.id < second.id ? 1 : -1;
   return first.lastMessageAt < second.lastMessageAt ? 1 : -1;
 }
 
-/** The member's list: favorites first, then by last message. */
-export function listedRooms(roomsById) {
-  return Object.values(roomsById)
-    .filter((room) => !room.left && !room.outdated)
-    .sort(inListOrder);
-}
+export const isListed = (room) => !room.left && !room.outdated;
 
 export function unreadIn(rooms) {
-  return rooms.reduce((sum, room) => sum + room.unreadCount, 0);
+  return rooms.filter(isListed).reduce((sum, room) => sum + room.unreadCount, 0);
 }

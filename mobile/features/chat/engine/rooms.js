@@ -71,15 +71,19 @@ export function createRooms({ api, memberId, timing, onFetched }) {
   return {
     store,
     roomOf,
+    all: () => Object.values(store.getState().byId),
     fetchRooms,
     refresh: refresher.request,
     stop: refresher.stop,
 
+    /** Gives a promise when the room has to be fetched. */
     addMessage(message) {
       const room = roomOf(message.roomId);
       const followsOn = room && !room.outdated && !room.blocked && message.seq <= room.lastSeq + 1;
+      // No frame says that a suspension has run out.
+      const partnerIsBack = room?.partnerSuspended && message.senderId !== memberId;
       change(message.roomId, (current) => withMessage(current, message, memberId));
-      if (!followsOn) refresher.request(message.roomId);
+      return followsOn && !partnerIsBack ? null : refresher.request(message.roomId);
     },
 
     markRead(roomId, seq) {

@@ -126,6 +126,33 @@ test('a request waits through follow-ups, and the answer ends the wait', async (
   expect(chat.rooms.roomOf(ROOM)).toMatchObject({ waitingFor: null, answeredSeq: 3 });
 });
 
+test('a message needs a banner only for another room, in the foreground, unless it is silent', async () => {
+  const { chat, socket, host, partnerSays } = await openedRoom();
+  async function arrival(frame) {
+    host.messageArrived.mockClear();
+    socket.push({ type: 'message.new', message: partnerSays('', { missed: true }), ...frame });
+    await pass();
+    return host.messageArrived.mock.calls[0]?.[1] ?? 'untold';
+  }
+  expect(await arrival()).toEqual({ needsBanner: true });
+  expect(await arrival({ silent: true })).toBe('untold');
+  const hide = chat.receipts.show(ROOM);
+  expect(await arrival({ silent: true })).toEqual({ needsBanner: false });
+  hide();
+  chat.setForeground(false);
+  expect(await arrival()).toEqual({ needsBanner: false });
+});
+
+test('a partner who writes is no longer shown as suspended', async () => {
+  const { chat, api, partnerSays } = await openedRoom();
+  api.roomFields = { partnerSuspended: true };
+  await chat.rooms.refresh(ROOM);
+  api.roomFields = { partnerSuspended: false };
+  partnerSays('I am back');
+  await pass();
+  expect(chat.rooms.roomOf(ROOM).partnerSuspended).toBe(false);
+});
+
 test('a count fetched before a receipt was stored is put right by its ack', async () => {
   const { chat, socket, api } = await openedRoom();
   chat.receipts.markSeen(ROOM, 1);

@@ -7,14 +7,36 @@ import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { TextField } from '../../../components/TextField';
 import { ChatRow } from './ChatRow';
-import { useRoomSearch } from './useRoomSearch';
+import { RoomChips } from './RoomChips';
+import { useRoomView, useSettledSearch } from './useRoomView';
 
-/** The member's rooms, with search. `canGoBack` is for where it stands outside its tab. */
+function emptyView({ show, search, showAll, t }) {
+  const allChats = show ? { label: t('chat.chips.showAll'), onPress: showAll } : undefined;
+  if (search) {
+    return {
+      icon: 'search-outline',
+      title: t('chat.search.emptyTitle'),
+      message: t('chat.search.emptyMessage'),
+      action: allChats,
+    };
+  }
+  const profiles = { label: t('chat.empty.action'), onPress: () => router.navigate('/profiles') };
+  return {
+    icon: 'chatbubbles-outline',
+    title: t(show ? `chat.empty.${show}.title` : 'chat.empty.title'),
+    message: t(show ? `chat.empty.${show}.message` : 'chat.empty.message'),
+    action: allChats ?? profiles,
+  };
+}
+
+/** The member's rooms, with chips and search. `canGoBack` is for where it stands outside its tab. */
 export function ChatList({ openRoomId, onOpen, canGoBack = false }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(null);
   const isSearching = typed !== null;
-  const { store, search } = useRoomSearch(typed ?? '');
+  const [show, setShow] = useState(null);
+  const search = useSettledSearch(typed ?? '');
+  const store = useRoomView({ show, search });
   const Header = canGoBack ? BackHeader : TabHeader;
 
   const drawRoom = useCallback(
@@ -49,27 +71,16 @@ export function ChatList({ openRoomId, onOpen, canGoBack = false }) {
           onChangeText={setTyped}
         />
       ) : null}
+      <RoomChips show={show} onChoose={setShow} />
     </>
   );
-
-  const noMatches = {
-    icon: 'search-outline',
-    title: t('chat.search.emptyTitle'),
-    message: t('chat.search.emptyMessage'),
-  };
-  const noRooms = {
-    icon: 'chatbubbles-outline',
-    title: t('chat.empty.title'),
-    message: t('chat.empty.message'),
-    action: { label: t('chat.empty.action'), onPress: () => router.navigate('/profiles') },
-  };
 
   return (
     <Screen header={header}>
       <PagedList
-        key={search}
+        key={`${show}:${search}`}
         store={store}
-        empty={search ? noMatches : noRooms}
+        empty={emptyView({ show, search, showAll: () => setShow(null), t })}
         renderItem={drawRoom}
       />
     </Screen>

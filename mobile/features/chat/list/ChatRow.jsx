@@ -13,28 +13,30 @@ import { nameOf } from '../../../services/memberName';
 import { useChat } from '../chatSession';
 import { showRoomMenu } from '../roomActions';
 import { rowTime } from '../wording';
+import { previewOf, waitingIn } from './rowSummary';
 
-function previewOf(room, t) {
-  if (room.blocked === 'by_me') return t('chat.preview.blocked');
-  if (room.lastKind === 'photo') return t('chat.photo');
-  return room.lastPreview || t('chat.preview.none');
-}
-
-const hasUndelivered = (queue = []) => queue.some(({ status }) => status !== 'sending');
+const TAGS = {
+  me: { fill: 'bg-disc', tone: 'link' },
+  partner: { fill: 'bg-field', tone: 'muted' },
+};
 
 export const ChatRow = memo(function ChatRow({ room, isOpen, onOpen }) {
   const { t } = useTranslation();
-  const isStuck = useStore(useChat().outbox.store, (queues) => hasUndelivered(queues[room.id]));
+  const { outbox, roomDrafts } = useChat();
+  const queue = useStore(outbox.store, (queues) => queues[room.id]);
+  const draft = useStore(roomDrafts, (drafts) => drafts[room.id]);
   const partner = useMember(room.partner.id) ?? room.partner;
   const isUnread = room.unreadCount > 0;
   const name = nameOf(partner);
-  const preview = isStuck ? t('chat.preview.notSent') : previewOf(room, t);
-  const previewTone = isUnread ? 'title' : 'muted';
+  const preview = previewOf({ room, queue, draft, t });
+  const waitingFor = waitingIn(room);
+  const tag = waitingFor && t(`chat.waitingFor.${waitingFor}`);
   const time = rowTime(room.lastMessageAt);
   const spoken = [
     name,
     time,
-    preview,
+    tag,
+    preview.text,
     isUnread && t('chat.unread', { unread: room.unreadCount }),
     room.favorite && t('chat.favorite'),
   ];
@@ -72,13 +74,9 @@ export const ChatRow = memo(function ChatRow({ room, isOpen, onOpen }) {
           </Text>
         </View>
         <View className="flex-row items-center gap-2">
-          <Text
-            variant="secondary"
-            tone={isStuck ? 'danger' : previewTone}
-            numberOfLines={1}
-            className="flex-1"
-          >
-            {preview}
+          {tag ? <Tag label={tag} {...TAGS[waitingFor]} /> : null}
+          <Text variant="secondary" tone={preview.tone} numberOfLines={1} className="flex-1">
+            {preview.text}
           </Text>
           <Badge count={room.unreadCount} />
         </View>
@@ -86,3 +84,19 @@ export const ChatRow = memo(function ChatRow({ room, isOpen, onOpen }) {
     </Touchable>
   );
 });
+
+function Tag({ label, fill, tone }) {
+  return (
+    <View className={`shrink rounded-full px-2 py-0.5 ${fill}`}>
+      <Text
+        variant="caption"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        className="font-semibold"
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
