@@ -18,17 +18,21 @@ export function confirmDiscard() {
 }
 
 /**
- * While `hasEdits`, asks before the screen is left by any way back. Gives a function that leaves
- * without asking, for after a save.
+ * While `hasEdits`, asks before the screen is left by any way back, and calls `onDiscard` on a
+ * yes. Gives a function that leaves without asking, for after a save.
  */
-export function useDiscardGuard(hasEdits) {
+export function useDiscardGuard(hasEdits, { onDiscard } = {}) {
   const navigation = useNavigation();
   const isSaved = useRef(false);
 
   useFocusEffect(useCallback(() => (hasEdits ? holdBrowserBack(goBack) : undefined), [hasEdits]));
 
   usePreventRemove(hasEdits, async ({ data }) => {
-    if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!isSaved.current) {
+      if (!(await confirmDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return function leaveSaved() {
