@@ -41,10 +41,6 @@ export async function setSuspension(tx, memberId, suspendedUntil, suspensionReas
   }
 }
 
-export async function holdEmailIfSuspended(tx, member) {
-  if (isSuspended(tx, member)) await holdMailbox(tx, member, member.suspendedUntil);
-}
-
 export async function isEmailHeld(ctx, email) {
   return (await findMailboxHolders(ctx, email)).some((holder) => isSuspended(ctx, holder));
 }

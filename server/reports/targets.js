@@ -5,7 +5,7 @@ import { knowsMember } from '../members/blocks.js';
 import { findMember } from '../members/members.js';
 import { withReportGrace } from '../members/visibility.js';
 import { loadPhotos } from '../photos/attachments.js';
-import { findAllowedPhoto } from '../photos/photos.js';
+import { findAllowedPhoto } from '../photos/access.js';
 import { COPIED_MESSAGES, MESSAGES_BEFORE_REPORTED } from '../platform/limits.js';
 
 async function photosOf(ctx, targetId) {

@@ -56,7 +56,8 @@ test('an upgrade orders the stored queue, and holds the mailboxes of those suspe
   const env = await storageFor(t);
   const config = readConfig('demo', env);
   const { db, dialect } = await connectDatabase(config, createLog(config));
-  await migrate(db, dialect, { '004-reports': insertOldRows }).finally(() => db.destroy());
+  const afterEach = (name, trx) => name === '004-reports' && insertOldRows(trx);
+  await migrate(db, dialect, afterEach).finally(() => db.destroy());
   const server = await serverFor(t, { env });
   const moderator = await addModerator(server);
   const listed = async (query) => (await moderator.queue(query)).map(({ id }) => id);

@@ -3,10 +3,17 @@ import { showOverlay } from '../../components/overlays/OverlayHost';
 import { showFailure, showToast } from '../../components/overlays/Toast';
 import { api } from '../../services/api';
 import { appEvents } from '../../services/appEvents';
+import { cachedList } from '../../services/cache/lists';
 import { i18n } from '../../services/i18n';
 import { nameOf } from '../../services/memberName';
 import { BlockDialog } from './BlockDialog';
 import { knownRooms } from './knownRooms';
+
+export const useBlockedMembers = cachedList('/blocks');
+
+appEvents.on('memberUnblocked', ({ memberId }) => {
+  useBlockedMembers.getState().removeItems(({ id }) => id === memberId);
+});
 
 async function changeBlock(member, { request, event, doneText }) {
   try {
@@ -16,6 +23,7 @@ async function changeBlock(member, { request, event, doneText }) {
     return false;
   }
   appEvents.emit(event, { memberId: member.id });
+  useBlockedMembers.getState().revalidate();
   showToast(doneText);
   await knownRooms.refresh(member.id);
   return true;

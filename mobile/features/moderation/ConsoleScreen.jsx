@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useState } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
@@ -7,55 +7,75 @@ import { BackHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { PagedList, refreshList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { DecisionCard } from './DecisionCard';
-import { bringListsUpToDate, useDecisions, useQueue } from './lists';
+import { decisionList, queueList, useQueueSummary } from './lists';
 import { QueueCard } from './QueueCard';
+import { ReasonChip } from './ReasonChip';
+import { summaryText } from './wording';
 
-const LISTS = {
-  queue: {
-    store: useQueue,
-    renderItem: ({ item }) => <QueueCard report={item} />,
-    emptyIcon: 'shield-checkmark-outline',
-  },
-  decisions: {
-    store: useDecisions,
-    renderItem: ({ item }) => <DecisionCard decision={item} />,
-    emptyIcon: 'time-outline',
-  },
-};
+const EMPTY_ICONS = { queue: 'shield-checkmark-outline', decisions: 'time-outline' };
 
+/** The queue and the decisions: everybody's, or those of the member whom the route names. */
 export function ConsoleScreen() {
   const { t } = useTranslation();
+  const { id: member } = useLocalSearchParams();
   const [shown, setShown] = useState('queue');
-  const { store, renderItem, emptyIcon } = LISTS[shown];
-  useFocusEffect(bringListsUpToDate);
+  const [reason, setReason] = useState(null);
+  const isQueue = shown === 'queue';
+  const list = isQueue ? queueList({ member, reason }) : decisionList({ member });
+  const renderItem = useCallback(
+    ({ item }) =>
+      isQueue ? (
+        <QueueCard report={item} list={list} isAboutOneMember={Boolean(member)} />
+      ) : (
+        <DecisionCard decision={item} list={list} />
+      ),
+    [isQueue, list, member],
+  );
 
-  const title = t('moderation.title');
+  const title = t(member ? 'moderation.memberTitle' : 'moderation.title');
   const refresh = (
-    <IconButton icon="refresh" label={t('moderation.refresh')} onPress={() => refreshList(store)} />
+    <IconButton icon="refresh" label={t('moderation.refresh')} onPress={() => refreshList(list)} />
   );
   return (
     <Screen header={<BackHeader title={title} actions={refresh} />}>
-      <View role="radiogroup" aria-label={title} className="flex-row flex-wrap gap-x-2 px-4 pb-1">
-        {Object.keys(LISTS).map((name) => (
-          <Chip
-            key={name}
-            label={t(`moderation.lists.${name}.name`)}
-            selected={name === shown}
-            onPress={() => setShown(name)}
-          />
-        ))}
+      <View className="flex-row flex-wrap justify-between gap-x-2 px-4 pb-1">
+        <View role="radiogroup" aria-label={title} className="flex-row flex-wrap gap-x-2">
+          {['queue', 'decisions'].map((name) => (
+            <Chip
+              key={name}
+              label={t(`moderation.lists.${name}.name`)}
+              selected={name === shown}
+              onPress={() => setShown(name)}
+            />
+          ))}
+        </View>
+        {isQueue && !member ? <ReasonChip reason={reason} onChange={setReason} /> : null}
       </View>
+      {isQueue && !member ? <QueueSummary /> : null}
       <PagedList
-        key={shown}
-        store={store}
+        key={`${shown} ${member} ${reason}`}
+        store={list}
         renderItem={renderItem}
         empty={{
-          icon: emptyIcon,
-          title: t(`moderation.lists.${shown}.emptyTitle`),
+          icon: EMPTY_ICONS[shown],
+          title: t(
+            isQueue && reason ? 'moderation.noneForReason' : `moderation.lists.${shown}.emptyTitle`,
+          ),
           message: t(`moderation.lists.${shown}.emptyMessage`),
         }}
       />
     </Screen>
+  );
+}
+
+function QueueSummary() {
+  const summary = useQueueSummary();
+  if (summary.openCases === 0) return null;
+  return (
+    <Text variant="secondary" className="px-5 pb-1">
+      {summaryText(summary)}
+    </Text>
   );
 }

@@ -3,15 +3,17 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { dayAndTime, nameOf } from '../chat/wording';
+import { nameOf } from '../../services/memberName';
+import { dayAndTime } from '../chat/wording';
 import { AllReportsButton } from './AllReportsButton';
 import { CardHeading } from './CardHeading';
 import { ReportSummary } from './ReportSummary';
-import { outcomeOf, undo } from './verdicts';
+import { undo } from './verdicts';
+import { outcomeOf, reportCountText } from './wording';
 
 const ACTION_ICONS = { dismiss: 'checkmark', hide: 'eye-off', suspend: 'ban' };
 
-export function DecisionCard({ decision }) {
+export function DecisionCard({ decision, list }) {
   const { t } = useTranslation();
   const { action, report, reportCount, moderator, createdAt, undoneBy, undoneAt } = decision;
   const byWhom = (person, time) => ({ name: nameOf(person), time: dayAndTime(time) });
@@ -34,16 +36,13 @@ export function DecisionCard({ decision }) {
             variant="secondary"
             icon="arrow-undo"
             label={t('moderation.undo')}
-            onPress={() => undo(decision)}
+            onPress={() => undo(decision, list)}
           />
         )}
       </View>
       <View className="gap-3 p-4">
         {report ? (
-          <ReportSummary
-            report={report}
-            tag={t('moderation.reportCount', { count: reportCount })}
-          />
+          <ReportSummary report={report} tag={reportCountText(reportCount)} />
         ) : (
           <Text variant="secondary">{t('moderation.reportExpired')}</Text>
         )}

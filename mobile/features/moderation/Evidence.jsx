@@ -8,28 +8,57 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { dayAndTime } from '../chat/wording';
 
-const MESSAGES_ON_CARD = 3;
+const ON_CARD = { messages: 3, messageLines: 3, textLines: 6, photos: 4 };
 
-/** The copy that a report kept. */
-export function Evidence({ report: { id, subject, preview } }) {
+/** The copy that a report kept. Unless `isWhole`, long parts are cut so that a card stays short. */
+export function Evidence({ report: { id, targetType, subject, preview }, isWhole }) {
   const { t } = useTranslation();
   const { text, photos, messages } = preview;
   const isEmpty = !text && photos.length === 0 && messages.length === 0;
-  const openChat = () =>
-    router.navigate({ pathname: '/moderation/chat/[id]', params: { id, subjectId: subject.id } });
+  // A profile's chat is further evidence, and a message's is what led up to it.
+  const followsChat = targetType !== 'profile' && messages.length > 0;
+  const chat = messages.length > 0 && (
+    <ChatEnd reportId={id} subjectId={subject.id} messages={messages} />
+  );
 
   return (
     <View className="gap-2 rounded-xl bg-field p-3">
       {isEmpty ? <Text variant="secondary">{t('moderation.nothingCopied')}</Text> : null}
-      {text ? <Text>{text}</Text> : null}
-      <CopiedPhotos photos={photos} />
-      {messages.slice(-MESSAGES_ON_CARD).map((message) => (
-        <CopiedMessage key={message.seq} message={message} subjectId={subject.id} lines={3} />
-      ))}
-      {messages.length > 0 ? (
-        <Button compact variant="ghost" label={t('moderation.readChat')} onPress={openChat} />
+      {followsChat ? (
+        <>
+          {chat}
+          <Text variant="label" tone="danger">
+            {t('moderation.reportedMessage')}
+          </Text>
+        </>
       ) : null}
+      {text ? <Text numberOfLines={isWhole ? undefined : ON_CARD.textLines}>{text}</Text> : null}
+      <CopiedPhotos photos={isWhole ? photos : photos.slice(0, ON_CARD.photos)} />
+      {followsChat ? null : chat}
     </View>
+  );
+}
+
+function ChatEnd({ reportId, subjectId, messages }) {
+  const { t } = useTranslation();
+  const route = { pathname: '/moderation/chat/[id]', params: { id: reportId, subjectId } };
+  return (
+    <>
+      {messages.slice(-ON_CARD.messages).map((message) => (
+        <CopiedMessage
+          key={message.seq}
+          message={message}
+          subjectId={subjectId}
+          lines={ON_CARD.messageLines}
+        />
+      ))}
+      <Button
+        compact
+        variant="ghost"
+        label={t('moderation.readChat')}
+        onPress={() => router.navigate(route)}
+      />
+    </>
   );
 }
 

@@ -4,7 +4,9 @@ import { Text } from '../../components/Text';
 import { dayAndTime } from '../chat/wording';
 import { CardHeading } from './CardHeading';
 import { Evidence } from './Evidence';
-import { subjectNameOf } from './verdicts';
+import { ageText, joinParts, subjectText } from './wording';
+
+const NOTE_LINES_ON_CARD = 4;
 
 const TARGET_ICONS = {
   profile: 'person',
@@ -26,34 +28,38 @@ function Fact({ label, text }) {
   );
 }
 
-/** Why, about whom and by whom, then the evidence. `tag` joins the line under the reason. */
-export function ReportSummary({ report, tag }) {
+/**
+ * Why, about whom and by whom, then the evidence. `tag` joins the line under the reasons, and
+ * `children` go under it. `isWhole` cuts no text, and `omitsSubject` is for a card that names them.
+ */
+export function ReportSummary({ report, tag, isWhole = false, omitsSubject = false, children }) {
   const { t } = useTranslation();
-  const { targetType, reason, urgent, note, subject, reporter, createdAt } = report;
-  const ageOf = ({ ageBand }) =>
-    ageBand && t('moderation.age', { band: t(`common.ageBands.${ageBand}`) });
-  const line = (...parts) => parts.filter(Boolean).join(' · ');
+  const { targetType, reasons, urgent, note, afterEdit, reporter, createdAt } = report;
+  const kind = afterEdit ? t('moderation.editedProfile') : t(`reports.targets.${targetType}`);
   return (
     <>
       <CardHeading
-        icon={TARGET_ICONS[targetType]}
+        icon={afterEdit ? 'create' : TARGET_ICONS[targetType]}
         tone={urgent ? 'danger' : 'accent'}
-        title={t(`reports.reasons.${reason}`)}
-        detail={line(t(`moderation.targets.${targetType}`), dayAndTime(createdAt), tag)}
+        title={reasons.map((reason) => t(`reports.reasons.${reason}`)).join(', ')}
+        detail={joinParts(kind, dayAndTime(createdAt), tag)}
       />
-      <View className="gap-1">
-        <Fact label={t('moderation.subject')} text={line(subjectNameOf(report), ageOf(subject))} />
-        <Fact label={t('moderation.reporter')} text={ageOf(reporter)} />
-      </View>
+      {children}
+      {omitsSubject ? null : <Fact label={t('moderation.subject')} text={subjectText(report)} />}
+      {afterEdit ? null : <Fact label={t('moderation.reporter')} text={ageText(reporter)} />}
       {note ? (
         <View className="border-l-2 border-idle pl-3">
           <Text variant="caption">{t('moderation.note')}</Text>
-          <Text variant="secondary" tone="title">
+          <Text
+            variant="secondary"
+            tone="title"
+            numberOfLines={isWhole ? undefined : NOTE_LINES_ON_CARD}
+          >
             {note}
           </Text>
         </View>
       ) : null}
-      <Evidence report={report} />
+      <Evidence report={report} isWhole={isWhole} />
     </>
   );
 }

@@ -18,7 +18,7 @@ export function TargetReportsScreen() {
         store={useReportsOn(id)}
         renderItem={({ item }) => (
           <Card className="gap-3">
-            <ReportSummary report={item} tag={t(`moderation.statuses.${item.status}`)} />
+            <ReportSummary isWhole report={item} tag={t(`moderation.statuses.${item.status}`)} />
           </Card>
         )}
         empty={{ icon: 'flag-outline', title: t('moderation.noReports') }}

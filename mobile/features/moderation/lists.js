@@ -1,41 +1,51 @@
-import { useLayoutEffect } from 'react';
+import { useEffect } from 'react';
+import { create } from 'zustand';
 import { api } from '../../services/api';
-import { createPagedStore } from '../../services/pagedStore';
+import { cachedList } from '../../services/cache/lists';
+import { claim, resetAtSignOut, tick } from '../../services/cache/session';
 
-export const useQueue = createPagedStore((cursor) => api.get('/moderation/reports', { cursor }));
-export const useDecisions = createPagedStore((cursor) =>
-  api.get('/moderation/decisions', { cursor }),
-);
+const QUEUE_PATH = '/moderation/reports';
+const SUMMARY_PATH = '/moderation/summary';
 
-/** Other moderators, and new reports, change both lists without any word from the server. */
-export function bringListsUpToDate() {
-  for (const list of [useQueue.getState(), useDecisions.getState()]) {
-    if (list.status === 'ready') list.revalidate();
+export const useQueueSummary = resetAtSignOut(create(() => ({ openCases: 0 })));
+
+async function loadSummary() {
+  const askedAt = tick();
+  const summary = await api.get(SUMMARY_PATH);
+  if (claim(SUMMARY_PATH, askedAt)) useQueueSummary.setState(summary);
+}
+
+/** The cases of one member or one reason, or with neither the first case of each member. */
+export function queueList({ member, reason }) {
+  const query = member || reason ? { member, reason } : { group: 'member' };
+  async function fetchPage(cursor) {
+    const [page] = await Promise.all([api.get(QUEUE_PATH, { ...query, cursor }), loadSummary()]);
+    return page;
   }
+  return cachedList(QUEUE_PATH, { query, fetchPage });
 }
 
-/** Gives a hook for a list about one id. It keeps no evidence in memory once its screen has gone. */
-function listAboutOne(fetchPage) {
-  const shown = { id: null };
-  const store = createPagedStore((cursor) => fetchPage(encodeURIComponent(shown.id), cursor));
-  return function useListAbout(id) {
-    // Before the list's own effect, which loads it.
-    useLayoutEffect(() => {
-      shown.id = id;
-      return store.getState().reset;
-    }, [id]);
-    return store;
-  };
+export const decisionList = ({ member }) =>
+  cachedList('/moderation/decisions', { query: { member } });
+
+/** Keeps no evidence in memory once its screen has gone. */
+function useWhileShown(list) {
+  useEffect(() => list.getState().reset, [list]);
+  return list;
 }
 
-export const useReportsOn = listAboutOne((targetId, cursor) =>
-  api.get(`/moderation/targets/${targetId}/reports`, { cursor }),
-);
+export function useReportsOn(targetId) {
+  return useWhileShown(cachedList(`/moderation/targets/${encodeURIComponent(targetId)}/reports`));
+}
 
-export const useChatCopy = listAboutOne(async (reportId, after) => {
-  const { items, hasMore } = await api.get(`/moderation/reports/${reportId}/messages`, { after });
-  return {
-    items: items.map((message) => ({ ...message, id: String(message.seq) })),
-    nextCursor: hasMore ? items.at(-1).seq : null,
-  };
-});
+export function useChatCopy(reportId) {
+  const path = `${QUEUE_PATH}/${encodeURIComponent(reportId)}/messages`;
+  async function fetchPage(after) {
+    const { items, hasMore } = await api.get(path, { after });
+    return {
+      items: items.map((message) => ({ ...message, id: String(message.seq) })),
+      nextCursor: hasMore ? items.at(-1).seq : null,
+    };
+  }
+  return useWhileShown(cachedList(path, { fetchPage }));
+}

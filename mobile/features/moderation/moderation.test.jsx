@@ -40,3 +40,31 @@ test('a report that another moderator has just decided says so, and changes noth
   await screen.findByText('No open reports');
   expect((await subject.read('/me')).hidden).toBe(false);
 });
+
+test('Dismiss leaves open a report that came after the card was loaded', async () => {
+  await openAppAs(moderator, '/moderation');
+  await screen.findByText('1 reporter is a new account');
+  const late = { targetType: 'profile', targetId: subject.id, reason: 'underage' };
+  await (await server.member()).post('/reports', late);
+
+  await press('Dismiss');
+  await screen.findByText('Underage');
+  expect(screen.queryByText('Spam')).toBeNull();
+  expect(screen.getByText(/^1 open case · the oldest has waited/)).toBeOnTheScreen();
+});
+
+test('seven days is not announced for a member who stays suspended for good', async () => {
+  const reporter = await server.member({ points: 50 });
+  await reporter.openRoom(subject);
+  await moderator.post(`/moderation/reports/${reportId}/resolve`, {
+    action: 'suspend',
+    days: null,
+  });
+  await reporter.post('/reports', { targetType: 'profile', targetId: subject.id, reason: 'other' });
+  await openAppAs(moderator, '/moderation');
+  await screen.findByText('Under a permanent suspension');
+
+  await press('Suspend');
+  await press('For 7 days');
+  await screen.findByText('A longer suspension still runs');
+});

@@ -4,48 +4,55 @@ import { confirm } from '../../components/overlays/Dialog';
 import { showFailure, showToast } from '../../components/overlays/Toast';
 import { api } from '../../services/api';
 import { i18n } from '../../services/i18n';
-import { bringListsUpToDate, useQueue } from './lists';
+import { outcomeOf, subjectNameOf } from './wording';
 
-export const subjectNameOf = ({ subject }) => subject.nickname ?? i18n.t('chat.deletedUser');
-
-/** What was done, in the past tense. */
-export function outcomeOf({ action, days }) {
-  const isForGood = action === 'suspend' && days === null;
-  return i18n.t(`moderation.outcomes.${isForGood ? 'suspendForGood' : action}`, { days });
+function showRefusal(error) {
+  const warn = (key) => showToast(i18n.t(key), { tone: 'danger' });
+  if (error.code === 'not_found') warn('moderation.alreadyDecided');
+  else if (error.reason === 'outdated') warn('moderation.outdated');
+  else showFailure(error);
 }
 
-async function send(path, body, { doneText, onDone }) {
+/** `act` gives what to tell the moderator. Either way `list`, the one on screen, is checked again. */
+async function carryOut(list, act) {
+  await act().then(showToast, showRefusal);
+  list.getState().revalidate();
+}
+
+/** Only the server knows whether a longer suspension runs: another moderator may just have given one. */
+async function fetchOutcome(report, verdict) {
+  if (!verdict.days) return outcomeOf(verdict);
   try {
-    await api.post(path, body);
-    onDone();
-    showToast(doneText);
-  } catch (error) {
-    if (error.code !== 'not_found') showFailure(error);
-    else showToast(i18n.t('moderation.alreadyDecided'), { tone: 'danger' });
+    const { items } = await api.get('/moderation/decisions', { member: report.subject.id });
+    return outcomeOf(items[0]);
+  } catch {
+    return i18n.t('moderation.outcomes.saved');
   }
-  bringListsUpToDate();
 }
 
-export function decide(report, verdict) {
-  return send(`/moderation/reports/${report.id}/resolve`, verdict, {
-    doneText: outcomeOf(verdict),
-    onDone: () => useQueue.getState().removeItems(({ targetId }) => targetId === report.targetId),
+export function decide(report, verdict, list) {
+  const { id, targetId, lastReportId, revision } = report;
+  return carryOut(list, async () => {
+    await api.post(`/moderation/reports/${id}/resolve`, { ...verdict, lastReportId, revision });
+    const outcome = await fetchOutcome(report, verdict);
+    list.getState().removeItems((item) => item.targetId === targetId);
+    return outcome;
   });
 }
 
-export function chooseSuspension(report) {
+export function chooseSuspension(report, list) {
   return showActionMenu({
     title: i18n.t('moderation.suspendTitle', { name: subjectNameOf(report) }),
     actions: SUSPENSION_DAYS.map((days) => ({
       label: days ? i18n.t('moderation.forDays', { days }) : i18n.t('moderation.forGood'),
       icon: days ? 'time-outline' : 'ban-outline',
       destructive: true,
-      onPress: () => decide(report, { action: 'suspend', days }),
+      onPress: () => decide(report, { action: 'suspend', days }, list),
     })),
   });
 }
 
-export async function undo(decision) {
+export async function undo(decision, list) {
   const isSure = await confirm({
     icon: 'arrow-undo-outline',
     title: i18n.t('moderation.undoTitle'),
@@ -53,8 +60,8 @@ export async function undo(decision) {
     confirmLabel: i18n.t('moderation.undo'),
   });
   if (!isSure) return;
-  await send(`/moderation/decisions/${decision.id}/undo`, undefined, {
-    doneText: i18n.t('moderation.undone'),
-    onDone: () => useQueue.getState().reset(),
+  await carryOut(list, async () => {
+    await api.post(`/moderation/decisions/${decision.id}/undo`);
+    return i18n.t('moderation.undone');
   });
 }

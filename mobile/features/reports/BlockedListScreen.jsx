@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -9,32 +9,19 @@ import { PagedList } from '../../components/PagedList';
 import { Avatar } from '../../components/photos/Avatar';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { api } from '../../services/api';
-import { appEvents } from '../../services/appEvents';
 import { nameOf } from '../../services/memberName';
-import { createPagedStore } from '../../services/pagedStore';
-import { unblockMember } from '../blocks/blockMember';
+import { unblockMember, useBlockedMembers } from '../blocks/blockMember';
 import { report } from './report';
 
-const useBlockedMembers = createPagedStore((cursor) => api.get('/blocks', { cursor }));
-
-appEvents.on('memberUnblocked', ({ memberId }) => {
-  useBlockedMembers.getState().removeItems(({ id }) => id === memberId);
-});
-
-function bringUpToDate() {
-  const { status, revalidate } = useBlockedMembers.getState();
-  if (status === 'ready') revalidate();
-}
+const renderRow = ({ item }) => <BlockedRow member={item} />;
 
 export function BlockedListScreen() {
   const { t } = useTranslation();
-  useFocusEffect(bringUpToDate);
   return (
     <Screen header={<BackHeader title={t('blocks.list.title')} />}>
       <PagedList
         store={useBlockedMembers}
-        renderItem={({ item }) => <BlockedRow member={item} />}
+        renderItem={renderRow}
         empty={{
           icon: 'shield-checkmark-outline',
           title: t('blocks.list.emptyTitle'),
@@ -52,9 +39,12 @@ function BlockedRow({ member }) {
     <Card className="flex-row flex-wrap items-center justify-end gap-3">
       <View className="shrink grow flex-row items-center gap-3">
         <Avatar photo={member.photo} size={44} />
-        <Text variant="strong" className="shrink">
-          {name}
-        </Text>
+        <View className="shrink">
+          <Text variant="strong">{name}</Text>
+          <Text variant="caption">
+            {t('blocks.list.since', { date: dayjs(member.blockedAt).format('ll') })}
+          </Text>
+        </View>
       </View>
       <View className="flex-row items-center gap-2">
         <IconButton

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { REPORT_REASONS } from '../../../contract/choices';
+import { HOTLINE_REASONS } from '../../../contract/hotlines';
 import { TEXT_RULES } from '../../../contract/limits';
 import { Button } from '../../components/Button';
 import { CentredText } from '../../components/CentredText';
@@ -17,13 +18,14 @@ import { useForm } from '../../hooks/useForm';
 import { api } from '../../services/api';
 import { problemWithText } from '../../services/errorText';
 import { haptics } from '../../services/haptics';
+import { Hotlines } from './Hotlines';
 
 const NOTE_RULE = TEXT_RULES.reportNote;
 
 /** Closes with true when the member takes up the offer to block `name`. */
 export function ReportSheet({ targetType, targetId, name, offersBlock, close }) {
   const { t } = useTranslation();
-  const [isReceived, setReceived] = useState(false);
+  const [receipt, setReceipt] = useState(null);
   const form = useForm({
     initialValues: { reason: null, note: '' },
     check: ({ reason, note }) => ({
@@ -31,21 +33,21 @@ export function ReportSheet({ targetType, targetId, name, offersBlock, close }) 
       note: problemWithText(note, NOTE_RULE),
     }),
     async send(values) {
-      await api.post('/reports', { targetType, targetId, ...values });
+      const { caseNumber } = await api.post('/reports', { targetType, targetId, ...values });
       haptics.success();
-      setReceived(true);
+      setReceipt({ caseNumber, reason: values.reason });
     },
   });
 
   async function dismiss() {
-    const losesNote = !isReceived && form.values.note.trim() !== '';
+    const losesNote = !receipt && form.values.note.trim() !== '';
     if (!losesNote || (await confirmDiscard())) close(false);
   }
 
   return (
     <Sheet title={t(`reports.titles.${targetType}`)} onClose={dismiss}>
-      {isReceived ? (
-        <Receipt name={name} offersBlock={offersBlock} close={close} />
+      {receipt ? (
+        <Receipt {...receipt} name={name} offersBlock={offersBlock} close={close} />
       ) : (
         <ReportForm form={form} targetType={targetType} name={name} />
       )}
@@ -66,14 +68,14 @@ function ReportForm({ form, targetType, name }) {
       />
       <TextField multiline label={t('reports.note')} rule={NOTE_RULE} {...form.textField('note')} />
       <Text variant="secondary">
-        {t(targetType === 'profile' ? 'reports.sharesChat' : 'reports.sharesCopy', { name })}
+        {`${t(`reports.shares.${targetType}`)} ${t('reports.staysSecret', { name })}`}
       </Text>
       <SubmitButton form={form} label={t('reports.submit')} />
     </>
   );
 }
 
-function Receipt({ name, offersBlock, close }) {
+function Receipt({ caseNumber, reason, name, offersBlock, close }) {
   const { t } = useTranslation();
   useAnnouncement(t('reports.received'));
   return (
@@ -81,8 +83,10 @@ function Receipt({ name, offersBlock, close }) {
       <View className="items-center gap-2 py-2">
         <IconDisc name="checkmark" size={56} tone="success" />
         <CentredText variant="section">{t('reports.received')}</CentredText>
+        <CentredText variant="label">{t('reports.caseNumber', { caseNumber })}</CentredText>
         <CentredText>{t(offersBlock ? 'reports.thanksAndOffer' : 'reports.thanks')}</CentredText>
       </View>
+      {HOTLINE_REASONS.includes(reason) ? <Hotlines /> : null}
       {offersBlock ? (
         <Button
           variant="dangerTinted"

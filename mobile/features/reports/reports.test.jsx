@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { openAppAs, press, startServer, type } from '../../testing/app';
+import { Linking } from 'react-native';
+import { navigate, openAppAs, press, startServer, type } from '../../testing/app';
 import { network } from '../../testing/doubles/network';
 
 let server;
@@ -35,7 +36,7 @@ test('a report that cannot be sent keeps its reason and note', async () => {
   ]);
 });
 
-test("a long press on a partner's message reports that message", async () => {
+test("a long press on a partner's message reports it, and gives a case number and hotlines", async () => {
   const { body } = await subject.sendFirst(reporter, { text: 'Rude words' });
   await openAppAs(reporter, `/room/${body.room.id}`);
   const bubble = await screen.findByTestId('bubble');
@@ -44,10 +45,22 @@ test("a long press on a partner's message reports that message", async () => {
   });
   await press('Report message');
   await press('Harassment', 'radio');
+  expect(screen.getByText(/this message and of the ten before it/)).toBeOnTheScreen();
   await press('Submit');
 
   await screen.findByRole('button', { name: `Block ${subject.nickname}` });
   expect(await server.rows('reports')).toMatchObject([
     { targetType: 'message', targetId: body.message.id },
   ]);
+
+  const [{ caseNumber }] = (await reporter.read('/me/reports')).items;
+  expect(screen.getByText(`Case ${caseNumber}`)).toBeOnTheScreen();
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValueOnce();
+  await press('Call: Police 112');
+  expect(openURL).toHaveBeenCalledWith('tel:112');
+
+  await press('Done');
+  await navigate('/settings/reports');
+  await screen.findByText('Under review');
+  expect(screen.getByText(new RegExp(caseNumber))).toBeOnTheScreen();
 });
