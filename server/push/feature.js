@@ -1,59 +1,51 @@
 import { z } from 'zod';
-import { lockSession } from '../members/sessions.js';
+import { dropDevice, saveDevice } from './devices.js';
+import { attachGateway, callGateway } from './gateway.js';
+import { noteDeliveries, pushJob } from './notifications.js';
+import { DEFAULT_LANGUAGE, PUSH_TEXTS } from './texts.js';
 
 const MAX_TOKEN_LENGTH = 1024;
 
-/** Push is a courtesy: whatever the gateway does, the request or message has succeeded. */
-async function callGateway(ctx, call) {
-  try {
-    await call(ctx.pushGateway);
-  } catch (error) {
-    ctx.log.warn({ err: error }, 'the push gateway failed');
-  }
-}
+const token = z
+  .string()
+  .max(MAX_TOKEN_LENGTH)
+  .regex(/^[!-~]+$/, { error: 'is not a device token' });
 
-async function registerDevice(ctx, session, { token, platform }) {
-  const memberId = session.member.id;
-  await ctx.transaction(async (tx) => {
-    await lockSession(tx, session);
-    await tx.db.deleteFrom('deviceTokens').where('sessionId', '=', session.id).execute();
-    const owner = { memberId, sessionId: session.id, platform, updatedAt: tx.clock.now() };
-    // A phone belongs to whoever signed in on it last.
-    await tx.db
-      .insertInto('deviceTokens')
-      .values({ token, ...owner })
-      .onConflict((conflict) => conflict.column('token').doUpdateSet(owner))
-      .execute();
-  });
-  callGateway(ctx, (gateway) => gateway.register({ userId: memberId, token, platform }));
-}
+const routes = [
+  {
+    method: 'PUT',
+    url: '/me/device-token',
+    summary: "Register this session's phone for push",
+    access: 'session',
+    status: 204,
+    body: z.object({
+      token,
+      platform: z.enum(['ios', 'android']),
+      language: z.enum(Object.keys(PUSH_TEXTS)).default(DEFAULT_LANGUAGE),
+    }),
+    async handle(ctx, { me, session, body }) {
+      await saveDevice(ctx, session, body);
+      callGateway(ctx, (gateway) => gateway.register({ userId: me.id, ...body }));
+    },
+  },
+  {
+    method: 'POST',
+    url: '/push/stop',
+    summary: 'Stop pushes to a phone that signed out with no connection; its token is the proof',
+    access: 'public',
+    status: 204,
+    body: z.object({ token }),
+    handle(ctx, { body, request }) {
+      ctx.rateLimiter.spend('deletionCheck', request.ip);
+      return dropDevice(ctx, body.token);
+    },
+  },
+];
 
 export const push = {
-  routes: [
-    {
-      method: 'PUT',
-      url: '/me/device-token',
-      summary: "Register this session's phone for push",
-      access: 'session',
-      status: 204,
-      body: z.object({
-        token: z
-          .string()
-          .max(MAX_TOKEN_LENGTH)
-          .regex(/^[!-~]+$/, { error: 'is not a device token' }),
-        platform: z.enum(['ios', 'android']),
-      }),
-      handle: (ctx, { session, body }) => registerDevice(ctx, session, body),
-    },
-  ],
+  routes,
+  jobs: [pushJob],
+  attach: attachGateway,
   deletionPolicy: { deviceTokens: { memberId: 'removed' } },
-  onMessagesStored(tx, deliveries) {
-    tx.afterCommit(() => {
-      for (const { message, recipientId, wantsPush } of deliveries) {
-        if (!wantsPush) continue;
-        const payload = { type: 'message', roomId: message.roomId };
-        callGateway(tx, (gateway) => gateway.send(recipientId, payload));
-      }
-    });
-  },
+  onMessagesStored: (tx, deliveries) => tx.afterCommit(() => noteDeliveries(tx, deliveries)),
 };
