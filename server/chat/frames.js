@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { FRAME } from '../../contract/events.js';
 import { TEXT_RULES } from '../../contract/limits.js';
+import { recordActivity } from '../members/activity.js';
 import { isoTime } from '../platform/clock.js';
 import { invalid, toRefusal } from '../platform/errors.js';
 import { clientId, id, parseInput, text } from '../platform/schemas.js';
@@ -24,6 +25,7 @@ function write(ctx, connection, request) {
 async function sendMessage(ctx, connection, frame) {
   try {
     ctx.rateLimiter.spend('message', connection.memberId);
+    recordActivity(ctx, connection.visitor);
     const draft = parseInput(messageFrame, frame);
     spendMessageBytes(ctx, connection.memberId, draft.text);
     draft.objection = screenUnlessAnswered(ctx, draft);

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import { batchQuery, byKey } from '../platform/database/queries.js';
-import { inBatches } from '../platform/jobs.js';
 
 const REQUEST = {
   position: 'integer',
@@ -65,23 +64,4 @@ export async function lockMemberships(tx, requests) {
     membership: memberships.get(position),
     ...request,
   }));
-}
-
-/** Hands `handle` all of a member's `{ roomId, partnerId }`, a batch at a time. */
-export function forMembershipBatches(ctx, memberId, handle) {
-  let lastRoomId = '';
-  return inBatches(ctx, async (limit) => {
-    const memberships = await ctx.db
-      .selectFrom('roomMembers')
-      .select(['roomId', 'partnerId'])
-      .where('memberId', '=', memberId)
-      .where('roomId', '>', lastRoomId)
-      .orderBy('roomId')
-      .limit(limit)
-      .execute();
-    if (memberships.length === 0) return 0;
-    await handle(memberships);
-    lastRoomId = memberships.at(-1).roomId;
-    return memberships.length;
-  });
 }

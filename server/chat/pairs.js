@@ -56,6 +56,7 @@ export async function createRoom(tx, { senderId, recipientId, postId }) {
       id: roomId,
       ...sortedPair(senderId, recipientId),
       openerId: senderId,
+      recipientId,
       originType: postId ? 'post' : 'profile',
       originPostId: postId ?? null,
       createdAt: now,

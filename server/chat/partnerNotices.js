@@ -1,6 +1,6 @@
 import { FRAME } from '../../contract/events.js';
 import { MINUTE } from '../platform/limits.js';
-import { forMembershipBatches } from './memberships.js';
+import { forRoomBatches } from './roomBatches.js';
 
 const createChangedMembers = () => new Map();
 
@@ -9,7 +9,11 @@ async function announceChanges(ctx) {
   const changed = ctx.instance(createChangedMembers);
   for (const [memberId, { tellsSelf }] of changed) {
     changed.delete(memberId);
-    await forMembershipBatches(ctx, memberId, (memberships) => {
+    const own = ctx.db
+      .selectFrom('roomMembers')
+      .select(['roomId', 'partnerId'])
+      .where('memberId', '=', memberId);
+    await forRoomBatches(ctx, own, 'roomId', (memberships) => {
       for (const { roomId, partnerId } of memberships) {
         const frame = { type: FRAME.roomChanged, roomId };
         ctx.notify(partnerId, frame);

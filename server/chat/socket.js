@@ -49,10 +49,13 @@ export function attachSocket(ctx, http) {
     return isAllowed;
   }
 
-  function serve(socket, stream, { id: sessionId, expiresAt, member: { id: memberId } }) {
+  function serve(socket, stream, { id: sessionId, expiresAt, member }) {
+    const { id: memberId, birthDate, listedAt } = member;
     const connection = {
       id: newId(),
       memberId,
+      // All that noting a visit needs: an idle socket should not hold the whole row.
+      visitor: { id: memberId, birthDate, listedAt },
       sessionId,
       expiresAt,
       socket,

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { FRAME } from '../../contract/events.js';
 import { lockCaller } from '../members/members.js';
-import { isoTime } from '../platform/clock.js';
 import { newId } from '../platform/ids.js';
 import { readPage } from '../platform/paging.js';
 import { batchQuery, batchWrite } from '../platform/database/queries.js';
@@ -17,9 +16,11 @@ const ENTRY = {
   createdAt: 'bigint',
 };
 
-/** A condition on the table `rooms`. It repeats that of the index oneRefundPerRoom, to use it. */
-export const isRoomRefunded = sql`(select 1 from ledger
-  where "refId" = rooms.id and cause in ('recipient_deleted', 'recipient_removed')) is not null`;
+export const ROOM_REFUND_CAUSES = ['recipient_deleted', 'recipient_removed'];
+
+/** A condition on the table `rooms`. With the causes as literals it can use the index oneRefundPerRoom. */
+export const isRoomRefunded = sql`(select 1 from ledger where "refId" = rooms.id
+  and cause in (${sql.join(ROOM_REFUND_CAUSES.map((cause) => sql.lit(cause)))})) is not null`;
 
 const addToBalances = batchQuery(ENTRY, ({ db, batch }) =>
   db
@@ -69,14 +70,15 @@ export function grantPoints(ctx, memberId, points, refId) {
   });
 }
 
-export async function listHistory(ctx, memberId, cursor) {
+/** A deleted account's points are lost. The member's row must be locked. */
+export async function forfeitPoints(tx, { id, pointBalance }) {
+  if (pointBalance === 0) return;
+  await changeBalances(tx, [
+    { memberId: id, delta: -pointBalance, reason: 'admin', refId: 'forfeit' },
+  ]);
+}
+
+export function readLedgerPage(ctx, memberId, cursor) {
   const entries = ctx.db.selectFrom('ledger').selectAll().where('memberId', '=', memberId);
-  const { rows, nextCursor } = await readPage(entries, ['position', 'id'], cursor);
-  const items = rows.map(({ id, delta, reason, createdAt }) => ({
-    id,
-    delta,
-    reason,
-    createdAt: isoTime(createdAt),
-  }));
-  return { items, nextCursor };
+  return readPage(entries, ['position', 'id'], cursor);
 }

@@ -1,22 +1,30 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { index, key, member, required, startsAt } from '../columns.js';
 
+const FOREVER = 8.64e15;
 const LIST_ORDER = ['memberId', 'favorite', 'lastMessageAt', 'roomId'];
 
 async function recordAnswers(db, text) {
-  // Who paid for the first message, and the seq of the other member's first one.
+  // Who paid for the first message, who received it, and the seq of the recipient's first one.
   await db.schema.alterTable('rooms').addColumn('openerId', text).execute();
+  await db.schema.alterTable('rooms').addColumn('recipientId', text).execute();
   await db.schema.alterTable('rooms').addColumn('answeredSeq', 'integer').execute();
   // 'me' or 'partner' until the answer, then null.
   await db.schema.alterTable('roomMembers').addColumn('waitingFor', text).execute();
 
   await sql`update rooms set "openerId" =
     (select "senderId" from messages where "roomId" = rooms.id and seq = 1)`.execute(db);
-  await sql`update rooms set "answeredSeq" = (select seq from messages
-    where "roomId" = rooms.id and "senderId" != rooms."openerId" order by seq limit 1)`.execute(db);
+  await sql`update rooms set
+    "recipientId" = case "openerId" when "memberA" then "memberB" else "memberA" end,
+    "answeredSeq" = (select seq from messages
+      where "roomId" = rooms.id and "senderId" != rooms."openerId" order by seq limit 1)`.execute(
+    db,
+  );
   await sql`update "roomMembers"
     set "waitingFor" = case "memberId" when rooms."openerId" then 'partner' else 'me' end
     from rooms where rooms.id = "roomId" and rooms."answeredSeq" is null`.execute(db);
+  await index(db, 'rooms', 'roomsByRecipient', ['recipientId', 'id']).execute();
 }
 
 /** Every message rewrites these two indexes, so they serve the filtered lists too and no third is added. */
@@ -61,8 +69,21 @@ async function recordRefunds(db, text) {
     .execute();
 }
 
+/** Those who were removed before refunds existed. Undone from the start, it earns no room one. */
+async function recordEarlierRemovals(db) {
+  const members = db.selectFrom('members').select('id').where('suspendedUntil', '=', FOREVER);
+  const removal = { cause: 'recipient_removed', settled: 1, createdAt: 0, undoneAt: 0 };
+  for (const { id: memberId } of await members.execute()) {
+    await db
+      .insertInto('departures')
+      .values({ id: randomUUID(), memberId, ...removal })
+      .execute();
+  }
+}
+
 export async function up(db, text) {
   await recordAnswers(db, text);
   await indexRoomLists(db);
   await recordRefunds(db, text);
+  await recordEarlierRemovals(db);
 }
