@@ -1,16 +1,13 @@
-import { setTimeout as pause } from 'node:timers/promises';
 import { inBatches } from '../platform/jobs.js';
-import { DAY, MINUTE, SECOND } from '../platform/limits.js';
+import { DAY, MINUTE } from '../platform/limits.js';
+import { pollRefunds } from './polling.js';
 import { findPurchaseRow, updatePurchaseRow } from './purchaseRows.js';
 import { recordRefundState } from './refunds.js';
 import { storesOf } from './stores/index.js';
 import { WHOLE_SHARE, unlessUnknown } from './stores/storeApi.js';
 
 const CONSUME_RETRY_MS = MINUTE;
-const POLL_OVERLAP_MS = DAY;
-const POLL_REACH_MS = 29 * DAY;
-// Google allows 30 requests for voided purchases in 30 seconds.
-const PAGE_GAP_MS = 1.1 * SECOND;
+const VOIDED_REACH_MS = 30 * DAY;
 
 const claimOf = (row) => ({ sku: row.storeSku, receipt: row.transactionId });
 
@@ -62,30 +59,15 @@ async function applyVoided(ctx, google, { transactionId, isPartial }) {
   if (purchase) await recordRefundState(ctx, 'google', purchase);
 }
 
-const createPollMemory = () => ({ completedFrom: 0 });
-
-/** A process first reads all 30 days that Google keeps, and then windows that overlap. */
 async function pollVoidedPurchases(ctx) {
   const { google } = storesOf(ctx);
   if (!google) return;
-  const memory = ctx.instance(createPollMemory);
-  const startedAt = ctx.clock.now();
-  const windowStart = memory.completedFrom - POLL_OVERLAP_MS;
-  const since = windowStart > startedAt - POLL_REACH_MS ? windowStart : null;
-
-  let pageToken;
-  do {
-    if (pageToken) await pause(PAGE_GAP_MS);
-    const page = await google.listVoided({ since, pageToken });
-    const waiting = [...page.voided];
-    await inBatches(ctx, async () => {
-      if (waiting.length === 0) return 0;
-      await applyVoided(ctx, google, waiting.shift());
-      return 1;
-    });
-    pageToken = page.nextPageToken;
-  } while (pageToken);
-  memory.completedFrom = startedAt;
+  await pollRefunds(ctx, {
+    store: 'google',
+    reachMs: VOIDED_REACH_MS,
+    listSince: google.listVoided,
+    apply: (voided) => applyVoided(ctx, google, voided),
+  });
 }
 
 export const consumeJob = {

@@ -12,10 +12,10 @@ export function findPurchaseRow(ctx, store, transactionId) {
 }
 
 /** Locks the transaction's one row, making it if need be. Lock its member first. */
-export async function lockPurchaseRow(tx, store, transactionId) {
+export async function lockPurchaseRow(tx, store, transactionId, id = newId()) {
   await tx.db
     .insertInto('purchases')
-    .values({ id: newId(), store, transactionId, createdAt: tx.clock.now() })
+    .values({ id, store, transactionId, createdAt: tx.clock.now() })
     .onConflict((conflict) => conflict.columns(['store', 'transactionId']).doNothing())
     .execute();
   const query = selectPurchase(tx, store, transactionId);

@@ -6,7 +6,7 @@ import { findProduct } from './products.js';
 import { findPurchaseRow, lockPurchaseRow, updatePurchaseRow } from './purchaseRows.js';
 import { latestRefundState, settleRefund } from './refunds.js';
 import { storeNamed, storesOf } from './stores/index.js';
-import { receiptInvalid } from './stores/storeApi.js';
+import { WHOLE_SHARE, receiptInvalid } from './stores/storeApi.js';
 
 const receiptUsed = () => new Refusal('receipt_used', 'This purchase belongs to another account.');
 
@@ -15,16 +15,35 @@ function answerRepeat(row, member) {
   return { credited: 0, balance: member.pointBalance };
 }
 
-function refuseUnlessPaidBy(ctx, member, purchase) {
-  if (!purchase.accountId) throw receiptInvalid('This purchase names no account.');
+/** Gives the product to credit. The app keeps a refused receipt unless the refusal has a reason. */
+async function findPaidProduct(ctx, member, purchase, { store, isRefunded }) {
+  const unusable = (message) => receiptInvalid(message, isRefunded ? 'refunded' : undefined);
+  if (purchase.state === 'cancelled') {
+    throw receiptInvalid('This purchase was cancelled.', 'cancelled');
+  }
+  if (!purchase.accountId) throw unusable('This purchase names no account.');
   if (purchase.accountId !== member.purchaseAccountId) throw receiptUsed();
   if (purchase.state === 'pending') {
     throw new Refusal('purchase_pending', 'The store is still waiting for the payment.');
   }
-  if (purchase.state === 'cancelled') throw receiptInvalid('This purchase was cancelled.');
   if (purchase.isTest && !storesOf(ctx).sandboxAccounts.includes(member.email)) {
-    throw receiptInvalid('Test purchases are not credited to this account.');
+    throw unusable('Test purchases are not credited to this account.');
   }
+  const product = await findProduct(ctx, purchase.sku);
+  if (product) return product;
+  ctx.log.warn({ store, sku: purchase.sku }, 'a purchase names a product that is not set up');
+  throw unusable('This purchase is not one of the point products.');
+}
+
+/** Gives a locked row that has no member to its locked buyer, and gives the row as it then is. */
+export async function creditRow(tx, row, sale, statement) {
+  // A refund that came first is taken straight after the credit, so that it can be reversed.
+  const refund = latestRefundState(row, statement);
+  const credited = await updatePurchaseRow(tx, row.id, { ...sale, refundedShare: 0 });
+  await changeBalances(tx, [
+    { memberId: sale.memberId, delta: sale.points, reason: 'purchase', refId: row.id },
+  ]);
+  return settleRefund(tx, credited, refund);
 }
 
 async function credit(tx, memberId, store, purchase, points) {
@@ -32,20 +51,14 @@ async function credit(tx, memberId, store, purchase, points) {
   const row = await lockPurchaseRow(tx, store, purchase.transactionId);
   if (row.memberId) return answerRepeat(row, member);
 
-  // A refund that came first is taken straight after the credit, so that it can be reversed.
-  const refund = latestRefundState(row, purchase);
-  const credited = await updatePurchaseRow(tx, row.id, {
-    memberId,
-    points,
-    storeSku: purchase.sku,
-    refundedShare: 0,
-    consumeDueAt: purchase.needsConsuming ? tx.clock.now() : null,
-  });
-  await changeBalances(tx, [{ memberId, delta: points, reason: 'purchase', refId: row.id }]);
-  const takenBack = await settleRefund(tx, credited, refund);
+  const consumeDueAt = purchase.needsConsuming ? tx.clock.now() : null;
+  const sale = { memberId, points, storeSku: purchase.sku, consumeDueAt };
+  const settled = await creditRow(tx, row, sale, purchase);
+  await tx.runHook('onPurchaseChanged', settled);
 
   if (purchase.needsConsuming) tx.afterCommit(() => tx.jobs.run(consumeJob));
-  return { credited: points - takenBack, balance: member.pointBalance + points - takenBack };
+  const credited = points - settled.pointsTakenBack;
+  return { credited, balance: member.pointBalance + credited };
 }
 
 /** Asks the store about a receipt, and credits what the store says was bought, once. */
@@ -55,13 +68,9 @@ export async function verifyPurchase(ctx, member, { store, sku, receipt }) {
 
   const claim = { sku, receipt, accountId: member.purchaseAccountId };
   const purchase = await storeNamed(ctx, store).findPurchase(claim);
-  refuseUnlessPaidBy(ctx, member, purchase);
-
-  const product = await findProduct(ctx, purchase.sku);
-  if (!product) {
-    ctx.log.warn({ store, sku: purchase.sku }, 'a purchase names a product that is not set up');
-    throw receiptInvalid('This purchase is not one of the point products.');
-  }
+  const { refundedShare } = known ? latestRefundState(known, purchase) : purchase;
+  const isRefunded = refundedShare === WHOLE_SHARE;
+  const product = await findPaidProduct(ctx, member, purchase, { store, isRefunded });
   const points = product.points * purchase.quantity;
   return ctx.transaction((tx) => credit(tx, member.id, store, purchase, points));
 }

@@ -102,7 +102,18 @@ test('a pending purchase is credited when it is paid, and a cancelled one never'
   google.resourceOf(pending).purchaseState = 0;
   assert.equal((await tester.redeem(pending)).credited, 100);
   const cancelled = google.buy(tester.accountId, { purchaseState: 1 });
-  await assertRefused(tester.verify(cancelled), 422, 'receipt_invalid');
+  const error = await assertRefused(tester.verify(cancelled), 422, 'receipt_invalid');
+  assert.equal(error.reason, 'cancelled');
+});
+
+test('a refusal gives a reason to finish the receipt only once the store has refunded it', async () => {
+  const claim = apple.buy(tester.accountId, { productId: 'not_set_up' });
+  const reason = async () =>
+    (await assertRefused(tester.verify(claim), 422, 'receipt_invalid')).reason;
+  apple.refund(claim, 50);
+  assert.equal(await reason(), undefined);
+  apple.refund(claim);
+  assert.equal(await reason(), 'refunded');
 });
 
 test('trouble at Apple is "unavailable", and a credited receipt needs no store', async () => {

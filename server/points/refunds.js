@@ -1,10 +1,7 @@
 import { findMember, lockMembers } from '../members/members.js';
 import { changeBalances } from './ledger.js';
 import { findPurchaseRow, lockPurchaseRow, updatePurchaseRow } from './purchaseRows.js';
-import { storeNamed } from './stores/index.js';
-import { WHOLE_SHARE, unlessUnknown } from './stores/storeApi.js';
-
-const APPLE_REFUND_NOTIFICATIONS = ['REFUND', 'REFUND_REVERSED', 'REVOKE'];
+import { WHOLE_SHARE } from './stores/storeApi.js';
 
 const pointsIn = (share, { points }) => Math.round((points * share) / WHOLE_SHARE);
 
@@ -25,17 +22,30 @@ function pointsToTake(row, refundedShare, member) {
   return Math.min(newlyOwed, member.pointBalance);
 }
 
-/** Brings a locked row and its locked member to a refund state, and gives the points taken. */
+/** The refunded points of a purchase that could not be taken back, because they had been spent. */
+export const shortfallOf = (row) => pointsIn(row.refundedShare, row) - row.pointsTakenBack;
+
+async function reportShortfall(tx, { id, store, memberId }, points) {
+  const details = { purchaseId: id, store, memberId, points };
+  tx.afterCommit(() => tx.log.warn(details, 'a store refund found too few points to take back'));
+  await tx.runHook('onRefundShortfall', { points });
+}
+
+/** Brings a locked row and its locked member to a refund state, and gives the row as it then is. */
 export async function settleRefund(tx, row, state) {
   const member = row.memberId && (await findMember(tx, row.memberId));
   const taken = member ? pointsToTake(row, state.refundedShare, member) : 0;
   if (taken !== 0) {
+    const cause = taken > 0 ? 'store' : 'store_reversed';
     await changeBalances(tx, [
-      { memberId: member.id, delta: -taken, reason: 'refund', refId: row.id },
+      { memberId: member.id, delta: -taken, reason: 'refund', refId: row.id, cause },
     ]);
   }
-  await updatePurchaseRow(tx, row.id, { ...state, pointsTakenBack: row.pointsTakenBack + taken });
-  return taken;
+  const pointsTakenBack = row.pointsTakenBack + taken;
+  const settled = await updatePurchaseRow(tx, row.id, { ...state, pointsTakenBack });
+  const addedShortfall = shortfallOf(settled) - shortfallOf(row);
+  if (addedShortfall > 0) await reportShortfall(tx, row, addedShortfall);
+  return settled;
 }
 
 /** Applies what a store says of a transaction's refunds, however often or early it says so. */
@@ -46,16 +56,10 @@ export async function recordRefundState(ctx, store, statement) {
     if (memberId) await lockMembers(tx, [memberId]);
     const row = await lockPurchaseRow(tx, store, statement.transactionId);
     if (row.memberId !== memberId) return false;
-    await settleRefund(tx, row, latestRefundState(row, statement));
+    const settled = await settleRefund(tx, row, latestRefundState(row, statement));
+    if (settled.refundedShare !== row.refundedShare) await tx.runHook('onPurchaseChanged', settled);
     return true;
   });
   // It was credited in between, and its member has to be locked first. That happens only once.
   if (!wasSettled) await recordRefundState(ctx, store, statement);
-}
-
-export async function handleAppleNotification(ctx, { notificationType, data }) {
-  const receipt = data?.signedTransactionInfo?.transactionId;
-  if (!receipt || !APPLE_REFUND_NOTIFICATIONS.includes(notificationType)) return;
-  const purchase = await unlessUnknown(storeNamed(ctx, 'apple').findPurchase({ receipt }));
-  if (purchase) await recordRefundState(ctx, 'apple', purchase);
 }

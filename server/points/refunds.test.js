@@ -6,6 +6,7 @@ import { readConfig } from '../platform/config.js';
 import { DAY } from '../platform/limits.js';
 import { assertRefused, onPostgres, succeed } from '../testing/index.js';
 import { startServerWithStores } from '../testing/mockStores.js';
+import { appleHistoryJob } from './appleRefunds.js';
 import { voidedJob } from './googleJobs.js';
 
 let world, server, apple, google;
@@ -50,6 +51,13 @@ test('a refund is floored at 0, and its reversal returns only what was taken', a
   await announce('REFUND_REVERSED', claim);
   await announce('REFUND_REVERSED', claim);
   assert.deepEqual(await deltasOf(member), [100, -50, -50, 30, 50]);
+  const causes = (await member.read('/points/history')).items.map((entry) => entry.cause);
+  assert.deepEqual(causes, ['store_reversed', null, 'store', null, null]);
+  const logged = server.logLines.map(JSON.parse).filter((line) => line.memberId === member.id);
+  assert.deepEqual(
+    logged.map(({ msg, points }) => [msg, points]),
+    [['a store refund found too few points to take back', 50]],
+  );
 });
 
 test('a partial refund takes its share, and a later whole one the rest', async () => {
@@ -101,6 +109,34 @@ test('Apple is told to retry a notification that could not be confirmed', async 
   apple.failure = null;
   await announce('REFUND', claim);
   assert.equal(await member.balance(), 0);
+});
+
+test("refunds whose notifications never came are found in Apple's history, once", async (t) => {
+  const member = await world.buyer({ points: 7 });
+  const claims = Array.from({ length: 21 }, () => apple.buy(member.accountId));
+  for (const claim of claims) {
+    await member.redeem(claim);
+    apple.refund(claim);
+    await apple.notification('REFUND', claim);
+  }
+  async function readHistoryAfter(days) {
+    server.clock.advance(days * DAY);
+    await server.ctx.jobs.run(appleHistoryJob);
+  }
+  apple.failure = { status: 500, body: { errorCode: 5000001 } };
+  await readHistoryAfter(4);
+  apple.failure = null;
+  await readHistoryAfter(0.1);
+  assert.equal(await member.balance(), 7);
+
+  apple.reverseRefund(claims[0]);
+  await apple.notification('REFUND_REVERSED', claims[0]);
+  await server.restart();
+  apple.beforeAnswering = t.mock.fn();
+  t.after(() => (apple.beforeAnswering = null));
+  await readHistoryAfter(0.1);
+  assert.equal(await member.balance(), 107);
+  assert.ok(apple.beforeAnswering.mock.callCount() < 5, 'known refunds are not asked about again');
 });
 
 test('a reversal gives nothing to a deleted account', async () => {

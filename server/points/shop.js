@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { count, pageOf } from '../platform/shapes.js';
+import { appleHistoryJob, handleAppleNotification } from './appleRefunds.js';
 import { consumeJob, voidedJob } from './googleJobs.js';
 import { listProductsOnSale, storeSku } from './products.js';
 import { verifyPurchase } from './purchases.js';
-import { handleAppleNotification } from './refunds.js';
 import { productShape } from './shapes.js';
 import { appleNotification } from './stores/apple.js';
 import { STORE_NAMES, storesOf } from './stores/index.js';
@@ -48,7 +48,7 @@ const routes = [
 /** Selling points: products, receipts and refunds. */
 export const shop = {
   routes,
-  jobs: [consumeJob, voidedJob],
+  jobs: [consumeJob, voidedJob, appleHistoryJob],
   deletionPolicy: { products: {}, purchases: { memberId: 'kept' } },
   // Reads the stores' settings now, so that a bad one stops the start and not a purchase.
   attach: storesOf,

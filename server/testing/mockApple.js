@@ -2,19 +2,22 @@ import { generateKeyPairSync } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import Fastify from 'fastify';
-import { SignJWT, jwtVerify } from 'jose';
+import { SignJWT, decodeJwt, jwtVerify } from 'jose';
+import { DAY } from '../platform/limits.js';
 
 const BUNDLE_ID = 'com.example.profilechat';
 const ISSUER_ID = '11111111-2222-3333-4444-555555555555';
 const KEY_ID = 'MOCKKEY123';
+const HISTORY = { days: 180, pageSize: 20 };
 
 const newKeys = () => generateKeyPairSync('ec', { namedCurve: 'P-256' });
 
-/** The App Store Server API's Get Transaction Info in both environments, on loopback. */
+/** The App Store Server API's Get Transaction Info and Get Notification History, on loopback. */
 export async function startMockApple({ directory, now }) {
   const operatorKeys = newKeys();
   const storeKey = newKeys().privateKey;
   const transactions = new Map();
+  const notifications = [];
   let lastSignedDate = 0;
 
   function sign(payload) {
@@ -39,11 +42,33 @@ export async function startMockApple({ directory, now }) {
     return protectedHeader.kid === KEY_ID && payload.bid === BUNDLE_ID && isShortLived;
   }
 
-  const http = Fastify({ forceCloseConnections: true });
-  http.get('/:environment/inApps/v1/transactions/:id', async ({ params, headers }, reply) => {
+  async function onRequest({ params, headers }, reply) {
     if (mock.failure) return reply.code(mock.failure.status).send(mock.failure.body);
     const isClosed = params.environment === 'Production' && !mock.isReleased;
     if (isClosed || !(await isAuthorized(headers))) return reply.code(401).send();
+  }
+
+  function listNotifications({ params, query, body }, reply) {
+    const { startDate, endDate, notificationType } = body;
+    if (!(startDate >= now() - HISTORY.days * DAY))
+      return reply.code(400).send({ errorCode: 4000012 });
+    if (!(startDate < endDate)) return reply.code(400).send({ errorCode: 4000013 });
+    const found = notifications.filter(({ signedPayload }) => {
+      const { signedDate, data, notificationType: type } = decodeJwt(signedPayload);
+      const isInTime = signedDate >= startDate && signedDate <= endDate;
+      return isInTime && type === notificationType && data.environment === params.environment;
+    });
+    const start = Number(query.paginationToken ?? 0);
+    const end = start + HISTORY.pageSize;
+    const hasMore = found.length > end;
+    const more = hasMore && { paginationToken: String(end) };
+    return { notificationHistory: found.slice(start, end), hasMore, ...more };
+  }
+
+  const http = Fastify({ forceCloseConnections: true });
+  http.addHook('onRequest', onRequest);
+  http.post('/:environment/inApps/v1/notifications/history', listNotifications);
+  http.get('/:environment/inApps/v1/transactions/:id', async ({ params }, reply) => {
     const transaction = transactions.get(params.id);
     if (transaction?.environment !== params.environment) {
       return reply
@@ -105,11 +130,15 @@ export async function startMockApple({ directory, now }) {
       transactions.set(receipt, restored);
     },
 
-    /** The body of a version 2 notification. `claims` makes it say what is not so. */
+    /** The body of a version 2 notification, which joins the history. `claims` makes it say what is not so. */
     async notification(notificationType, { receipt }, claims) {
-      const signedTransactionInfo = await sign({ ...transactions.get(receipt), ...claims });
-      const data = { bundleId: BUNDLE_ID, signedTransactionInfo };
-      return { signedPayload: await sign({ notificationType, version: '2.0', data }) };
+      const transaction = { ...transactions.get(receipt), ...claims };
+      const signedTransactionInfo = await sign(transaction);
+      const { environment } = transaction;
+      const data = { bundleId: BUNDLE_ID, environment, signedTransactionInfo };
+      const body = { signedPayload: await sign({ notificationType, version: '2.0', data }) };
+      notifications.push(body);
+      return body;
     },
 
     stop: () => http.close(),

@@ -9,6 +9,8 @@ import {
   storeUnavailable,
 } from './storeApi.js';
 
+export const REFUND_NOTIFICATIONS = ['REFUND', 'REFUND_REVERSED', 'REVOKE'];
+
 const TRANSACTION_ID = /^\d{1,32}$/;
 const TOKEN_LIFETIME_SECONDS = 300;
 const INVALID_TRANSACTION_ID = 4000006;
@@ -46,6 +48,7 @@ export const appleNotification = z.object({
   signedPayload: payloadOfJws.pipe(
     z.object({
       notificationType: z.string(),
+      signedDate: z.int().optional(),
       data: z
         .object({
           signedTransactionInfo: payloadOfJws
@@ -57,12 +60,18 @@ export const appleNotification = z.object({
   ),
 });
 
+const HISTORY_PAGE = z.object({
+  notificationHistory: z.array(appleNotification).default([]),
+  hasMore: z.boolean().default(false),
+  paginationToken: z.string().optional(),
+});
+
 const isMiss = ({ body }) =>
   [INVALID_TRANSACTION_ID, TRANSACTION_ID_NOT_FOUND].includes(body?.errorCode);
 
 /** The App Store Server API. A receipt is a transaction id. */
 export function createAppleStore(ctx, { bundleId, issuerId, keyId, key, url, sandboxUrl }) {
-  async function ask(origin, transactionId) {
+  async function ask(address, body) {
     const now = Math.floor(ctx.clock.now() / SECOND);
     const token = await new SignJWT({ bid: bundleId })
       .setProtectedHeader({ alg: 'ES256', kid: keyId, typ: 'JWT' })
@@ -71,18 +80,23 @@ export function createAppleStore(ctx, { bundleId, issuerId, keyId, key, url, san
       .setIssuedAt(now)
       .setExpirationTime(now + TOKEN_LIFETIME_SECONDS)
       .sign(key);
-    return callStore(ctx, 'apple', `${origin}/inApps/v1/transactions/${transactionId}`, {
-      headers: { authorization: `Bearer ${token}` },
+    const headers = { authorization: `Bearer ${token}` };
+    if (!body) return callStore(ctx, 'apple', address, { headers });
+    return callStore(ctx, 'apple', address, {
+      method: 'POST',
+      headers: { ...headers, 'content-type': 'application/json' },
+      body: JSON.stringify(body),
     });
   }
 
   // App Review and TestFlight buy in the sandbox with the production build, and production
   // answers 401 until the app's first release.
   async function askEitherEnvironment(transactionId) {
-    const production = await ask(url, transactionId);
+    const path = `/inApps/v1/transactions/${transactionId}`;
+    const production = await ask(url + path);
     const wasRefused = production.status === 401;
     if (!wasRefused && production.body?.errorCode !== TRANSACTION_ID_NOT_FOUND) return production;
-    const sandbox = await ask(sandboxUrl, transactionId);
+    const sandbox = await ask(sandboxUrl + path);
     return wasRefused && isMiss(sandbox) ? production : sandbox;
   }
 
@@ -107,5 +121,29 @@ export function createAppleStore(ctx, { bundleId, issuerId, keyId, key, url, san
     };
   }
 
-  return { findPurchase };
+  async function readHistoryPage(request, paginationToken) {
+    const query = paginationToken ? `?${new URLSearchParams({ paginationToken })}` : '';
+    const reply = await ask(`${url}/inApps/v1/notifications/history${query}`, request);
+    if (reply.status !== 200) throw storeUnavailable(ctx, 'apple', `status ${reply.status}`);
+    return readAnswer(ctx, 'apple', HISTORY_PAGE, reply.body);
+  }
+
+  /** Production's notifications of refunds since a time, a page at a time. The sandbox's cost nothing. */
+  async function* listRefundNotifications(startDate) {
+    const endDate = ctx.clock.now();
+    for (const notificationType of REFUND_NOTIFICATIONS) {
+      let page;
+      do {
+        page = await readHistoryPage(
+          { startDate, endDate, notificationType },
+          page?.paginationToken,
+        );
+        yield page.notificationHistory.flatMap(({ signedPayload: { signedDate, data } }) =>
+          data?.signedTransactionInfo ? { ...data.signedTransactionInfo, signedDate } : [],
+        );
+      } while (page.hasMore);
+    }
+  }
+
+  return { findPurchase, listRefundNotifications };
 }

@@ -1,4 +1,6 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { z } from 'zod';
+import { DAY, SECOND } from '../../platform/limits.js';
 import { createGoogleSignIn } from './googleSignIn.js';
 import {
   WHOLE_SHARE,
@@ -13,6 +15,10 @@ const PURCHASE_TOKEN = /^[\w-][\w.-]*$/;
 const STATES = ['paid', 'cancelled', 'pending'];
 const TEST_PURCHASE = 0;
 const NO_SUCH_PURCHASE = [400, 404, 410];
+// Google refuses a start more than 30 days ago. With none, it gives all that it keeps.
+const FURTHEST_START_MS = 29 * DAY;
+// It allows 30 requests for voided purchases in 30 seconds.
+const PAGE_GAP_MS = 1.1 * SECOND;
 
 const PRODUCT_PURCHASE = z.object({
   purchaseState: z.int().min(0).max(2),
@@ -81,22 +87,27 @@ export function createGoogleStore(ctx, { packageName, serviceAccount, url }) {
     if (purchase.state === 'paid' && purchase.needsConsuming) throw failure(reply);
   }
 
-  /** One page of refunds that Google has recorded since a time, or in the last 30 days. */
-  async function listVoided({ since, pageToken }) {
+  async function readVoidedPage(since, pageToken) {
     const query = new URLSearchParams({ includeQuantityBasedPartialRefund: true });
     if (pageToken) query.set('token', pageToken);
-    else if (since) query.set('startTime', since);
+    else if (since > ctx.clock.now() - FURTHEST_START_MS) query.set('startTime', since);
     const reply = await ask('GET', `voidedpurchases?${query}`);
     if (reply.status !== 200) throw failure(reply);
+    return readAnswer(ctx, 'google', VOIDED_PAGE, reply.body);
+  }
 
-    const page = readAnswer(ctx, 'google', VOIDED_PAGE, reply.body);
-    return {
-      voided: page.voidedPurchases.map(({ purchaseToken, voidedQuantity }) => ({
+  /** The refunds that Google has recorded since a time, a page at a time. */
+  async function* listVoided(since) {
+    let pageToken;
+    do {
+      if (pageToken) await pause(PAGE_GAP_MS);
+      const page = await readVoidedPage(since, pageToken);
+      yield page.voidedPurchases.map(({ purchaseToken, voidedQuantity }) => ({
         transactionId: purchaseToken,
         isPartial: voidedQuantity !== undefined,
-      })),
-      nextPageToken: page.tokenPagination?.nextPageToken,
-    };
+      }));
+      pageToken = page.tokenPagination?.nextPageToken;
+    } while (pageToken);
   }
 
   return { findPurchase, consume, listVoided };

@@ -6,8 +6,10 @@ const TIMEOUT_MS = 10 * SECOND;
 /** A refunded share counts thousandths of a percent, as Apple does. */
 export const WHOLE_SHARE = 100_000;
 
-export const receiptInvalid = (message = 'The store knows no such purchase for this app.') =>
-  new Refusal('receipt_invalid', message);
+export const receiptInvalid = (
+  message = 'The store knows no such purchase for this app.',
+  reason,
+) => new Refusal('receipt_invalid', message, { reason });
 
 /** The member is told to try again; `cause` is for the operator, and must hold no receipt. */
 export function storeUnavailable(ctx, store, cause) {
