@@ -4,6 +4,9 @@ import { useEffect } from 'react';
 import { AppFrame } from '../components/AppFrame';
 import { useStackOptions } from '../components/navigation/useStackOptions';
 import { wipeDeletedAccounts } from '../features/deletion/deletedAccounts';
+import { ResumeScreen } from '../features/session/ResumeScreen';
+import { RoomLinkWatcher } from '../features/session/RoomLinkWatcher';
+import { useResume } from '../features/session/useResume';
 import { useSession } from '../features/session/useSession';
 import { startCrashReports } from '../services/crashReports';
 
@@ -11,30 +14,38 @@ export { CrashScreen as ErrorBoundary } from '../features/crashes/CrashScreen';
 
 startCrashReports();
 
-/** Every screen for signed-in members goes under (member)/, which guards it. */
 export default function RootLayout() {
-  const stage = useSession((session) => session.me?.stage);
+  const { isDone, ...resuming } = useResume();
 
   useEffect(() => {
-    wipeDeletedAccounts();
-  }, []);
+    if (isDone) wipeDeletedAccounts();
+  }, [isDone]);
 
   return (
     <AppFrame>
-      <Stack screenOptions={useStackOptions()}>
-        <Stack.Protected guard={!stage}>
-          <Stack.Screen name="(auth)" />
-        </Stack.Protected>
-        <Stack.Protected guard={stage === 'age_gate'}>
-          <Stack.Screen name="age-gate" />
-        </Stack.Protected>
-        <Stack.Protected guard={stage === 'profile_setup'}>
-          <Stack.Screen name="profile-setup" />
-        </Stack.Protected>
-        <Stack.Protected guard={stage === 'ready'}>
-          <Stack.Screen name="(member)" />
-        </Stack.Protected>
-      </Stack>
+      {isDone ? <GuardedRoutes /> : <ResumeScreen {...resuming} />}
+      <RoomLinkWatcher />
     </AppFrame>
+  );
+}
+
+/** Every screen for signed-in members goes under (member)/, which guards it. */
+function GuardedRoutes() {
+  const stage = useSession((session) => session.me?.stage);
+  return (
+    <Stack screenOptions={useStackOptions()}>
+      <Stack.Protected guard={!stage}>
+        <Stack.Screen name="(auth)" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'age_gate'}>
+        <Stack.Screen name="age-gate" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'profile_setup'}>
+        <Stack.Screen name="profile-setup" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'ready'}>
+        <Stack.Screen name="(member)" />
+      </Stack.Protected>
+    </Stack>
   );
 }

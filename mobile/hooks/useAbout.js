@@ -4,9 +4,15 @@ import { MIN_AGE } from '../../contract/limits';
 import { api } from '../services/api';
 import { useIsOffline } from '../services/connectivity';
 
-const useAboutStore = create(() => ({ mode: null, minAge: MIN_AGE, contactEmail: null }));
+const useAboutStore = create(() => ({
+  mode: null,
+  minAge: MIN_AGE,
+  contactEmail: null,
+  mail: null,
+  mailPage: null,
+}));
 
-/** What the server says of itself: `{ mode, minAge, contactEmail }`. `mode` is null until then. */
+/** What the server says of itself at /about. `mode` and `mail` are null until it has answered. */
 export function useAbout() {
   const isOffline = useIsOffline();
   useEffect(() => {

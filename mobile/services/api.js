@@ -10,6 +10,7 @@ const CODE_BY_BARE_STATUS = { 413: 'too_large', 429: 'rate_limited' };
 /**
  * `code` is one of the contract's error codes, or one of the app's own:
  *   offline        the server could not be reached, or did not answer in time
+ *   unanswered     nobody knows whether the request took effect; see lostReply.js
  *   session_ended  the member who asked has been signed out since; there is nothing to show
  */
 export class ApiError extends Error {

@@ -17,7 +17,12 @@ export function errorText({ code, reason, match, until, retryAfter }) {
   if (code === 'rate_limited' && retryAfter) {
     return i18n.t('common.rateLimitedFor', { wait: waitText(retryAfter) });
   }
-  const keys = [`common.refusedText.${reason}`, `common.errors.${code}`, 'common.errors.internal'];
+  const keys = [
+    `common.refusedText.${reason}`,
+    `account.refusals.${reason ?? code}`,
+    `common.errors.${code}`,
+    'common.errors.internal',
+  ];
   return i18n.t(keys, { match });
 }
 

@@ -1,5 +1,6 @@
 import { dateInSeoul } from '../../contract/age.js';
 import { makeJpeg, PASSWORD } from '../../server/testing/index.js';
+import { confirmEmail, latestCode } from '../../server/testing/mail.js';
 import {
   button,
   chooseFromGallery,
@@ -122,4 +123,72 @@ test('Welcome switches to Korean, and the choice outlasts a restart', async ({ p
   const opening = page.waitForEvent('popup');
   await page.getByRole('link', { name: '이용약관' }).click();
   await expect(await opening).toHaveURL(/\/legal\/terms\?lang=ko$/);
+});
+
+test('a member who stays signed in gets to the cards in two requests, and to a linked room', async ({
+  page,
+  context,
+  server,
+}) => {
+  const member = await server.member();
+  const partner = await server.member({ nickname: 'Neighbour', points: 50 });
+  const roomId = await partner.openRoom(member, { text: 'Knock knock' });
+  const message = shownText(page, 'Knock knock').last();
+
+  await page.goto(`room/${roomId}`);
+  await button(page, 'Sign in').click();
+  await field(page, 'Email').fill(member.email);
+  await field(page, 'Password').fill(PASSWORD);
+  await page.getByRole('checkbox', { name: 'Keep me signed in', checked: false }).click();
+  await button(page, 'Sign in').click();
+  await expect(page).toHaveURL(new RegExp(`/room/${roomId}$`));
+
+  await page.reload();
+  await expect(message).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL(/\/profiles$/);
+
+  const visited = [];
+  page.on('framenavigated', (frame) => visited.push(frame.url()));
+  const isLeftWaiting = ({ pathname }) => !/^\/(app\/|auth\/resume$|profiles$)/.test(pathname);
+  await page.route(isLeftWaiting, () => {});
+  await page.goto('');
+  await expect(shownText(page, 'Neighbour')).toBeVisible();
+  expect(visited.join()).not.toContain('welcome');
+
+  const otherTab = await context.newPage();
+  await otherTab.goto('');
+  await expect(otherTab).toHaveURL(/\/welcome$/);
+});
+
+test('a forgotten password is reset with the code on the mail page, and the email is changed', async ({
+  page,
+  server,
+}) => {
+  const member = await confirmEmail(server, await server.member());
+  await page.goto('sign-in');
+  await field(page, 'Email').fill(member.email);
+  await button(page, 'Forgot password?').click();
+  await button(page, 'Send code').click();
+
+  const opening = page.waitForEvent('popup');
+  await page.getByRole('link', { name: 'Demo mail' }).click();
+  const codeOnPage = (await opening).getByText(/^\d{8}$/).first();
+  await field(page, 'Code').fill(await codeOnPage.textContent());
+  await field(page, 'New password').fill(PASSWORD);
+  await button(page, 'Save and sign in').click();
+  await expect(page.getByRole('alert')).toContainText('differs from your current one');
+  await field(page, 'New password').fill('a newer password');
+  await button(page, 'Save and sign in').click();
+
+  await openTab(page, 'My');
+  await expect(page.getByRole('button', { name: /^Help, Version \d+\.\d+/ })).toBeVisible();
+  await button(page, `Email, ${member.email}`).click();
+  await field(page, 'New email').fill('moved@example.com');
+  await field(page, 'Current password').fill('a newer password');
+  await button(page, 'Send code').click();
+  await expect(field(page, 'Code')).toBeVisible();
+  await field(page, 'Code').fill(latestCode(server, 'moved@example.com'));
+  await button(page, 'Confirm').click();
+  await expect(page.getByTestId('toast')).toContainText('Email changed');
 });

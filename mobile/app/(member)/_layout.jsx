@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { useStackOptions } from '../../components/navigation/useStackOptions';
+import { MessageBanner } from '../../features/chat/MessageBanner';
 import { usePurchaseRecovery } from '../../features/points/usePurchaseRecovery';
 import { PushWatcher } from '../../features/push/PushWatcher';
 import { useSuspensionEnd } from '../../features/session/useSuspensionEnd';
@@ -12,6 +13,7 @@ export default function MemberLayout() {
   return (
     <>
       <Stack screenOptions={useStackOptions()} />
+      <MessageBanner />
       <PushWatcher />
     </>
   );

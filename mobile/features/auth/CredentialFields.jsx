@@ -18,21 +18,30 @@ export function PasswordField({ isNew = false, ...props }) {
   );
 }
 
+export function EmailField(props) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={t('account.email')}
+      icon="mail-outline"
+      inputMode="email"
+      // Password managers pair a password with a user name, and only suggest for "email".
+      autoComplete="username"
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="next"
+      {...props}
+    />
+  );
+}
+
 /** The `email` and `password` of a form. */
 export function CredentialFields({ form, isNew }) {
   const { t } = useTranslation();
   const passwordRef = useRef(null);
   return (
     <>
-      <TextField
-        label={t('account.email')}
-        icon="mail-outline"
-        inputMode="email"
-        // Password managers pair a password with a user name, and only suggest for "email".
-        autoComplete="username"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="next"
+      <EmailField
         submitBehavior="submit"
         blurOnSubmit={false}
         onSubmitEditing={() => passwordRef.current.focus()}

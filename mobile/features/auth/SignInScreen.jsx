@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { BackHeader } from '../../components/Header';
 import { Notice } from '../../components/Notice';
-import { showOverlay } from '../../components/overlays/OverlayHost';
 import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
 import { useForm } from '../../hooks/useForm';
@@ -13,14 +12,15 @@ import { readRememberedEmail } from '../session/rememberedEmail';
 import { useSession } from '../session/useSession';
 import { CredentialFields } from './CredentialFields';
 import { emailProblem, knownPasswordProblem } from './credentialProblems';
-import { ForgotPasswordDialog } from './ForgotPasswordDialog';
+import { useTypedSignIn } from './entering';
 import { FormCard } from './FormCard';
+import { KeepSignedInBox } from './KeepSignedInBox';
 
 export function SignInScreen() {
   const { t } = useTranslation();
   const { mode } = useAbout();
   const form = useForm({
-    initialValues: { email: '', password: '' },
+    initialValues: { email: '', password: '', keepSignedIn: false },
     check: ({ email, password }) => ({
       email: emailProblem(email),
       password: knownPasswordProblem(password),
@@ -36,6 +36,12 @@ export function SignInScreen() {
     });
   }, [setValues]);
 
+  function openForgotPassword() {
+    const { email, keepSignedIn } = form.values;
+    useTypedSignIn.setState({ email, keepSignedIn });
+    router.navigate('/forgot-password');
+  }
+
   return (
     <Screen scroll width="narrow" header={<BackHeader />}>
       <FormCard
@@ -44,13 +50,14 @@ export function SignInScreen() {
         message={t('account.signIn.message')}
       >
         <CredentialFields form={form} />
+        <KeepSignedInBox form={form} />
         <SubmitButton form={form} label={t('account.signIn.title')} />
         <Button
           compact
           variant="ghost"
           label={t('account.forgot.title')}
           className="-my-2 self-center"
-          onPress={() => showOverlay(ForgotPasswordDialog)}
+          onPress={openForgotPassword}
         />
       </FormCard>
       {mode === 'demo' ? <Notice icon="flask" message={t('account.signIn.demo')} /> : null}

@@ -9,21 +9,22 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useForm } from '../../hooks/useForm';
 import { LEGAL_PAGES, openLegalPage } from '../about/legalPages';
-import { useSession } from '../session/useSession';
 import { CredentialFields } from './CredentialFields';
-import { emailProblem, newPasswordProblem } from './credentialProblems';
+import { newEmailProblem, newPasswordProblem } from './credentialProblems';
+import { signUp } from './entering';
 import { FormCard } from './FormCard';
+import { KeepSignedInBox } from './KeepSignedInBox';
 import { SignUpSteps } from './SignUpSteps';
 
 export function SignUpScreen() {
   const { t } = useTranslation();
   const form = useForm({
-    initialValues: { email: '', password: '' },
+    initialValues: { email: '', password: '', keepSignedIn: false },
     check: ({ email, password }) => ({
-      email: emailProblem(email),
+      email: newEmailProblem(email),
       password: newPasswordProblem(password),
     }),
-    send: useSession((session) => session.signUp),
+    send: signUp,
     fieldByCode: { email_taken: 'email' },
   });
 
@@ -36,6 +37,7 @@ export function SignUpScreen() {
         message={t('account.signUp.message')}
       >
         <CredentialFields isNew form={form} />
+        <KeepSignedInBox form={form} />
         <Agreement />
         <SubmitButton form={form} label={t('account.signUp.submit')} />
       </FormCard>

@@ -10,6 +10,7 @@ import {
   waitForPath,
 } from '../../testing/app';
 import { network } from '../../testing/doubles/network';
+import { loseConnectionAfter, loseReplyTo } from '../../testing/lostReplies';
 import { useSession } from '../session/useSession';
 
 async function signInThroughForm({ email, password }) {
@@ -45,21 +46,39 @@ test('signing up says beside each field what is wrong with it', async () => {
   expect(screen.getByText(/Enter an email such as/)).toBeOnTheScreen();
   expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
 
+  await type('Email', 'ㅡㅑㅜ녀@naver.채ㅡ');
+  await press('Agree and continue');
+  expect(screen.getByText(/Switch the keyboard to English/)).toBeOnTheScreen();
+
   await type('Email', member.email.toUpperCase());
   await type('Password', 'long enough now');
   await press('Agree and continue');
   expect(await screen.findByText('This email already has an account.')).toBeOnTheScreen();
 });
 
-test("a forgotten password leads to the operator's email", async () => {
+test("with no mail server, a forgotten password leads to the operator's email", async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-  await startServer({ env: { CONTACT_EMAIL: 'help@example.com' } });
+  await startServer({ mode: 'production', env: { CONTACT_EMAIL: 'help@example.com' } });
   await renderApp('/sign-in');
 
   await press('Forgot password?');
   await press('Write an email');
   expect(openURL).toHaveBeenCalledWith('mailto:help@example.com');
-  await press('Close');
+  expect(screen.queryByRole('button', { name: 'Send code' })).toBeNull();
+});
+
+test('a sign-up whose reply is lost signs in at the next try', async () => {
+  await startServer();
+  await renderApp('/sign-up');
+  await type('Email', 'new@example.com');
+  await type('Password', 'long enough now');
+  loseConnectionAfter('/auth/sign-up');
+  await press('Agree and continue');
+  await screen.findByText(/may or may not have gone through/);
+
+  network.intercept(null);
+  await press('Agree and continue');
+  await waitForPath('/age-gate');
 });
 
 async function turnWheelsTo(date) {
@@ -106,4 +125,19 @@ test("the refusal names the server's own minimum age", async () => {
   await press('Yes, that is right');
   expect(await screen.findByText('You must be 19 or older to join')).toBeOnTheScreen();
   expect(useSession.getState().me).toBeNull();
+});
+
+test.each([
+  ['its reply', loseReplyTo],
+  ['the connection', loseConnectionAfter],
+])('an under-age refusal is told as one after %s is lost', async (_, lose) => {
+  const server = await startServer();
+  await openAppAs(await server.signUp());
+  await pickBirthDate(`${new Date().getFullYear() - 10}-01-01`);
+  lose('/me/birth-date');
+  await press('Yes, that is right');
+  await screen.findByText(/No answer came|You must be 14/);
+
+  network.intercept(null);
+  expect(await screen.findByText('You must be 14 or older to join')).toBeOnTheScreen();
 });

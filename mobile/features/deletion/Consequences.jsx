@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { FactRow } from '../../components/FactRow';
 import { Text } from '../../components/Text';
+import { useSession } from '../session/useSession';
 
 function Facts({ title, tone, facts }) {
   return (
@@ -16,9 +17,17 @@ function Facts({ title, tone, facts }) {
   );
 }
 
+/** A reported member reads the same as anybody else, so that it reveals no report. */
+export function useEmailFact() {
+  const { t } = useTranslation();
+  const isSuspended = useSession(({ me }) => me?.state === 'suspended');
+  return isSuspended ? t('deletion.stays.heldEmail') : t('deletion.stays.email');
+}
+
 /** What deleting the account removes, and what it leaves. */
 export function Consequences({ me }) {
   const { t } = useTranslation();
+  const emailFact = useEmailFact();
   const goes = [
     me.pointBalance > 0 && {
       icon: 'diamond-outline',
@@ -33,10 +42,7 @@ export function Consequences({ me }) {
     { icon: 'chatbubbles-outline', text: t('deletion.stays.messages') },
     { icon: 'flag-outline', text: t('deletion.stays.reports') },
     { icon: 'receipt-outline', text: t('deletion.stays.purchases') },
-    {
-      icon: 'mail-outline',
-      text: me.state === 'suspended' ? t('deletion.stays.heldEmail') : t('deletion.stays.email'),
-    },
+    { icon: 'mail-outline', text: emailFact },
   ];
   return (
     <>

@@ -1,6 +1,7 @@
 import { api } from '../../services/api';
 import { appEvents } from '../../services/appEvents';
 import { discardLocalReceipts } from '../../services/billing/localBilling';
+import { clearMemberStorage } from '../../services/memberStorage';
 import { discardTemporaryPhotos } from '../../services/photos/photoFiles';
 import { clearPhotoCaches } from '../../services/photos/photoLinks';
 import { dismissNotifications } from '../../services/push';
@@ -15,6 +16,7 @@ async function wipe(memberId) {
   const account = accounts.find((known) => known.memberId === memberId);
   if (!account) return;
   await createOutboxStorage(memberId).clear();
+  await clearMemberStorage(memberId);
   await discardLocalReceipts(account.purchaseAccountId);
   // These belong to whoever signed in last.
   if (account === accounts[0] && !useSession.getState().me) {

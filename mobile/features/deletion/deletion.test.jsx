@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { createLocalBilling } from '../../services/billing/localBilling';
+import { memberStorage } from '../../services/memberStorage';
 import {
   openAppAs,
   press,
@@ -14,6 +15,7 @@ import {
 } from '../../testing/app';
 import { Directory, File, Paths } from '../../testing/doubles/fileSystem';
 import { network } from '../../testing/doubles/network';
+import { loseReplyTo } from '../../testing/lostReplies';
 import { currentChat } from '../chat/chatSession';
 import { createOutboxStorage } from '../chat/storage/outboxStorage';
 import { useSession } from '../session/useSession';
@@ -36,11 +38,12 @@ function pickedPhoto(name) {
   return { uri: file.uri };
 }
 
-/** An unsent photo message, a photo left in a form, and a purchase that was never finished. */
+/** An unsent photo message, a photo left in a form, a draft, and a purchase that was never finished. */
 async function leaveTracesOf(owner) {
   const outbox = createOutboxStorage(owner.id);
   await outbox.keep({ clientId: 'unsent', localPhoto: outbox.adoptPhoto(pickedPhoto('a.jpg')) });
   pickedPhoto('b.jpg');
+  await memberStorage(owner.id).write('drafts', { text: 'Unsent' });
   const { purchaseAccountId } = await owner.read('/me');
   const billing = createLocalBilling({ confirmPayment: () => true });
   await billing.purchase('points_100', purchaseAccountId);
@@ -88,6 +91,15 @@ test('a suspended member can delete, and is told that the email is held', async 
   await screen.findByText(DELETED_NOTICE);
 });
 
+test('an account that stopped at the Age Gate can be deleted', async () => {
+  const unfinished = await server.signUp();
+  await openAppAs(unfinished);
+  await press('Delete account');
+  await confirmDeletion();
+  await screen.findByText(DELETED_NOTICE);
+  expect((await unfinished.get('/me')).status).toBe(401);
+});
+
 test('after a deletion the phone keeps nothing of the account', async () => {
   const roomId = await member.openRoom(await server.member());
   await openAppAs(member, '/settings/delete-account');
@@ -108,11 +120,7 @@ test('after a deletion the phone keeps nothing of the account', async () => {
 test('a deletion whose reply is lost still ends as a deletion', async () => {
   await openAppAs(member, '/settings/delete-account');
   await leaveTracesOf(member);
-  network.intercept(async ({ path }, send) => {
-    const reply = await send();
-    if (path === '/me/delete') throw new TypeError('Network request failed');
-    return reply;
-  });
+  loseReplyTo('/me/delete');
 
   await confirmDeletion();
 
@@ -150,7 +158,7 @@ test('another phone forgets it at its next start, or as soon as it is online', a
 
   network.setConnected(false);
   await renderApp();
-  expect(await AsyncStorage.getItem('rememberedEmail')).toBe(member.email);
+  expect(await createOutboxStorage(member.id).load()).toHaveLength(1);
   network.setConnected(true);
 
   await expectNothingKept();
@@ -181,7 +189,7 @@ test("on a shared phone, one member's deletion leaves the other's things alone",
 
   const stored = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
   expect(stored).not.toContain(member.id);
-  expect(stored).toContain(other.email);
+  expect(stored).toContain(other.id);
   expect(await createOutboxStorage(other.id).load()).toHaveLength(1);
   expect(await createLocalBilling({}).listUnfinished()).toHaveLength(1);
 });

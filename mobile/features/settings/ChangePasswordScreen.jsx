@@ -9,8 +9,29 @@ import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
 import { useForm } from '../../hooks/useForm';
 import { api } from '../../services/api';
+import { checkingLostReply } from '../../services/lostReply';
 import { PasswordField } from '../auth/CredentialFields';
-import { knownPasswordProblem, newPasswordProblem } from '../auth/credentialProblems';
+import {
+  blameOwnPassword,
+  knownPasswordProblem,
+  newPasswordProblem,
+} from '../auth/credentialProblems';
+
+/** The server checks the current password before it refuses an unchanged one. */
+async function isCurrentPassword(password) {
+  try {
+    await api.put('/me/password', { current: password, next: password });
+  } catch (error) {
+    if (error.code === 'wrong_credentials') return false;
+    if (error.reason !== 'same_password') throw error;
+  }
+  return true;
+}
+
+const changePassword = checkingLostReply(
+  (passwords) => api.put('/me/password', passwords),
+  ({ next }) => isCurrentPassword(next),
+);
 
 export function ChangePasswordScreen() {
   const { t } = useTranslation();
@@ -19,21 +40,17 @@ export function ChangePasswordScreen() {
     initialValues: { current: '', next: '' },
     check: ({ current, next }) => ({
       current: knownPasswordProblem(current),
-      next: newPasswordProblem(next),
+      next: newPasswordProblem(next) ?? (next === current && t('account.refusals.same_password')),
     }),
     send,
-    fieldByCode: { wrong_credentials: 'current' },
   });
   const leaveSaved = useDiscardGuard(form.isChanged);
 
   async function send(passwords) {
-    await api.put('/me/password', passwords);
+    await changePassword(passwords).catch(blameOwnPassword('current'));
     showToast(t('settings.password.changed'));
     leaveSaved();
   }
-
-  // The shared text for a wrong password also blames the email, which is not asked for here.
-  const isWrong = form.errors.current && form.values.current !== '';
 
   return (
     <Screen scroll width="narrow" header={<BackHeader title={t('settings.password.title')} />}>
@@ -43,7 +60,6 @@ export function ChangePasswordScreen() {
           enterKeyHint="next"
           onSubmitEditing={() => nextRef.current.focus()}
           {...form.textField('current')}
-          error={isWrong ? t('settings.password.wrong') : form.errors.current}
         />
         <PasswordField
           isNew

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { TabHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { SettingsGroup, SettingsRow } from '../../components/SettingsRow';
+import { HelpRow } from '../about/HelpRow';
 import { PushRow } from '../push/PushRow';
+import { ConfirmEmailHint } from '../session/ConfirmEmailHint';
 import { ModerationNotices } from '../session/ModerationNotices';
 import { useFreshMe } from '../session/useFreshMe';
 import { MyProfileCard } from './MyProfileCard';
@@ -24,6 +26,7 @@ export function MyScreen() {
         value={t('settings.balance', { count: me.pointBalance })}
         onPress={() => router.navigate('/shop')}
       />
+      <ConfirmEmailHint />
       {me.role === 'moderator' ? (
         <SettingsRow
           icon="shield-checkmark-outline"
@@ -40,17 +43,28 @@ export function MyScreen() {
           label={t('settings.blocked')}
           onPress={() => router.navigate('/settings/blocked')}
         />
+        <SettingsRow
+          icon="flag-outline"
+          label={t('reports.mine.title')}
+          onPress={() => router.navigate('/settings/reports')}
+        />
       </SettingsGroup>
       <SettingsGroup title={t('settings.groups.general')}>
         <LanguageRow />
         <SettingsRow
+          icon="mail-outline"
+          label={t('account.email')}
+          detail={me.email}
+          onPress={() => router.navigate('/settings/email')}
+        />
+        <SettingsRow
           icon="key-outline"
           label={t('settings.password.title')}
-          detail={me.email}
           onPress={() => router.navigate('/settings/password')}
         />
       </SettingsGroup>
       <SettingsGroup title={t('settings.groups.legal')}>
+        <HelpRow />
         <LegalRows />
       </SettingsGroup>
       <SettingsGroup title={t('settings.groups.account')}>

@@ -1,6 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { navigate, openAppAs, press, startServer, type, waitForPath } from '../../testing/app';
 import { network } from '../../testing/doubles/network';
+import { loseConnectionAfter } from '../../testing/lostReplies';
+import { offerToComeBack } from '../session/offerToComeBack';
+import { useSession } from '../session/useSession';
 
 let server, member;
 
@@ -23,14 +26,44 @@ test('the read-receipts switch saves, and moves back when it cannot', async () =
   await waitFor(() => expect(receiptsSwitch()).not.toBeChecked());
 });
 
+test('an older reply does not put another switch back, and a break can be ended', async () => {
+  await openAppAs(member, '/my');
+  let release;
+  const answered = new Promise((resolve) => {
+    network.intercept(async ({ path }, send) => {
+      const reply = await send();
+      if (path !== '/me/settings') return reply;
+      network.intercept(null);
+      resolve();
+      await new Promise((resume) => (release = resume));
+      return reply;
+    });
+  });
+  await press(/^Read receipts/, 'switch');
+  await answered;
+  await press(/^Take a break/, 'switch');
+  await waitFor(async () => expect((await member.read('/me')).paused).toBe(true));
+  await act(async () => release());
+  await member.read('/me');
+  expect(receiptsSwitch()).not.toBeChecked();
+  expect(screen.getByRole('switch', { name: /^Take a break/ })).toBeChecked();
+
+  const cameBack = offerToComeBack();
+  await press('Come back');
+  expect(await cameBack).toBe(true);
+  expect((await member.read('/me')).paused).toBe(false);
+});
+
 test('the language changes at once', async () => {
   await openAppAs(member, '/my');
   await press(/^Language/);
   await press('한국어');
-  expect(await screen.findByRole('button', { name: /^포인트 및 내역/ })).toHaveTextContent(/1,200/);
+  expect(await screen.findByRole('button', { name: /^포인트 충전·내역/ })).toHaveTextContent(
+    /1,200/,
+  );
 });
 
-test('changing the password needs the current one, and keeps this device signed in', async () => {
+test('changing the password needs the current one, outlasts a lost reply and stays signed in', async () => {
   await openAppAs(member, '/my');
   await press('Change password');
   await type('Current password', 'not the password');
@@ -39,7 +72,13 @@ test('changing the password needs the current one, and keeps this device signed 
   expect(await screen.findByText('That is not your current password.')).toBeOnTheScreen();
 
   await type('Current password', member.password);
+  loseConnectionAfter('/me/password');
   await press('Change password');
+  await screen.findByText(/may or may not have gone through/);
+
+  network.intercept(null);
+  await press('Change password');
+  await screen.findByText('Password changed');
   await waitForPath('/my');
   expect((await member.get('/me')).status).toBe(401);
   expect((await server.signIn({ ...member, password: 'a newer password' })).token).toBeTruthy();
@@ -50,6 +89,19 @@ test('a suspended member sees the date, and cannot edit the profile', async () =
   await openAppAs(member, '/my');
   expect(await screen.findByText(/suspended until March 14, 2090/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Edit profile' })).toBeDisabled();
+});
+
+test('a suspension names its reason, and ends on the screen by itself', async () => {
+  await openAppAs(member, '/my');
+  const suspend = server.ctx.db.updateTable('members').where('id', '=', member.id);
+  await suspend.set({ suspendedUntil: Date.now() + 1000, suspensionReason: 'spam' }).execute();
+  // Held back, so that a slow machine cannot miss the suspension.
+  server.clock.advance(-60_000);
+  await act(useSession.getState().refreshMe);
+  expect(screen.getByText(/Reason: Spam/)).toBeOnTheScreen();
+
+  server.clock.advance(60_000);
+  await waitFor(() => expect(screen.queryByText(/suspended until/)).toBeNull());
 });
 
 test('signing out asks first, and then shows Welcome', async () => {

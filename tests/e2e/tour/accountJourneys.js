@@ -16,7 +16,14 @@ async function joining({ page, server, scene, ...go }) {
   await go.see('account.signIn.heading');
   await scene('sign-in');
   await go.press('account.forgot.title');
-  await go.overlay('forgot-password');
+  await go.see('account.forgot.message');
+  await scene('forgot-password');
+  await go.type('account.email', 'minsu@example.com');
+  await go.press('account.code.send');
+  await go.see('account.code.title');
+  await scene('forgot-password-code');
+  await go.press('common.back');
+  await go.press('common.back');
   await go.press('account.signIn.toSignUp');
   await go.press('account.signUp.submit');
   await go.see('account.emailProblems.empty');
@@ -25,6 +32,8 @@ async function joining({ page, server, scene, ...go }) {
   await go.signIn(await server.signUp());
   await go.see('account.age.title');
   await scene('age-gate');
+  await go.press('deletion.title');
+  await go.overlay('delete-unfinished-sheet');
   await go.type('account.age.birthDate', `${new Date().getFullYear() - 10}-01-01`);
   await go.press('account.age.submit');
   await go.overlay('age-dialog');
@@ -53,6 +62,8 @@ async function settings({ server, scene, t, ...go }) {
   await go.sceneAt('my-end', 'settings.legal.child-safety');
   await go.pressRow(t('settings.language'));
   await go.overlay('language-menu');
+  await go.pressRow(t('settings.help.title'));
+  await go.overlay('help-dialog');
   await go.press('settings.signOut.label');
   await go.overlay('sign-out-dialog');
 
@@ -76,6 +87,15 @@ async function settings({ server, scene, t, ...go }) {
     await scene(name);
     await go.press('common.back');
   }
+
+  await go.press('settings.email.suggestion');
+  await go.see('settings.email.why');
+  await scene('email');
+  await go.press('settings.email.confirm');
+  await go.see('account.code.title');
+  await scene('email-code');
+  await go.press('common.back');
+  await go.press('common.back');
 
   await server.suspend(me, Date.now() + WEEK_MS);
   await go.see('settings.suspended.message');
@@ -119,6 +139,20 @@ async function restricted({ server, scene, ...go }) {
   await succeed(me.put('/me/password', { current: me.password, next: `new ${me.password}` }));
   await go.see('account.signOutNotice.expired.title');
   await scene('session-ended');
+
+  await go.press('account.signIn.title');
+  await go.type('account.email', friend.email);
+  await go.type('account.password', friend.password);
+  await go.page.getByRole('checkbox').click();
+  await go.press('account.signIn.title');
+  await go.page.waitForURL(/profiles$/);
+  await go.page.route(
+    ({ pathname }) => !pathname.startsWith('/app/'),
+    (route) => route.abort(),
+  );
+  await go.page.reload();
+  await go.see('common.offlineTitle');
+  await scene('resuming-offline');
 }
 
 export const accountJourneys = { joining, settings, restricted };
