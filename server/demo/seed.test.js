@@ -1,15 +1,20 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { GENDERS, REGION_CODES } from '../../contract/choices.js';
-import { TEXT_RULES } from '../../contract/limits.js';
+import { FIRST_MESSAGE_COST, TEXT_RULES } from '../../contract/limits.js';
 import { checkText } from '../../contract/text.js';
+import { ACTIVITIES } from '../members/activity.js';
+import { screenText } from '../screening/screenText.js';
 import { startTestServer, succeed } from '../testing/index.js';
 import { describeAccounts } from './accounts.js';
+import { CHAT_MEMBERS, HOST, HOSTS_POST } from './chats.js';
 import { ADULTS, EVERYONE, TEENS } from './people.js';
 import { seedDemo } from './seed.js';
 import { seedPosts } from './seedPosts.js';
 import { seedReports } from './seedReports.js';
 import { STORIES } from './stories.js';
+
+const SAMPLES = [...EVERYONE, ...CHAT_MEMBERS];
 
 let server;
 const signIn = (email) => server.signIn({ email, password: 'demo-password' });
@@ -25,17 +30,20 @@ function dyingAfter(ctx, transactions) {
 }
 
 before(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ env: { RATE_LIMITS: 'on' } });
   await assert.rejects(seedDemo(dyingAfter(server.ctx, 40)), /died/);
   await seedDemo(server.ctx);
+  await server.runJobs();
 });
 after(() => server.stop());
 
 test('a seed that was cut short ends with every member once, and their points once', async () => {
   const members = await server.rows('members');
-  assert.equal(members.filter((member) => member.listedAt).length, EVERYONE.length);
+  const present = members.filter((member) => member.listedAt && member.emailConfirmedAt);
+  assert.deepEqual([members.length, present.length], [SAMPLES.length, SAMPLES.length - 1]);
   const grants = (await server.rows('ledger')).filter(({ reason }) => reason === 'admin');
-  assert.equal(grants.length, EVERYONE.length);
+  const granted = grants.filter(({ memberId }) => present.some(({ id }) => id === memberId));
+  assert.equal(granted.length, present.length);
 });
 
 test('the fixed member has 120 points and no rooms, and the moderator has the role', async () => {
@@ -77,7 +85,7 @@ test('each age group has posts and the queue has reports, once even after a seco
   for (const group of [ADULTS, TEENS]) {
     const { items } = await (await signIn(group[0].email)).read('/posts');
     assert.deepEqual(
-      items.map(({ text }) => text),
+      items.map(({ text }) => text).filter((text) => text !== HOSTS_POST.text),
       STORIES.filter(([author]) => group.includes(author)).map(([, text]) => text),
     );
   }
@@ -86,18 +94,62 @@ test('each age group has posts and the queue has reports, once even after a seco
     items.map(({ reason, reportCount, preview }) => [reason, reportCount, preview.messages.length]),
     [
       ['underage', 1, 0],
-      ['spam', 2, 0],
       ['harassment', 1, 3],
+      ['spam', 2, 0],
     ],
   );
 });
 
+test('the first cards show every activity, and the first start logs no push', async () => {
+  const { items } = await (await signIn('member@example.com')).read('/profiles');
+  assert.deepEqual(new Set(items.map(({ activity }) => activity)), new Set(ACTIVITIES));
+  assert.deepEqual(
+    server.logLines.filter((line) => /push/i.test(line)),
+    [],
+  );
+});
+
+test('one account has a room of every kind, and two refunds', async () => {
+  const host = await signIn(HOST.email);
+  const { items } = await host.read('/rooms');
+  const states = ['originPost', 'partnerSuspended', 'partnerRemoved', 'refunded', 'unreadCount'];
+  const describe = (room) => [
+    room.partner.nickname,
+    room.waitingFor,
+    ...states.filter((state) => room[state]),
+  ];
+  assert.deepEqual(items.map(describe), [
+    ['Taeyang', 'me', 'originPost', 'unreadCount'],
+    ['도현', null],
+    ['보름달', 'me', 'unreadCount'],
+    ['Haeun', null, 'unreadCount'],
+    ['재민', 'partner'],
+    ['Marco', 'partner', 'partnerSuspended'],
+    ['코인박사', null, 'partnerRemoved', 'refunded'],
+    [null, 'partner', 'refunded'],
+  ]);
+  const request = await host.read(`/rooms/${items[0].id}/messages`);
+  assert.deepEqual(
+    request.items.map(({ kind }) => kind),
+    ['text', 'photo', 'text'],
+  );
+  assert.equal((await host.get(`/profiles/${items[3].partner.id}`)).status, 404);
+  assert.equal(await host.balance(), HOST.points - 2 * FIRST_MESSAGE_COST);
+});
+
 test('nicknames are distinct, and all words pass the rules that members face', () => {
-  assert.equal(new Set(EVERYONE.map((person) => person.nickname)).size, EVERYONE.length);
-  for (const person of EVERYONE) {
-    for (const field of ['nickname', 'statusMessage']) {
-      assert.equal(checkText(person[field], TEXT_RULES[field]).problem, null, person[field]);
-    }
+  assert.equal(new Set(SAMPLES.map((person) => person.nickname)).size, SAMPLES.length);
+  const texts = [
+    ...SAMPLES.flatMap((person) =>
+      ['nickname', 'statusMessage'].map((field) => [field, person[field]]),
+    ),
+    ...[HOSTS_POST.text, ...STORIES.map(([, text]) => text)]
+      .filter(Boolean)
+      .map((text) => ['post', text]),
+  ];
+  for (const [field, text] of texts) {
+    assert.equal(checkText(text, TEXT_RULES[field]).problem, null, text);
+    assert.equal(screenText(field, text), null, text);
   }
 });
 
@@ -105,7 +157,7 @@ test('a deleted sample member is not seeded or printed again', async () => {
   const { email } = ADULTS[0];
   await succeed((await signIn(email)).post('/me/delete', { confirmation: 'DELETE' }));
   await seedDemo(server.ctx);
-  assert.equal((await server.rows('members')).length, EVERYONE.length);
+  assert.equal((await server.rows('members')).length, SAMPLES.length);
   assert.ok(!(await describeAccounts(server.ctx)).includes(email));
 });
 
