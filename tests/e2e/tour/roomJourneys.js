@@ -1,7 +1,8 @@
 import { FIRST_MESSAGE_COST } from '../../../contract/limits.js';
 import { makeScene } from '../../../server/demo/pictures/index.js';
+import { DAY } from '../../../server/platform/limits.js';
 import { bubbles, chatRow, longPress } from '../support/chatSteps.js';
-import { addLongestCast } from './cast.js';
+import { addLongestCast, addMember, longest } from './cast.js';
 import { expect } from './expect.js';
 
 async function chatting({ page, server, scene, t, ...go }) {
@@ -59,6 +60,46 @@ async function sending({ server, scene, ...go }) {
   await go.choosePhoto(await makeScene('flowers', 'tour'));
   await go.see('chat.status.failed');
   await scene('failed');
+  await go.press('room.remove');
+  await go.type('room.composer.field', 'answer me, asshole');
+  await go.press('room.send');
+  await go.see('room.edit');
+  await scene('refused');
 }
 
-export const roomJourneys = { chatting, sending };
+const REQUEST_WORDS = {
+  en: ['Took the slow train to the coast.', 'Hi! Which beach is that?', 'This is the one near me'],
+  ko: [
+    '느린 기차를 타고 바다에 다녀왔어요.',
+    '안녕하세요! 어느 바다예요?',
+    '여기는 저희 집 앞이에요',
+  ],
+};
+
+async function receiving({ server, language, scene, ...go }) {
+  const [story, greeting, followUp] = REQUEST_WORDS[language];
+  const me = await addMember(server, { age: 27, turn: 7 });
+  const fields = { nickname: 'Taeho', gender: 'male', statusMessage: longest('statusMessage') };
+  const stranger = await addMember(server, { age: 29, turn: 23, ...fields });
+  const upload = async (member, context) =>
+    (await member.upload(context, await makeScene('sea', context))).id;
+  const post = await me.publish({ text: story, photoIds: [await upload(me, 'post')] });
+  const roomId = await stranger.openRoom(me, { text: greeting, postId: post.id });
+  const socket = await stranger.connect();
+  await socket.say(roomId, { kind: 'photo', photoId: await upload(stranger, 'chat') });
+  await socket.say(roomId, followUp);
+
+  await go.signIn(me);
+  await go.visit(`room/${roomId}`);
+  await go.see('room.covered.hint');
+  await scene('request');
+  await go.sceneAt('intro', 'room.origin');
+  await server.suspend(stranger, server.clock.now() + DAY);
+  await go.see('room.partnerSuspended');
+  await scene('partner-suspended');
+  await server.suspend(stranger);
+  await go.see('room.closed.removed');
+  await scene('partner-removed');
+}
+
+export const roomJourneys = { chatting, sending, receiving };
