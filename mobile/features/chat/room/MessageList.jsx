@@ -102,7 +102,10 @@ function useBoth(first, second) {
 function JumpButton({ hasNews, onPress }) {
   const { t } = useTranslation();
   return (
-    <View className="absolute bottom-2 right-4 rounded-full bg-card" style={FLOATING_SHADOW}>
+    <View
+      className="absolute bottom-2 right-4 rounded-full border border-line bg-card"
+      style={FLOATING_SHADOW}
+    >
       {hasNews ? (
         <Button compact icon="arrow-down" label={t('room.newMessages')} onPress={onPress} />
       ) : (

@@ -12,6 +12,7 @@ import { reportAction } from './messageMenu';
 
 const WIDTH = 220;
 const HEIGHT = { min: 120, max: 290 };
+const COVER = { width: WIDTH, height: HEIGHT.min };
 
 /** Known before the photo has loaded, so that no row moves when it does. */
 function boxFor({ width, height }) {
@@ -47,11 +48,11 @@ export function PhotoContent({ message, label, isOwn, className, onRetry, onLong
   );
 }
 
-/** Takes the photo's place and size, and fetches nothing of it. */
+/** Fetches nothing of the photo. It is short, to leave room for who sent it. */
 export function CoveredPhoto({ message, label, className, onUncover, onLongPress }) {
   const { t } = useTranslation();
   return (
-    <View className={`shrink overflow-hidden bg-line ${className}`} style={boxFor(message.photo)}>
+    <View className={`shrink overflow-hidden bg-line ${className}`} style={COVER}>
       <Touchable
         label={`${label}. ${t('room.covered.title')}, ${t('room.covered.hint')}`}
         className="flex-1 items-center justify-center px-2"

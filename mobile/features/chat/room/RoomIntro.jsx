@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
-import { CentredText } from '../../../components/CentredText';
 import { Avatar } from '../../../components/photos/Avatar';
+import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useRoom } from '../chatSession';
 import { QuotedPost } from '../QuotedPost';
@@ -29,20 +29,22 @@ export const RoomIntro = memo(function RoomIntro({ roomId, startedAt }) {
 function PartnerSummary({ partner, profile: { ageBand, regionCode, statusMessage } }) {
   const { t } = useTranslation();
   return (
-    <View className="items-center">
-      <Avatar photo={partner.photo} size={72} />
-      <CentredText variant="strong" className="mt-2 max-w-full">
-        {partner.nickname}
-      </CentredText>
-      <CentredText variant="secondary">
-        {`${t(`common.ageBands.${ageBand}`)} · ${t(`common.regions.${regionCode}`)}`}
-      </CentredText>
+    <>
+      <View className="flex-row items-center gap-3">
+        <Avatar photo={partner.photo} size={56} />
+        <View className="flex-1">
+          <Text variant="strong">{partner.nickname}</Text>
+          <Text variant="secondary">
+            {`${t(`common.ageBands.${ageBand}`)} · ${t(`common.regions.${regionCode}`)}`}
+          </Text>
+        </View>
+      </View>
       {statusMessage ? (
-        <CentredText variant="secondary" tone="body" numberOfLines={4} className="mt-2 max-w-full">
+        <Text variant="secondary" tone="body" numberOfLines={4}>
           {statusMessage}
-        </CentredText>
+        </Text>
       ) : null}
-    </View>
+    </>
   );
 }
 

@@ -13,7 +13,7 @@ export function UndeliveredActions({ entry }) {
   const reason = undeliveredReason(entry);
   const canBeReworded = status === 'refused' && kind === 'text' && error.code === 'invalid';
   return (
-    <View className="-mt-1.5 mb-2.5 max-w-[85%] items-end gap-1 self-end">
+    <View className="-mt-1.5 mb-2.5 items-end gap-1">
       {reason ? (
         <Text variant="secondary" tone="danger" className="max-w-full text-right">
           {reason}

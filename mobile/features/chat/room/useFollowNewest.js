@@ -53,13 +53,18 @@ export function useFollowNewest(rows, listRef) {
     scrollIfFollowing();
   }, [justSentKey, scrollIfFollowing]);
 
-  // The content's new size is reported only after a frame, which would not show the new row yet.
   const lastPlacedKey = useRef(newest?.key);
   const onCommit = useCallback(() => {
-    const placedKey = listRef.current?.props.data.at(-1)?.key;
+    const list = listRef.current;
+    // A list that has become too short to scroll would never tell of coming back down.
+    const overflow = list.getChildContainerDimensions().height - list.getWindowSize().height;
+    if (overflow <= NEAR_BOTTOM && !isFollowing.current) follow();
+
+    // The content's new size is reported only after a frame, which would not show the new row yet.
+    const placedKey = list.props.data.at(-1).key;
     if (placedKey !== lastPlacedKey.current) scrollIfFollowing();
     lastPlacedKey.current = placedKey;
-  }, [listRef, scrollIfFollowing]);
+  }, [listRef, follow, scrollIfFollowing]);
 
   const isAway = newestKeyWhenLeft !== null;
   return {
