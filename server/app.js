@@ -19,7 +19,6 @@ import { points } from './points/feature.js';
 import { shop } from './points/shop.js';
 import { profiles } from './profiles/feature.js';
 import { push } from './push/feature.js';
-import { createLocalPushGateway } from './push/localGateway.js';
 import { reports } from './reports/feature.js';
 
 /** A feature imports only from those before it. platform/features.js lists what one declares. */
@@ -43,10 +42,10 @@ const FEATURES = [
 
 /** Opens the database and wires the features together, without serving anything. */
 export async function openApp(config, options = {}) {
-  const { clock = systemClock, createPushGateway = createLocalPushGateway } = options;
+  const { clock = systemClock } = options;
   const log = createLog(config, options.logDestination);
   if (config.mode) await refuseNewDatabaseBesidePhotos(config, log);
-  const ctx = await createContext({ config, clock, log, features: FEATURES, createPushGateway });
+  const ctx = await createContext({ config, clock, log, features: FEATURES });
   try {
     if (config.mode) await ctx.runHook('onOpen');
     return ctx;

@@ -10,7 +10,7 @@ import { createRateLimiter } from './rateLimiter.js';
  * What every server function takes as its first argument. Inside `transaction` they get `tx`, a
  * context whose `db` is the transaction and whose events wait for the commit.
  */
-export async function createContext({ config, clock, log, features, createPushGateway }) {
+export async function createContext({ config, clock, log, features }) {
   refuseUnknownParts(features);
   const { db, dialect, mode, secret } = await openDatabase(config, log);
   const events = createEvents(config, dialect, log);
@@ -83,6 +83,5 @@ export async function createContext({ config, clock, log, features, createPushGa
   }
 
   ctx.jobs = createJobs(ctx);
-  ctx.pushGateway = createPushGateway(ctx);
   return ctx;
 }

@@ -19,7 +19,6 @@ export const HOOKS = [
   'onMessagesStored', // (tx, deliveries)
   'hasMet', // (ctx, viewerId, otherId) gives true if the viewer may block a member who is out of sight
   'describeMe', // (ctx, member) gives more fields of Me
-  'describeProfile', // (ctx, viewerId, memberId) gives more fields of Profile
   'findRoomIds', // (ctx, viewerId, memberIds) gives a Map from a member to their room with the viewer
   'erase', // (tx, member) does the part of account deletion that takes effect at once
   'purge', // (ctx, memberId) does the rest in batches, and must be safe to repeat

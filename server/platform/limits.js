@@ -18,6 +18,7 @@ export const MEMBER_RATES = {
   storeNotification: { perSecond: 5, burst: 500 },
   // Also by address, which many phones share: nobody has signed in yet.
   deletionCheck: { perSecond: 50, burst: 1000 },
+  pushStop: { perSecond: 50, burst: 1000 },
   post: { perSecond: 6 / 3600, burst: 10 },
   listPage: { perSecond: 1800 / 3600, burst: 150 },
   listPageDaily: { perSecond: 5000 / 86_400, burst: 5000 },
