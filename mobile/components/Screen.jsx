@@ -71,8 +71,8 @@ function Footer({ children }) {
 
 /**
  * Its parent starts at the top of the window, so its own layout tells how much the keyboard covers.
- * `automaticOffset` would measure in the window: that fails while a screen slides in, and grows the
- * padding without end in a hidden layer, which lies far below the window.
+ * `automaticOffset` would measure in the window: that fails while a screen slides in, and lays out
+ * without end for a hidden screen that has been moved far below the window.
  */
 function FixedBody({ footer, homeBarHeight, children }) {
   return (

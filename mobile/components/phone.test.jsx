@@ -47,7 +47,7 @@ test('a phone gets each scheme’s colours, the web’s sizes, and only the open
 
   const card = screen.getByText(other.nickname, { includeHiddenElements: true });
   expect(card).not.toBeVisible();
-  // In a hidden layer, a view that measured its place in the window would lay out without end.
+  // A hidden view has no place in the window to measure.
   expect(closest(card, ({ props }) => props.avoidsKeyboard).props.automaticOffset).toBeFalsy();
 });
 

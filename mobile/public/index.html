@@ -36,6 +36,10 @@
         display: flex !important;
         content-visibility: hidden;
       }
+      /* It only puts a closed tab behind the open one, where the Tab key would still reach it. */
+      #root [style*='z-index: -1'] > [aria-hidden='true'] {
+        content-visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -26,7 +26,7 @@ export function TabBar({ tabs, state, navigation }) {
   if (isWide) {
     return (
       <View
-        className="border-r border-line bg-card"
+        className="absolute inset-y-0 left-0 border-r border-line bg-card"
         style={{ width: SIDEBAR_WIDTH, paddingTop: insets.top }}
       >
         <View className="px-6 py-4">
