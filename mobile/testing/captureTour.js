@@ -6,8 +6,9 @@ import { confirm } from '../components/overlays/Dialog';
 import { closeAllOverlays, showOverlay } from '../components/overlays/OverlayHost';
 import { CaptureGuard } from '../components/capture/CaptureGuard';
 import { showPhotoViewer } from '../components/photos/PhotoViewer';
-import { ForgotPasswordDialog } from '../features/auth/ForgotPasswordDialog';
+import { HelpDialog } from '../features/about/HelpRow';
 import { blockMember } from '../features/blocks/blockMember';
+import { DeleteAccountSheet } from '../features/deletion/DeleteAccountSheet';
 import { RegionSheet } from '../features/profiles/browse/RegionSheet';
 import { report } from '../features/reports/report';
 import { navigate, signIn, startServer, waitForPath } from './app';
@@ -37,7 +38,8 @@ export async function prepareTour() {
   const openerByOverlay = {
     ActionMenu: () => showActionMenu({ actions: [{ label: 'Leave', icon: 'exit' }] }),
     BlockDialog: () => blockMember(partner),
-    ForgotPasswordDialog: () => showOverlay(ForgotPasswordDialog),
+    DeleteAccountSheet: () => showOverlay(DeleteAccountSheet),
+    HelpDialog: () => showOverlay(HelpDialog, { version: 'Version 1' }),
     PhotoViewer: () => showPhotoViewer({ photos: [photo], private: true }),
     Question: () => confirm({ title: 'Sure?' }),
     RegionSheet: () => showOverlay(RegionSheet, {}),

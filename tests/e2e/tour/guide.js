@@ -81,13 +81,13 @@ export function createGuide({ page, server, language, scene }) {
   }
 
   /** Stops at the toast that `cause` brings up. */
-  async function toast(name, cause) {
+  async function toast(name, cause, testId = 'toast') {
     await page.evaluate(holdLongTimers);
     await cause();
-    await expect(page.getByTestId('toast')).toBeVisible();
+    await expect(page.getByTestId(testId)).toBeVisible();
     await scene(name);
     await page.evaluate(() => globalThis.releaseLongTimers());
-    await expect(page.getByTestId('toast')).toHaveCount(0);
+    await expect(page.getByTestId(testId)).toHaveCount(0);
   }
 
   /** Meets requests to `path` with one of ANSWERS. Gives a function that lets them through again. */
