@@ -92,6 +92,8 @@ export const Bubble = memo(function Bubble({ row, partnerName, onUncover, t }) {
         tabIndex={-1}
         onPress={retry && (() => pressOnce(retry))}
         onLongPress={openMenu}
+        accessibilityActions={openMenu && [{ name: 'longpress', label: t('common.menu') }]}
+        onAccessibilityAction={openMenu}
         role="group"
         // A photo is a control of its own, which a screen reader must be able to reach.
         aria-label={showsPhoto ? undefined : spoken}

@@ -45,7 +45,9 @@ export function MessageList({ roomId, rows, showsIntro, partnerName, onUncover, 
   const onCommit = useBoth(older.onCommit, newest.onCommit);
 
   const seenSeq = newest.isAway ? 0 : seqRangeOf(rows).lastSeq;
-  useEffect(() => receipts.markSeen(roomId, seenSeq), [receipts, roomId, seenSeq]);
+  useEffect(() => {
+    receipts.markSeen(roomId, seenSeq);
+  }, [receipts, roomId, seenSeq]);
 
   const renderItem = useCallback(
     ({ item }) => {

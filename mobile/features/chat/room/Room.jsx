@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { memo, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { BackHeader } from '../../../components/Header';
@@ -11,7 +11,7 @@ import { RoomFooter } from './RoomFooter';
 import { RoomHeader } from './RoomHeader';
 import { Timeline } from './Timeline';
 
-export function Room({ roomId, isBesideList, onClose }) {
+export const Room = memo(function Room({ roomId, isBesideList, onClose }) {
   const chat = useChat();
   const room = useRoom(roomId);
 
@@ -53,7 +53,7 @@ export function Room({ roomId, isBesideList, onClose }) {
       <Timeline room={room} />
     </Screen>
   );
-}
+});
 
 function UnknownRoom({ roomId, onClose }) {
   const { t } = useTranslation();

@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/shallow';
+
 /** About a screenful. A page of history is a whole number of blocks. */
 const BLOCK_SIZE = 10;
 
@@ -7,12 +9,21 @@ export function seqRangeOf(rows) {
   return { firstSeq: seqs[0] ?? 0, lastSeq: seqs.at(-1) ?? 0 };
 }
 
+// A block that stays the same object is not drawn again.
+const blocksByLastRow = new WeakMap();
+
+function blockOf(rows) {
+  const last = rows.at(-1);
+  if (!shallow(blocksByLastRow.get(last)?.rows, rows))
+    blocksByLastRow.set(last, { key: last.key, rows });
+  return blocksByLastRow.get(last);
+}
+
 /** Counts from the newest row, so that rows added at the old end change no full block. */
 function blocksOf(rows) {
   const blocks = [];
   for (let end = rows.length; end > 0; end -= BLOCK_SIZE) {
-    const block = rows.slice(Math.max(0, end - BLOCK_SIZE), end);
-    blocks.unshift({ key: block.at(-1).key, rows: block });
+    blocks.unshift(blockOf(rows.slice(Math.max(0, end - BLOCK_SIZE), end)));
   }
   return blocks;
 }

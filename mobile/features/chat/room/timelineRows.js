@@ -1,5 +1,3 @@
-import { shallow } from 'zustand/shallow';
-
 const GROUP_WITHIN_MS = 60_000;
 
 const startOfDay = (time) => new Date(time).setHours(0, 0, 0, 0);
@@ -11,7 +9,7 @@ const rowsByMessage = new WeakMap();
 
 function reuse(row) {
   const known = rowsByMessage.get(row.message);
-  if (shallow(known, row)) return known;
+  if (known && Object.keys(row).every((field) => known[field] === row[field])) return known;
   rowsByMessage.set(row.message, row);
   return row;
 }
@@ -62,7 +60,8 @@ export function timelineRows({ messages, queue, isBlocked, ...viewer }) {
   let latestDay = startOfDay(rows[0]?.time);
   return rows.map((row, index) => {
     const next = rows[index + 1];
-    const nextDay = next && startOfDay(next.time) > latestDay ? startOfDay(next.time) : null;
+    const dayOfNext = next && startOfDay(next.time);
+    const nextDay = dayOfNext > latestDay ? dayOfNext : null;
     latestDay = nextDay ?? latestDay;
     return reuse({
       ...row,
