@@ -1,36 +1,61 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { findMember } from '../members/members.js';
 import { visibilityMoment, visibilityRule } from '../members/visibility.js';
-import { prepared } from '../platform/database/queries.js';
+import { batchQuery, byKey, prepared } from '../platform/database/queries.js';
 
 const OWNER_SEES_HIDDEN = ['profile', 'post'];
 
-// A deleted member's photos are out of sight before the purge reaches them.
-function photoWithId(db, photoId) {
-  return db
-    .selectFrom('photos')
-    .leftJoin('members', 'members.id', 'photos.ownerId')
-    .where('photos.id', '=', photoId)
-    .where('members.deletedAt', 'is', null);
-}
+// In both queries, a deleted member's photos are out of sight before the purge reaches them.
 
 const selectPhoto = prepared(({ db, param }) =>
-  photoWithId(db, param('photoId')).selectAll('photos'),
+  db
+    .selectFrom('photos')
+    .leftJoin('members', 'members.id', 'photos.ownerId')
+    .selectAll('photos')
+    .where('photos.id', '=', param('photoId'))
+    .where('members.deletedAt', 'is', null),
 );
 
-const selectForLink = prepared(({ db, param }) => {
+const LINK = { number: 'integer', photoId: 'text', viewerId: 'text' };
+
+const selectForLinks = batchQuery(LINK, ({ db, batch, param }) => {
   const seesOwner = visibilityRule({
     viewerId: sql`viewer.id`,
     viewerBirthDate: sql`viewer."birthDate"`,
     now: param('now'),
     adultsBornBy: param('adultsBornBy'),
   });
-  return photoWithId(db, param('photoId'))
-    .innerJoin('members as viewer', (join) => join.on('viewer.id', '=', param('viewerId')))
+  return db
+    .selectFrom(batch)
+    .innerJoin('photos', 'photos.id', 'batch.photoId')
+    .innerJoin('members as viewer', 'viewer.id', 'batch.viewerId')
+    .leftJoin('members', 'members.id', 'photos.ownerId')
+    .select(['batch.number', 'photos.id', 'ownerId', 'context', 'attachedTo', 'hidden'])
+    .select(seesOwner.as('seesOwner'))
     .where('viewer.deletedAt', 'is', null)
-    .select(['photos.id', 'ownerId', 'context', 'attachedTo', 'hidden'])
-    .select(seesOwner.as('seesOwner'));
+    .where('members.deletedAt', 'is', null);
 });
+
+/** A page's thumbnails are asked for together, so those of one turn of the event loop share a query. */
+function createLinkLookup(ctx) {
+  let links = [];
+  let found;
+
+  async function lookUpAfterTurn() {
+    await nextTurn();
+    const batch = links;
+    links = [];
+    return byKey(await selectForLinks(ctx, batch, visibilityMoment(ctx)), 'number');
+  }
+
+  return async (viewerId, photoId) => {
+    const number = links.length;
+    links.push({ number, photoId, viewerId });
+    if (number === 0) found = lookUpAfterTurn();
+    return (await found).get(number);
+  };
+}
 
 /** Owners see the hidden photos of their profile and posts, so that only they remove them. */
 export function isHiddenFrom(photo, viewerId) {
@@ -56,7 +81,7 @@ export async function findAllowedPhoto(ctx, viewer, photoId) {
 
 /** The same for a link's viewer. Most links are to visible profiles, which one query settles. */
 export async function findPhotoForLink(ctx, viewerId, photoId) {
-  const [photo] = await selectForLink(ctx, { photoId, viewerId, ...visibilityMoment(ctx) });
+  const photo = await ctx.instance(createLinkLookup)(viewerId, photoId);
   if (!photo) return null;
   const isOnProfile = photo.context === 'profile' && photo.attachedTo !== null && !photo.hidden;
   if (isOnProfile && photo.seesOwner) return photo;

@@ -7,8 +7,6 @@ import { spendOnUpload } from './allowance.js';
 import { removeFilesAfterCommit, storeFiles } from './files.js';
 import { prepareImage } from './images.js';
 
-export { findAllowedPhoto } from './access.js';
-
 function refuseUnlessMayUpload(ctx, member, context) {
   const stage = stageOf(member);
   const isSettingUp = stage === 'profile_setup' && context === 'profile';

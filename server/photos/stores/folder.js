@@ -1,10 +1,31 @@
-import { readFile } from 'node:fs';
+import { closeSync, fstatSync, open, read } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-// The one in fs/promises takes about twice the CPU for a small file.
-const readBytes = promisify(readFile);
+const [openFile, readInto] = [promisify(open), promisify(read)];
+
+/** Unlike readFile, this hands only the two steps that wait for the disk to another thread. */
+async function readBytes(file) {
+  const descriptor = await openFile(file, 'r');
+  try {
+    const bytes = Buffer.allocUnsafe(fstatSync(descriptor).size);
+    for (let filled = 0; filled < bytes.length;) {
+      const { bytesRead } = await readInto(
+        descriptor,
+        bytes,
+        filled,
+        bytes.length - filled,
+        filled,
+      );
+      if (bytesRead === 0) return bytes.subarray(0, filled);
+      filled += bytesRead;
+    }
+    return bytes;
+  } finally {
+    closeSync(descriptor);
+  }
+}
 
 /** Gives `fallback` in place of the error for a file or folder that is not there. */
 export const ifAbsent = (fallback) => (error) => {
