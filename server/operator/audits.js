@@ -10,7 +10,7 @@ const memberships = sql`"roomMembers" as membership join rooms on rooms.id = mem
 const firstMessageCharges = sql`ledger where reason = 'first_message'`;
 
 /** Each query selects the `id` of whatever has the fault that names it. */
-export const AUDITS = {
+const AUDITS = {
   'Members whose balance is not the sum of their ledger': sql`
     select id from members where "pointBalance" !=
       (select coalesce(sum(delta), 0) from ledger where "memberId" = members.id)`,
@@ -48,11 +48,23 @@ export const AUDITS = {
 
   'Rooms that are gone but still have messages': sql`
     select "roomId" as id from messages except select id from rooms`,
-
-  'Deleted members who still have photos, posts or sessions': sql`
-    select id from members where "deletedAt" is not null
-      and not exists (select 1 from purges where "memberId" = members.id)
-      and (exists (select 1 from photos where "ownerId" = members.id)
-        or exists (select 1 from posts where "authorId" = members.id)
-        or exists (select 1 from sessions where "memberId" = members.id))`,
 };
+
+/** Looks in every column whose rows, by its feature's policy, go with a deleted account. */
+function remainsOfDeleted(features) {
+  const policies = features.flatMap(({ deletionPolicy = {} }) => Object.entries(deletionPolicy));
+  const holders = policies.flatMap(([table, rules]) =>
+    Object.keys(rules)
+      .filter((column) => rules[column] === 'removed')
+      .map((column) => sql`select ${sql.id(column)} from ${sql.id(table)}`),
+  );
+  return sql`select id from members where "deletedAt" is not null
+    and not exists (select 1 from purges where "memberId" = members.id)
+    intersect select * from (${sql.join(holders, sql` union all `)}) as holders`;
+}
+
+export const auditsOf = ({ features }) => ({
+  ...AUDITS,
+  'Deleted members who still have photos, posts, sessions or other data':
+    remainsOfDeleted(features),
+});

@@ -1,9 +1,11 @@
 import path from 'node:path';
+import { REFUND_AUDITS } from '../chat/refundAudits.js';
+import { findJournal } from '../journal/journals.js';
 import { hasMark, isMarkKey } from '../photos/mark.js';
 import { hasFiles, photoKeys, photoStore } from '../photos/store.js';
 import { inGroups } from '../photos/stores/index.js';
 import { anyOf } from '../platform/database/queries.js';
-import { AUDITS } from './audits.js';
+import { auditsOf } from './audits.js';
 import { findDamage, inSnapshot, streamRows } from './tables.js';
 
 const KEYS_PER_QUERY = 1000;
@@ -12,7 +14,7 @@ async function auditRows(snapshot) {
   const damage = await findDamage(snapshot);
   if (damage.length > 0) return [{ fault: 'The database file is damaged', subjects: damage }];
   const findings = [];
-  for (const [fault, query] of Object.entries(AUDITS)) {
+  for (const [fault, query] of Object.entries({ ...auditsOf(snapshot), ...REFUND_AUDITS })) {
     const { rows } = await query.execute(snapshot.db);
     findings.push({ fault, subjects: rows.map((row) => row.id) });
   }
@@ -57,11 +59,13 @@ async function findFilesWithoutPhotos(ctx) {
 }
 
 async function auditPlaces(ctx) {
+  const journal = await findJournal(ctx);
   return [
     {
       fault: "A photo store that lacks this database's mark",
       subjects: (await hasMark(ctx)) ? [] : [photoStore(ctx).place],
     },
+    { fault: 'A journal that is missing', subjects: journal.isThere ? [] : [journal.store.place] },
   ];
 }
 

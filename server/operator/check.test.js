@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { photoKey, photoStore } from '../photos/store.js';
 import { runCommand, succeed } from '../testing/index.js';
 import { assertCleanCheck, serverFor } from '../testing/operating.js';
-import { AUDITS } from './audits.js';
+import { auditsOf } from './audits.js';
 import { findFaults } from './check.js';
 
 async function serverWithChat(t) {
@@ -33,12 +33,13 @@ const DAMAGE = {
   'Rooms with a wrong unread count': 'update "roomMembers" set "unreadCount" = 1',
   'Rooms whose preview is not of their last message': 'update "roomMembers" set "lastSeq" = 1',
   'Rooms that are gone but still have messages': 'delete from rooms',
-  'Deleted members who still have photos, posts or sessions': 'update members set "deletedAt" = 1',
+  'Deleted members who still have photos, posts, sessions or other data':
+    'update members set "deletedAt" = 1',
 };
 
 test('each audit passes sound data and finds its own kind of damage', async (t) => {
   const { server } = await serverWithChat(t);
-  for (const [fault, audit] of Object.entries(AUDITS)) {
+  for (const [fault, audit] of Object.entries(auditsOf(server.ctx))) {
     const trx = await server.ctx.db.startTransaction().execute();
     try {
       assert.deepEqual((await audit.execute(trx)).rows, [], fault);

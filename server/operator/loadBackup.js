@@ -13,7 +13,7 @@ const ROWS_PER_INSERT = 200;
 
 // Some sessions, device keys and codes were ended after the backup, and every app must drop what it
 // has cached. A device key lies on its session's row.
-export const EMPTIED_BY_RESTORE = ['sessions', 'runningBackups'];
+export const EMPTIED_BY_RESTORE = ['sessions', 'mailedCodes', 'runningBackups'];
 
 const holdsData = (place) =>
   new OperatorError(

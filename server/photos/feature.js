@@ -23,8 +23,6 @@ export const photos = {
     photos: { ownerId: 'removed', attachedTo: 'removed' },
     fileRemovals: {},
     runningBackups: {},
-    journalQueue: { entry: 'removed' },
-    journalPositions: { subjectId: 'kept' },
   },
   onOpen: checkStoreAtStart,
   async purge(ctx, memberId) {
