@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { attachMetrics, countMessages } from './metrics.js';
+import { attachMetrics, countMessages, countShortfall } from './metrics.js';
 import { describeApi } from './openapi.js';
 
 export const operator = {
@@ -15,4 +15,5 @@ export const operator = {
   ],
   attach: attachMetrics,
   onMessagesStored: countMessages,
+  onRefundShortfall: countShortfall,
 };

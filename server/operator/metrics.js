@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { Counter, Gauge, Histogram, Registry, collectDefaultMetrics } from 'prom-client';
 import { createConnections } from '../chat/connections.js';
+import { countQueued } from '../journal/append.js';
+import { waitAtMost } from '../photos/stores/index.js';
 import { cannotListen, describeRequest } from '../platform/http.js';
 import { SECOND } from '../platform/limits.js';
 
@@ -20,6 +22,25 @@ function createMetrics(ctx) {
     }),
     messages: new Counter(named('messages_stored_total', 'Chat messages that were committed.')),
     gaps: new Counter(named('event_gaps_total', 'Times that events may have been missed.')),
+    shortfalls: new Counter(
+      named('refund_shortfalls_total', 'Store refunds of points that had been spent already.'),
+    ),
+    shortfallPoints: new Counter(
+      named('refund_shortfall_points_total', 'Points that those refunds could not take back.'),
+    ),
+    waitingEntries: new Gauge({
+      ...named('journal_entries_waiting', 'Changes that are stored but not yet in the journal.'),
+      async collect() {
+        // The other metrics are needed most while the database is down.
+        this.set(
+          await waitAtMost(
+            SECOND,
+            countQueued(ctx).catch(() => NaN),
+            NaN,
+          ),
+        );
+      },
+    }),
     sockets: new Gauge({
       ...named('open_sockets', "Members' sockets that are open on this server."),
       collect() {
@@ -33,6 +54,15 @@ const isOn = (ctx) => ctx.config.metricsPort !== undefined;
 
 export function countMessages(tx, deliveries) {
   if (isOn(tx)) tx.afterCommit(() => tx.instance(createMetrics).messages.inc(deliveries.length));
+}
+
+export function countShortfall(tx, { points }) {
+  if (!isOn(tx)) return;
+  tx.afterCommit(() => {
+    const { shortfalls, shortfallPoints } = tx.instance(createMetrics);
+    shortfalls.inc();
+    shortfallPoints.inc(points);
+  });
 }
 
 /** Serves Prometheus on a loopback port of its own, so that no proxy rule can expose it. */
