@@ -1,9 +1,10 @@
-// Writes this release's stored data to server/testing/fixtures/VERSION, as a backup.
-// Every later release must still open it, so a released version's folder is never made again.
-import { readFileSync, rmSync } from 'node:fs';
+// Writes this release's stored data to server/testing/fixtures/VERSION: a backup, and a journal of
+// what came after it. Every later release must still open it, so a released one is never made again.
+import { cpSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
-import { buildCommunity } from '../server/testing/community.js';
-import { startTestServer, succeed } from '../server/testing/index.js';
+import { findJournal, updateInstallation } from '../server/journal/journals.js';
+import { buildFixtureData, changeAfterBackup } from '../server/testing/fixtureData.js';
+import { startTestServer } from '../server/testing/index.js';
 import { operate } from '../server/testing/operating.js';
 import { ROOT } from './dependencies.js';
 
@@ -12,16 +13,15 @@ const folder = path.join(ROOT, 'server/testing/fixtures', version);
 
 const server = await startTestServer();
 try {
-  const { member } = await buildCommunity(server, (name) => `${name}@example.com`);
-
-  const leaver = await server.member({ email: 'leaver@example.com', points: 60 });
-  await leaver.openRoom(member, { text: 'Goodbye' });
-  await server.suspend(leaver);
-  await succeed(leaver.post('/me/delete', { confirmation: 'DELETE' }));
-  await server.runJobs();
-
+  const community = await buildFixtureData(server);
+  // Otherwise the backup would name this machine's folders.
+  await updateInstallation(server.ctx, { photoPlace: 'photos', journalPlace: 'journal' });
   rmSync(folder, { recursive: true, force: true });
   console.log(await operate(['backup', folder], server.settings));
+
+  await changeAfterBackup(server, community);
+  const { store } = await findJournal(server.ctx);
+  cpSync(store.place, path.join(folder, 'journal'), { recursive: true });
 } finally {
   await server.stop();
 }
