@@ -4,14 +4,10 @@ import { inBatches } from '../platform/jobs.js';
 import { MINUTE, SECOND } from '../platform/limits.js';
 import { spendOnCopy } from './allowance.js';
 import { isStoreReady, requireStore } from './mark.js';
-import { photoKey, photoStore, readFiles, removeFiles, writeFiles } from './store.js';
+import { photoStore, readFiles, removeFiles, writeFiles } from './store.js';
 import { inGroups } from './stores/index.js';
 
 // Every photo file has a row in `photos` or in `fileRemovals`, so a crash strands none.
-
-export { PHOTO_SIZES } from './store.js';
-export const photosDir = (config) => `${config.dataDir}/photos`;
-export const photoPath = (ctx, id, size) => `${photosDir(ctx.config)}/${photoKey(id, size)}`;
 
 const TIME_TO_CLAIM_FILES_MS = 10 * MINUTE;
 
@@ -50,7 +46,7 @@ export async function storeFiles(ctx, photos, insertRows) {
   // A failure here leaves the removals at their time, since a write that timed out may still land.
   const stored = [];
   for (const photo of photos) {
-    const files = photo.load ? await photo.load() : photo.files;
+    const files = await photo.load();
     if (!files) continue;
     await writeFiles(photoStore(ctx), photo.id, files);
     stored.push(photo);

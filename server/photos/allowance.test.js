@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { countAttempt } from '../members/attempts.js';
+import { ATTEMPT_LIMITS, DAY, HOUR, MEMBER_RATES } from '../platform/limits.js';
+import { assertRefused, makeJpeg } from '../testing/index.js';
+import { addModerator, report } from '../testing/reports.js';
+import { serverForFile } from '../testing/suite.js';
+
+const server = serverForFile({ env: { RATE_LIMITS: 'on' } });
+
+// Each of a tiny photo's two files counts as one block.
+const TINY_PHOTO_KILOBYTES = 8;
+
+/** Leaves a member who has uploaded one photo room for `photos` more. */
+function leaveRoomFor(photos, member, allowance) {
+  const used = ATTEMPT_LIMITS[allowance].attempts - (photos + 1) * TINY_PHOTO_KILOBYTES;
+  return countAttempt(server.ctx, [allowance, member.id], used);
+}
+
+for (const [allowance, windowMs] of [
+  ['photoKilobytes', HOUR],
+  ['photoKilobytesDaily', DAY],
+]) {
+  test(`uploads past ${allowance} wait for its window to end`, async () => {
+    const [member, other] = await server.members(2);
+    await leaveRoomFor(1, member, allowance);
+    await member.upload('chat');
+
+    const refused = member.post('/photos?context=chat', await makeJpeg());
+    const { retryAfter } = await assertRefused(refused, 429, 'rate_limited');
+
+    assert.ok(retryAfter * 1000 > windowMs * 0.9 && retryAfter * 1000 <= windowMs);
+    await other.upload('chat');
+    server.clock.advance(windowMs);
+    await member.upload('chat');
+  });
+}
+
+test("a report past its reporter's allowance is filed with the copies that fit", async () => {
+  const moderator = await addModerator(server);
+  const [reporter, subject] = [await server.member(), await server.member({ photos: 3 })];
+  await leaveRoomFor(2, reporter, 'photoKilobytesDaily');
+
+  await report(reporter, 'profile', subject.id);
+
+  assert.equal((await moderator.entryFor(subject.id)).preview.photos.length, 2);
+});
+
+test('the allowances keep an account under 300 MB in any 24 hours', () => {
+  // Such a span can take in the end of one window and the start of the next.
+  const photoBytes = 2 * ATTEMPT_LIMITS.photoKilobytesDaily.attempts * 1024;
+  const { burst, perSecond } = MEMBER_RATES.messageBytes;
+  assert.ok(photoBytes + burst + (perSecond * DAY) / 1000 < 300e6);
+});
