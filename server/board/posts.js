@@ -2,11 +2,11 @@ import { sql } from 'kysely';
 import { ageGroupToday } from '../members/birthdays.js';
 import { ageBandOfMember, lockCaller, presentPerson } from '../members/members.js';
 import { refuseIfSuspended } from '../members/suspension.js';
-import { visibleTo } from '../members/visibility.js';
+import { visibilityRule, visibilityValues } from '../members/visibility.js';
 import { loadPhotos, setPhotos } from '../photos/attachments.js';
 import { removePhotos } from '../photos/photos.js';
 import { isoTime } from '../platform/clock.js';
-import { anyOf } from '../platform/database/queries.js';
+import { anyOf, prepared } from '../platform/database/queries.js';
 import { notFound, Refusal } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { readMergedPage } from '../platform/mergedPage.js';
@@ -17,11 +17,11 @@ import { readMergedPage } from '../platform/mergedPage.js';
 const IS_SHOWN = sql`(posts.hidden = 0 and (posts.text != '' or (select 1 from photos
   where photos."attachedTo" = posts.id and photos.hidden = 0 limit 1) is not null))`;
 
-/** The posts that the viewer may read. Authors also read their own hidden and outgrown ones. */
-function readablePosts(ctx, viewer) {
-  const isReadable = sql`case when posts."authorId" = ${viewer.id} then true
-    else posts."ageGroup" = ${ageGroupToday(ctx, viewer)} and ${IS_SHOWN} end`;
-  return ctx.db
+/** The posts that `reader`, from `readerOf`, may read. Authors also read their own hidden and outgrown ones. */
+function readablePosts(db, reader) {
+  const isReadable = sql`case when posts."authorId" = ${reader.viewerId} then true
+    else posts."ageGroup" = ${reader.ageGroup} and ${IS_SHOWN} end`;
+  return db
     .selectFrom('posts')
     .innerJoin('members', 'members.id', 'posts.authorId')
     .select(['posts.id', 'posts.authorId', 'posts.text', 'posts.createdAt'])
@@ -29,8 +29,19 @@ function readablePosts(ctx, viewer) {
     .select(['members.nickname', 'members.birthDate', 'members.regionCode'])
     .where('posts.deleted', '=', 0)
     .where(isReadable)
-    .where(visibleTo(ctx, viewer));
+    .where(visibilityRule(reader));
 }
+
+function readerOf(ctx, viewer) {
+  return { ...visibilityValues(ctx, viewer), ageGroup: ageGroupToday(ctx, viewer) };
+}
+
+// Runs for each fetch of a post's photo.
+const selectReadable = prepared(({ db, param }) => {
+  const names = ['viewerId', 'viewerBirthDate', 'now', 'adultsBornBy', 'graceFrom', 'ageGroup'];
+  const reader = Object.fromEntries(names.map((name) => [name, param(name)]));
+  return readablePosts(db, reader).where('posts.id', '=', param('postId'));
+});
 
 async function presentPosts(ctx, viewer, posts) {
   const photos = await loadPhotos(
@@ -54,13 +65,14 @@ async function presentPosts(ctx, viewer, posts) {
   });
 }
 
-export function findReadablePost(ctx, viewer, postId) {
-  return readablePosts(ctx, viewer).where('posts.id', '=', postId).executeTakeFirst();
+export async function findReadablePost(ctx, viewer, postId) {
+  const [post] = await selectReadable(ctx, { ...readerOf(ctx, viewer), postId });
+  return post;
 }
 
 /** Leaves out hidden posts, the viewer's own too. */
 export function findVisiblePosts(ctx, viewer, postIds) {
-  return readablePosts(ctx, viewer)
+  return readablePosts(ctx.db, readerOf(ctx, viewer))
     .where('posts.id', 'in', anyOf(ctx, postIds))
     .where(IS_SHOWN)
     .execute();
@@ -79,7 +91,7 @@ export async function readPost(ctx, viewer, postId) {
 }
 
 export async function listPosts(ctx, viewer, { author, cursor } = {}) {
-  const posts = readablePosts(ctx, viewer).$if(author !== undefined, (query) =>
+  const posts = readablePosts(ctx.db, readerOf(ctx, viewer)).$if(author !== undefined, (query) =>
     query.where('posts.authorId', '=', author),
   );
   const ageGroup = ageGroupToday(ctx, viewer);

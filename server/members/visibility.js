@@ -39,14 +39,14 @@ export function visibilityRule({ viewerId, viewerBirthDate, now, adultsBornBy, g
   end)`;
 }
 
-export function visibleTo(ctx, viewer) {
-  return visibilityRule({
-    viewerId: viewer.id,
-    viewerBirthDate: viewer.birthDate,
-    graceFrom: viewer.hasReportGrace && ctx.clock.now() - REPORT_GRACE_MS,
-    ...visibilityMoment(ctx),
-  });
+/** The rule's arguments for one viewer. */
+export function visibilityValues(ctx, viewer) {
+  const moment = visibilityMoment(ctx);
+  const graceFrom = viewer.hasReportGrace ? moment.now - REPORT_GRACE_MS : Number.MAX_SAFE_INTEGER;
+  return { viewerId: viewer.id, viewerBirthDate: viewer.birthDate, graceFrom, ...moment };
 }
+
+export const visibleTo = (ctx, viewer) => visibilityRule(visibilityValues(ctx, viewer));
 
 export function findVisibleMember(ctx, viewer, memberId) {
   return ctx.db

@@ -1,9 +1,8 @@
 import { invalid } from '../platform/errors.js';
 import { anyOf, prepared } from '../platform/database/queries.js';
+import { isHiddenFrom } from './access.js';
 import { presentPhoto } from './links.js';
 import { removePhotos } from './photos.js';
-
-const OWNER_SEES_HIDDEN = ['profile', 'post'];
 
 // A deleted member's photos are out of sight before the purge reaches them.
 const selectAttached = prepared(({ db, dialect, param }) =>
@@ -15,12 +14,6 @@ const selectAttached = prepared(({ db, dialect, param }) =>
     .where('photos.attachedTo', 'in', dialect.valuesOf(param('targetIds')))
     .orderBy('photos.position'),
 );
-
-/** Owners see the hidden photos of their profile and posts, so that only they remove them. */
-export function isHiddenFrom(photo, viewerId) {
-  const isOwn = photo.ownerId === viewerId && OWNER_SEES_HIDDEN.includes(photo.context);
-  return Boolean(photo.hidden) && !isOwn;
-}
 
 /**
  * Loads the photos of many profiles, posts or messages at once. The result gives them by target:

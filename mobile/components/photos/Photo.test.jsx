@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { useSession } from '../../features/session/useSession';
 import { serverUrl } from '../../services/api';
 import { signIn, startServer } from '../../testing/app';
+import { moveAppTo } from '../../testing/appState';
 import { network } from '../../testing/doubles/network';
 import { Photo } from './Photo';
 
@@ -87,5 +88,11 @@ test('signing out leaves no photo on the disk', async () => {
   await ownPhoto();
   const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
   useSession.getState().signOut();
+  expect(clearDiskCache).toHaveBeenCalledTimes(1);
+});
+
+test('no photo is left on the disk once the app can be closed', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockClear();
+  await moveAppTo('background');
   expect(clearDiskCache).toHaveBeenCalledTimes(1);
 });

@@ -1,16 +1,41 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Notice } from '../../components/Notice';
 import { Avatar } from '../../components/photos/Avatar';
 import { Photo } from '../../components/photos/Photo';
+import { HiddenTag } from '../../components/photos/PhotoTag';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { dayAndTime } from '../chat/wording';
 
 const LONE_PHOTO_RATIO = { min: 1, max: 2 };
 
+export const authorFacts = (t, { ageBand, regionCode }) => [
+  t(`common.ageBands.${ageBand}`),
+  t(`common.regions.${regionCode}`),
+];
+
+/** Why a post is shown only to its author; null for one that others see. */
+export function onlyYouReason({ hidden, writtenAsTeen }) {
+  if (hidden) return 'hidden';
+  return writtenAsTeen ? 'writtenAsTeen' : null;
+}
+
+export function OnlyYouMark({ post }) {
+  const { t } = useTranslation();
+  const reason = onlyYouReason(post);
+  if (!reason) return null;
+  return (
+    <Notice
+      icon="eye-off"
+      title={t(`board.onlyYou.${reason}`)}
+      message={t('board.onlyYou.message')}
+    />
+  );
+}
+
 export function Byline({ post: { author, createdAt } }) {
-  // Draws the time again when the language changes.
-  useTranslation();
+  const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-3">
       <Avatar photo={author.photo} size={44} />
@@ -18,7 +43,9 @@ export function Byline({ post: { author, createdAt } }) {
         <Text variant="strong" numberOfLines={1}>
           {author.nickname}
         </Text>
-        <Text variant="caption">{dayAndTime(createdAt)}</Text>
+        <Text variant="caption">
+          {[...authorFacts(t, author), dayAndTime(createdAt)].join(' · ')}
+        </Text>
       </View>
     </View>
   );
@@ -44,7 +71,10 @@ export function PostPhotos({ photos, onPressPhoto }) {
     const { isWide, aspectRatio } = boxOf(photos, index);
     const size = isWide ? 'full' : 'thumb';
     const picture = (
-      <Photo photo={photo} size={size} className="rounded-xl" style={{ aspectRatio }} />
+      <>
+        <Photo photo={photo} size={size} className="rounded-xl" style={{ aspectRatio }} />
+        {photo.hidden ? <HiddenTag /> : null}
+      </>
     );
     // Keyed by place, so that a recycled post keeps its views.
     return (

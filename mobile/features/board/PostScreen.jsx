@@ -10,13 +10,17 @@ import { ErrorView, GoneView, LoadingView } from '../../components/StateViews';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { usePost } from '../../hooks/useRecords';
+import { limitLines } from '../../services/limitLines';
 import { openConversation } from '../chat/openConversation';
 import { dayAndTime } from '../chat/wording';
 import { reportPhotoAction } from '../reports/report';
 import { SafetyActions } from '../reports/SafetyActions';
 import { useSession } from '../session/useSession';
-import { Byline, PostPhotos } from './PostParts';
+import { authorFacts, Byline, OnlyYouMark, PostPhotos } from './PostParts';
 import { deletePost } from './posts';
+
+// About what the longest post takes with no line break at all.
+const POST_LINES = 40;
 
 export function PostScreen() {
   const { t } = useTranslation();
@@ -55,6 +59,7 @@ export function PostScreen() {
 function WholePost({ post, isOwn }) {
   const { t } = useTranslation();
   const { id, author, text, photos } = post;
+  const spoken = [author.nickname, ...authorFacts(t, author), dayAndTime(post.createdAt)];
   const viewPhoto = (index) =>
     showPhotoViewer({ photos, index, action: isOwn ? null : reportPhotoAction(author) });
 
@@ -65,13 +70,14 @@ function WholePost({ post, isOwn }) {
           <Byline post={post} />
         ) : (
           <Touchable
-            label={`${author.nickname}, ${dayAndTime(post.createdAt)}, ${t('chat.viewProfile')}`}
+            label={[...spoken, t('chat.viewProfile')].join(', ')}
             onPress={() => router.navigate(`/profile/${author.id}`)}
           >
             <Byline post={post} />
           </Touchable>
         )}
-        {text ? <Text>{text}</Text> : null}
+        <OnlyYouMark post={post} />
+        {text ? <Text>{limitLines(text, POST_LINES)}</Text> : null}
         <PostPhotos photos={photos} onPressPhoto={viewPhoto} />
       </View>
       {isOwn ? (

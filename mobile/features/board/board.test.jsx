@@ -1,7 +1,18 @@
-import { screen } from '@testing-library/react-native';
-import { openAppAs, press, startServer, type, waitForPath } from '../../testing/app';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { i18n } from '../../services/i18n';
+import { memberStorage } from '../../services/memberStorage';
+import {
+  navigate,
+  openAppAs,
+  press,
+  renderApp,
+  startServer,
+  type,
+  waitForPath,
+} from '../../testing/app';
 import { makePicture, picker } from '../../testing/doubles/imagePicker';
 import { network } from '../../testing/doubles/network';
+import { saveSettings } from '../session/saveSettings';
 
 let member;
 let author;
@@ -69,4 +80,47 @@ test('a post that has been deleted since the feed was loaded says so', async () 
   await screen.findByText('This post is not available');
   await press('Go back');
   expect(await screen.findByText('Be the first to share today')).toBeOnTheScreen();
+});
+
+test('going back during a slow upload calls Publish off, and Discard drops the draft', async () => {
+  let finishUpload;
+  const held = new Promise((resolve) => (finishUpload = resolve));
+  network.intercept(async ({ path }, send) => (path === '/photos' ? held.then(send) : send()));
+  await openAppAs(member, '/board');
+  await press('Write');
+  await type('Your story', 'Second thoughts');
+  picker.willChoose(await makePicture());
+  await press('Add photo');
+  await press('Take a photo');
+  await screen.findByRole('progressbar', { name: 'Uploading photo 1' });
+  await press('Publish');
+
+  await press('Back');
+  finishUpload();
+  const draft = () => memberStorage(member.id).read('postDraft');
+  await waitFor(async () => expect((await draft()).photos).toHaveLength(1));
+  await press('Discard');
+  await waitForPath('/board');
+  expect([await publishedTexts(), await draft()]).toEqual([[], null]);
+});
+
+test('a draft outlasts the app, and so does the photo that the camera was taking', async () => {
+  await openAppAs(member, '/write-post');
+  await type('Your story', 'Call 010-1234-5678');
+  await screen.unmountAsync();
+  await memberStorage(member.id).write('openPicker', { purpose: 'post', source: 'camera' });
+  picker.keepsPending(await makePicture());
+  await act(() => saveSettings({ paused: true }));
+
+  await renderApp();
+  await navigate('/write-post');
+  await screen.findByRole('button', { name: 'Remove photo 1' });
+  await press('Publish');
+  await press(i18n.t('settings.break.comeBack'));
+  await screen.findByText(/Remove “010-1234-5678”/);
+  await type('Your story', 'Hello');
+  await press('Publish');
+  await screen.findByText('Your post is published');
+  expect((await member.read('/posts')).items).toMatchObject([{ text: 'Hello', photos: [{}] }]);
+  expect(await memberStorage(member.id).read('postDraft')).toBeNull();
 });

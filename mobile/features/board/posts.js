@@ -6,6 +6,7 @@ import { markGone, POSTS } from '../../services/cache/records';
 import { i18n } from '../../services/i18n';
 
 export const useFeed = cachedList('/posts', { table: POSTS });
+export const postsBy = (author) => cachedList('/posts', { query: { author }, table: POSTS });
 
 /** Asks first, and gives true once the post is gone. */
 export async function deletePost(post) {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Photo } from '../../components/photos/Photo';
+import { HiddenTag, PhotoTag } from '../../components/photos/PhotoTag';
 import { UploadProgress } from '../../components/photos/UploadProgress';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -11,6 +12,8 @@ import { Touchable } from '../../components/Touchable';
 export function PhotoTile({ draft, position, photos, hasMainPhoto }) {
   const { t } = useTranslation();
   const isFirst = position === 1;
+  const isMain =
+    hasMainPhoto && draft.photo && draft === photos.drafts.find(({ photo }) => !photo?.hidden);
 
   return (
     <View className="flex-1 overflow-hidden rounded-xl">
@@ -27,14 +30,8 @@ export function PhotoTile({ draft, position, photos, hasMainPhoto }) {
       {!draft.photo && !draft.error ? (
         <UploadProgress label={t('photos.uploading', { position })} share={draft.progress} />
       ) : null}
-      {isFirst && hasMainPhoto && draft.photo ? (
-        <View className="absolute bottom-2 left-2 flex-row items-center gap-1 rounded-full bg-primary px-2.5 py-1">
-          <Icon name="star" size={12} tone="onPrimary" />
-          <Text variant="caption" tone="onPrimary" className="font-semibold">
-            {t('photos.main')}
-          </Text>
-        </View>
-      ) : null}
+      {draft.photo?.hidden ? <HiddenTag /> : null}
+      {isMain ? <PhotoTag icon="star" label={t('photos.main')} /> : null}
       {isFirst ? null : (
         <IconButton
           icon={hasMainPhoto ? 'star' : 'arrow-back'}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
 import { LoadingView } from '../../components/StateViews';
 import { Text } from '../../components/Text';
 import { FieldError } from '../../components/TextField';
@@ -43,11 +44,20 @@ export function PhotoTiles({ photos, hasMainPhoto = false, error }) {
         />
         <Text variant="secondary">{limit}</Text>
       </View>
+      {photos.drafts.some(({ photo }) => photo?.hidden) ? (
+        <Notice icon="eye-off" message={t('photos.hiddenHint')} />
+      ) : null}
       <FieldError
         text={uploadError ? t('photos.uploadFailed', { reason: errorText(uploadError) }) : error}
       />
     </View>
   );
+}
+
+/** Goes by the form's button, whose press it answers. */
+export function LostPhotoNotice({ photos }) {
+  const { t } = useTranslation();
+  return photos.hasLostPhoto ? <Notice tone="warning" message={t('photos.lost')} /> : null;
 }
 
 function MainAndRest({ places: [main, ...rest] }) {

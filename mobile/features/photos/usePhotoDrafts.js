@@ -2,12 +2,9 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { createPhotoDrafts } from './photoDrafts';
 
-/**
- * A form's photos, to hand to PhotoTiles. `context` is 'profile' or 'post'. The form sends
- * `await photos.uploadedIds()`, and holds its button back while `photos.resizing`.
- */
-export function usePhotoDrafts({ context, max, savedPhotos = [] }) {
-  const [store] = useState(() => createPhotoDrafts({ context, max, savedPhotos }));
+/** A form's photos, for PhotoTiles and `usePhotoForm`. `context` is 'profile' or 'post'. */
+export function usePhotoDrafts({ memberId, context, max, savedPhotos = [] }) {
+  const [store] = useState(() => createPhotoDrafts({ memberId, context, max, savedPhotos }));
   const photos = useStore(store);
   useEffect(() => store.getState().open(), [store]);
 

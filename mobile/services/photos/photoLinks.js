@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { AppState } from 'react-native';
 import { api } from '../api';
 import { appEvents } from '../appEvents';
 
@@ -37,3 +38,7 @@ export function clearPhotoCaches() {
 }
 
 appEvents.on('signedOut', clearPhotoCaches);
+
+// An app is closed from the background, with no word. One that crashed is cleared at its next start.
+AppState.addEventListener('change', (state) => state === 'background' && Image.clearDiskCache());
+Image.clearDiskCache();

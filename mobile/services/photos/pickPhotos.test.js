@@ -32,6 +32,22 @@ test('bytes that the picker wrongly calls JPEG are re-encoded', async () => {
   expect((await metadataOf(photo)).format).toBe('jpeg');
 });
 
+test.each(['png', 'webp'])('a %s with a clear background is laid on white', async (format) => {
+  const { sharp } = globalThis.host;
+  const background = { r: 0, g: 0, b: 0, alpha: 0 };
+  const clear = sharp(await makePicture())
+    .ensureAlpha()
+    .extend({ top: 900, background });
+  const [photo] = (await pick([clear.toFormat(format).toBuffer()])).photos;
+  const pixels = await sharp(await new File(photo.uri).bytes())
+    .raw()
+    .toBuffer();
+
+  expect([...pixels.subarray(0, 3)]).toEqual([255, 255, 255]);
+  expect(pixels.at(-3)).toBeLessThan(100);
+  expect(Paths.cache.list()).toHaveLength(1);
+});
+
 test('a photo over 10 MB is refused before it is decoded, and the others are kept', async () => {
   const picture = await makePicture();
   const padded = (length) => Buffer.concat([picture], length);
@@ -40,6 +56,11 @@ test('a photo over 10 MB is refused before it is decoded, and the others are kep
   expect(problem).toBe('too_large');
   expect(photos).toHaveLength(1);
   expect(decoding.total).toBe(1);
+});
+
+test("the camera's own photo is taken, however large its file", async () => {
+  const large = Buffer.concat([await makePicture()], MAX_PHOTO_BYTES + 1);
+  expect(await pick([large], { source: 'camera' })).toMatchObject({ photos: [{}], problem: null });
 });
 
 test('several photos are resized one at a time, in the order chosen', async () => {
@@ -53,7 +74,7 @@ test('several photos are resized one at a time, in the order chosen', async () =
 
 test('only the resized photos stay on the device', async () => {
   const files = [Buffer.from('not a picture'), makePicture(), makePicture()];
-  const { photos, problem } = await pick(files, { limit: 1 });
+  const { photos, problem } = await pick(files, { limit: 2 });
 
   expect(problem).toBe('unreadable');
   expect(Paths.cache.list().map(({ uri }) => uri)).toEqual([photos[0].uri]);

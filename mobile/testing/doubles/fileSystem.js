@@ -42,10 +42,6 @@ export class File extends Entry {
     return fs.statSync(pathOf(this)).size;
   }
 
-  write(content) {
-    fs.writeFileSync(pathOf(this), content);
-  }
-
   async base64() {
     return fs.readFileSync(pathOf(this), 'base64');
   }

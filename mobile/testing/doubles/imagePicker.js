@@ -4,11 +4,16 @@ import { File, Paths } from './fileSystem';
 
 let nextChoice = [];
 let permitted = true;
+let pendingChoice = [];
 
 export const picker = {
   /** Each file is its bytes. A picker that is opened with nothing chosen is cancelled. */
   willChoose(...files) {
     nextChoice = files;
+  },
+  /** As when Android has ended the app behind its camera, and kept the photo for the next run. */
+  keepsPending(...files) {
+    pendingChoice = files;
   },
   setPermitted(value) {
     permitted = value;
@@ -40,6 +45,13 @@ async function launch() {
   const files = nextChoice;
   nextChoice = [];
   if (files.length === 0) return { canceled: true, assets: null };
+  return { canceled: false, assets: await Promise.all(files.map(assetOf)) };
+}
+
+export async function getPendingResultAsync() {
+  const files = pendingChoice;
+  pendingChoice = [];
+  if (files.length === 0) return null;
   return { canceled: false, assets: await Promise.all(files.map(assetOf)) };
 }
 

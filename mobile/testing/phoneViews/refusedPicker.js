@@ -4,3 +4,4 @@ const failure = () => Promise.reject(new Error('Permission refused'));
 export const requestCameraPermissionsAsync = refusal;
 export const getMediaLibraryPermissionsAsync = refusal;
 export const launchImageLibraryAsync = failure;
+export const getPendingResultAsync = async () => null;

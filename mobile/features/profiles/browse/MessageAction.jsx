@@ -6,14 +6,14 @@ import { BAR_TEXT_SCALE } from '../../../constants/layout';
 import { openConversation } from '../../chat/openConversation';
 
 /** Says what a message costs only once the server has said whether the pair has a room. */
-export function MessageAction({ profile, isWhole }) {
+export function MessageAction({ profile }) {
   const { t } = useTranslation();
   const cost = profile.roomId
     ? t('profiles.alreadyChatting')
     : t('profiles.firstMessageCost', { points: FIRST_MESSAGE_COST });
   return (
     <>
-      {isWhole ? (
+      {profile.roomId !== undefined ? (
         <Text variant="secondary" maxFontSizeMultiplier={BAR_TEXT_SCALE} className="text-center">
           {cost}
         </Text>

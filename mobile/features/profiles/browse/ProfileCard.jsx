@@ -3,10 +3,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Photo } from '../../../components/photos/Photo';
+import { PhotoTag } from '../../../components/photos/PhotoTag';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { BAR_TEXT_SCALE } from '../../../constants/layout';
 import { useMember } from '../../../hooks/useRecords';
+import { Activity } from './Activity';
 
 const PLACEHOLDER_ROWS = 3;
 
@@ -17,15 +19,22 @@ export const ProfileCard = memo(function ProfileCard({ memberId }) {
   const ageBand = t(`common.ageBands.${card.ageBand}`);
   const region = t(`common.regions.${card.regionCode}`);
   const gender = t(`common.genders.${card.gender}`);
+  const activity = t(`profiles.activity.${card.activity}`);
+  const chatMark = card.roomId && t('profiles.hasChat');
   return (
     <Touchable
       testID="profile-card"
-      label={[card.nickname, ageBand, region, gender].join(', ')}
+      label={[card.nickname, ageBand, region, gender, activity, chatMark]
+        .filter(Boolean)
+        .join(', ')}
       className="overflow-hidden rounded-2xl bg-card"
       onPress={() => router.navigate(`/profile/${card.id}`)}
     >
-      <Photo photo={card.photo} className="aspect-square" />
-      <View className="p-3">
+      <View>
+        <Photo photo={card.photo} className="aspect-square" />
+        {chatMark ? <PhotoTag icon="chatbubble" label={chatMark} /> : null}
+      </View>
+      <View className="gap-0.5 p-3">
         <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {card.nickname}
         </Text>
@@ -33,6 +42,7 @@ export const ProfileCard = memo(function ProfileCard({ memberId }) {
           variant="caption"
           maxFontSizeMultiplier={BAR_TEXT_SCALE}
         >{`${ageBand} · ${region}`}</Text>
+        <Activity activity={card.activity} variant="caption" numberOfLines={1} />
       </View>
     </Touchable>
   );
@@ -52,7 +62,7 @@ export function PlaceholderCards({ columns }) {
         <View key={index} className="p-1.5" style={{ width: `${100 / columns}%` }}>
           <View className="overflow-hidden rounded-2xl bg-card">
             <View className="aspect-square bg-line" />
-            <View className="h-16 justify-center gap-2 px-3">
+            <View className="h-[84px] justify-center gap-2 px-3">
               <View className="h-3.5 w-1/2 rounded-full bg-line" />
               <View className="h-3 w-3/4 rounded-full bg-field" />
             </View>

@@ -8,6 +8,7 @@ import { ErrorView, GoneView, LoadingView } from '../../../components/StateViews
 import { useProfile } from '../../../hooks/useRecords';
 import { errorText } from '../../../services/errorText';
 import { SafetyActions } from '../../reports/SafetyActions';
+import { LatestPosts } from './LatestPosts';
 import { MessageAction } from './MessageAction';
 import { ProfileSummary } from './ProfileSummary';
 
@@ -37,6 +38,7 @@ export function ProfileScreen() {
         <ProfileSummary profile={profile}>
           <SafetyActions member={profile} />
         </ProfileSummary>
+        <LatestPosts memberId={id} />
       </>
     );
   }
@@ -46,7 +48,7 @@ export function ProfileScreen() {
       scroll
       width="narrow"
       header={<BackHeader title={t('profiles.title')} />}
-      footer={profile ? <MessageAction profile={profile} isWhole={isWhole} /> : null}
+      footer={profile ? <MessageAction profile={profile} /> : null}
     >
       {content()}
     </Screen>

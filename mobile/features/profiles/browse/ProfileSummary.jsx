@@ -6,7 +6,11 @@ import { Carousel } from '../../../components/photos/Carousel';
 import { showPhotoViewer } from '../../../components/photos/PhotoViewer';
 import { Text } from '../../../components/Text';
 import { useIsWide } from '../../../hooks/useIsWide';
+import { limitLines } from '../../../services/limitLines';
 import { reportPhotoAction } from '../../reports/report';
+import { Activity } from './Activity';
+
+const STATUS_LINES = 3;
 
 /** A card, a post or a chat may have brought a newer main photo than the profile's set has. */
 function photosOf({ photo, photos }) {
@@ -18,11 +22,11 @@ function photosOf({ photo, photos }) {
 export function ProfileSummary({ profile, children }) {
   const { t } = useTranslation();
   const photos = photosOf(profile);
-  const { nickname, statusMessage, ageBand, gender, regionCode } = profile;
+  const { nickname, statusMessage, ageBand, gender, regionCode, activity } = profile;
   // A wide window is seldom tall, and Report and Block should not be out of sight.
   const photoShape = useIsWide() ? 'aspect-[4/3]' : 'aspect-square';
   const genderName = gender && t(`common.genders.${gender}`);
-  const ageBandName = ageBand && t(`common.ageBands.${ageBand}`);
+  const ageBandName = t(`common.ageBands.${ageBand}`);
   return (
     <Card flush>
       {photos.length > 0 ? (
@@ -35,14 +39,17 @@ export function ProfileSummary({ profile, children }) {
         />
       ) : null}
       <View className="gap-3 p-4">
-        <Text variant="title">{nickname}</Text>
+        <View className="gap-0.5">
+          <Text variant="title">{nickname}</Text>
+          {activity ? <Activity activity={activity} variant="secondary" /> : null}
+        </View>
         <View className="flex-row flex-wrap gap-x-5 gap-y-2">
           <FactRow icon="person" text={[genderName, ageBandName].filter(Boolean).join(' · ')} />
-          <FactRow icon="location" text={regionCode && t(`common.regions.${regionCode}`)} />
+          <FactRow icon="location" text={t(`common.regions.${regionCode}`)} />
         </View>
         {statusMessage ? (
           <View className="rounded-2xl rounded-tl bg-field px-4 py-3">
-            <Text>{statusMessage}</Text>
+            <Text>{limitLines(statusMessage, STATUS_LINES)}</Text>
           </View>
         ) : null}
       </View>

@@ -12,6 +12,7 @@ import { afterPaint } from '../../../services/afterPaint';
 import { FilterBar } from './FilterBar';
 import { ProfileGrid } from './ProfileGrid';
 import { profileListFor, scrollListTo, shownList, useProfileFilter } from './profileLists';
+import { useKeptFilter } from './useKeptFilter';
 import { useRecentLists } from './useRecentLists';
 
 function startOver() {
@@ -23,6 +24,7 @@ function startOver() {
 export function ProfilesScreen() {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const isFilterKnown = useKeptFilter();
   return (
     <Screen
       width="wide"
@@ -36,7 +38,7 @@ export function ProfilesScreen() {
       }
     >
       <FilterBar />
-      <Grids />
+      {isFilterKnown ? <Grids /> : null}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { reportTokenRefused, sessionToken } from '../../../services/api';
 import { appEvents } from '../../../services/appEvents';
 import { navigate, openAppAs, press, signIn, startServer, waitForPath } from '../../../testing/app';
 import { network } from '../../../testing/doubles/network';
@@ -84,6 +85,27 @@ test('a profile that has gone says so, and its card goes too', async () => {
   await press('Go back');
 
   await expectCards('Jun');
+});
+
+test('the filter outlasts a session that has expired', async () => {
+  const { viewer } = await openGrid();
+  await press('Male', 'radio');
+  await act(async () => reportTokenRefused(sessionToken()));
+  await signIn(viewer);
+
+  await screen.findByRole('radio', { name: 'Male', checked: true });
+  await expectCards('Jun');
+});
+
+test('a profile shows activity and the latest posts, and its line breaks are limited', async () => {
+  const { mina } = await openGrid();
+  await mina.put('/me/profile', { ...mina.profile, statusMessage: `a${'\n'.repeat(54)}b\nc\nd` });
+  for (const text of ['One', 'Two', 'Three', 'Four']) await mina.publish({ text });
+
+  await press(/^Mina.*Active today$/);
+  await screen.findByText('Four');
+  expect(screen.queryByText('One')).toBeNull();
+  expect((await screen.findByText('a b c d')).props.children).toBe('a\n\nb c d');
 });
 
 test('the next member to sign in sees neither the cards nor the filter of the last', async () => {

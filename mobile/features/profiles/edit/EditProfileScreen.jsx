@@ -12,7 +12,8 @@ import { useProfileForm } from './useProfileForm';
 export function EditProfileScreen() {
   const { t } = useTranslation();
   const form = useProfileForm({ onSaved });
-  const leaveSaved = useDiscardGuard(form.isChanged);
+  // A save that has left cannot be discarded. A toast tells how it ended.
+  const leaveSaved = useDiscardGuard(form.isChanged && !form.isSending);
 
   function onSaved() {
     showToast(t('account.profile.saved'));

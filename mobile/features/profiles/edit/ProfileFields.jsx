@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { GENDERS } from '../../../../contract/choices';
 import { TEXT_RULES } from '../../../../contract/limits';
 import { Card } from '../../../components/Card';
@@ -14,7 +15,7 @@ import { RegionSheet } from '../browse/RegionSheet';
 export function ProfileFields({ form }) {
   const { t } = useTranslation();
   return (
-    <>
+    <View pointerEvents={form.isSending ? 'none' : 'auto'} className="gap-4">
       <Card className="gap-3">
         <Text variant="section">{t('account.profile.photos')}</Text>
         <PhotoTiles hasMainPhoto photos={form.photos} error={form.errors.photos} />
@@ -27,6 +28,7 @@ export function ProfileFields({ form }) {
           rule={TEXT_RULES.nickname}
           autoCapitalize="none"
           autoCorrect={false}
+          readOnly={form.isSending}
           {...form.textField('nickname')}
         />
         <ChoiceField
@@ -47,10 +49,11 @@ export function ProfileFields({ form }) {
           placeholder={t('account.profile.statusPlaceholder')}
           hint={t('account.profile.optional')}
           rule={TEXT_RULES.statusMessage}
+          readOnly={form.isSending}
           {...form.textField('statusMessage')}
         />
       </Card>
-    </>
+    </View>
   );
 }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '../../../components/SubmitButton';
 import { Text } from '../../../components/Text';
 import { BAR_TEXT_SCALE } from '../../../constants/layout';
+import { LostPhotoNotice } from '../../photos/PhotoTiles';
 
 /** The form is taller than a phone, so the button also tells of faults that are out of view. */
 export function SaveProfileButton({ form, label }) {
@@ -20,6 +21,7 @@ export function SaveProfileButton({ form, label }) {
           {t('account.profile.seeFaults')}
         </Text>
       ) : null}
+      <LostPhotoNotice photos={form.photos} />
       <SubmitButton form={form} label={label} disabled={form.photos.resizing > 0} />
     </>
   );

@@ -6,10 +6,14 @@ import { navigate, openAppAs, press, startServer, type, waitForPath } from '../.
 import { makePicture, picker } from '../../../testing/doubles/imagePicker';
 import { network } from '../../../testing/doubles/network';
 
+const TWO_DAYS_MS = 2 * 24 * 60 * 60 * 1000;
+
+let server;
 let member;
 
 beforeEach(async () => {
-  member = await (await startServer()).member();
+  server = await startServer();
+  member = await server.member();
   await openAppAs(member, '/my');
   await navigate('/edit-profile');
 });
@@ -67,10 +71,29 @@ test('saving waits for an upload that is under way, and uploads it once', async 
   await screen.findByRole('progressbar', { name: 'Uploading photo 2', value: { now: 50 } });
 
   await press('Save');
+  await type('Nickname', 'Corrected');
   heldUploads[0]();
   await waitForPath('/my');
   expect(heldUploads).toHaveLength(1);
-  expect((await member.read('/me')).photos).toHaveLength(2);
+  expect(await member.read('/me')).toMatchObject({ nickname: 'Corrected', photos: [{}, {}] });
+});
+
+test('a swept photo is uploaded again, and one removed elsewhere is taken out with a word', async () => {
+  await addPhoto('Choose from gallery');
+  await waitFor(async () => expect(await server.rows('photos')).toHaveLength(2));
+  server.clock.advance(TWO_DAYS_MS);
+  await server.runJobs();
+  await press('Save');
+  await waitForPath('/my');
+  const [, added] = (await member.read('/me')).photos;
+
+  await navigate('/edit-profile');
+  await member.put('/me/profile', { ...member.profile, photoIds: [added.id] });
+  await press('Save');
+  await screen.findByText(/A photo is no longer available/);
+  await press('Save');
+  await waitForPath('/my');
+  expect((await member.read('/me')).photos).toMatchObject([{ id: added.id }]);
 });
 
 test('a profile cannot be saved without a photo', async () => {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_PROFILE_PHOTOS, TEXT_RULES } from '../../../../contract/limits';
-import { useForm } from '../../../hooks/useForm';
 import { api } from '../../../services/api';
 import { problemWithText } from '../../../services/errorText';
 import { usePhotoDrafts } from '../../photos/usePhotoDrafts';
+import { usePhotoForm } from '../../photos/usePhotoForm';
 import { useSession } from '../../session/useSession';
 
 /** The signed-in member's profile as a form, with its `photos`. */
@@ -13,12 +13,14 @@ export function useProfileForm({ onSaved } = {}) {
   // Taken once, so that news from the server never overwrites what is being typed.
   const [{ me, setMe }] = useState(useSession.getState);
   const photos = usePhotoDrafts({
+    memberId: me.id,
     context: 'profile',
     max: MAX_PROFILE_PHOTOS,
     savedPhotos: me.photos,
   });
 
-  const form = useForm({
+  const form = usePhotoForm({
+    photos,
     initialValues: {
       nickname: me.nickname ?? '',
       gender: me.gender,
@@ -32,12 +34,12 @@ export function useProfileForm({ onSaved } = {}) {
       regionCode: !regionCode && t('account.profile.regionMissing'),
       statusMessage: problemWithText(statusMessage, TEXT_RULES.statusMessage),
     }),
-    async send(values) {
-      setMe(await api.put('/me/profile', { ...values, photoIds: await photos.uploadedIds() }));
+    async send(values, photoIds) {
+      setMe(await api.put('/me/profile', { ...values, photoIds }));
       onSaved?.();
     },
   });
 
   const errors = { ...form.errors, photos: photos.drafts.length === 0 && form.errors.photos };
-  return { ...form, errors, photos, isChanged: form.isChanged || photos.isChanged };
+  return { ...form, errors, isChanged: form.isChanged || photos.isChanged };
 }

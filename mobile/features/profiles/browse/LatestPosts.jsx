@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
+import { useOnReturn } from '../../../hooks/useFreshData';
+import { PostRow } from '../../board/PostCard';
+import { postsBy } from '../../board/posts';
+
+const MOST_POSTS = 3;
+
+/** A member's newest posts; nothing when there are none. */
+export function LatestPosts({ memberId }) {
+  const { t } = useTranslation();
+  const list = postsBy(memberId);
+  const { load } = list.getState();
+  const posts = useStore(list, ({ items }) => items);
+  const hasFailed = useStore(
+    list,
+    ({ status, error }) => status === 'error' && error.code !== 'offline',
+  );
+  useOnReturn(load);
+
+  if (hasFailed) {
+    return (
+      <Notice tone="warning" message={t('profiles.postsFailed')}>
+        <Button compact variant="secondary" label={t('common.retry')} onPress={load} />
+      </Notice>
+    );
+  }
+  if (posts.length === 0) return null;
+  return (
+    <View className="gap-3">
+      <Text variant="section" className="px-1 pt-2">
+        {t('profiles.latestPosts')}
+      </Text>
+      {posts.slice(0, MOST_POSTS).map(({ id }) => (
+        <PostRow key={id} postId={id} />
+      ))}
+    </View>
+  );
+}
