@@ -71,3 +71,6 @@ export function onNotificationTapped(listener) {
 
 export const dismissNotifications = () =>
   Notifications.dismissAllNotificationsAsync().catch(ignore);
+
+/** The number on the app's icon. A notification raises it, and only the app can lower it. */
+export const showBadge = (count) => Notifications.setBadgeCountAsync(count).catch(ignore);

@@ -6,3 +6,4 @@ export const askPushPermission = getPushPermission;
 export const watchDeviceToken = () => stopNothing;
 export const onNotificationTapped = () => stopNothing;
 export const dismissNotifications = async () => {};
+export const showBadge = async () => {};

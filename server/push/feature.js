@@ -36,7 +36,7 @@ const routes = [
     status: 204,
     body: z.object({ token }),
     handle(ctx, { body, request }) {
-      ctx.rateLimiter.spend('deletionCheck', request.ip);
+      ctx.rateLimiter.spend('pushStop', request.ip);
       return dropDevice(ctx, body.token);
     },
   },

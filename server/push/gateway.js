@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { readSettings } from '../platform/config.js';
 import { OperatorError } from '../platform/errors.js';
 import { dropDevice, findDevices } from './devices.js';
-import { createLocalPushGateway } from './localGateway.js';
+import { createLocalGateway } from './localGateway.js';
 
 // PUSH_GATEWAY names a module whose default export makes the PushGateway. It is given:
 //
@@ -22,7 +22,7 @@ const SETTINGS = z.object({ PUSH_GATEWAY: z.string().optional() });
 const createSlot = () => ({ gateway: null });
 
 async function makeGateway(ctx, path) {
-  const create = path ? (await import(pathToFileURL(path).href)).default : createLocalPushGateway;
+  const create = path ? (await import(pathToFileURL(path).href)).default : createLocalGateway;
   if (typeof create !== 'function') throw new Error('its default export is no function');
   const gateway = await create({
     log: ctx.log,

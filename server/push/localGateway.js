@@ -1,5 +1,5 @@
 /** The PushGateway of a server with no PUSH_GATEWAY: it logs, and delivers nothing. */
-export function createLocalPushGateway({ log }) {
+export function createLocalGateway({ log }) {
   return {
     register({ userId, platform }) {
       log.info({ userId, platform }, 'push: registered a device');

@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { SwitchRow } from '../../components/SettingsRow';
 import { openSystemSettings } from '../../services/systemSettings';
-import { useSetting } from '../settings/useSetting';
+import { useSetting } from '../session/useSetting';
 import { askPermission, usePushPermission } from './pushPermission';
 
 export function PushRow() {

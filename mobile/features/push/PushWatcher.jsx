@@ -3,7 +3,8 @@ import { useEffect } from 'react';
 import { closeAllOverlays } from '../../components/overlays/OverlayHost';
 import { appEvents } from '../../services/appEvents';
 import { onForeground } from '../../services/foreground';
-import { dismissNotifications, onNotificationTapped } from '../../services/push';
+import { dismissNotifications, onNotificationTapped, showBadge } from '../../services/push';
+import { useUnreadTotal } from '../chat/chatSession';
 import { roomRoute } from '../chat/openConversation';
 import { useSession } from '../session/useSession';
 import { keepDeviceRegistered } from './deviceRegistration';
@@ -20,6 +21,7 @@ function openRoomOf(payload) {
 /** Looks after push for as long as a member is signed in. It draws nothing. */
 export function PushWatcher() {
   const isOn = useSession((session) => session.me?.pushOn);
+  const unreadTotal = useUnreadTotal();
   const { permission } = usePushPermission();
   // Among chats it is plain what notifications are for; right after sign-up it is not.
   const isAmongChats = CHAT_PATHS.test(usePathname());
@@ -39,11 +41,17 @@ export function PushWatcher() {
     if (permission === 'granted') return keepDeviceRegistered();
   }, [permission]);
 
+  useEffect(() => {
+    showBadge(unreadTotal);
+  }, [unreadTotal]);
+
   useEffect(() => onNotificationTapped(openRoomOf), []);
 
   return null;
 }
 
 appEvents.on('signedOut', ({ reason }) => {
-  if (reason !== 'expired') dismissNotifications();
+  if (reason === 'expired') return;
+  dismissNotifications();
+  showBadge(0);
 });

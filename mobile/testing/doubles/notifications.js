@@ -13,7 +13,7 @@ export const notifications = {
   reset() {
     lastTap = null;
     Object.assign(this, { granted: false, canAskAgain: false, willAllow: false, prompts: 0 });
-    Object.assign(this, { token: 'device-token', channels: [], tray: [] });
+    Object.assign(this, { token: 'device-token', channels: [], tray: [], badge: 0 });
   },
   tap(data) {
     lastTap = { notification: { request: { content: { data } } } };
@@ -56,6 +56,9 @@ export const expoNotifications = {
   getLastNotificationResponse: () => lastTap,
   clearLastNotificationResponse() {
     lastTap = null;
+  },
+  async setBadgeCountAsync(count) {
+    notifications.badge = count;
   },
   async dismissAllNotificationsAsync() {
     notifications.tray = [];

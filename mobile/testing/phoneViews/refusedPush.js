@@ -1,6 +1,7 @@
 export {
   dismissNotifications,
   onNotificationTapped,
+  showBadge,
   watchDeviceToken,
 } from '../../services/push.web';
 
