@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { recoverPurchases, usePurchases } from './purchases';
+import { creditPurchases, useCrediting } from './crediting';
 
 const KIND_BY_CODE = { purchase_pending: 'pending', receipt_invalid: 'refused' };
 
 /** Says what became of a payment whose points have not arrived. */
 export function CreditErrorNotice() {
   const { t } = useTranslation();
-  const { creditError, isRecovering } = usePurchases();
-  if (!creditError) return null;
-  const kind = KIND_BY_CODE[creditError] ?? 'delayed';
+  const { creditError, awaitsApproval, isChecking } = useCrediting();
+  if (!creditError && !awaitsApproval) return null;
+  const kind = creditError ? (KIND_BY_CODE[creditError] ?? 'delayed') : 'pending';
   return (
     <Notice
       tone={kind === 'refused' ? 'danger' : 'warning'}
@@ -22,8 +22,8 @@ export function CreditErrorNotice() {
         variant="secondary"
         icon="refresh"
         label={t('points.checkAgain')}
-        busy={isRecovering}
-        onPress={() => recoverPurchases()}
+        busy={isChecking}
+        onPress={() => creditPurchases()}
       />
     </Notice>
   );

@@ -7,6 +7,7 @@ import { IconDisc } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { ErrorView, LoadingView } from '../../components/StateViews';
 import { Text } from '../../components/Text';
+import { useOnReturn } from '../../hooks/useFreshData';
 import { useIsOffline } from '../../services/connectivity';
 import { errorText } from '../../services/errorText';
 import { useSession } from '../session/useSession';
@@ -42,7 +43,7 @@ function ProductRow({ product, disabled }) {
         className="min-w-24"
         busy={buyingSku === product.storeSku}
         disabled={disabled || buyingSku !== null}
-        onPress={() => buy(product.storeSku)}
+        onPress={() => buy(product)}
       />
     </Card>
   );
@@ -50,9 +51,11 @@ function ProductRow({ product, disabled }) {
 
 export function ProductList() {
   const { t } = useTranslation();
-  const { items, status, error, refresh } = useProducts();
+  const { items, status, error, load, refresh } = useProducts();
+  const isTeen = useSession((session) => session.me?.ageGroup === 'teen');
   const billingKind = useBilling(({ billing }) => billing?.kind);
   const obstacle = useObstacle(billingKind);
+  useOnReturn(load);
 
   if (status === 'loading') return <LoadingView />;
   if (status === 'error') return <ErrorView error={error} onRetry={refresh} />;
@@ -60,6 +63,7 @@ export function ProductList() {
   return (
     <>
       {obstacle ? <Notice tone="warning" message={obstacle} /> : null}
+      {isTeen ? <Notice icon="people" message={t('points.guardianMayCancel')} /> : null}
       {items.map((product) => (
         <ProductRow key={product.id} product={product} disabled={obstacle !== null} />
       ))}

@@ -6,16 +6,15 @@ import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { LoadingView } from '../../components/StateViews';
 import { Text } from '../../components/Text';
-import { api } from '../../services/api';
-import { createPagedStore } from '../../services/pagedStore';
+import { cachedList } from '../../services/cache/lists';
+import { ConfirmEmailHint } from '../session/ConfirmEmailHint';
 import { useSession } from '../session/useSession';
 import { BalanceCard } from './BalanceCard';
-import { useProducts } from './catalog';
 import { HistoryRow } from './HistoryRow';
 import { CreditErrorNotice } from './CreditErrorNotice';
 import { ProductList } from './ProductList';
 
-const useHistory = createPagedStore((cursor) => api.get('/points/history', { cursor }));
+const useHistory = cachedList('/points/history');
 
 const renderEntry = ({ item }) => <HistoryRow entry={item} />;
 
@@ -30,10 +29,6 @@ function SectionTitle({ children }) {
 export function ShopScreen() {
   const { t } = useTranslation();
   const balance = useSession((session) => session.me?.pointBalance ?? 0);
-
-  useEffect(() => {
-    useProducts.getState().refresh();
-  }, []);
 
   useEffect(() => {
     useHistory.getState().revalidate();
@@ -54,6 +49,7 @@ export function ShopScreen() {
           <View className="gap-3">
             <BalanceCard balance={balance} />
             <CreditErrorNotice />
+            <ConfirmEmailHint />
             <SectionTitle>{t('points.products')}</SectionTitle>
             <ProductList />
             <SectionTitle>{t('points.history')}</SectionTitle>

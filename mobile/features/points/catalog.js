@@ -1,16 +1,18 @@
 import { create } from 'zustand';
 import { confirm } from '../../components/overlays/Dialog';
-import { appEvents } from '../../services/appEvents';
 import { connectBilling } from '../../services/billing';
+import { cachedList } from '../../services/cache/lists';
+import { resetAtSignOut } from '../../services/cache/session';
 import { i18n } from '../../services/i18n';
-import { createPagedStore } from '../../services/pagedStore';
 
 /** `billing` is null until the server has said which mode it runs in. */
-export const useBilling = create(() => ({ billing: null }));
+export const useBilling = resetAtSignOut(create(() => ({ billing: null })));
 
-export const useProducts = createPagedStore(async () => {
-  const billing = await currentBilling();
-  return { items: await billing.listProducts(), nextCursor: null };
+export const useProducts = cachedList('/points/products', {
+  async fetchPage() {
+    const billing = await currentBilling();
+    return { items: await billing.listProducts(), nextCursor: null };
+  },
 });
 
 function confirmPayment(sku) {
@@ -31,5 +33,3 @@ export async function currentBilling() {
   }
   return useBilling.getState().billing;
 }
-
-appEvents.on('signedOut', () => useBilling.setState({ billing: null }));

@@ -1,38 +1,16 @@
 import { create } from 'zustand';
+import { inform } from '../../components/overlays/Dialog';
 import { showToast } from '../../components/overlays/Toast';
 import { ApiError, api } from '../../services/api';
-import { appEvents } from '../../services/appEvents';
+import { hasSignedOutSince, resetAtSignOut, tick } from '../../services/cache/session';
 import { errorText } from '../../services/errorText';
 import { haptics } from '../../services/haptics';
 import { i18n } from '../../services/i18n';
 import { useSession } from '../session/useSession';
-import { currentBilling } from './catalog';
+import { currentBilling, useProducts } from './catalog';
+import { creditPurchases, useCrediting } from './crediting';
 
-const IDLE = { buyingSku: null, isRecovering: false, creditError: null };
-
-/** `creditError` is the error code that keeps a payment's points from arriving, or null. */
-export const usePurchases = create(() => IDLE);
-
-const signedInId = () => useSession.getState().me?.id;
-
-/** Gives the code of what held the receipt up, or null. It is finished only once credited. */
-async function redeem(billing, receipt) {
-  try {
-    const { credited, balance } = await api.post('/points/verify', receipt);
-    useSession.getState().setBalance(balance);
-    if (credited > 0) {
-      haptics.success();
-      showToast(i18n.t('points.added', { count: credited }));
-    }
-  } catch (error) {
-    // Another account's receipt waits, unmentioned, for that member's next sign-in.
-    return error.code === 'receipt_used' ? null : error.code;
-  }
-  await billing.finish(receipt).catch(() => {
-    // The points are in. The store will offer the receipt again, and a repeat credits nothing.
-  });
-  return null;
-}
+export const usePurchases = resetAtSignOut(create(() => ({ buyingSku: null })));
 
 /** Asks the server afresh, so that nobody pays while offline or suspended. */
 async function fetchBuyer() {
@@ -42,47 +20,53 @@ async function fetchBuyer() {
   return me;
 }
 
-async function payAndRedeem(sku) {
-  const billing = await currentBilling();
-  const buyer = await fetchBuyer();
-  const { status, receipt } = await billing.purchase(sku, buyer.purchaseAccountId);
-  if (status === 'cancelled') return null;
-  return status === 'pending' ? 'purchase_pending' : redeem(billing, receipt);
+/** Gives undefined for a product that is no longer on sale. */
+async function fetchProduct(billing, sku) {
+  const products = await billing.listProducts();
+  return products.find((product) => product.storeSku === sku);
 }
 
-export async function buy(sku) {
+async function showChange(product) {
+  await useProducts.getState().revalidate();
+  const terms = product && {
+    amount: i18n.t('points.amount', { count: product.points }),
+    price: product.priceLabel,
+  };
+  await inform({
+    icon: 'pricetag-outline',
+    title: i18n.t('points.changed.title'),
+    message: terms ? i18n.t('points.changed.message', terms) : i18n.t('points.changed.gone'),
+  });
+}
+
+async function pay(shown, askedAt) {
+  const billing = await currentBilling();
+  const [buyer, product] = await Promise.all([fetchBuyer(), fetchProduct(billing, shown.storeSku)]);
+  if (hasSignedOutSince(askedAt)) return;
+  if (product?.points !== shown.points || product.priceLabel !== shown.priceLabel) {
+    await showChange(product);
+    return;
+  }
+
+  const { status, receipt } = await billing.purchase(product.storeSku, buyer.purchaseAccountId);
+  if (hasSignedOutSince(askedAt)) return;
+  if (receipt) await creditPurchases(receipt);
+  else if (status === 'pending') useCrediting.setState({ awaitsApproval: true });
+}
+
+/** Buys a product on the terms that the member was shown, or not at all. */
+export async function buy(shown) {
   if (usePurchases.getState().buyingSku) return;
-  const memberId = signedInId();
+  const askedAt = tick();
   haptics.tap();
-  usePurchases.setState({ buyingSku: sku });
+  usePurchases.setState({ buyingSku: shown.storeSku });
   try {
-    const creditError = await payAndRedeem(sku);
-    if (creditError && signedInId() === memberId) usePurchases.setState({ creditError });
+    await pay(shown, askedAt);
   } catch (error) {
-    if (signedInId() !== memberId) return;
+    if (hasSignedOutSince(askedAt)) return;
     const text = error instanceof ApiError ? errorText(error) : i18n.t('points.paymentFailed');
     showToast(text, { tone: 'danger' });
   } finally {
-    usePurchases.setState({ buyingSku: null });
+    if (!hasSignedOutSince(askedAt)) usePurchases.setState({ buyingSku: null });
   }
 }
-
-/** Credits what was paid for on this device and never finished. Never throws. */
-export async function recoverPurchases() {
-  const memberId = signedInId();
-  usePurchases.setState({ isRecovering: true });
-  try {
-    const billing = await currentBilling();
-    let creditError = null;
-    for (const receipt of await billing.listUnfinished()) {
-      creditError = (await redeem(billing, receipt)) ?? creditError;
-    }
-    if (signedInId() === memberId) usePurchases.setState({ creditError });
-  } catch {
-    // The store or the server is out of reach. The receipts stay for the next try.
-  } finally {
-    usePurchases.setState({ isRecovering: false });
-  }
-}
-
-appEvents.on('signedOut', () => usePurchases.setState(IDLE));
