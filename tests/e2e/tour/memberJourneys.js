@@ -1,5 +1,6 @@
 import { FIRST_MESSAGE_COST } from '../../../contract/limits.js';
 import { makeScene } from '../../../server/demo/pictures/index.js';
+import { addModerator, report } from '../../../server/testing/reports.js';
 import { bubbles, chatRow } from '../support/chatSteps.js';
 import { cardOf, cards } from '../support/grid.js';
 import { addEverydayCast, addLongestCast, addMember, longest } from './cast.js';
@@ -30,6 +31,8 @@ async function everyday(go) {
   await scene('grid');
 
   await readProfile(go, stranger);
+  await go.see('profiles.latestPosts');
+  await go.sceneAt('profile-posts', 'profiles.latestPosts');
   await go.press('profiles.message');
   await go.type('chat.compose.field', greeting);
   await scene('compose');
@@ -121,6 +124,18 @@ async function browsing(go) {
   await scene('own-post');
   await go.press('board.delete.action');
   await go.overlay('delete-post-dialog');
+
+  const moderator = await addModerator(server);
+  const [photo] = (await me.read('/me')).photos;
+  await moderator.decide(await report(stranger, 'photo', photo.id), 'hide');
+  await moderator.decide(await report(stranger, 'post', ownPost.id), 'hide');
+  await go.visit('my');
+  await go.visit('edit-profile');
+  await go.see('photos.hiddenHint');
+  await scene('hidden-photo');
+  await go.visit(`post/${ownPost.id}`);
+  await go.see('board.onlyYou.hidden');
+  await scene('hidden-post');
 }
 
 export const memberJourneys = { everyday, filtering, browsing };
