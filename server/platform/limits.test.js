@@ -16,21 +16,17 @@ const {
   ...shared
 } = sharedLimits;
 
-const UNITS = {
-  KB: 2 ** 10,
-  MB: 2 ** 20,
-  second: SECOND,
-  minute: MINUTE,
-  hour: HOUR,
-  day: DAY,
-  'a minute': 1 / 60,
-};
-const QUANTITY = new RegExp(`(\\d[\\d,]*) ?(${Object.keys(UNITS).join('|')})?`, 'g');
+const UNITS = { KB: 2 ** 10, MB: 2 ** 20, second: SECOND, minute: MINUTE, hour: HOUR, day: DAY };
+const PERIODS = { 'a minute': MINUTE, 'an hour': HOUR, 'a day': DAY };
+const oneOf = (table) => `(?: (${Object.keys(table).join('|')}))?`;
+const QUANTITY = new RegExp(`(\\d[\\d,]*)${oneOf(UNITS)}${oneOf(PERIODS)}`, 'g');
 
+/** Sizes in bytes, times in milliseconds, and rates for each second. */
 const numbersInText = (text) =>
-  [...text.matchAll(QUANTITY)].map(
-    ([, digits, unit]) => Number(digits.replaceAll(',', '')) * (UNITS[unit] ?? 1),
-  );
+  [...text.matchAll(QUANTITY)].map(([, digits, unit, period]) => {
+    const amount = Number(digits.replaceAll(',', '')) * (UNITS[unit] ?? 1);
+    return amount / ((PERIODS[period] ?? SECOND) / SECOND);
+  });
 
 /** Gives `[name, numbers]` for a limit, or for each one in a group of them. */
 function numbersInCode([name, value]) {
@@ -42,7 +38,7 @@ function numbersInCode([name, value]) {
 
 test('docs/limits.md has every limit, with the values that the code uses', () => {
   const page = readFileSync(new URL('../../docs/limits.md', import.meta.url), 'utf8');
-  const rows = page.matchAll(/^\|[^|]*\|([^|]*)\|[^|]*\| `([\w.]+)` *\|$/gm);
+  const rows = page.matchAll(/^\|[^|]*\|([^|]*)\|(?:[^|\n]*\|)? `([\w.]+)` *\|$/gm);
   const documented = [...rows].map(([, value, name]) => [name, numbersInText(value)]);
 
   const inCode = Object.entries({ ...shared, ...ofServer }).flatMap(numbersInCode);

@@ -10,6 +10,8 @@ const POLL_MS = 25;
 const MESSAGES_PER_ROOM = 40;
 const PRODUCT = { sku: 'points_100', points: 100 };
 
+const partnerStays = (conversation) => conversation % 3 > 0;
+
 /** Calls `attempt` until it gives something, and gives that. */
 export async function until(attempt) {
   const deadline = Date.now() + TIMEOUT_MS;
@@ -127,14 +129,19 @@ export function startLoad(t, pickUrl, senderCount = 4) {
       const { items } = await call(sender.token, 'GET', path);
       assert.deepEqual(inOrder(items), inOrder(acknowledged));
     }
-    const { pointBalance } = await call(sender.token, 'GET', '/me');
-    assert.equal(pointBalance, conversations.length * (PRODUCT.points - FIRST_MESSAGE_COST));
+    // Those who delete their accounts have not answered, so their first messages are refunded.
+    const paidFor = conversations.filter((_, index) => partnerStays(index));
+    const expected = conversations.length * PRODUCT.points - paidFor.length * FIRST_MESSAGE_COST;
+    const balance = async () => (await call(sender.token, 'GET', '/me')).pointBalance;
+    await until(async () => (await balance()) >= expected);
+    assert.equal(await balance(), expected);
   }
 
   async function keepBusy() {
     const sender = await newMember();
     const conversations = [];
-    while (isRunning) conversations.push(await meetSomeone(sender, conversations.length % 3 > 0));
+    while (isRunning)
+      conversations.push(await meetSomeone(sender, partnerStays(conversations.length)));
     await assertKept(sender, conversations);
   }
 
