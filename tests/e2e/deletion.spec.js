@@ -60,7 +60,7 @@ test('the public page deletes an account without JavaScript, and a closed app ca
   await field(plain, '비밀번호').fill(member.password);
   await plain.getByLabel('‘탈퇴’를 입력').fill('탈퇴');
   await button(plain, '탈퇴하기').click();
-  await expect(plain.getByRole('heading', { name: '탈퇴가 완료됐어요' })).toBeVisible();
+  await expect(plain.getByRole('heading', { name: '탈퇴가 완료되었습니다' })).toBeVisible();
   await plain.close();
 
   await page.goto('welcome');
