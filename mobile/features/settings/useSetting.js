@@ -1,1 +1,0 @@
-export { useSetting } from '../session/useSetting';
