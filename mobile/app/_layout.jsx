@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { AppFrame } from '../components/AppFrame';
 import { useStackOptions } from '../components/navigation/useStackOptions';
 import { wipeDeletedAccounts } from '../features/deletion/deletedAccounts';
+import { stopPushesAfterSignOut } from '../features/push/deviceRegistration';
 import { ResumeScreen } from '../features/session/ResumeScreen';
 import { RoomLinkWatcher } from '../features/session/RoomLinkWatcher';
 import { useResume } from '../features/session/useResume';
@@ -16,6 +17,10 @@ startCrashReports();
 
 export default function RootLayout() {
   const { isDone, ...resuming } = useResume();
+
+  useEffect(() => {
+    stopPushesAfterSignOut();
+  }, []);
 
   useEffect(() => {
     if (isDone) wipeDeletedAccounts();
