@@ -153,7 +153,10 @@ test('a deletion that races other requests leaves no orphan and no unfair charge
     );
     assert.deepEqual(await remainsOf(own, { member: leaving, photoIds: [] }), []);
     const rooms = await readAll(writer, '/rooms');
-    assert.equal(await writer.balance(), rooms.length === 1 ? 0 : 50);
+    // A first message that got there in time is charged, and then refunded.
+    const deltas = (await readAll(writer, '/points/history')).map(({ delta }) => delta);
+    assert.deepEqual(deltas, rooms.length === 1 ? [50, -50, 50] : [50]);
+    assert.equal(await writer.balance(), 50);
   }
   const files = await fs.readdir(path.join(own.settings.DATA_DIR, 'photos'), { recursive: true });
   const photoFiles = files.filter((name) => name.endsWith('.jpg'));

@@ -1,8 +1,14 @@
 import assert from 'node:assert/strict';
+import { hash } from 'node:crypto';
 import { test } from 'node:test';
+import { readConfig } from '../platform/config.js';
+import { migrate } from '../platform/database/migrator.js';
+import { connectDatabase } from '../platform/database/open.js';
 import { DAY } from '../platform/limits.js';
+import { createLog } from '../platform/log.js';
 import { PASSWORD, assertRefused, succeed } from '../testing/index.js';
 import { keepSignedIn } from '../testing/mail.js';
+import { serverFor, storageFor } from '../testing/operating.js';
 import { serverForFile } from '../testing/suite.js';
 
 const server = serverForFile();
@@ -87,4 +93,25 @@ test('a key and its pushes outlast the token, and end after 90 days unused', asy
   await assertEnded(resume(phone));
   await server.runJobs();
   assert.deepEqual(await rowsOf('deviceTokens', member), []);
+});
+
+test('a token from before device keys still works, until its own end', async (t) => {
+  const env = await storageFor(t);
+  const config = readConfig('demo', env);
+  const { db, dialect } = await connectDatabase(config, createLog(config));
+  const session = { id: hash('sha256', 'old', 'base64url'), expiresAt: Date.now() + DAY };
+  async function insertOldRows(old) {
+    await old.insertInto('members').values({ id: 'member', createdAt: 0 }).execute();
+    await old
+      .insertInto('sessions')
+      .values({ ...session, memberId: 'member' })
+      .execute();
+  }
+  const afterEach = (name, old) => name === '004-reports' && insertOldRows(old);
+  await migrate(db, dialect, afterEach).finally(() => db.destroy());
+
+  const upgraded = await serverFor(t, { env });
+  assert.equal((await upgraded.client('old').read('/me')).emailConfirmed, false);
+  upgraded.clock.advance(DAY);
+  await assertEnded(upgraded.client('old').get('/me'));
 });
