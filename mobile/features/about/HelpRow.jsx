@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/overlays/Dialog';
 import { showOverlay } from '../../components/overlays/OverlayHost';
@@ -16,7 +17,9 @@ export function HelpDialog({ version, close }) {
       message={`${t('common.appName')} · ${version}`}
       onDismiss={close}
     >
-      <OperatorContact />
+      <View className="mb-2">
+        <OperatorContact />
+      </View>
       <Button variant="secondary" label={t('common.close')} onPress={() => close()} />
     </Dialog>
   );

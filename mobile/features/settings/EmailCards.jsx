@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { checkEmail, checkNewEmail } from '../../../contract/credentials';
 import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/Icon';
+import { useDiscardGuard } from '../../components/navigation/useDiscardGuard';
 import { showToast } from '../../components/overlays/Toast';
 import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
@@ -82,6 +83,8 @@ export function ChangeEmailCard({ onSent }) {
       onSent(request);
     },
   });
+  useDiscardGuard(form.isChanged);
+
   return (
     <Card className="gap-4">
       <Text role="heading" variant="strong">
