@@ -1,11 +1,19 @@
+import { describeMember } from '../server/operator/memberRecord.js';
 import { grantPointsByEmail, resetPassword, setRole } from '../server/operator/memberTools.js';
 import { runOnData } from './running.js';
 
 export function addMemberCommands(program) {
+  program
+    .command('member')
+    .description('look an account up')
+    .command('show <email>')
+    .description("print this account's state, ledger, purchases, decisions and reports")
+    .action((email) => runOnData((ctx) => describeMember(ctx, email)));
+
   const moderator = program.command('moderator').description("give or take a moderator's role");
   moderator
     .command('add <email>')
-    .description('make this account a moderator')
+    .description('make this account a moderator; refused for a teenager')
     .action((email) => runOnData((ctx) => setRole(ctx, email, 'moderator')));
   moderator
     .command('remove <email>')

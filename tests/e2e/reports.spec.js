@@ -172,6 +172,38 @@ test('a deleted partner and a blocked one can be reported, and the moderator rea
   await expect(shownText(desk, 'The very first line')).toBeVisible();
 });
 
+test('the console groups and filters cases, and a double tap decides only one', async ({
+  page,
+  server,
+}) => {
+  const [spammer, bully, reporter] = await server.members(3);
+  for (const text of ['Advert one', 'Advert two', 'Advert three']) {
+    await report(reporter, 'post', (await spammer.publish({ text })).id);
+  }
+  await report(reporter, 'profile', bully.id, { reason: 'harassment' });
+  const moderator = await addModerator(server);
+  await signIn(page, moderator);
+  await openConsole(page);
+  const cards = page.getByTestId('report');
+  await expect(cards).toContainText([bully.nickname, '3 open cases']);
+
+  await button(page, 'Reason: All reasons').click();
+  await button(dialog(page), 'Spam').click();
+  await expect(cards).toContainText(['Advert one', 'Advert two']);
+  await named(page, spammer.nickname).click();
+  await expect(page).toHaveURL(/\/moderation\/member\//);
+
+  // The second tap comes once the next card has moved under the finger.
+  const dismiss = button(page, 'Dismiss').first();
+  await dismiss.hover();
+  const { x, y, width, height } = await dismiss.boundingBox();
+  const tap = () => page.mouse.click(x + width / 2, y + height / 2);
+  await Promise.all([page.waitForResponse(/resolve$/), tap()]);
+  await tap();
+  await expect(shownText(page, '2 open cases · Dismissed 1×').first()).toBeVisible();
+  expect(await moderator.decisions()).toHaveLength(1);
+});
+
 test('Escape closes the sheet from inside its note, after asking about what was typed', async ({
   page,
   server,

@@ -10,7 +10,7 @@ test('Block answers at once, and offers to keep the chat when the server has fou
   let release;
   const held = new Promise((resolve) => (release = resolve));
   network.intercept(async ({ path }, send) => {
-    if (path === '/rooms' || path.startsWith('/profiles/')) await held;
+    if (path === '/rooms' || path.startsWith('/profiles')) await held;
     return send();
   });
   await openAppAs(member, `/post/${post.id}`);

@@ -17,16 +17,25 @@ export function Evidence({ report: { id, targetType, subject, preview }, isWhole
   const isEmpty = !text && photos.length === 0 && messages.length === 0;
   // A profile's chat is further evidence, and a message's is what led up to it.
   const followsChat = targetType !== 'profile' && messages.length > 0;
-  const chat = messages.length > 0 && (
-    <ChatEnd reportId={id} subjectId={subject.id} messages={messages} />
-  );
+  const chatEnd = messages
+    .slice(-ON_CARD.messages)
+    .map((message) => (
+      <CopiedMessage
+        key={message.seq}
+        message={message}
+        subjectId={subject.id}
+        lines={ON_CARD.messageLines}
+      />
+    ));
+  const openChat = () =>
+    router.navigate({ pathname: '/moderation/chat/[id]', params: { id, subjectId: subject.id } });
 
   return (
     <View className="gap-2 rounded-xl bg-field p-3">
       {isEmpty ? <Text variant="secondary">{t('moderation.nothingCopied')}</Text> : null}
       {followsChat ? (
         <>
-          {chat}
+          {chatEnd}
           <Text variant="label" tone="danger">
             {t('moderation.reportedMessage')}
           </Text>
@@ -34,31 +43,11 @@ export function Evidence({ report: { id, targetType, subject, preview }, isWhole
       ) : null}
       {text ? <Text numberOfLines={isWhole ? undefined : ON_CARD.textLines}>{text}</Text> : null}
       <CopiedPhotos photos={isWhole ? photos : photos.slice(0, ON_CARD.photos)} />
-      {followsChat ? null : chat}
+      {followsChat ? null : chatEnd}
+      {messages.length > 0 ? (
+        <Button compact variant="ghost" label={t('moderation.readChat')} onPress={openChat} />
+      ) : null}
     </View>
-  );
-}
-
-function ChatEnd({ reportId, subjectId, messages }) {
-  const { t } = useTranslation();
-  const route = { pathname: '/moderation/chat/[id]', params: { id: reportId, subjectId } };
-  return (
-    <>
-      {messages.slice(-ON_CARD.messages).map((message) => (
-        <CopiedMessage
-          key={message.seq}
-          message={message}
-          subjectId={subjectId}
-          lines={ON_CARD.messageLines}
-        />
-      ))}
-      <Button
-        compact
-        variant="ghost"
-        label={t('moderation.readChat')}
-        onPress={() => router.navigate(route)}
-      />
-    </>
   );
 }
 

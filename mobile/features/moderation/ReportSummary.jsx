@@ -45,6 +45,7 @@ export function ReportSummary({ report, tag, isWhole = false, omitsSubject = fal
         detail={joinParts(kind, dayAndTime(createdAt), tag)}
       />
       {children}
+      {isWhole ? <Fact label={t('moderation.caseNumber')} text={report.caseNumber} /> : null}
       {omitsSubject ? null : <Fact label={t('moderation.subject')} text={subjectText(report)} />}
       {afterEdit ? null : <Fact label={t('moderation.reporter')} text={ageText(reporter)} />}
       {note ? (

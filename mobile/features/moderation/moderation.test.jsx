@@ -66,5 +66,5 @@ test('seven days is not announced for a member who stays suspended for good', as
 
   await press('Suspend');
   await press('For 7 days');
-  await screen.findByText('A longer suspension still runs');
+  await screen.findByText('7 days recorded; a longer suspension still runs');
 });

@@ -19,7 +19,7 @@ export const reportCountText = (count) => count > 0 && i18n.t('moderation.report
 
 /** What was done, in the past tense. A suspension that a longer one outlasts changes nothing. */
 export function outcomeOf({ action, days, outlasted }) {
-  if (outlasted) return i18n.t('moderation.outcomes.outlasted');
+  if (outlasted) return i18n.t('moderation.outcomes.outlasted', { days });
   const isForGood = action === 'suspend' && days === null;
   return i18n.t(`moderation.outcomes.${isForGood ? 'suspendForGood' : action}`, { days });
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { REPORT_REASONS } from '../../../contract/choices';
@@ -10,6 +10,7 @@ import { ChoiceField } from '../../components/ChoiceField';
 import { IconDisc } from '../../components/Icon';
 import { confirmDiscard } from '../../components/navigation/useDiscardGuard';
 import { Sheet } from '../../components/overlays/Sheet';
+import { showFailure, showToast } from '../../components/overlays/Toast';
 import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
@@ -26,6 +27,7 @@ const NOTE_RULE = TEXT_RULES.reportNote;
 export function ReportSheet({ targetType, targetId, name, offersBlock, close }) {
   const { t } = useTranslation();
   const [receipt, setReceipt] = useState(null);
+  const lastRequest = useRef(null);
   const form = useForm({
     initialValues: { reason: null, note: '' },
     check: ({ reason, note }) => ({
@@ -33,14 +35,17 @@ export function ReportSheet({ targetType, targetId, name, offersBlock, close }) 
       note: problemWithText(note, NOTE_RULE),
     }),
     async send(values) {
-      const { caseNumber } = await api.post('/reports', { targetType, targetId, ...values });
+      lastRequest.current = api.post('/reports', { targetType, targetId, ...values });
+      const { caseNumber } = await lastRequest.current;
       haptics.success();
       setReceipt({ caseNumber, reason: values.reason });
     },
   });
 
   async function dismiss() {
-    const losesNote = !receipt && form.values.note.trim() !== '';
+    // A report on its way cannot be discarded, so its outcome is told after the sheet has gone.
+    if (form.isBusy) lastRequest.current.then(() => showToast(t('reports.received')), showFailure);
+    const losesNote = !receipt && !form.isBusy && form.values.note.trim() !== '';
     if (!losesNote || (await confirmDiscard())) close(false);
   }
 

@@ -64,3 +64,20 @@ test("a long press on a partner's message reports it, and gives a case number an
   await screen.findByText('Under review');
   expect(screen.getByText(new RegExp(caseNumber))).toBeOnTheScreen();
 });
+
+test('closing the sheet while the report is on its way asks nothing, and tells the outcome', async () => {
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  network.intercept(({ path }, send) => (path === '/reports' ? held.then(send) : send()));
+  await openAppAs(reporter, `/profile/${subject.id}`);
+  await press('Report');
+  await press('Spam', 'radio');
+  await type('Note (optional)', 'An advert');
+  await press('Submit');
+  await press('Close');
+  expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+
+  await act(async () => release());
+  await screen.findByText('Report received');
+  expect(screen.queryByText(/^Case /)).toBeNull();
+});
