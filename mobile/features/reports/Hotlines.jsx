@@ -28,7 +28,7 @@ export function Hotlines() {
               icon="call"
               label={hotline}
               aria-label={t('reports.hotlines.call', { hotline })}
-              className="grow"
+              className="max-w-full grow"
               onPress={() => call(number)}
             />
           );
