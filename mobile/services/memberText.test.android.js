@@ -1,5 +1,5 @@
 // Nothing here depends on the preset, so it runs under one of them.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { i18n } from './i18n';
 import { hasStackedMarks, isolate } from './memberText';
 

@@ -1,5 +1,4 @@
 // Jest's global set-up. Compiles global.css for a phone as Metro does, once for the whole run.
-/* global __dirname */
 const { mkdirSync, readFileSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
 const { cssToReactNativeRuntimeOptions } = require('nativewind/dist/metro/common');
