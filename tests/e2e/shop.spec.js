@@ -14,9 +14,10 @@ async function buy300(page) {
 
 const balance = (page, name) => page.getByRole('heading', { name, exact: true });
 
-test('buying points updates the balance and the history', async ({ page, server }) => {
+test('a purchase and a refund update the balance and the history', async ({ page, server }) => {
   const member = await server.member({ points: 120 });
-  await member.openRoom(await server.member());
+  const recipient = await server.member();
+  const roomId = await member.openRoom(recipient);
   await openShop(page, member);
   await expect(balance(page, '70 points')).toBeVisible();
   await expect(shownText(page, '−50')).toBeVisible();
@@ -25,6 +26,12 @@ test('buying points updates the balance and the history', async ({ page, server 
   await expect(balance(page, '370 points')).toBeVisible();
   await expect(shownText(page, '+300')).toBeVisible();
   expect(await member.balance()).toBe(370);
+
+  await recipient.post('/me/delete', { confirmation: 'DELETE' });
+  await expect(shownText(page, /^50 points returned/)).toBeVisible();
+  await expect(balance(page, '420 points')).toBeVisible();
+  await page.getByRole('button', { name: /^Points returned, \+50, Deleted user/ }).click();
+  await expect(page).toHaveURL(new RegExp(`/room/${roomId}$`));
 });
 
 test('a purchase cut off by closing the app is credited at the next sign-in', async ({
