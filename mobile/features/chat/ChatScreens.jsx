@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { goBack } from '../../components/Header';
 import { EmptyView } from '../../components/StateViews';
+import { useOnceShown } from '../../hooks/useOnceShown';
 import { ChatList } from './list/ChatList';
 import { roomRoute } from './openConversation';
+import { offerRecoveredPhotos } from './recoveredPhotos';
 import { Room } from './room/Room';
 import { useCloseWhenLeft } from './useCloseWhenLeft';
 
@@ -31,6 +33,11 @@ function SideBySide({ list, children }) {
 
 function OpenRoom({ roomId, isBesideList, onClose }) {
   const isClosing = useCloseWhenLeft(roomId, onClose);
+  useOnceShown(
+    useCallback(() => {
+      offerRecoveredPhotos(roomId);
+    }, [roomId]),
+  );
   return isClosing ? null : <Room roomId={roomId} isBesideList={isBesideList} onClose={onClose} />;
 }
 

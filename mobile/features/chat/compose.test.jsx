@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { closeAllOverlays } from '../../components/overlays/OverlayHost';
 import { Avatar } from '../../components/photos/Avatar';
 import { reportTokenRefused, sessionToken } from '../../services/api';
 import { i18n } from '../../services/i18n';
+import { memberStorage } from '../../services/memberStorage';
 import {
   navigate,
   openAppAs,
@@ -12,6 +14,7 @@ import {
   type,
   waitForPath,
 } from '../../testing/app';
+import { makePicture, picker } from '../../testing/doubles/imagePicker';
 import { network } from '../../testing/doubles/network';
 import { useSession } from '../session/useSession';
 import { currentChat } from './chatSession';
@@ -188,4 +191,30 @@ test("Chats shows a partner's new nickname and photo when they write", async () 
   await (await joon.connect()).say(roomId, 'It is me');
   const row = await screen.findByLabelText(/^Junho, .*It is me/);
   expect(within(row).UNSAFE_getByType(Avatar.type).props.photo.id).toBe(photo.id);
+});
+
+test('a photo taken while Android had ended the app is sent to its room only on a yes', async () => {
+  const server = await startServer();
+  const mina = await server.member({ points: 100 });
+  const [roomId, otherId] = [
+    await mina.openRoom(await server.member()),
+    await mina.openRoom(await server.member()),
+  ];
+  const photosSent = async () =>
+    (await server.rows('messages')).filter(({ kind }) => kind === 'photo');
+  await memberStorage(mina.id).write('openPicker', { purpose: `room:${roomId}`, source: 'camera' });
+  picker.keepsPending(await makePicture());
+
+  await openAppAs(mina, `/room/${otherId}`);
+  await screen.findByLabelText(/^You: Hello/);
+  expect(screen.queryByText('Send this photo?')).toBeNull();
+  await navigate(`/room/${roomId}`);
+  await screen.findByText('Send this photo?');
+  act(closeAllOverlays);
+  await press('Back');
+  expect(await photosSent()).toEqual([]);
+
+  await navigate(`/room/${roomId}`);
+  await press('Send photo');
+  await waitFor(async () => expect(await photosSent()).toMatchObject([{ roomId }]));
 });
