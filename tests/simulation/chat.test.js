@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { ROOM_FILTERS } from '../../mobile/features/chat/engine/roomRules.js';
 import { randomFrom } from '../../server/demo/random.js';
 import { startTestServer } from '../../server/testing/index.js';
 import { createDevice } from './device.js';
@@ -68,6 +69,7 @@ function doSomethingElse(device, random) {
   else if (random.chance(0.005)) chat.setNetwork(false);
   else if (random.chance(0.02)) chat.setForeground(random.chance(0.7));
   else if (random.chance(0.04)) device.lookAt(random.pick([roomId, roomId, null]));
+  else if (random.chance(0.02)) device.followsNewest = random.chance(0.6);
   else if (random.chance(0.01)) chat.histories.loadOlder(roomId);
   else if (random.chance(0.008)) chat.rooms.setFavorite(roomId, random.chance(0.5)).catch(() => {});
 }
@@ -88,20 +90,58 @@ async function storm(server, devices, random) {
   }
 }
 
-const listSummary = (rooms) =>
-  rooms.map(({ id, lastSeq, lastPreview, unreadCount, favorite, partnerLastReadSeq }) => {
-    return { id, lastSeq, lastPreview, unreadCount, favorite, partnerLastReadSeq };
-  });
+const LIVE_FIELDS = [
+  'id',
+  'lastSeq',
+  'lastPreview',
+  'unreadCount',
+  'favorite',
+  'partnerLastReadSeq',
+  'waitingFor',
+  'answeredSeq',
+];
+const listSummary = (rooms) => rooms.map((room) => LIVE_FIELDS.map((field) => room[field]));
 
 async function assertListIsRight({ chat, client }) {
   const { items, unreadTotal } = chat.roomList.store.getState();
   assert.deepEqual(listSummary(items), listSummary((await client.read('/rooms')).items));
+  for (const show of Object.keys(ROOM_FILTERS)) {
+    const shown = chat.roomList.view({ show }).store.getState().items;
+    assert.deepEqual(
+      listSummary(shown),
+      listSummary((await client.read(`/rooms?show=${show}`)).items),
+    );
+  }
   assert.equal(unreadTotal, (await client.read('/rooms/unread')).count);
   return unreadTotal;
 }
 
+/** Each text is stored once, and overtakes only those that had failed when it was written. */
+function assertOrderIsKept(device, roomId, storedTexts) {
+  const waiting = [...device.written[roomId]];
+  for (const text of storedTexts.filter((each) => each.startsWith(`${device.name} `))) {
+    const place = waiting.indexOf(text);
+    assert.notEqual(place, -1, `${text} is stored twice`);
+    const overtaken = waiting.slice(0, place);
+    assert.deepEqual(
+      overtaken.filter((earlier) => !device.failedBefore.get(text).has(earlier)),
+      [],
+    );
+    waiting.splice(place, 1);
+  }
+  assert.deepEqual(waiting, []);
+}
+
+async function assertNothingIsReadUnseen(server, devices) {
+  for (const { roomId, memberId, lastReadSeq } of await server.rows('roomMembers')) {
+    const own = devices.filter((device) => device.memberId === memberId);
+    assert.ok(lastReadSeq <= Math.max(...own.map(({ seenSeq }) => seenSeq[roomId] ?? 0)));
+  }
+}
+
 async function readWholeRoom(device, roomId) {
   const { histories, rooms } = device.chat;
+  device.followsNewest = true;
   device.lookAt(roomId);
   await eventually(() => {
     assert.equal(histories.historyOf(roomId)?.syncedSeq, rooms.roomOf(roomId).lastSeq);
@@ -134,6 +174,7 @@ test('of 10,000 messages over a bad link, none is lost, repeated or out of order
 
   const unreadTotals = await eventually(() => Promise.all(devices.map(assertListIsRight)));
   assert.ok(unreadTotals.some((total) => total > 0));
+  await assertNothingIsReadUnseen(server, devices);
 
   const stored = (await server.rows('messages')).sort((one, other) => one.seq - other.seq);
   assert.equal(stored.length, MESSAGES + (MEMBERS * (MEMBERS - 1)) / 2);
@@ -141,8 +182,7 @@ test('of 10,000 messages over a bad link, none is lost, repeated or out of order
     device.chat.setForeground(true);
     for (const roomId of device.roomIds) {
       const texts = stored.filter((row) => row.roomId === roomId).map(({ text }) => text);
-      const own = texts.filter((text) => text.startsWith(`${device.name} `));
-      assert.deepEqual(own, device.written[roomId]);
+      assertOrderIsKept(device, roomId, texts);
       assert.deepEqual(await readWholeRoom(device, roomId), texts);
     }
     await eventually(async () => assert.equal(await assertListIsRight(device), 0));

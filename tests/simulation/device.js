@@ -27,6 +27,12 @@ export function createDevice({ name, memberId, roomIds, link, onChat }) {
     storage,
     /** The texts written on this device, in order, by room. */
     written: Object.fromEntries(roomIds.map((roomId) => [roomId, []])),
+    /** For each text, those that showed as failed when it was written, and that it may overtake. */
+    failedBefore: new Map(),
+    /** The newest seq that has been in view, by room. */
+    seenSeq: {},
+    /** Whether the reader stays at the newest message, or has scrolled back. */
+    followsNewest: true,
 
     restartApp() {
       device.chat?.stop();
@@ -48,6 +54,8 @@ export function createDevice({ name, memberId, roomIds, link, onChat }) {
     write(roomId) {
       const text = `${name} ${device.written[roomId].length}`;
       device.written[roomId].push(text);
+      const failed = device.chat.outbox.queueOf(roomId).filter(({ status }) => status === 'failed');
+      device.failedBefore.set(text, new Set(failed.map((entry) => entry.text)));
       device.chat.outbox.sendText(roomId, text);
     },
 
@@ -55,7 +63,21 @@ export function createDevice({ name, memberId, roomIds, link, onChat }) {
     lookAt(roomId) {
       closeRoom();
       const { histories, receipts } = device.chat;
-      const endings = roomId ? [histories.open(roomId), receipts.show(roomId)] : [];
+      closeRoom = ignore;
+      if (!roomId) return;
+
+      function see() {
+        const seq = histories.historyOf(roomId)?.messages.at(-1)?.seq;
+        if (!seq || !device.followsNewest) return;
+        device.seenSeq[roomId] = Math.max(seq, device.seenSeq[roomId] ?? 0);
+        receipts.markSeen(roomId, seq);
+      }
+      const endings = [
+        histories.open(roomId),
+        receipts.show(roomId),
+        histories.store.subscribe(see),
+      ];
+      see();
       closeRoom = () => endings.forEach((end) => end());
     },
 
