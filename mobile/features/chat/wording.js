@@ -2,8 +2,6 @@ import dayjs from 'dayjs';
 import { errorText } from '../../services/errorText';
 import { i18n } from '../../services/i18n';
 
-export { nameOf } from '../../services/memberName';
-
 export const clockTime = (time) => dayjs(time).format('LT');
 
 // dayjs's own `isSame` makes several copies of each date, for every row that is drawn.

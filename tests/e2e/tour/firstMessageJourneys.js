@@ -5,6 +5,11 @@ import { expect } from './expect.js';
 async function paying({ page, server, scene, ...go }) {
   const me = await server.member({ points: 30 });
   const stranger = await addMember(server, { nickname: 'Sora', age: 30, turn: 33 });
+  await server.ctx.db
+    .updateTable('memberActivity')
+    .set({ lastDay: 0 })
+    .where('memberId', '=', stranger.id)
+    .execute();
   await go.signIn(me);
   await go.visit(`compose/${stranger.id}`);
   await go.see('common.errors.not_enough_points');
@@ -30,10 +35,39 @@ async function paying({ page, server, scene, ...go }) {
   await go.see('chat.compose.offline');
   await scene('compose-offline');
   await go.setOffline(false);
+  await go.see('chat.compose.awayTitle');
+  await go.type('chat.compose.field', '야 씨발 안녕');
+  await go.press('chat.compose.send', { cost: FIRST_MESSAGE_COST });
+  await go.see('chat.compose.notCharged');
+  await scene('screened');
+  await go.type('chat.compose.field', 'Hello');
   await go.intercept('/rooms/first', 'offline');
   await go.press('chat.compose.send', { cost: FIRST_MESSAGE_COST });
   await go.see('chat.compose.unconfirmedTitle');
   await scene('unconfirmed');
 }
 
-export const firstMessageJourneys = { paying };
+async function inbox({ server, scene, ...go }) {
+  const me = await addMember(server, { nickname: 'Harin', age: 27, turn: 7 });
+  const add = (nickname, turn) => addMember(server, { nickname, turn, age: 28, gender: 'male' });
+  const friend = await add('Taeho', 23);
+  const admirer = await add('세상에서가장긴닉네임이야', 29);
+  await me.openRoom(await add('Minjun', 31), { text: 'Hi! Is that your cat in the photo?' });
+  const roomId = await me.openRoom(friend);
+  await friend.openRoom(me, { text: 'Yes, that is Bori' });
+  await go.signIn(me);
+  await go.visit(`room/${roomId}`);
+  await go.type('room.composer.field', 'How old is she?');
+
+  const text = 'Hi! That lighthouse looks lovely. Where is it?';
+  await go.toast('banner', () => admirer.openRoom(me, { text }), 'message-banner');
+  await go.visit('chats');
+  await go.see('chat.waitingFor.partner');
+  await scene('rows');
+  await me.openRoom(admirer);
+  await go.choose('chat.chips.new');
+  await go.see('chat.empty.new.title');
+  await scene('no-requests');
+}
+
+export const firstMessageJourneys = { paying, inbox };

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { FIRST_MESSAGE_COST, TEXT_RULES } from '../../../../contract/limits';
@@ -32,6 +32,7 @@ function obstacleFor({ me, isOffline, draft }) {
 export function ComposeForm({ header, draft, recipient, post, isChecking, edit, send }) {
   const { t } = useTranslation();
   const { me, refreshMe } = useSession();
+  const navigation = useNavigation();
   const isOffline = useIsOffline();
   if (!me) return null;
   const obstacle = obstacleFor({ me, isOffline, draft });
@@ -41,11 +42,12 @@ export function ComposeForm({ header, draft, recipient, post, isChecking, edit, 
     if (!(await offerToComeBack())) return;
     const error = await send();
     if (!error) return haptics.success();
+    // A refusal may mean that the balance or the account's state is not what it was.
+    refreshMe();
+    if (!navigation.isFocused()) return;
     haptics.error();
     // The reason is shown under the field, where the keyboard may be.
     Keyboard.dismiss();
-    // A refusal may mean that the balance or the account's state is not what it was.
-    refreshMe();
   }
 
   const footer = (

@@ -27,6 +27,14 @@ export function withPartnerRead(room, seq) {
   return seq > (room.partnerLastReadSeq ?? 0) ? { ...room, partnerLastReadSeq: seq } : room;
 }
 
+/** Why the room takes no messages, or null. */
+export function closedReasonOf(room) {
+  if (room.partner.deleted) return 'deleted';
+  if (room.blocked) return room.blocked === 'by_me' ? 'byMe' : 'byPartner';
+  if (room.partnerRemoved) return 'removed';
+  return room.ageApart ? 'ageApart' : null;
+}
+
 /** The values of `show` in GET /rooms, with what the server means by each. */
 export const ROOM_FILTERS = {
   new: (room) => room.waitingFor === 'me',

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { Avatar } from '../../../components/photos/Avatar';
@@ -14,6 +13,7 @@ import { useChat } from '../chatSession';
 import { showRoomMenu } from '../roomActions';
 import { rowTime } from '../wording';
 import { previewOf, waitingIn } from './rowSummary';
+import { useWhileUncovered } from './useWhileUncovered';
 
 const TAGS = {
   me: { fill: 'bg-disc', tone: 'link' },
@@ -23,8 +23,8 @@ const TAGS = {
 export const ChatRow = memo(function ChatRow({ room, isOpen, onOpen }) {
   const { t } = useTranslation();
   const { outbox, roomDrafts } = useChat();
-  const queue = useStore(outbox.store, (queues) => queues[room.id]);
-  const draft = useStore(roomDrafts, (drafts) => drafts[room.id]);
+  const queue = useWhileUncovered(outbox.store, room.id);
+  const draft = useWhileUncovered(roomDrafts, room.id);
   const partner = useMember(room.partner.id) ?? room.partner;
   const isUnread = room.unreadCount > 0;
   const name = nameOf(partner);
@@ -73,12 +73,20 @@ export const ChatRow = memo(function ChatRow({ room, isOpen, onOpen }) {
             {time}
           </Text>
         </View>
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           {tag ? <Tag label={tag} {...TAGS[waitingFor]} /> : null}
-          <Text variant="secondary" tone={preview.tone} numberOfLines={1} className="flex-1">
-            {preview.text}
-          </Text>
-          <Badge count={room.unreadCount} />
+          <View className="shrink grow basis-28 flex-row items-center gap-2 overflow-hidden">
+            <Text
+              variant="secondary"
+              tone={preview.tone}
+              numberOfLines={1}
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+              className="flex-1"
+            >
+              {preview.text}
+            </Text>
+            <Badge count={room.unreadCount} />
+          </View>
         </View>
       </View>
     </Touchable>

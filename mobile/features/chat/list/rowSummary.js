@@ -1,8 +1,7 @@
+import { closedReasonOf } from '../engine/roomRules';
+
 /** Whose answer a room waits for: 'me', 'partner', or null, also when none can come. */
-export function waitingIn(room) {
-  const isClosed = room.blocked || room.partner.deleted || room.partnerRemoved || room.ageApart;
-  return isClosed ? null : room.waitingFor;
-}
+export const waitingIn = (room) => (closedReasonOf(room) ? null : room.waitingFor);
 
 /** A row's second line. What the member has yet to send comes before the last message. */
 export function previewOf({ room, queue = [], draft = '', t }) {
@@ -16,7 +15,7 @@ export function previewOf({ room, queue = [], draft = '', t }) {
     const text = queue.at(-1).text ?? t('chat.photo');
     return { text: t('chat.preview.sending', { text }), tone: 'muted' };
   }
-  if (draft.trim() && !isUnread) {
+  if (draft.trim() && !isUnread && !closedReasonOf(room)) {
     return { text: t('chat.preview.draft', { text: draft.trim() }), tone: 'link' };
   }
   const text = room.lastKind === 'photo' ? t('chat.photo') : room.lastPreview;
