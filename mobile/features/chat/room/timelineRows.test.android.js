@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { MESSAGE_PAGE_SIZE } from '../../../../contract/limits';
 import { listItems, seqRangeOf } from './listItems';
 import { timelineRows } from './timelineRows';
