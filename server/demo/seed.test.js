@@ -3,7 +3,9 @@ import { after, before, test } from 'node:test';
 import { GENDERS, REGION_CODES } from '../../contract/choices.js';
 import { FIRST_MESSAGE_COST, TEXT_RULES } from '../../contract/limits.js';
 import { checkText } from '../../contract/text.js';
+import { closeApp, openApp } from '../app.js';
 import { ACTIVITIES } from '../members/activity.js';
+import { readConfig } from '../platform/config.js';
 import { screenText } from '../screening/screenText.js';
 import { startTestServer, succeed } from '../testing/index.js';
 import { describeAccounts } from './accounts.js';
@@ -31,8 +33,14 @@ function dyingAfter(ctx, transactions) {
 
 before(async () => {
   server = await startTestServer({ env: { RATE_LIMITS: 'on' } });
-  await assert.rejects(seedDemo(dyingAfter(server.ctx, 40)), /died/);
-  await seedDemo(server.ctx);
+  await server.pause();
+  // As the demo command does it: before the server listens.
+  const logDestination = { write: (line) => server.logLines.push(line) };
+  const ctx = await openApp(readConfig('demo', server.settings), { logDestination });
+  await assert.rejects(seedDemo(dyingAfter(ctx, 40)), /died/);
+  await seedDemo(ctx);
+  await closeApp(ctx);
+  await server.resume();
   await server.runJobs();
 });
 after(() => server.stop());
