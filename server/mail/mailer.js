@@ -8,7 +8,7 @@ import { createSmtpMailer } from './smtp.js';
 function createMailer(ctx) {
   const settings = readSmtpSettings(ctx.config.env);
   if (settings) return createSmtpMailer(ctx, settings);
-  return ctx.config.mode === 'demo' ? createDemoInbox(ctx) : null;
+  return ctx.config.mode === 'demo' ? createDemoInbox() : null;
 }
 
 /**
