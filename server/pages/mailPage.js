@@ -17,12 +17,17 @@ const TEXTS = {
   },
 };
 
+function paragraph(line) {
+  const isCode = /^\d+$/.test(line);
+  return isCode ? html`<p><b>${line}</b></p>` : html`<p>${line}</p>`;
+}
+
 function mailCard({ to, subject, text }, labels) {
   const lines = text.split('\n').filter(Boolean);
   return html`<section>
     <h2>${subject}</h2>
     <p>${labels.to}: <b>${to}</b></p>
-    ${lines.map((line) => html`<p>${line}</p>`)}
+    ${lines.map(paragraph)}
   </section>`;
 }
 
