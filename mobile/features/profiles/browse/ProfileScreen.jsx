@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { BackHeader } from '../../../components/Header';
@@ -6,6 +7,7 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ErrorView, GoneView, LoadingView } from '../../../components/StateViews';
 import { useProfile } from '../../../hooks/useRecords';
+import { afterPaint } from '../../../services/afterPaint';
 import { errorText } from '../../../services/errorText';
 import { SafetyActions } from '../../reports/SafetyActions';
 import { LatestPosts } from './LatestPosts';
@@ -16,6 +18,9 @@ export function ProfileScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams();
   const { profile, isWhole, error, reload } = useProfile(id);
+  // The first frame has only what the card had, so that the tap is answered sooner.
+  const [isDrawn, setDrawn] = useState(false);
+  useEffect(() => afterPaint(() => setDrawn(true)), []);
 
   function content() {
     if (profile === null) {
@@ -35,10 +40,10 @@ export function ProfileScreen() {
             <Button compact variant="secondary" label={t('common.retry')} onPress={reload} />
           </Notice>
         ) : null}
-        <ProfileSummary profile={profile}>
-          <SafetyActions member={profile} />
+        <ProfileSummary profile={profile} isBrief={!isDrawn}>
+          {isDrawn ? <SafetyActions member={profile} /> : null}
         </ProfileSummary>
-        <LatestPosts memberId={id} />
+        {isDrawn ? <LatestPosts memberId={id} /> : null}
       </>
     );
   }
@@ -48,7 +53,7 @@ export function ProfileScreen() {
       scroll
       width="narrow"
       header={<BackHeader title={t('profiles.title')} />}
-      footer={profile ? <MessageAction profile={profile} /> : null}
+      footer={profile && isDrawn ? <MessageAction profile={profile} /> : null}
     >
       {content()}
     </Screen>

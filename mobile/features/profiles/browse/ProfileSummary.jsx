@@ -19,9 +19,9 @@ function photosOf({ photo, photos }) {
 }
 
 /** A member's photos, name, status line and facts. `children` end the card. */
-export function ProfileSummary({ profile, children }) {
+export function ProfileSummary({ profile, isBrief, children }) {
   const { t } = useTranslation();
-  const photos = photosOf(profile);
+  const photos = photosOf(profile).slice(0, isBrief ? 1 : undefined);
   const { nickname, statusMessage, ageBand, gender, regionCode, activity } = profile;
   // A wide window is seldom tall, and Report and Block should not be out of sight.
   const photoShape = useIsWide() ? 'aspect-[4/3]' : 'aspect-square';
@@ -47,7 +47,7 @@ export function ProfileSummary({ profile, children }) {
           <FactRow icon="person" text={[genderName, ageBandName].filter(Boolean).join(' · ')} />
           <FactRow icon="location" text={t(`common.regions.${regionCode}`)} />
         </View>
-        {statusMessage ? (
+        {statusMessage && !isBrief ? (
           <View className="rounded-2xl rounded-tl bg-field px-4 py-3">
             <Text>{limitLines(statusMessage, STATUS_LINES)}</Text>
           </View>
