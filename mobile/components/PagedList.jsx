@@ -78,6 +78,11 @@ export function PagedList({
     [renderItem],
   );
 
+  function retry() {
+    const { revalidate, refresh } = useList.getState();
+    (revalidate ?? refresh)();
+  }
+
   function whenEmpty() {
     if (list.status === 'loading' || isRunningDry) return loading;
     if (list.error) return <ErrorView error={list.error} onRetry={useList.getState().refresh} />;
@@ -86,7 +91,7 @@ export function PagedList({
 
   return (
     <>
-      <FailureNotice list={list} onRetry={() => retry(useList)} />
+      <FailureNotice list={list} onRetry={retry} />
       <FlashList
         ref={listRef}
         data={list.items}
@@ -95,7 +100,7 @@ export function PagedList({
         drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={header ? <View style={CELL}>{header}</View> : null}
         ListEmptyComponent={whenEmpty()}
-        ListFooterComponent={<ListEnd list={list} onRetry={loadMore} />}
+        ListFooterComponent={<ListEnd list={list} onRetry={list.hasMore ? loadMore : retry} />}
         onEndReached={loadMore}
         onEndReachedThreshold={SCREENS_TO_FETCH_AHEAD}
         onViewableItemsChanged={reportRows}
@@ -149,11 +154,6 @@ export async function refreshList(store) {
   if (isOffline(error) && items.length > 0) showFailure(error);
 }
 
-function retry(store) {
-  const { revalidate, refresh } = store.getState();
-  (revalidate ?? refresh)();
-}
-
 /** For rows that could not be brought up to date. Being offline has its banner, and ends by itself. */
 function FailureNotice({ list: { error, items }, onRetry }) {
   const { t } = useTranslation();
@@ -167,7 +167,7 @@ function FailureNotice({ list: { error, items }, onRetry }) {
 
 function ListEnd({ list, onRetry }) {
   const { t } = useTranslation();
-  if (!list.hasMore || list.items.length === 0) return null;
+  if (list.items.length === 0) return null;
   if (!isOffline(list.error)) return list.loadingMore ? <LoadingView compact /> : null;
   return (
     <Button

@@ -6,7 +6,7 @@ import { memberStorage } from '../services/memberStorage';
  * been read, and null for nothing. `keep(value)` replaces it on the phone.
  */
 export function useMemberStorage(memberId, name) {
-  const [kept, setKept] = useState(undefined);
+  const [found, setFound] = useState(null);
   const { read, keep } = useMemo(() => {
     const storage = memberStorage(memberId);
     return {
@@ -16,7 +16,7 @@ export function useMemberStorage(memberId, name) {
     };
   }, [memberId, name]);
   useEffect(() => {
-    read().then(setKept);
+    read().then((value) => setFound({ read, value }));
   }, [read]);
-  return { kept, keep };
+  return { kept: found?.read === read ? found.value : undefined, keep };
 }

@@ -18,7 +18,7 @@ function photosOf({ photo, photos }) {
   return photos?.[0]?.id === photo.id ? photos : [photo];
 }
 
-/** A member's photos, name, status line and facts. `children` end the card. */
+/** A member's photos, name, status line and facts. `isBrief` keeps to what a card shows. `children` end it. */
 export function ProfileSummary({ profile, isBrief, children }) {
   const { t } = useTranslation();
   const photos = photosOf(profile).slice(0, isBrief ? 1 : undefined);

@@ -33,4 +33,6 @@ export function scrollListTo(list, offset) {
   list.gridRef.current?.scrollToOffset({ offset, animated: false });
 }
 
-appEvents.on('signedOut', () => listsByFilter.clear());
+appEvents.on('signedOut', () => {
+  for (const list of listsByFilter.values()) list.scrollOffset = 0;
+});
