@@ -7,6 +7,13 @@ export const sendReport = (reporter, targetType, targetId, fields) =>
 /** Files a report that must be taken, and gives its id. */
 export const report = async (...args) => (await succeed(sendReport(...args))).id;
 
+/** Has each of these members report one target in turn, and gives the first report's id. */
+export async function reportByAll(reporters, ...target) {
+  const ids = [];
+  for (const reporter of reporters) ids.push(await report(reporter, ...target));
+  return ids[0];
+}
+
 /** A client for a new moderator, with the console's calls. */
 export async function addModerator(server) {
   const client = await server.member({ role: 'moderator' });
