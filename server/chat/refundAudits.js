@@ -16,8 +16,10 @@ export const REFUND_AUDITS = {
     having sum(refunds) > 1 or (sum(refunds) = 1 and sum(delta) != 0)`,
 
   'Rooms that were refunded without cause': sql`
-    select rooms.id from ${roomRefunds} join rooms on rooms.id = refund."refId"
-    where not exists (select 1 from departures where departures.cause = refund.cause and ${earnsRefund})`,
+    select "refId" as id from ${roomRefunds} where 0 = (
+      select count(departures.id) from rooms
+      left join departures on departures.cause = refund.cause and ${earnsRefund}
+      where rooms.id = refund."refId" group by rooms.id)`,
 
   // A payer who has ever departed may have been passed over rightly.
   'Rooms that are owed a refund': sql`

@@ -19,18 +19,24 @@ export const ROOM_FILTERS = {
 };
 
 /** Half-typed Hangul cannot be matched in SQL, so a search reads the name of each room's partner. */
-async function searchRoomIds(rooms, search) {
+async function matchesSearch(ctx, rooms, search) {
   const named = await rooms
     .select(sql`(select nickname from members where id = "partnerId")`.as('nickname'))
     .execute();
   const matches = nameMatcher(search);
-  return named.filter(({ nickname }) => nickname && matches(nickname)).map((room) => room.roomId);
+  const found = named.filter(({ nickname }) => nickname && matches(nickname));
+  const roomIds = anyOf(
+    ctx,
+    found.map((room) => room.roomId),
+  );
+  // Outside a CASE, PostgreSQL makes this a join that reads the whole list again for each room.
+  return sql`case when "roomId" in ${roomIds} then true end`;
 }
 
 export async function listRooms(ctx, viewer, { show, search, cursor }) {
   const own = ctx.db.selectFrom('roomMembers').select('roomId').where('memberId', '=', viewer.id);
   let shown = show ? ROOM_FILTERS[show](own) : listed(own);
-  if (search) shown = own.where('roomId', 'in', anyOf(ctx, await searchRoomIds(shown, search)));
+  if (search) shown = shown.where(await matchesSearch(ctx, shown, search));
   const order = ['favorite', 'lastMessageAt', 'roomId'];
   const { rows, nextCursor } = await readPage(shown, order, cursor);
   const roomIds = rows.map((row) => row.roomId);
