@@ -5,6 +5,7 @@ import { Notice } from '../../../components/Notice';
 import { unblockMember } from '../../blocks/blockMember';
 import { SuspensionNotice } from '../../session/SuspensionNotice';
 import { useSession } from '../../session/useSession';
+import { closedReasonOf } from '../engine/roomRules';
 import { Composer } from './Composer';
 import { RequestBar } from './RequestBar';
 
@@ -15,14 +16,6 @@ const CLOSED_ICONS = {
   removed: 'person-remove',
   ageApart: 'shield-checkmark',
 };
-
-/** Why the room takes no messages, or null. */
-function closedReasonOf(room) {
-  if (room.partner.deleted) return 'deleted';
-  if (room.blocked) return room.blocked === 'by_me' ? 'byMe' : 'byPartner';
-  if (room.partnerRemoved) return 'removed';
-  return room.ageApart ? 'ageApart' : null;
-}
 
 /** The composer, or in its place why nothing can be sent. */
 export function RoomFooter({ room }) {
