@@ -1,4 +1,5 @@
 import { FIRST_MESSAGE_COST } from '../../../contract/limits.js';
+import { putOnSale } from '../../../server/points/products.js';
 import { addMember } from './cast.js';
 import { expect } from './expect.js';
 
@@ -25,9 +26,19 @@ async function paying({ page, server, scene, ...go }) {
   await go.press('points.buy');
   await go.see('points.creditError.delayed.title');
   await scene('delayed');
+  // Offline, the app's own retries cannot bring the toast before it is watched for.
+  await go.setOffline(true);
   await letThrough();
-  await go.toast('bought', () => go.press('points.checkAgain'));
-  await go.sceneAt('history', 'points.gained.admin');
+  await go.toast('bought', () => go.setOffline(false));
+
+  const scammer = await addMember(server, { nickname: 'Doyun', age: 28, turn: 34 });
+  await me.openRoom(scammer);
+  await go.toast('refunded', () => server.suspend(scammer));
+  await go.sceneAt('history', 'points.cause.recipient_removed');
+
+  await putOnSale(server.ctx, { storeSku: 'points_100', points: 120, priceLabel: '₩2,500' });
+  await page.getByRole('button', { name: /₩2,200/ }).click();
+  await go.overlay('product-changed');
 
   await go.press('common.back');
   await go.type('chat.compose.field', 'Hello');
