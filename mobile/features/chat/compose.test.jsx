@@ -111,16 +111,19 @@ test('a screened first message names the part to change, stays as typed and cost
   await expectRoomOpenedFor50(mina);
 });
 
-test('on a break, Send first offers to come back', async () => {
-  const { mina } = await minaWritesToJoon();
+test('on a break, Send and Message first offer to come back', async () => {
+  const { mina, joon } = await minaWritesToJoon();
   await mina.patch('/me/settings', { paused: true });
   await waitFor(() => expect(useSession.getState().me.paused).toBe(true));
   await press(SEND);
   await press(i18n.t('settings.break.stay'));
   expect(await mina.balance()).toBe(120);
 
-  await press(SEND);
+  await navigate(`/profile/${joon.id}`);
+  await press('Message');
   await press(i18n.t('settings.break.comeBack'));
+  await waitForPath(`/compose/${joon.id}`);
+  await press(SEND);
   await expectRoomOpenedFor50(mina);
 });
 

@@ -1,3 +1,4 @@
+import * as fc from 'fast-check';
 import { ME, pass, ROOM, startChat } from '../testing/chatOnEchoSocket';
 import { undeliveredReason } from '../wording';
 import { TIMING } from './policy';
@@ -257,4 +258,47 @@ test('an upload that keeps being cut off fails after 3 tries', async () => {
   chat.outbox.sendPhoto(ROOM, PICKED);
   await pass(60_000);
   expect([statuses(queue), uploadPhoto.mock.calls.length]).toEqual([['failed'], 3]);
+});
+
+test('through any failures and retries, a message overtakes only those that showed as failed', async () => {
+  const step = fc.record({
+    name: fc.constantFrom('write', 'write', 'break', 'repair', 'wait', 'retry'),
+    pick: fc.nat(9),
+  });
+  const property = fc.asyncProperty(
+    fc.array(step, { maxLength: 30, size: 'max' }),
+    async (steps) => {
+      const { chat, socket, queue } = await startChat();
+      const failed = () => queue().filter(({ status }) => status === 'failed');
+      const mustFollow = new Map();
+      socket.rejection = { code: 'unavailable' };
+      for (const [index, { name, pick }] of steps.entries()) {
+        if (name === 'write') {
+          const ahead = queue().filter(({ status }) => status === 'sending');
+          mustFollow.set(
+            `${index}`,
+            ahead.map(({ text }) => text),
+          );
+          chat.outbox.sendText(ROOM, `${index}`);
+        }
+        if (name === 'break') socket.rejection = { code: 'unavailable' };
+        if (name === 'repair') socket.rejection = null;
+        if (name === 'retry') chat.outbox.retry(queue()[pick % queue().length]?.clientId);
+        await pass(name === 'wait' ? LONG_ENOUGH_TO_FAIL : 0);
+      }
+      socket.rejection = null;
+      while (queue().length > 0) {
+        chat.outbox.retry(failed().at(-1)?.clientId);
+        await pass(LONG_ENOUGH_TO_FAIL);
+      }
+      chat.stop();
+
+      const stored = contents(socket);
+      expect([...stored].sort()).toEqual([...mustFollow.keys()].sort());
+      for (const [text, ahead] of mustFollow) {
+        expect(stored.slice(0, stored.indexOf(text))).toEqual(expect.arrayContaining(ahead));
+      }
+    },
+  );
+  await fc.assert(property, { seed: 11, numRuns: 100 });
 });
