@@ -7,7 +7,7 @@ const [memberId, statements] = process.argv.slice(2);
 let statementsLeft = Number(statements);
 
 const ctx = await openApp(readConfig('demo', process.env));
-ctx.db = ctx.db.withPlugin({
+const db = ctx.db.withPlugin({
   transformQuery: ({ node }) => node,
   async transformResult({ result }) {
     statementsLeft -= 1;
@@ -15,6 +15,7 @@ ctx.db = ctx.db.withPlugin({
     return result;
   },
 });
+Object.defineProperty(ctx, 'db', { value: db });
 await deleteAccount(ctx, memberId);
 await ctx.jobs.run(purgeJob);
 await closeApp(ctx);

@@ -13,7 +13,8 @@ export function mountSmallDisk(t, folder, megabytes) {
   afterTest(t, () => spawnSync('umount', ['--lazy', folder]));
   const ballast = path.join(folder, 'ballast');
   return {
-    fill: () => assert.rejects(fs.appendFile(ballast, Buffer.alloc(megabytes * 2 ** 20)), /ENOSPC/),
+    fill: () =>
+      assert.rejects(fs.appendFile(ballast, Buffer.alloc(megabytes * 2 ** 20 + 1)), /ENOSPC/),
     makeRoom: () => fs.rm(ballast),
   };
 }
