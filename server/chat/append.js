@@ -1,6 +1,6 @@
 import { FRAME } from '../../contract/events.js';
 import { today } from '../members/members.js';
-import { FOREVER, isSuspended, suspended } from '../members/suspension.js';
+import { isSuspended, suspended } from '../members/suspension.js';
 import { attachPhoto, lockChatPhotos, unusablePhoto } from '../photos/attachments.js';
 import { presentPhoto } from '../photos/links.js';
 import { Refusal, notFound, unauthorized } from '../platform/errors.js';
@@ -8,7 +8,7 @@ import { newId } from '../platform/ids.js';
 import { storeMessages } from './messageRows.js';
 import { findMessage, presentMessage } from './messages.js';
 import { isBlocked } from './pairs.js';
-import { isAgeApart } from './partners.js';
+import { isAgeApart, isRemoved } from './partners.js';
 
 export const clientIdReused = () =>
   new Refusal('client_id_reused', 'This clientId was used for a message to someone else.');
@@ -20,7 +20,7 @@ function refusalFor(tx, membership, date) {
     return new Refusal('partner_deleted', 'This member has left for good.');
   }
   if (isBlocked(membership)) return new Refusal('blocked', 'This room is blocked.');
-  if (membership.partnerSuspendedUntil === FOREVER) {
+  if (isRemoved({ suspendedUntil: membership.partnerSuspendedUntil })) {
     return new Refusal('partner_removed', 'This member is suspended for good.');
   }
   if (isAgeApart([membership.birthDate, membership.partnerBirthDate], date)) {

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { recordActivity } from '../members/activity.js';
+import { findMember } from '../members/members.js';
 import { assertRefused, succeed } from '../testing/index.js';
 import { serverForFile } from '../testing/suite.js';
 
@@ -83,6 +85,8 @@ test('a failure at each step of the transaction changes nothing', async (t) => {
   const sender = await server.member({ points: 120 });
   const recipient = await server.member();
   const socket = await recipient.connect();
+  // The day's first request would store the visit, in a transaction of its own.
+  await recordActivity(server.ctx, await findMember(server.ctx, sender.id));
   const snapshot = () =>
     Promise.all(['members', 'ledger', 'rooms', 'roomMembers', 'messages'].map(server.rows));
   const untouched = await snapshot();

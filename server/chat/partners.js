@@ -1,4 +1,4 @@
-import { ageOn, ageGroupOf } from '../../contract/age.js';
+import { ageGroupOf, ageOn } from '../../contract/age.js';
 import { FOREVER, isSuspended } from '../members/suspension.js';
 import { isBlocked } from './pairs.js';
 

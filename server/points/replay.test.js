@@ -21,7 +21,8 @@ test('the recorded changes of purchases rebuild them, however often they are rep
   await succeed(world.notify('REFUND', early));
   for (const claim of [reversed, early, voided, voided]) await member.redeem(claim);
   apple.refund(reversed);
-  for (const _repeat of [1, 2]) await succeed(world.notify('REFUND', reversed));
+  await succeed(world.notify('REFUND', reversed));
+  await succeed(world.notify('REFUND', reversed));
   apple.reverseRefund(reversed);
   await succeed(world.notify('REFUND_REVERSED', reversed));
   google.refund(voided);

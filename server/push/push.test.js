@@ -71,7 +71,7 @@ test('a burst rings once; the room rings again after a read, a reply or a quiet 
 
 test('a repeated message does not ring again', async () => {
   const { recipient, roomId, socket } = await openChat();
-  for (const _try of [1, 2]) {
+  for (let tries = 0; tries < 2; tries += 1) {
     await socket.say(roomId, { kind: 'text', text: 'Are you there?', clientId: 'repeated' });
     assert.equal(await pushCountOf(recipient), 2);
     server.clock.advance(QUIET_MS);
