@@ -12,7 +12,7 @@ const SERVER_LAYERS = [
   ['mail', 'photos', 'points'],
   ['profiles', 'board'],
   ['chat'],
-  ['reports', 'deletion', 'push', 'refunds'],
+  ['reports', 'deletion', 'push'],
   ['journal'],
   ['pages'],
   ['demo', 'operator'],
