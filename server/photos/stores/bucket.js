@@ -32,7 +32,8 @@ async function createClient({ endpoint, region, accessKey, secretKey }) {
 export function createBucketStore(settings, place) {
   const { hostname: bucket, pathname } = new URL(place);
   const prefix = `${pathname}/`.replace(/\/+/g, '/').slice(1);
-  const client = createClient(settings);
+  let client;
+  const connect = () => (client ??= createClient(settings));
 
   // With the code of a failed disk, so that members are told to try again.
   function outage(error) {
@@ -44,7 +45,7 @@ export function createBucketStore(settings, place) {
   /** Every request here is safe to repeat, and a store may drop one now and then. */
   async function send(request, { ifAbsent, isRetry = false } = {}) {
     try {
-      return await request(await client);
+      return await request(await connect());
     } catch (error) {
       if (ifAbsent !== undefined && NO_SUCH_OBJECT.includes(error.code)) return ifAbsent;
       if (isRetry || error.name === 'AbortError') throw outage(error);
@@ -63,7 +64,7 @@ export function createBucketStore(settings, place) {
     remove: (key) => send((s3) => s3.removeObject(bucket, prefix + key), { ifAbsent: null }),
     async *keys() {
       try {
-        const objects = (await client).listObjectsV2(bucket, prefix, true);
+        const objects = (await connect()).listObjectsV2(bucket, prefix, true);
         for await (const { name } of objects) {
           // Some stores list an empty folder as an object.
           if (!name.endsWith('/')) yield name.slice(prefix.length);
