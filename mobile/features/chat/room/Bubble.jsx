@@ -74,7 +74,7 @@ export const Bubble = memo(function Bubble({ row, partnerName, onUncover, t }) {
   function renderContent() {
     if (!showsPhoto) {
       return (
-        <View className={`shrink overflow-hidden px-3 py-2 ${corners} ${fill.frame}`}>
+        <View className={`shrink px-3 py-2 ${corners} ${fill.frame}`}>
           <Text tone={fill.text} className={standIn ? 'italic' : ''}>
             {content}
           </Text>

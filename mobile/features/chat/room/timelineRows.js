@@ -18,13 +18,18 @@ function reuse(row) {
 const ownKey = ({ clientId }) => `own:${clientId}`;
 
 function storedRow(message, { memberId, readSeq, answeredSeq, uncoveredIds }) {
-  const row = { message, time: Date.parse(message.createdAt) };
+  const time = Date.parse(message.createdAt);
   if (message.senderId === memberId) {
-    return { ...row, key: ownKey(message), status: message.seq <= readSeq ? 'read' : 'sent' };
+    return {
+      message,
+      time,
+      key: ownKey(message),
+      status: message.seq <= readSeq ? 'read' : 'sent',
+    };
   }
   const isBeforeAnswer = message.seq < (answeredSeq ?? Infinity);
   const isCovered = Boolean(message.photo) && isBeforeAnswer && !uncoveredIds.has(message.id);
-  return { ...row, key: message.id, status: null, isCovered };
+  return { message, time, key: message.id, status: null, isCovered };
 }
 
 function unsentRow(entry) {
@@ -63,11 +68,9 @@ export function timelineRows({ messages, queue, isBlocked, ...viewer }) {
     const dayOfNext = next && startOfDay(next.time);
     const nextDay = dayOfNext > latestDay ? dayOfNext : null;
     latestDay = nextDay ?? latestDay;
-    return reuse({
-      ...row,
-      namesStatus: index >= stored.length || row === newestSent || row === newestRead,
-      joinsNext: Boolean(next) && !nextDay && areGrouped(row, next),
-      nextDay,
-    });
+    row.namesStatus = index >= stored.length || row === newestSent || row === newestRead;
+    row.joinsNext = Boolean(next) && !nextDay && areGrouped(row, next);
+    row.nextDay = nextDay;
+    return reuse(row);
   });
 }
