@@ -42,7 +42,9 @@ test('a sideways photo and a PNG are saved as upright JPEGs, in the chosen order
     .extend({ right: 800, background: 'blue' })
     .withMetadata({ orientation: 6 })
     .toBuffer();
-  const png = await sharp(await makeJpeg({ width: 300, height: 200 }))
+  const png = await sharp(await makeJpeg({ width: 300, height: 100 }))
+    .ensureAlpha()
+    .extend({ top: 100, background: 'transparent' })
     .png()
     .toBuffer();
 
@@ -63,6 +65,10 @@ test('a sideways photo and a PNG are saved as upright JPEGs, in the chosen order
     .raw()
     .toBuffer();
   expect(red).toBeGreaterThan(blue);
+  const oncePng = await sharp(await member.read(photos[1].url))
+    .raw()
+    .toBuffer();
+  expect([...oncePng.subarray(0, 3)]).toEqual([255, 255, 255]);
 });
 
 test('a failed upload offers a retry', async ({ page, server }) => {
