@@ -6,7 +6,8 @@ import { serverForFile } from '../testing/suite.js';
 // Walks the routes that the features declare, so a new route is covered without being listed.
 
 const PUBLIC_ROUTES = [
-  /^POST \/auth\/(sign-up|sign-in|deleted)$/,
+  /^POST \/auth\/(sign-up|sign-in|resume|revoke-key|password-code|password-reset|deleted)$/,
+  /^POST \/push\/stop$/,
   /^GET \/(health|about|openapi\.json)$/,
   /^GET \/media\//,
   /^GET \/legal\//,

@@ -21,7 +21,9 @@ function PostLink({ post, className = '', children }) {
     ...authorFacts(t, author),
     dayAndTime(createdAt),
     reason && t(`board.onlyYou.${reason}`),
+    reason && t('board.onlyYou.message'),
     text,
+    ...photos.map(({ hidden }) => hidden && t('photos.hidden')),
     photos.length > 0 && t('board.photoCount', { count: photos.length }),
   ];
   return (
@@ -57,10 +59,11 @@ export function PostRow({ postId }) {
   return (
     <PostLink post={post} className="flex-row items-center">
       <View className="flex-1 gap-1">
+        <Text variant="caption">{dayAndTime(createdAt)}</Text>
+        <OnlyYouMark post={post} />
         <Text numberOfLines={LINES_IN_ROW}>
           {text || t('board.photoCount', { count: photos.length })}
         </Text>
-        <Text variant="caption">{dayAndTime(createdAt)}</Text>
       </View>
       {photos.length > 0 ? <Photo photo={photos[0]} className="h-16 w-16 rounded-xl" /> : null}
     </PostLink>

@@ -24,20 +24,23 @@ export const ProfileCard = memo(function ProfileCard({ memberId }) {
   return (
     <Touchable
       testID="profile-card"
-      label={[card.nickname, ageBand, region, gender, activity, chatMark]
+      label={[card.nickname, chatMark, ageBand, region, activity, gender]
         .filter(Boolean)
         .join(', ')}
       className="overflow-hidden rounded-2xl bg-card"
       onPress={() => router.navigate(`/profile/${card.id}`)}
     >
-      <View>
-        <Photo photo={card.photo} className="aspect-square" />
-        {chatMark ? <PhotoTag icon="chatbubble" label={chatMark} /> : null}
-      </View>
+      <Photo photo={card.photo} className="aspect-square" />
       <View className="gap-0.5 p-3">
         <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {card.nickname}
         </Text>
+        {/* Drawn on the photo, but placed here so that the words follow the order of the label. */}
+        {chatMark ? (
+          <View className="absolute inset-x-0 -top-14 h-14">
+            <PhotoTag icon="chatbubble" label={chatMark} />
+          </View>
+        ) : null}
         <Text
           variant="caption"
           maxFontSizeMultiplier={BAR_TEXT_SCALE}

@@ -102,7 +102,7 @@ test('a profile shows activity and the latest posts, and its line breaks are lim
   await mina.put('/me/profile', { ...mina.profile, statusMessage: `a${'\n'.repeat(54)}b\nc\nd` });
   for (const text of ['One', 'Two', 'Three', 'Four']) await mina.publish({ text });
 
-  await press(/^Mina.*Active today$/);
+  await press(/^Mina.*Active today/);
   await screen.findByText('Four');
   expect(screen.queryByText('One')).toBeNull();
   expect((await screen.findByText('a b c d')).props.children).toBe('a\n\nb c d');
