@@ -4,6 +4,7 @@ test('a tab keeps its place when the bar becomes a sidebar, and back', async ({ 
   await page.setViewportSize({ width: 700, height: 500 });
   await signIn(page, await server.member());
   await openTab(page, 'My');
+  await expect(page.getByTestId('profile-grid')).toBeHidden();
   await button(page, 'Sign out').scrollIntoViewIfNeeded();
   const isSidebar = async () => (await page.getByRole('tablist').boundingBox())?.x === 0;
 

@@ -68,10 +68,10 @@ async function mishaps({ page, server, scene, ...go }) {
   const me = await server.member();
   const author = await server.member({ nickname: 'Sora' });
   const post = await author.publish({ text: 'Hello' });
-  // Without the list of rooms, Block has to ask whether the pair has one.
+  // Without the list of rooms or the author's card, Block has to ask whether the pair has one.
   const leaveUnanswered = () => {};
   await page.route(
-    (url) => ['/rooms', `/profiles/${author.id}`].includes(url.pathname),
+    (url) => ['/rooms', '/profiles', `/profiles/${author.id}`].includes(url.pathname),
     leaveUnanswered,
   );
   await go.signIn(me);
