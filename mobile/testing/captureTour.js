@@ -8,6 +8,7 @@ import { CaptureGuard } from '../components/capture/CaptureGuard';
 import { showPhotoViewer } from '../components/photos/PhotoViewer';
 import { HelpDialog } from '../features/about/HelpRow';
 import { blockMember } from '../features/blocks/blockMember';
+import { RecoveredPhotosDialog } from '../features/chat/recoveredPhotos';
 import { DeleteAccountSheet } from '../features/deletion/DeleteAccountSheet';
 import { RegionSheet } from '../features/profiles/browse/RegionSheet';
 import { report } from '../features/reports/report';
@@ -42,6 +43,8 @@ export async function prepareTour() {
     HelpDialog: () => showOverlay(HelpDialog, { version: 'Version 1' }),
     PhotoViewer: () => showPhotoViewer({ photos: [photo], private: true }),
     Question: () => confirm({ title: 'Sure?' }),
+    RecoveredPhotosDialog: () =>
+      showOverlay(RecoveredPhotosDialog, { photos: [{ uri: 'file:///taken.jpg' }] }),
     RegionSheet: () => showOverlay(RegionSheet, {}),
     ReportSheet: () => report({ member: partner }),
   };

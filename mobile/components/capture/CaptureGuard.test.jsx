@@ -105,6 +105,7 @@ test("a chat's photos stay off the disk, in the room and in the viewer", async (
       .filter(({ props }) => props.source.cacheKey?.startsWith(items.at(-1).photo.id))
       .map(({ props }) => props.cachePolicy);
   await openAppAs(member, `/room/${roomId}`);
+  await press(/Covered photo/);
   await press(/^Bora.*Photo|^Photo/);
 
   await screen.findByLabelText('Photo viewer');

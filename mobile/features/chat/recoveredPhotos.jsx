@@ -35,7 +35,7 @@ export async function offerRecoveredPhotos(roomId) {
   }
 }
 
-function RecoveredPhotosDialog({ photos, close }) {
+export function RecoveredPhotosDialog({ photos, close }) {
   const { t } = useTranslation();
   const count = photos.length;
   const size = count === 1 ? 'h-32 w-32' : 'h-12 w-12';
