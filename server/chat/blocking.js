@@ -43,7 +43,10 @@ export async function applyBlockToRoom(tx, change) {
     tx.notify(blockerId, { type: FRAME.roomChanged, roomId: room.id });
     return;
   }
-  const revised = await reviseRoom(tx, room.id, { [flag]: Number(change.isBlocked) });
+  const changes = { [flag]: Number(change.isBlocked) };
+  // It outlasts the block, because it ends the payer's claim to a refund on deletion.
+  if (change.isBlocked && blockerId === room.recipientId) changes.recipientHasBlocked = 1;
+  const revised = await reviseRoom(tx, room.id, changes);
   await refreshView(tx, revised, blockerId);
   await refreshView(tx, revised, blockedId);
 }

@@ -14,10 +14,8 @@ export const earnsRefund = sql`(
   departures."memberId" = rooms."recipientId"
   and departures."createdAt" - rooms."createdAt" <= ${REFUND_WINDOW_MS}
   and rooms."createdAt" <= coalesce(departures."undoneAt", rooms."createdAt")
-  and (departures.cause = 'recipient_removed' or (
-    rooms."answeredSeq" is null
-    and case rooms."recipientId" when rooms."memberA" then "blockedByA" else "blockedByB" end = 0
-  )))`;
+  and (departures.cause = 'recipient_removed'
+    or (rooms."answeredSeq" is null and rooms."recipientHasBlocked" = 0)))`;
 
 function findOwedRooms(ctx, departure, roomIds) {
   return ctx.db
@@ -67,7 +65,8 @@ export async function refundPayers(ctx, departure, rooms) {
       unseen: 1,
     }));
     await changeBalances(tx, refunds);
-    for (const { id, openerId } of owed)
+    for (const { id, openerId } of owed) {
       tx.notify(openerId, { type: FRAME.roomChanged, roomId: id });
+    }
   });
 }

@@ -52,6 +52,8 @@ const STEPS = {
   answer: ({ b, roomId }) => b.socket.say(roomId, 'Hi'),
   block: ({ a, b }) => b.put(`/blocks/${a.id}`),
   unblock: ({ a, b }) => b.delete(`/blocks/${a.id}`),
+  leaveRoom: ({ b, roomId }) => b.post(`/rooms/${roomId}/leave`),
+  writeAgain: ({ a, b }) => a.sendFirst(b),
   payerBlocks: ({ a, b }) => a.put(`/blocks/${b.id}`),
   delete: ({ b }) => b.post('/me/delete', { confirmation: 'DELETE' }),
   purge: () => server.runJobs(),
@@ -68,6 +70,9 @@ const STEPS = {
 const CASES = [
   [['answer', 'delete'], []],
   [['block', 'delete'], []],
+  [['block', 'unblock', 'delete'], []],
+  [['leaveRoom', 'writeAgain', 'delete'], ['recipient_deleted']],
+  [['waitAlmost30Days', 'leaveRoom', 'writeAgain', 'waitAMinute', 'remove'], []],
   [['payerBlocks', 'delete'], ['recipient_deleted']],
   [['answer', 'block', 'remove'], ['recipient_removed']],
   [['suspend'], []],

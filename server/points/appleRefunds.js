@@ -16,8 +16,9 @@ async function askAboutRefund(ctx, receipt) {
 
 export async function handleAppleNotification(ctx, { notificationType, data }) {
   const receipt = data?.signedTransactionInfo?.transactionId;
-  if (receipt && REFUND_NOTIFICATIONS.includes(notificationType))
+  if (receipt && REFUND_NOTIFICATIONS.includes(notificationType)) {
     await askAboutRefund(ctx, receipt);
+  }
 }
 
 async function catchUpOn(ctx, { transactionId, signedDate }) {

@@ -10,6 +10,11 @@ async function recordAnswers(db, text) {
   await db.schema.alterTable('rooms').addColumn('openerId', text).execute();
   await db.schema.alterTable('rooms').addColumn('recipientId', text).execute();
   await db.schema.alterTable('rooms').addColumn('answeredSeq', 'integer').execute();
+  // 1 once the recipient has blocked the opener. Unblocking does not clear it.
+  await db.schema
+    .alterTable('rooms')
+    .addColumn('recipientHasBlocked', 'integer', startsAt(0))
+    .execute();
   // 'me' or 'partner' until the answer, then null.
   await db.schema.alterTable('roomMembers').addColumn('waitingFor', text).execute();
 
@@ -17,6 +22,7 @@ async function recordAnswers(db, text) {
     (select "senderId" from messages where "roomId" = rooms.id and seq = 1)`.execute(db);
   await sql`update rooms set
     "recipientId" = case "openerId" when "memberA" then "memberB" else "memberA" end,
+    "recipientHasBlocked" = case "openerId" when "memberA" then "blockedByB" else "blockedByA" end,
     "answeredSeq" = (select seq from messages
       where "roomId" = rooms.id and "senderId" != rooms."openerId" order by seq limit 1)`.execute(
     db,
