@@ -1,6 +1,9 @@
+import { sql } from 'kysely';
 import { FRAME } from '../../contract/events.js';
 import { MINUTE } from '../platform/limits.js';
 import { forRoomBatches } from './roomBatches.js';
+
+const blockCount = sql`(select "blockedByA" + "blockedByB" from rooms where id = "roomId")`;
 
 const createChangedMembers = () => new Map();
 
@@ -11,10 +14,12 @@ async function announceChanges(ctx) {
     changed.delete(memberId);
     const own = ctx.db
       .selectFrom('roomMembers')
-      .select(['roomId', 'partnerId'])
+      .select(['roomId', 'partnerId', blockCount.as('blocks')])
       .where('memberId', '=', memberId);
     await forRoomBatches(ctx, own, 'roomId', (memberships) => {
-      for (const { roomId, partnerId } of memberships) {
+      for (const { roomId, partnerId, blocks } of memberships) {
+        // Across a block, even the time of a change would tell of the member's doings.
+        if (blocks > 0) continue;
         const frame = { type: FRAME.roomChanged, roomId };
         ctx.notify(partnerId, frame);
         if (tellsSelf) ctx.notify(memberId, frame);

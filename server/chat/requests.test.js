@@ -146,6 +146,21 @@ test('the partner hears of a changed profile and of receipts going off, but not 
   assert.equal((await b.socket.next('room.changed')).roomId, roomId);
 });
 
+test('a blocked member hears nothing of what the blocker does, nor of their suspension', async () => {
+  const { a, b } = await startConversation(server);
+  await succeed(b.put(`/blocks/${a.id}`));
+  const whatIsKnown = async () => [await a.room(), await a.socket.received('room.changed')];
+  await a.socket.next('room.changed');
+  const before = await whatIsKnown();
+
+  await succeed(b.put('/me/profile', { ...b.profile, statusMessage: 'Moved on' }));
+  await succeed(b.patch('/me/settings', { paused: true }));
+  await server.suspend(b, server.clock.now() + 60_000);
+  await server.runJobs();
+
+  assert.deepEqual(await whatIsKnown(), before);
+});
+
 test('a member on a break starts no chat, and goes on with the ones they have', async () => {
   const { a, b, roomId } = await startConversation(server, { points: 100 });
   await succeed(a.patch('/me/settings', { paused: true }));

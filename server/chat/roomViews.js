@@ -72,7 +72,7 @@ function presentPartner(ctx, viewer, view, photos) {
       ? { ageBand: ageBandOfMember(ctx, view), regionCode, statusMessage }
       : null,
     partnerRemoved: isMember && isRemoved(view),
-    partnerSuspended: isMember && isSuspended(ctx, view) && !isRemoved(view),
+    partnerSuspended: isMember && !isBlocked(view) && isSuspended(ctx, view) && !isRemoved(view),
     ageApart,
   };
 }
