@@ -13,9 +13,9 @@ import { creditPurchases, useCrediting } from './crediting';
 export const usePurchases = resetAtSignOut(create(() => ({ buyingSku: null })));
 
 /** Asks the server afresh, so that nobody pays while offline or suspended. */
-async function fetchBuyer() {
+async function fetchBuyer(askedAt) {
   const me = await api.get('/me');
-  useSession.getState().setMe(me);
+  useSession.getState().setMe(me, askedAt);
   if (me.state === 'suspended') throw new ApiError({ code: 'suspended', until: me.suspendedUntil });
   return me;
 }
@@ -41,7 +41,10 @@ async function showChange(product) {
 
 async function pay(shown, askedAt) {
   const billing = await currentBilling();
-  const [buyer, product] = await Promise.all([fetchBuyer(), fetchProduct(billing, shown.storeSku)]);
+  const [buyer, product] = await Promise.all([
+    fetchBuyer(askedAt),
+    fetchProduct(billing, shown.storeSku),
+  ]);
   if (hasSignedOutSince(askedAt)) return;
   if (product?.points !== shown.points || product.priceLabel !== shown.priceLabel) {
     await showChange(product);

@@ -11,6 +11,7 @@ import { TextField } from '../../../components/TextField';
 import { useIsOffline } from '../../../services/connectivity';
 import { errorText } from '../../../services/errorText';
 import { haptics } from '../../../services/haptics';
+import { CreditErrorNotice } from '../../points/CreditErrorNotice';
 import { offerToComeBack } from '../../session/offerToComeBack';
 import { SuspensionNotice } from '../../session/SuspensionNotice';
 import { useSession } from '../../session/useSession';
@@ -68,6 +69,7 @@ export function ComposeForm({ header, draft, recipient, post, isChecking, edit, 
       footer={footer}
       showsOffline={obstacle !== 'offline'}
     >
+      {obstacle === 'points' ? <CreditErrorNotice /> : null}
       {obstacle ? <Obstacle obstacle={obstacle} me={me} /> : null}
       {recipient.activity === 'earlier' ? (
         <Notice
