@@ -1,19 +1,35 @@
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import { succeed } from './clients.js';
+import { createClient, join, succeed } from './clients.js';
+import { startServerProcess } from './commandLine.js';
 import { startMockApple } from './mockApple.js';
 import { startMockGoogle } from './mockGoogle.js';
 import { startTestServer } from './server.js';
+import { createStorage } from './storage.js';
+
+/** `profile-chat serve`, with as much of a test server as can be had from outside its process. */
+async function startServeCommand({ env }) {
+  const storage = await createStorage();
+  const { url, stop } = await startServerProcess({ ...storage.env, ...env });
+  return {
+    url,
+    clock: Date,
+    client: (token) => createClient(url, token),
+    member: (fields) => join(url, fields),
+    stop: () => stop().then(storage.remove),
+  };
+}
 
 /** A production server that asks mock stores, which keep its time. `stop` ends all three. */
-export async function startServerWithStores(env) {
+export async function startServerWithStores(env, { asCommand = false } = {}) {
   const directory = await fs.mkdtemp(path.join(os.tmpdir(), 'profile-chat-stores-'));
   let clock = Date;
   const now = () => clock.now();
   const apple = await startMockApple({ directory, now });
   const google = await startMockGoogle({ directory, now });
-  const server = await startTestServer({
+  const start = asCommand ? startServeCommand : startTestServer;
+  const server = await start({
     mode: 'production',
     env: { ...apple.env, ...google.env, ...env },
   });

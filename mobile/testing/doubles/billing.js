@@ -1,5 +1,6 @@
 const IS_APPLE = process.env.EXPO_OS === 'ios';
 const GOOGLE_STATE = { paid: 0, cancelled: 1, pending: 2 };
+const TEST_PURCHASE = IS_APPLE ? { environment: 'Sandbox' } : { purchaseType: 0 };
 
 /**
  * Installs the native module ProfileChatBilling, backed by the mock store of this platform from
@@ -10,9 +11,10 @@ export function installStoreModule({ apple, google }) {
   let pending = null;
 
   function record(sku, accountId, state) {
+    const marks = store.isTest ? TEST_PURCHASE : {};
     const claim = IS_APPLE
-      ? apple.buy(accountId, { productId: sku })
-      : google.buy(accountId, { sku, purchaseState: GOOGLE_STATE[state] });
+      ? apple.buy(accountId, { productId: sku, ...marks })
+      : google.buy(accountId, { sku, purchaseState: GOOGLE_STATE[state], ...marks });
     const given = IS_APPLE ? accountId.toUpperCase() : accountId;
     const purchase = { id: claim.receipt, sku, accountId: given };
     store.unfinished.push(purchase);
@@ -23,6 +25,8 @@ export function installStoreModule({ apple, google }) {
     prices: { points_100: '$1.99', points_300: '$4.99' },
     /** How the member answers the next payment sheet. */
     outcome: 'paid',
+    /** Whether purchases are made in the store's sandbox, where nothing is paid. */
+    isTest: false,
     unfinished: [],
 
     /** A parent approves the pending purchase, or its slow payment arrives. */
