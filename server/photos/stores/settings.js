@@ -1,16 +1,8 @@
 import { z } from 'zod';
+import { allOrNone } from '../../platform/allOrNone.js';
 import { readSettings } from '../../platform/config.js';
 
-const NEEDED_TOGETHER = ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY', 'S3_SECRET_KEY'];
-
 const isBareAddress = (text) => /^https?:\/\/[^/?#@]+\/?$/i.test(text) && URL.canParse(text);
-
-function requireAllOrNone(settings, context) {
-  const given = NEEDED_TOGETHER.find((name) => settings[name]);
-  for (const name of NEEDED_TOGETHER.filter((other) => given && !settings[other])) {
-    context.addIssue({ code: 'custom', path: [name], message: `must be set when ${given} is` });
-  }
-}
 
 const SETTINGS = z
   .object({
@@ -28,7 +20,7 @@ const SETTINGS = z
     S3_ACCESS_KEY: z.string().optional(),
     S3_SECRET_KEY: z.string().optional(),
   })
-  .superRefine(requireAllOrNone);
+  .superRefine(allOrNone(['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY', 'S3_SECRET_KEY']));
 
 /** Gives null when the operator has set up no bucket. */
 export function readBucketSettings(env) {
