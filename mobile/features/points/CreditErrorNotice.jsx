@@ -5,12 +5,20 @@ import { creditPurchases, useCrediting } from './crediting';
 
 const KIND_BY_CODE = { purchase_pending: 'pending', receipt_invalid: 'refused' };
 
+function kindOf({ creditError, awaitsApproval }) {
+  if (creditError) return KIND_BY_CODE[creditError] ?? 'delayed';
+  return awaitsApproval ? 'pending' : null;
+}
+
+/** Whether the member has paid, and the points wait only for the server's answer. */
+export const useIsCreditDelayed = () => useCrediting(kindOf) === 'delayed';
+
 /** Says what became of a payment whose points have not arrived. */
 export function CreditErrorNotice() {
   const { t } = useTranslation();
-  const { creditError, awaitsApproval, isChecking } = useCrediting();
-  if (!creditError && !awaitsApproval) return null;
-  const kind = creditError ? (KIND_BY_CODE[creditError] ?? 'delayed') : 'pending';
+  const kind = useCrediting(kindOf);
+  const { isChecking } = useCrediting();
+  if (!kind) return null;
   return (
     <Notice
       tone={kind === 'refused' ? 'danger' : 'warning'}

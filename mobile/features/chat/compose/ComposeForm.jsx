@@ -11,7 +11,7 @@ import { TextField } from '../../../components/TextField';
 import { useIsOffline } from '../../../services/connectivity';
 import { errorText } from '../../../services/errorText';
 import { haptics } from '../../../services/haptics';
-import { CreditErrorNotice } from '../../points/CreditErrorNotice';
+import { CreditErrorNotice, useIsCreditDelayed } from '../../points/CreditErrorNotice';
 import { offerToComeBack } from '../../session/offerToComeBack';
 import { SuspensionNotice } from '../../session/SuspensionNotice';
 import { useSession } from '../../session/useSession';
@@ -69,7 +69,6 @@ export function ComposeForm({ header, draft, recipient, post, isChecking, edit, 
       footer={footer}
       showsOffline={obstacle !== 'offline'}
     >
-      {obstacle === 'points' ? <CreditErrorNotice /> : null}
       {obstacle ? <Obstacle obstacle={obstacle} me={me} /> : null}
       {recipient.activity === 'earlier' ? (
         <Notice
@@ -98,11 +97,13 @@ export function ComposeForm({ header, draft, recipient, post, isChecking, edit, 
 
 function Obstacle({ obstacle, me }) {
   const { t } = useTranslation();
+  const isCreditDelayed = useIsCreditDelayed();
   if (obstacle === 'offline') {
     return <Notice tone="warning" icon="cloud-offline" message={t('chat.compose.offline')} />;
   }
   if (obstacle === 'hidden') return <Notice tone="warning" message={t('chat.compose.hidden')} />;
   if (obstacle === 'suspended') return <SuspensionNotice message={t('chat.compose.suspended')} />;
+  if (isCreditDelayed) return <CreditErrorNotice />;
   return (
     <Notice
       tone="warning"
