@@ -2,12 +2,8 @@ import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { checkEmail } from '../../../contract/credentials.js';
+import { allOrNone } from '../../platform/allOrNone.js';
 import { readSettings } from '../../platform/config.js';
-
-const NEEDED_TOGETHER = [
-  ['APPLE_BUNDLE_ID', 'APPLE_ISSUER_ID', 'APPLE_KEY_ID', 'APPLE_KEY_FILE'],
-  ['GOOGLE_PACKAGE_NAME', 'GOOGLE_KEY_FILE'],
-];
 
 // A store's answer is believed because of TLS, so plain HTTP is only for a mock on this machine.
 const address = z
@@ -56,15 +52,6 @@ const emailList = z
   })
   .transform((checks) => checks.map(({ email }) => email));
 
-function requireWholeGroups(settings, context) {
-  for (const names of NEEDED_TOGETHER) {
-    const given = names.find((name) => settings[name]);
-    for (const name of names.filter((other) => given && !settings[other])) {
-      context.addIssue({ code: 'custom', path: [name], message: `must be set when ${given} is` });
-    }
-  }
-}
-
 const SETTINGS = z
   .object({
     APPLE_BUNDLE_ID: appId.optional(),
@@ -78,7 +65,8 @@ const SETTINGS = z
     GOOGLE_API_URL: address.default('https://androidpublisher.googleapis.com'),
     SANDBOX_ACCOUNTS: emailList.default([]),
   })
-  .superRefine(requireWholeGroups);
+  .superRefine(allOrNone(['APPLE_BUNDLE_ID', 'APPLE_ISSUER_ID', 'APPLE_KEY_ID', 'APPLE_KEY_FILE']))
+  .superRefine(allOrNone(['GOOGLE_PACKAGE_NAME', 'GOOGLE_KEY_FILE']));
 
 /** `apple` and `google` are undefined for a store that the operator has not set up. */
 export function readStoreSettings(env) {
