@@ -9,7 +9,7 @@ const STAFF = [
 const OFFICIAL = '(공식|official|팀|team)';
 const GONE = '(탈퇴한?|삭제된)(회원|사용자|계정)|deleted(user|member|account)';
 const RESERVED = new RegExp(
-  `^(${OFFICIAL}?(${PRODUCT}(${STAFF})?|${STAFF})${OFFICIAL}?|${GONE})님?$`,
+  `^(${OFFICIAL}?(${PRODUCT}(${STAFF})?|${STAFF})${OFFICIAL}?|${GONE})(님|입니다)?$`,
 );
 const NOT_A_LETTER = /[\P{L}\p{Default_Ignorable_Code_Point}]/gu;
 const HANGUL = /[가-힣ㄱ-ㅣ]/g;

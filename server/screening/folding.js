@@ -9,6 +9,8 @@ const FINALS = '-ㄱㄲㄳㄴㄵㄶㄷㄹㄺㄻㄼㄽㄾㄿㅀㅁㅂㅄㅅㅆㅇ
 const SYLLABLE_AND_FINAL = /[가-힣](?:\u2060{1,2} ?)?[ㄱ-ㅊㅌㅍ]/g;
 const SPELLED_OUT = /(?<![a-z])[a-z](?:[^\p{L}\p{N}]{1,2}[a-z](?![a-z])){2,}/gu;
 
+export const words = (text) => text.trim().split(/\s+/);
+
 function rewrite(text, pattern, change) {
   return text.replace(pattern, (found) => change(found).padEnd(found.length, PAD));
 }
@@ -31,9 +33,15 @@ export function fold(text) {
 }
 
 /** ㅎㅏㄴ becomes 한. */
-export function joinJamo(folded) {
+function joinJamo(folded) {
   const compose = (pair) => pair.replace(' ', '').normalize('NFKC');
   return rewrite(rewrite(folded, CONSONANT_AND_VOWEL, compose), SYLLABLE_AND_FINAL, addFinal);
+}
+
+/** Gives what `find` does for the text as typed, or else with its jamo joined. */
+export function findEvenInLooseJamo(folded, find) {
+  const joined = joinJamo(folded);
+  return find(folded) ?? (joined === folded ? null : find(joined));
 }
 
 /** "w o r d" and "w.o.r.d" become "word". */

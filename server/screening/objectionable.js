@@ -5,7 +5,7 @@ import {
   parseRawPattern,
   RegExpMatcher,
 } from 'obscenity';
-import { findPattern, joinJamo, joinLetters, spanAt } from './folding.js';
+import { findEvenInLooseJamo, findPattern, joinLetters, spanAt, words } from './folding.js';
 import { ORDINARY, PATTERNS, WORDS } from './koreanWords.js';
 
 const anyOf = (patterns, flags) =>
@@ -18,26 +18,25 @@ const wordsWith = (gap) => `(?:${longestFirst.map((word) => [...word].join(gap))
 
 const ORDINARY_WORD = anyOf(ORDINARY, 'g');
 const KOREAN = [
-  new RegExp(WORD_START + wordsWith('[^a-z가-힣ㄱ-ㅣ\\s]{0,4}')),
+  // ㅡ is typed as a dash.
+  new RegExp(WORD_START + wordsWith('[^a-z가-힣ㄱ-ㅠㅢㅣ\\s]{0,4}')),
   anyOf(PATTERNS),
   // With spaces in it, a word must also end where the text's word does: 병 신고 is innocent.
-  new RegExp(WORD_START + wordsWith('[^a-z가-힣ㄱ-ㅣ]{0,4}') + WORD_END),
+  new RegExp(WORD_START + wordsWith('[^a-z가-힣ㄱ-ㅣ]{0,8}') + WORD_END),
 ];
 
 // Names, and words for who a member is or for what happened to them.
-const HARMLESS_ENGLISH = ['dick', 'sex', 'rape', 'anal', 'tit', 'cum', 'negro', 'scat', 'ass'];
+const HARMLESS_ENGLISH = words('dick sex rape anal tit cum negro scat ass abo');
+// In obscenity's notation, where | is the edge of a word.
 const ENGLISH_PHRASES = [
   ...['|asshole', '|dickhead', 'suck my dick', '|my dick|', '|dick pic', '|rape you|', '|rape u|'],
-  ...['|have sex|', '|want sex|', '|for sex|', '|sex chat', '|sex partner', '|sexting|', '|tits|'],
-  ...[
-    '|nudes|',
-    '|onlyfans|',
-    '|sugar daddy|',
-    '|sugar baby|',
-    '|fwb|',
-    '|kill yourself|',
-    '|kys|',
-  ],
+  ...['|have sex|', '|want sex|', '|wanna sex|', '|for sex|', '|sex chat', '|sex partner'],
+  ...['|sexting|', '|tits|', '|nudes|', '|send nude|', '|horny|', '|onlyfans|', '|fwb|'],
+  ...['|sugar daddy|', '|sugar baby|', '|kill yourself|', '|kys|', '|stfu|', '|biatch', '|phuck'],
+];
+const ORDINARY_ENGLISH = [
+  ...words('fukuoka fukushima fukui shiitake shitzu cockpit pussycat retardant booboo foodporn'),
+  ...['food porn', 'pussy willow', 'no fwb', 'no nudes', 'not looking for sex'],
 ];
 
 function createEnglishMatcher() {
@@ -50,7 +49,7 @@ function createEnglishMatcher() {
   const { blacklistedTerms, whitelistedTerms } = dataset.build();
   return new RegExpMatcher({
     blacklistedTerms,
-    whitelistedTerms: [...whitelistedTerms, 'shiitake'],
+    whitelistedTerms: [...whitelistedTerms, ...ORDINARY_ENGLISH],
     ...englishRecommendedTransformers,
   });
 }
@@ -59,11 +58,6 @@ const english = createEnglishMatcher();
 function findKorean(folded) {
   const text = folded.replace(ORDINARY_WORD, (word) => '가'.repeat(word.length));
   return KOREAN.reduce((found, pattern) => found ?? findPattern(text, pattern), null);
-}
-
-function findInLooseJamo(folded) {
-  const joined = joinJamo(folded);
-  return joined === folded ? null : findKorean(joined);
 }
 
 function findEnglish(folded) {
@@ -79,5 +73,5 @@ function findEnglish(folded) {
 
 /** Where folded text first holds abuse or sexual solicitation, as `{ start, end }`, or null. */
 export function findObjectionable(folded) {
-  return findKorean(folded) ?? findInLooseJamo(folded) ?? findEnglish(folded);
+  return findEvenInLooseJamo(folded, findKorean) ?? findEnglish(folded);
 }
