@@ -6,6 +6,7 @@
 export const HOOKS = [
   'onOpen', // (ctx) once a server has opened its database, before any seeding
   'onSignUp', // (tx, memberId)
+  'onEmailChanged', // (tx, memberBefore, memberAfter)
   'onUnderAge', // (tx, memberId)
   'onCameOfAge', // (tx, memberIds)
   'onProfileEdited', // (tx, memberId, { hasNewContent }) after a save that changed something

@@ -82,6 +82,7 @@ const privacy = {
         'Your phone’s notification token and language, while you are signed in on it.',
         'If you choose to stay signed in, a one-way hash of that phone’s key, until you sign out or leave it unused for 90 days.',
         'A one-way hash of each code that we mail you, for 10 minutes, and any new email address that you have asked to move to.',
+        'If you change your email while a report about you is waiting, a one-way code of the earlier one, until the report is decided or a suspension ends.',
         'One-way codes of your email and network address, for up to a day, to limit password guessing and other misuse.',
       ],
     },
