@@ -1,6 +1,7 @@
 import { checkNewEmail } from '../../contract/credentials.js';
 import { FRAME } from '../../contract/events.js';
 import { moveToEmail, refuseUnlessFree } from '../members/emails.js';
+import { lockWithHolders } from '../members/mailboxes.js';
 import { updateMember } from '../members/members.js';
 import { checkCredentials } from '../members/passwords.js';
 import { lockSession } from '../members/sessions.js';
@@ -40,8 +41,10 @@ export async function askToChangeEmail(ctx, session, { email, password, address,
 
 /** Confirms the address that the member's latest code went to, and moves there if it is another. */
 export async function confirmEmail(ctx, session, code) {
-  await tryCode(ctx, scopeOf(session.member), code);
+  const scope = scopeOf(session.member);
+  await tryCode(ctx, scope, code);
   return ctx.transaction(async (tx) => {
+    await lockWithHolders(tx, session.member.id, scope.to);
     const member = await lockSession(tx, session);
     await spendCode(tx, scopeOf(member), code);
     if (member.pendingEmail) {

@@ -18,11 +18,12 @@ export async function refuseUnlessFree(ctx, email) {
   if ((await findMemberByEmail(ctx, email)) || (await isEmailHeld(ctx, email))) throw emailTaken();
 }
 
-/** The member's row must be locked. */
+/** Call `lockWithHolders` first. */
 export async function moveToEmail(tx, member, email) {
-  await updateMember(tx, member.id, emailColumns(tx, email)).catch((error) => {
+  const moved = await updateMember(tx, member.id, emailColumns(tx, email)).catch((error) => {
     throw UNIQUE_VIOLATIONS.includes(error.code) ? emailTaken() : error;
   });
   // After the write, which waits for a deletion that is giving up this address and may hold it.
   if (await isEmailHeld(tx, email)) throw emailTaken();
+  await tx.runHook('onEmailChanged', member, moved);
 }

@@ -28,8 +28,9 @@ export const members = {
     members: { id: 'kept' },
     sessions: { memberId: 'removed' },
     attempts: {},
-    // A keyed hash of the email, until a running suspension ends.
+    // A keyed hash of the mailbox, while a report is open or a suspension runs.
     heldEmails: { memberId: 'kept' },
+    heldMailboxes: { memberId: 'kept' },
     // Those who blocked the member can still report them.
     blocks: { blockerId: 'removed', blockedId: 'kept' },
   },

@@ -1,49 +1,82 @@
+import { anyOf } from '../platform/database/queries.js';
 import { newId } from '../platform/ids.js';
-import { emailKeyOf } from './members.js';
+import { emailKeyOf, lockMembers } from './members.js';
+
+// A member has at most one hold, in `heldEmails`. It covers one or more mailboxes.
 
 const GMAIL_DOMAINS = ['gmail.com', 'googlemail.com'];
+
+const withoutTag = (email) => email.replace(/(?<=.)\+[^@]*/, '');
 
 /**
  * One form for all the addresses that reach a mailbox. `email` is as `checkEmail` gives it.
  * Most providers ignore a "+tag", and Gmail also ignores dots.
  */
 export function mailboxOf(email) {
-  const [address, domain] = email.split('@');
-  const name = address.replace(/(?<=.)\+.*/, '');
+  const [name, domain] = withoutTag(email).split('@');
   if (!GMAIL_DOMAINS.includes(domain)) return `${name}@${domain}`;
   return `${name.replaceAll('.', '')}@gmail.com`;
 }
 
 /**
- * Keeps a keyed hash of the member's mailbox until `expiresAt`. A deleted member has no email, so
- * for them it only moves the end of a hold that is there. The member's row must be locked.
+ * Release 1.1.0 held the hash of an address as typed, and a hash cannot be made canonical. So the
+ * likely spellings of a mailbox are all looked up, among them Gmail's with one dot in any place.
  */
-export async function holdMailbox(tx, member, expiresAt) {
-  if (member.email === null) {
-    await tx.db
-      .updateTable('heldEmails')
-      .set({ expiresAt })
-      .where('memberId', '=', member.id)
-      .execute();
+function spellingsOf(email) {
+  const mailbox = mailboxOf(email);
+  const spellings = [mailbox, email, withoutTag(email)];
+  if (!mailbox.endsWith('@gmail.com')) return spellings;
+  for (let place = 1; place < mailbox.indexOf('@'); place += 1) {
+    spellings.push(`${mailbox.slice(0, place)}.${mailbox.slice(place)}`);
+  }
+  return spellings;
+}
+
+/** Moves the end of the member's hold, if they have one. The member's row must be locked. */
+export async function setHoldEnd(tx, memberId, expiresAt) {
+  await tx.db
+    .updateTable('heldEmails')
+    .set({ expiresAt })
+    .where('memberId', '=', memberId)
+    .execute();
+}
+
+/**
+ * Adds a keyed hash of the member's mailbox to their hold, which then ends at `expiresAt`. A deleted
+ * member has no email to add. The member's row must be locked.
+ */
+export async function holdMailbox(tx, { id: memberId, email }, expiresAt) {
+  if (email === null) {
+    await setHoldEnd(tx, memberId, expiresAt);
     return;
   }
-  const hold = { mailboxKey: emailKeyOf(tx, mailboxOf(member.email)), expiresAt };
   await tx.db
     .insertInto('heldEmails')
-    .values({ id: newId(), memberId: member.id, ...hold })
-    .onConflict((conflict) => conflict.column('memberId').doUpdateSet(hold))
+    .values({ id: newId(), memberId, expiresAt })
+    .onConflict((conflict) => conflict.column('memberId').doUpdateSet({ expiresAt }))
+    .execute();
+  await tx.db
+    .insertInto('heldMailboxes')
+    .values({ memberId, mailboxKey: emailKeyOf(tx, mailboxOf(email)) })
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
 
 /** The members, deleted or not, for whom this address's mailbox is held. */
 export function findMailboxHolders(ctx, email) {
-  // Release 1.1.0 kept the hash of the address as typed, and a hash cannot be made canonical.
-  const keys = [mailboxOf(email), email].map((address) => emailKeyOf(ctx, address));
+  const keys = spellingsOf(email).map((spelling) => emailKeyOf(ctx, spelling));
   return ctx.db
-    .selectFrom('heldEmails')
-    .innerJoin('members', 'members.id', 'heldEmails.memberId')
-    .selectAll('members')
-    .where('heldEmails.mailboxKey', 'in', keys)
+    .selectFrom('heldMailboxes')
+    .innerJoin('heldEmails', 'heldEmails.memberId', 'heldMailboxes.memberId')
+    .innerJoin('members', 'members.id', 'heldMailboxes.memberId')
+    .select(['members.id', 'members.suspendedUntil'])
+    .where('heldMailboxes.mailboxKey', 'in', anyOf(ctx, keys))
     .where('heldEmails.expiresAt', '>', ctx.clock.now())
     .execute();
+}
+
+/** Locks a member together with those holders, since all members must be locked in one order. */
+export async function lockWithHolders(tx, memberId, email) {
+  const holders = await findMailboxHolders(tx, email);
+  await lockMembers(tx, [memberId, ...holders.map(({ id }) => id)]);
 }

@@ -38,7 +38,7 @@ function accountLines(ctx, member, formerIds) {
     state: stateOf(ctx, member),
     'profile hidden by': member.hiddenBy,
     'on a break since': member.pausedAt && isoTime(member.pausedAt),
-    'same mailbox as deleted account': formerIds.join(', ') || null,
+    'took the mailbox of': formerIds.join(', ') || null,
     balance: member.pointBalance,
   };
   return Object.entries(facts)

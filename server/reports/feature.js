@@ -4,7 +4,7 @@ import { hasReported } from './allowance.js';
 import { findEditReview, openEditReview } from './editReviews.js';
 import { removeExpiredReports, startRetention } from './retention.js';
 import { routes } from './routes.js';
-import { holdMailboxIfReported, recordSuccessor } from './suspensions.js';
+import { holdMailboxIfReported, recordEmailChange, recordSuccessor } from './suspensions.js';
 
 const isActiveModerator = (ctx, viewer) => viewer.role === 'moderator' && !isSuspended(ctx, viewer);
 
@@ -29,6 +29,7 @@ export const reports = {
   // A report may hide the member whom it is about, and its reporter must still be able to block.
   hasMet: hasReported,
   onSignUp: recordSuccessor,
+  onEmailChanged: recordEmailChange,
   onProfileEdited: openEditReview,
   erase: holdMailboxIfReported,
   purge: startRetention,

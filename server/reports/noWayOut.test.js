@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { mailboxOf } from '../members/mailboxes.js';
 import { DAY, REPORT_GRACE_MS, REPORT_RETENTION_MS } from '../platform/limits.js';
 import { assertRefused, succeed } from '../testing/index.js';
+import { askForEmailCode } from '../testing/mail.js';
 import { addModerator, report, sendReport } from '../testing/reports.js';
 import { serverForFile } from '../testing/suite.js';
 
@@ -15,7 +16,12 @@ const stateOf = async (member) => (await member.read('/me')).state;
 
 async function isHashKept({ id }) {
   await server.runJobs();
-  return (await server.rows('heldEmails')).some(({ memberId }) => memberId === id);
+  return (await server.rows('heldMailboxes')).some(({ memberId }) => memberId === id);
+}
+
+async function moveTo(member, email) {
+  const code = await askForEmailCode(server, member, email);
+  await succeed(member.post('/me/email/confirm', { code }));
 }
 
 async function reportedMember(email) {
@@ -69,6 +75,46 @@ test('a suspension after deletion holds the mailbox, and reaches an account made
   await moderator.decide(leaver.reportId, 'dismiss');
   assert.deepEqual([await isHashKept(leaver), await isHashKept(returned)], [false, false]);
   assert.deepEqual(await server.rows('mailboxSuccessors'), []);
+});
+
+test('a mailbox that a reported member moved away from is held too, deleted or not', async () => {
+  const moderator = await addModerator(server);
+  for (const deletes of [true, false]) {
+    const mover = await reportedMember();
+    const laterEmail = `later.${mover.email}`;
+    await moveTo(mover, laterEmail);
+    if (deletes) await deleteAccount(mover);
+    const returned = await server.member({ email: mover.email });
+
+    await moderator.decide(mover.reportId, 'suspend', null);
+    assert.equal(await stateOf(returned), 'suspended');
+    await assertHeld(laterEmail.replace('@', '+1@'));
+  }
+});
+
+test('an earlier mailbox is kept only under an open report', async () => {
+  const moderator = await addModerator(server);
+  const [reported, other] = [await reportedMember(), await server.member()];
+  for (const member of [reported, other]) await moveTo(member, `later.${member.email}`);
+  assert.deepEqual([await isHashKept(reported), await isHashKept(other)], [true, false]);
+
+  await moderator.decide(reported.reportId, 'dismiss');
+  assert.equal(await isHashKept(reported), false);
+});
+
+test('an account that moves onto a held mailbox is refused or suspended, in a race too', async () => {
+  const moderator = await addModerator(server);
+  for (const waitsForMove of [true, false, false, false]) {
+    const [mover, leaver] = [await server.member(), await reportedMember()];
+    await deleteAccount(leaver);
+    const code = await askForEmailCode(server, mover, leaver.email);
+    const move = mover.post('/me/email/confirm', { code });
+    if (waitsForMove) await succeed(move);
+    await moderator.decide(leaver.reportId, 'suspend', null);
+
+    const outcome = (await move).body.error?.code ?? (await stateOf(mover));
+    assert.ok(['email_taken', 'suspended'].includes(outcome), outcome);
+  }
 });
 
 test('a sign-up that races the suspension is refused or suspended', async () => {

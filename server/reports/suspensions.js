@@ -1,11 +1,17 @@
-import { findMailboxHolders, holdMailbox } from '../members/mailboxes.js';
+import {
+  findMailboxHolders,
+  holdMailbox,
+  lockWithHolders,
+  mailboxOf,
+  setHoldEnd,
+} from '../members/mailboxes.js';
 import { findMember, lockMembers } from '../members/members.js';
 import { FOREVER, setSuspension } from '../members/suspension.js';
 import { anyOf } from '../platform/database/queries.js';
 import { hasOpenCase } from './queue.js';
 
-// Deleting a reported account and signing up again is no way out. Its mailbox is held while a case
-// is open, an account made on that mailbox is its successor, and its suspension reaches them too.
+// Giving up a reported account's mailbox, by deletion or a change of email, is no way out. It is held
+// while a case is open, an account that takes it is a successor, and a suspension reaches them too.
 
 export async function findSuccessorIds(ctx, formerId) {
   const links = await ctx.db
@@ -25,17 +31,15 @@ export async function findFormerIds(ctx, memberId) {
   return links.map(({ formerId }) => formerId);
 }
 
-/** `member` is as they were just before their deletion. */
+/** `member` is as they were just before they gave up the mailbox. */
 export async function holdMailboxIfReported(tx, member) {
   if (await hasOpenCase(tx, member.id)) await holdMailbox(tx, member, FOREVER);
 }
 
-/** Once a deleted member's last case has closed, their hold lasts only as long as a suspension. */
+/** Once a member's last case has closed, their hold lasts only as long as a suspension. */
 export async function updateMailboxHold(tx, memberId) {
-  const member = await findMember(tx, memberId);
-  if (member.deletedAt === null) return;
-  const expiresAt = (await hasOpenCase(tx, memberId)) ? FOREVER : member.suspendedUntil;
-  await holdMailbox(tx, member, expiresAt);
+  const { suspendedUntil } = await findMember(tx, memberId);
+  await setHoldEnd(tx, memberId, (await hasOpenCase(tx, memberId)) ? FOREVER : suspendedUntil);
 }
 
 /** The longest suspension that stands is the one that runs. */
@@ -62,18 +66,27 @@ export async function updateSuspension(tx, subjectId) {
   for (const member of members) await applyLongestSuspension(tx, member);
 }
 
-/** Links a new account to the deleted ones for which its mailbox is held. */
+/** Links an account to the others for which the mailbox that it has just taken is held. */
 export async function recordSuccessor(tx, memberId) {
   const member = await findMember(tx, memberId);
   const findFormer = async () =>
-    (await findMailboxHolders(tx, member.email)).filter(({ deletedAt }) => deletedAt !== null);
-  const formerIds = (await findFormer()).map(({ id }) => id);
-  if (formerIds.length === 0) return;
+    (await findMailboxHolders(tx, member.email)).filter(({ id }) => id !== memberId);
+  if ((await findFormer()).length === 0) return;
 
   // A decision that is being made either comes before this lock, or finds the link.
-  await lockMembers(tx, formerIds);
+  await lockWithHolders(tx, memberId, member.email);
   for (const { id: formerId } of await findFormer()) {
-    await tx.db.insertInto('mailboxSuccessors').values({ formerId, memberId }).execute();
+    await tx.db
+      .insertInto('mailboxSuccessors')
+      .values({ formerId, memberId })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
   }
   await applyLongestSuspension(tx, member);
+}
+
+export async function recordEmailChange(tx, before, after) {
+  if (mailboxOf(before.email) === mailboxOf(after.email)) return;
+  await holdMailboxIfReported(tx, before);
+  await recordSuccessor(tx, after.id);
 }

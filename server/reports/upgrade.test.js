@@ -67,7 +67,13 @@ test('an upgrade orders the stored queue, and holds the mailboxes of those suspe
   assert.deepEqual(await listed('reason=spam'), ['advert', 'profile']);
   const { hiddenBy, newReporterCount, lastReportId } = await moderator.entryFor('bully');
   assert.deepEqual([hiddenBy, newReporterCount, lastReportId], ['reports', 1, 'profile']);
-  for (const email of ['name+1@googlemail.com', 'go.ne@gmail.com']) {
+  const spellings = [
+    'go.ne@gmail.com',
+    'go.ne+1@gmail.com',
+    'gone@gmail.com',
+    'g.one@googlemail.com',
+  ];
+  for (const email of ['name+1@googlemail.com', ...spellings]) {
     await assert.rejects(server.signUp(email), /email_taken/);
   }
 });

@@ -1,4 +1,4 @@
-import { createHmac } from 'node:crypto';
+import { createHmac, randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { index, key, member, required, startsAt } from '../columns.js';
 
@@ -113,34 +113,34 @@ function mailboxKeyOf(secret, email) {
   return hmac.update(`email\n${mailbox}`).digest('base64url');
 }
 
-async function holdMailboxes(db, text) {
-  // Several members can share a mailbox. A stored hold has only the hash of its address as typed.
-  await db.schema.alterTable('heldEmails').addColumn('mailboxKey', text).execute();
-  await sql`update "heldEmails" set "mailboxKey" = id`.execute(db);
-  await index(db, 'heldEmails', 'heldEmailsByMailbox', ['mailboxKey']).execute();
+const endsWithHold = (column) =>
+  column.notNull().references('heldEmails.memberId').onDelete('cascade');
 
-  const { rows: suspended } =
-    await sql`select email, "emailKey", members.id, "suspendedUntil", secret
+async function holdMailboxes(db, text) {
+  // A hold can cover several mailboxes, and a mailbox be in several holds.
+  await db.schema
+    .createTable('heldMailboxes')
+    .addColumn('memberId', text, endsWithHold)
+    .addColumn('mailboxKey', text, required)
+    .addPrimaryKeyConstraint('heldMailboxesKey', ['memberId', 'mailboxKey'])
+    .execute();
+  await index(db, 'heldMailboxes', 'heldMailboxesByKey', ['mailboxKey']).execute();
+  // A stored hold is a deleted member's, and its id is the hash of their address as typed.
+  await sql`insert into "heldMailboxes" select "memberId", id from "heldEmails"`.execute(db);
+
+  const { rows: suspended } = await sql`select email, members.id, "suspendedUntil", secret
     from members, installation where "suspendedUntil" > 0 and email is not null`.execute(db);
-  for (const { email, emailKey, id, suspendedUntil, secret } of suspended) {
-    const hold = {
-      memberId: id,
-      mailboxKey: mailboxKeyOf(secret, email),
-      expiresAt: suspendedUntil,
-    };
-    await db
-      .insertInto('heldEmails')
-      .values({ id: emailKey, ...hold })
-      .onConflict((conflict) => conflict.column('id').doUpdateSet(hold))
-      .execute();
+  for (const { email, id: memberId, suspendedUntil, secret } of suspended) {
+    const hold = { id: randomUUID(), memberId, expiresAt: suspendedUntil };
+    await db.insertInto('heldEmails').values(hold).execute();
+    const mailboxKey = mailboxKeyOf(secret, email);
+    await db.insertInto('heldMailboxes').values({ memberId, mailboxKey }).execute();
   }
 
-  // An account that was made on the held mailbox of a deleted one. The link goes with that hold.
+  // An account that took a mailbox while it was held for another.
   await db.schema
     .createTable('mailboxSuccessors')
-    .addColumn('formerId', text, (column) =>
-      column.notNull().references('heldEmails.memberId').onDelete('cascade'),
-    )
+    .addColumn('formerId', text, endsWithHold)
     .addColumn('memberId', text, member)
     .addPrimaryKeyConstraint('mailboxSuccessorsKey', ['formerId', 'memberId'])
     .execute();
