@@ -57,6 +57,17 @@ test('an edit made after a lost reply is kept, and the member is told what went 
   expect(await publishedTexts()).toEqual(['Better', 'Draft']);
 });
 
+test('a draft can be published after its earlier try went out and was deleted', async () => {
+  await publishLosingTheReply('Regretted');
+  const [post] = (await member.read('/posts')).items;
+  await member.delete(`/posts/${post.id}`);
+  await type('Your story', 'Better');
+  await press('Publish');
+
+  await screen.findByText('Your post is published');
+  expect(await publishedTexts()).toEqual(['Better']);
+});
+
 test('a photo alone is enough for a post', async () => {
   await openAppAs(member, '/board');
   await press('Write');

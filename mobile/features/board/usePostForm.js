@@ -43,13 +43,25 @@ export function usePostForm({ memberId, kept, keep, onPublished }) {
     setOvertaken(true);
   }
 
+  async function publish(content) {
+    try {
+      return await api.post('/posts', { clientId, ...content });
+    } catch (error) {
+      if (error.code !== 'not_found') throw error;
+      // An earlier try went out, and the member has deleted it since.
+      const unusedId = randomUUID();
+      setClientId(unusedId);
+      return api.post('/posts', { clientId: unusedId, ...content });
+    }
+  }
+
   const form = usePhotoForm({
     photos,
     initialValues: { text: kept?.text ?? '' },
     check: ({ text }) => ({ text: problemWith(text) }),
     async send({ text }, photoIds) {
       if (!(await offerToComeBack())) return;
-      const post = await api.post('/posts', { clientId, text, photoIds });
+      const post = await publish({ text, photoIds });
       appEvents.emit('postPublished', { post });
       const isAsWritten =
         post.text === cleanText(text) && idsOf(post.photos).join() === photoIds.join();
