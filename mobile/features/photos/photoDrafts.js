@@ -95,7 +95,7 @@ export function createPhotoDrafts({ memberId, context, max, savedPhotos }) {
 
       /** Gives the ids in order, or throws the error of an upload that failed. */
       uploadedIds() {
-        const failed = get().drafts.find(({ photo }) => !photo);
+        const failed = get().drafts.find(({ error }) => error);
         if (failed) throw failed.error;
         return get().drafts.map(({ photo }) => photo.id);
       },
