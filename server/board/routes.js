@@ -27,8 +27,9 @@ export const routes = [
     query: pageQuery.extend({ author: optionalParam(id) }),
     reply: pageOf(postShape),
     handle(ctx, { me, query }) {
-      // Each opened profile asks for its member's posts, and they lead to nobody else.
-      const rates = query.author ? [] : ['listPage', 'listPageDaily'];
+      // Each opened profile asks for its member's latest posts, which lead to nobody else.
+      const isForProfile = query.author && !query.cursor;
+      const rates = isForProfile ? [] : ['listPage', 'listPageDaily'];
       for (const rate of rates) ctx.rateLimiter.spend(rate, me.id);
       return listPosts(ctx, me, query);
     },

@@ -180,7 +180,9 @@ test('the card and post lists share an allowance, which an opened profile does n
   own.ctx.rateLimiter.spend('listPage', viewer.id, MEMBER_RATES.listPage.burst - 2);
 
   for (const path of ['/profiles', '/posts']) await succeed(viewer.get(path));
-  for (const path of ['/profiles', '/posts'])
+  const ofAuthor = `/posts?author=${viewer.id}`;
+  for (const path of ['/profiles', '/posts', '/posts?author=', `${ofAuthor}&cursor=next`]) {
     await assertRefused(viewer.get(path), 429, 'rate_limited');
-  await succeed(viewer.get(`/posts?author=${viewer.id}`));
+  }
+  await succeed(viewer.get(ofAuthor));
 });
