@@ -18,7 +18,7 @@ export function ProfileScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams();
   const { profile, isWhole, error, reload } = useProfile(id);
-  // The first frame has only what the card had, so that the tap is answered sooner.
+  // The first frame has only the photo and the name, so that the tap is answered sooner.
   const [isDrawn, setDrawn] = useState(false);
   useEffect(() => afterPaint(() => setDrawn(true)), []);
 

@@ -18,15 +18,11 @@ function photosOf({ photo, photos }) {
   return photos?.[0]?.id === photo.id ? photos : [photo];
 }
 
-/** A member's photos, name, status line and facts. `isBrief` keeps to what a card shows. `children` end it. */
+/** A member's photos, name and facts, then `children`. `isBrief` keeps to one photo and the name. */
 export function ProfileSummary({ profile, isBrief, children }) {
-  const { t } = useTranslation();
   const photos = photosOf(profile).slice(0, isBrief ? 1 : undefined);
-  const { nickname, statusMessage, ageBand, gender, regionCode, activity } = profile;
   // A wide window is seldom tall, and Report and Block should not be out of sight.
   const photoShape = useIsWide() ? 'aspect-[4/3]' : 'aspect-square';
-  const genderName = gender && t(`common.genders.${gender}`);
-  const ageBandName = t(`common.ageBands.${ageBand}`);
   return (
     <Card flush>
       {photos.length > 0 ? (
@@ -38,22 +34,31 @@ export function ProfileSummary({ profile, isBrief, children }) {
           }
         />
       ) : null}
-      <View className="gap-3 p-4">
-        <View className="gap-0.5">
-          <Text variant="title">{nickname}</Text>
-          {activity ? <Activity activity={activity} variant="secondary" /> : null}
-        </View>
-        <View className="flex-row flex-wrap gap-x-5 gap-y-2">
-          <FactRow icon="person" text={[genderName, ageBandName].filter(Boolean).join(' · ')} />
-          <FactRow icon="location" text={t(`common.regions.${regionCode}`)} />
-        </View>
-        {statusMessage && !isBrief ? (
-          <View className="rounded-2xl rounded-tl bg-field px-4 py-3">
-            <Text>{limitLines(statusMessage, STATUS_LINES)}</Text>
-          </View>
-        ) : null}
+      <View className="gap-0.5 p-4">
+        <Text variant="title">{profile.nickname}</Text>
+        {isBrief ? null : <Facts profile={profile} />}
       </View>
       {children}
     </Card>
+  );
+}
+
+function Facts({ profile: { activity, gender, ageBand, regionCode, statusMessage } }) {
+  const { t } = useTranslation();
+  const genderName = gender && t(`common.genders.${gender}`);
+  const ageBandName = t(`common.ageBands.${ageBand}`);
+  return (
+    <>
+      {activity ? <Activity activity={activity} variant="secondary" /> : null}
+      <View className="mt-2.5 flex-row flex-wrap gap-x-5 gap-y-2">
+        <FactRow icon="person" text={[genderName, ageBandName].filter(Boolean).join(' · ')} />
+        <FactRow icon="location" text={t(`common.regions.${regionCode}`)} />
+      </View>
+      {statusMessage ? (
+        <View className="mt-2.5 rounded-2xl rounded-tl bg-field px-4 py-3">
+          <Text>{limitLines(statusMessage, STATUS_LINES)}</Text>
+        </View>
+      ) : null}
+    </>
   );
 }
