@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { MAX_PHOTO_BYTES } from '../../../contract/limits';
 import { decoding } from '../../testing/doubles/imageManipulator';
-import { makePicture, picker } from '../../testing/doubles/imagePicker';
+import { launchImageLibraryAsync, makePicture, picker } from '../../testing/doubles/imagePicker';
 import { pickPhotos } from './pickPhotos';
 
 async function pick(files, { source = 'gallery', limit = files.length } = {}) {
@@ -61,6 +61,13 @@ test('a photo over 10 MB is refused before it is decoded, and the others are kep
 test("the camera's own photo is taken, however large its file", async () => {
   const large = Buffer.concat([await makePicture()], MAX_PHOTO_BYTES + 1);
   expect(await pick([large], { source: 'camera' })).toMatchObject({ photos: [{}], problem: null });
+});
+
+test("the gallery is asked for a photo's own file, which iOS then copies unconverted", async () => {
+  await pick([makePicture()]);
+  expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ quality: 1, preferredAssetRepresentationMode: 'current' }),
+  );
 });
 
 test('several photos are resized one at a time, in the order chosen', async () => {

@@ -58,6 +58,6 @@ export async function getPendingResultAsync() {
 const permission = async () => ({ granted: permitted, status: permitted ? 'granted' : 'denied' });
 
 export const launchCameraAsync = launch;
-export const launchImageLibraryAsync = launch;
+export const launchImageLibraryAsync = jest.fn(launch);
 export const requestCameraPermissionsAsync = permission;
 export const getMediaLibraryPermissionsAsync = permission;
