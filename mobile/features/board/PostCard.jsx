@@ -7,19 +7,18 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useCachedPost } from '../../hooks/useRecords';
 import { dayAndTime } from '../chat/wording';
-import { authorFacts, Byline, OnlyYouMark, onlyYouReason, PostPhotos } from './PostParts';
+import { Byline, bylineFacts, OnlyYouMark, onlyYouReason, PostPhotos } from './PostParts';
 
 const LINES_IN_FEED = 5;
 const LINES_IN_ROW = 2;
 
 function PostLink({ post, className = '', children }) {
   const { t } = useTranslation();
-  const { id, author, text, photos, createdAt } = post;
+  const { id, author, text, photos } = post;
   const reason = onlyYouReason(post);
   const spoken = [
     author.nickname,
-    ...authorFacts(t, author),
-    dayAndTime(createdAt),
+    ...bylineFacts(t, post),
     reason && t(`board.onlyYou.${reason}`),
     reason && t('board.onlyYou.message'),
     text,

@@ -10,9 +10,11 @@ import { dayAndTime } from '../chat/wording';
 
 const LONE_PHOTO_RATIO = { min: 1, max: 2 };
 
-export const authorFacts = (t, { ageBand, regionCode }) => [
-  t(`common.ageBands.${ageBand}`),
-  t(`common.regions.${regionCode}`),
+/** What a byline says after the nickname. */
+export const bylineFacts = (t, { author, createdAt }) => [
+  t(`common.ageBands.${author.ageBand}`),
+  t(`common.regions.${author.regionCode}`),
+  dayAndTime(createdAt),
 ];
 
 /** Why a post is shown only to its author; null for one that others see. */
@@ -34,18 +36,16 @@ export function OnlyYouMark({ post }) {
   );
 }
 
-export function Byline({ post: { author, createdAt } }) {
+export function Byline({ post }) {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-3">
-      <Avatar photo={author.photo} size={44} />
+      <Avatar photo={post.author.photo} size={44} />
       <View className="flex-1">
         <Text variant="strong" numberOfLines={1}>
-          {author.nickname}
+          {post.author.nickname}
         </Text>
-        <Text variant="caption">
-          {[...authorFacts(t, author), dayAndTime(createdAt)].join(' · ')}
-        </Text>
+        <Text variant="caption">{bylineFacts(t, post).join(' · ')}</Text>
       </View>
     </View>
   );

@@ -12,11 +12,10 @@ import { Touchable } from '../../components/Touchable';
 import { usePost } from '../../hooks/useRecords';
 import { limitLines } from '../../services/limitLines';
 import { openConversation } from '../chat/openConversation';
-import { dayAndTime } from '../chat/wording';
 import { reportPhotoAction } from '../reports/report';
 import { SafetyActions } from '../reports/SafetyActions';
 import { useSession } from '../session/useSession';
-import { authorFacts, Byline, OnlyYouMark, PostPhotos } from './PostParts';
+import { Byline, bylineFacts, OnlyYouMark, PostPhotos } from './PostParts';
 import { deletePost } from './posts';
 
 // About what the longest post takes with no line break at all.
@@ -59,7 +58,7 @@ export function PostScreen() {
 function WholePost({ post, isOwn }) {
   const { t } = useTranslation();
   const { id, author, text, photos } = post;
-  const spoken = [author.nickname, ...authorFacts(t, author), dayAndTime(post.createdAt)];
+  const spoken = [author.nickname, ...bylineFacts(t, post), t('chat.viewProfile')];
   const viewPhoto = (index) =>
     showPhotoViewer({ photos, index, action: isOwn ? null : reportPhotoAction(author) });
 
@@ -70,7 +69,7 @@ function WholePost({ post, isOwn }) {
           <Byline post={post} />
         ) : (
           <Touchable
-            label={[...spoken, t('chat.viewProfile')].join(', ')}
+            label={spoken.join(', ')}
             onPress={() => router.navigate(`/profile/${author.id}`)}
           >
             <Byline post={post} />

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { api } from '../api';
 import { UNLOADED } from '../unloadedList';
-import { replacePage, rowsOf, withRows } from './pages';
+import { replacePage, rowsOf, withoutRows } from './pages';
 import { markGone, records } from './records';
 import { claim, resetAtSignOut, tick } from './session';
 
@@ -95,11 +95,10 @@ function createList({ key, table, isWhole, getPage }) {
       if (wantsMoreThan >= 0) set({ wantsMoreThan: -1 });
     }
 
-    function changePages(pages) {
-      show(pages);
-      // A reply that is on its way would undo the change.
+    /** For after a change, which a reply that is on its way may lack. */
+    async function repeatRequest() {
       const { request } = get();
-      if (request) fetchPageAt(request.index, request.flags);
+      if (request) await fetchPageAt(request.index, request.flags);
     }
 
     if (table) records.subscribe(() => show(get().pages));
@@ -118,11 +117,11 @@ function createList({ key, table, isWhole, getPage }) {
         return fetchNext();
       },
 
-      /** As `load`, after a change that a reply on its way may lack. Leaves an unused list alone. */
+      /** As `load`, after a change. Leaves an unused list alone. */
       async revalidate() {
-        const { request, pages } = get();
-        const loading = pages.length > 0 && get().load();
-        await (request ? fetchPageAt(request.index, request.flags) : loading);
+        const repeated = repeatRequest();
+        if (get().pages.length > 0) await get().load();
+        await repeated;
       },
 
       /** For pull to refresh: starts again from the first page. */
@@ -145,11 +144,13 @@ function createList({ key, table, isWhole, getPage }) {
 
       prependItem(item) {
         const [first, ...rest] = get().pages;
-        changePages(first ? [{ ...first, rows: [item, ...first.rows] }, ...rest] : []);
+        if (first) show([{ ...first, rows: [item, ...first.rows] }, ...rest]);
+        repeatRequest();
       },
 
       removeItems(shouldGo) {
-        changePages(withRows(get().pages, (rows) => rows.filter((row) => !shouldGo(row))));
+        show(withoutRows(get().pages, shouldGo));
+        repeatRequest();
       },
 
       reset() {

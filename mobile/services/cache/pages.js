@@ -3,8 +3,8 @@
 
 export const rowsOf = (pages) => pages.flatMap(({ rows }) => rows);
 
-export const withRows = (pages, change) =>
-  pages.map((page) => ({ ...page, rows: change(page.rows) }));
+export const withoutRows = (pages, shouldGo) =>
+  pages.map((page) => ({ ...page, rows: page.rows.filter((row) => !shouldGo(row)) }));
 
 /**
  * Puts a `fresh` page in the place of the one at `index`. Rows have come and gone, so it seldom
@@ -14,15 +14,13 @@ export const withRows = (pages, change) =>
 export function replacePage(pages, index, fresh) {
   const head = [...pages.slice(0, index), fresh];
   const later = pages.slice(index);
-  const oldRows = rowsOf(later);
-  const oldIds = oldRows.map(({ id }) => id);
+  const oldIds = rowsOf(later).map(({ id }) => id);
   const lastShared = fresh.rows.findLast(({ id }) => oldIds.includes(id));
   const passedCount = fresh.nextCursor ? oldIds.indexOf(lastShared?.id) + 1 : oldIds.length;
 
   const passed = new Set(oldIds.slice(0, passedCount));
-  const [next, ...rest] = withRows(later, (rows) =>
-    rows.filter(({ id }) => !passed.has(id)),
-  ).filter(({ rows }) => rows.length > 0);
+  const remaining = withoutRows(later, ({ id }) => passed.has(id));
+  const [next, ...rest] = remaining.filter(({ rows }) => rows.length > 0);
   const tail = next ? [{ ...next, cursor: fresh.nextCursor, isStale: true }, ...rest] : [];
 
   for (const { id } of rowsOf(head)) passed.delete(id);

@@ -20,9 +20,8 @@ function keep(table, rows, askedAt) {
         JSON.stringify(value) !== JSON.stringify(before?.[field]),
     );
     // A record that comes back unchanged stays the same object, and so is not drawn again.
-    return news.length > 0
-      ? [[row.id, { ...before, id: row.id, ...Object.fromEntries(news) }]]
-      : [];
+    if (news.length === 0) return [];
+    return [[row.id, { ...before, id: row.id, ...Object.fromEntries(news) }]];
   });
   if (changed.length > 0) records.setState({ [table]: new Map([...known, ...changed]) });
 }

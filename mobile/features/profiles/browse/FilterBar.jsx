@@ -27,7 +27,6 @@ export const FilterBar = memo(function FilterBar() {
     <View className="flex-row flex-wrap gap-x-2 px-4 pb-1">
       <Chip
         opensChoices
-
         label={regionName}
         aria-label={t('profiles.chosenRegion', { region: regionName })}
         selected={region !== null}

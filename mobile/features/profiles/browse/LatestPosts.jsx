@@ -13,16 +13,10 @@ const MOST_POSTS = 3;
 /** A member's newest posts; nothing when there are none. */
 export function LatestPosts({ memberId }) {
   const { t } = useTranslation();
-  const list = postsBy(memberId);
-  const { load } = list.getState();
-  const posts = useStore(list, ({ items }) => items);
-  const hasFailed = useStore(
-    list,
-    ({ status, error }) => status === 'error' && error.code !== 'offline',
-  );
+  const { items: posts, status, error, load } = useStore(postsBy(memberId));
   useOnReturn(load);
 
-  if (hasFailed) {
+  if (status === 'error' && error.code !== 'offline') {
     return (
       <Notice tone="warning" message={t('profiles.postsFailed')}>
         <Button compact variant="secondary" label={t('common.retry')} onPress={load} />

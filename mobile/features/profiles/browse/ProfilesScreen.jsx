@@ -11,14 +11,14 @@ import { useIsWide } from '../../../hooks/useIsWide';
 import { afterPaint } from '../../../services/afterPaint';
 import { FilterBar } from './FilterBar';
 import { ProfileGrid } from './ProfileGrid';
-import { profileListFor, scrollListTo, shownList, useProfileFilter } from './profileLists';
+import { profileListFor, shownList, useProfileFilter } from './profileLists';
 import { useKeptFilter } from './useKeptFilter';
 import { useRecentLists } from './useRecentLists';
 
 function startOver() {
-  const list = shownList();
-  scrollListTo(list, 0);
-  refreshList(list.store);
+  const { store, gridRef } = shownList();
+  gridRef.current?.scrollToOffset({ offset: 0, animated: false });
+  refreshList(store);
 }
 
 export function ProfilesScreen() {

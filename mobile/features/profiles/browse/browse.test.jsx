@@ -115,10 +115,12 @@ test('the next member to sign in sees neither the cards nor the filter of the la
   await press('Male', 'radio');
   await expectCards('Jun');
 
+  const warnings = jest.spyOn(console, 'error');
   await act(async () => useSession.getState().signOut());
   await waitForPath('/welcome');
   await signIn(teenager);
 
   expect(shownNicknames()).not.toContain('Jun');
   await expectCards('Teen');
+  expect(warnings.mock.calls.join()).not.toContain('the same key');
 });

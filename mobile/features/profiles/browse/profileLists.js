@@ -1,6 +1,5 @@
 import { createRef } from 'react';
 import { create } from 'zustand';
-import { appEvents } from '../../../services/appEvents';
 import { cachedList } from '../../../services/cache/lists';
 import { MEMBERS } from '../../../services/cache/records';
 import { resetAtSignOut } from '../../../services/cache/session';
@@ -11,28 +10,15 @@ export const useProfileFilter = resetAtSignOut(create(() => NO_FILTER));
 
 const listsByFilter = new Map();
 
-/** A filter's cached pages in `store`, where the member left them, and their grid while it is mounted. */
+/** A filter's cached pages in `store`, and their grid while it is mounted. */
 export function profileListFor({ region, gender }) {
   const key = `${region}/${gender}`;
   if (!listsByFilter.has(key)) {
     const store = cachedList('/profiles', { query: { region, gender }, table: MEMBERS });
     const isFiltered = region !== null || gender !== null;
-    listsByFilter.set(key, { key, isFiltered, store, scrollOffset: 0, gridRef: createRef() });
+    listsByFilter.set(key, { key, isFiltered, store, gridRef: createRef() });
   }
   return listsByFilter.get(key);
 }
 
 export const shownList = () => profileListFor(useProfileFilter.getState());
-
-export function rememberScrollOffset(list, scrollOffset) {
-  list.scrollOffset = scrollOffset;
-}
-
-export function scrollListTo(list, offset) {
-  rememberScrollOffset(list, offset);
-  list.gridRef.current?.scrollToOffset({ offset, animated: false });
-}
-
-appEvents.on('signedOut', () => {
-  for (const list of listsByFilter.values()) list.scrollOffset = 0;
-});

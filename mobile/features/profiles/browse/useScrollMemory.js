@@ -1,20 +1,23 @@
 import { useRef } from 'react';
-import { rememberScrollOffset, scrollListTo } from './profileLists';
 
-/** Props for a grid, which put its list back where it was left by an earlier grid. */
-export function useScrollMemory(list) {
+/**
+ * Props for a grid, which put its list back where it was left by an earlier grid. The place is
+ * kept with the cached pages, so it goes when they do.
+ */
+export function useScrollMemory({ store, gridRef }) {
   const isInPlace = useRef(false);
 
   return {
-    ref: list.gridRef,
+    ref: gridRef,
     // Only now is the grid as tall as the list, and able to scroll that far.
     onCommitLayoutEffect() {
-      if (isInPlace.current || !list.gridRef.current) return;
+      if (isInPlace.current || !gridRef.current) return;
       isInPlace.current = true;
-      if (list.scrollOffset > 0) scrollListTo(list, list.scrollOffset);
+      const offset = store.getState().scrollOffset;
+      if (offset > 0) gridRef.current.scrollToOffset({ offset, animated: false });
     },
     onScroll({ nativeEvent: { contentOffset } }) {
-      if (isInPlace.current) rememberScrollOffset(list, contentOffset.y);
+      if (isInPlace.current) store.setState({ scrollOffset: contentOffset.y });
     },
   };
 }
