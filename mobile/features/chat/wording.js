@@ -27,6 +27,7 @@ export function rowTime(time) {
 
 /** Takes an outbox entry's `error`. A rate limit is told by what is left of its wait. */
 export function sendErrorText(error) {
+  if (error.code === 'photo_lost') return i18n.t('chat.photoLost');
   const retryAfter = Math.max(0, Math.ceil((error.retryAt - Date.now()) / 1000));
   return errorText({ ...error, retryAfter });
 }

@@ -6,6 +6,7 @@ import { createFirstMessages } from './firstMessages.js';
 import { createHistories } from './histories.js';
 import { createOutbox } from './outbox.js';
 import { TIMING } from './policy.js';
+import { isWithdrawn } from './queueRules.js';
 import { createReceipts } from './receipts.js';
 import { createRoomList } from './roomList.js';
 import { createRooms } from './rooms.js';
@@ -31,7 +32,15 @@ export function createChat(options) {
     onUnreachable: fetchWhatIsShown,
     onSessionEnded: host.sessionEnded,
   });
-  const rooms = createRooms({ api, memberId, timing, onFetched: host.roomsFetched });
+  const rooms = createRooms({
+    api,
+    memberId,
+    timing,
+    onFetched(fetched, askedAt) {
+      host.roomsFetched(fetched, askedAt);
+      fetched.forEach(finishLeaving);
+    },
+  });
   const roomList = createRoomList({ api, rooms, timing });
   const histories = createHistories({
     api,
@@ -72,6 +81,12 @@ export function createChat(options) {
     if (message.senderId !== memberId) return;
     outbox.settle(message.clientId);
     firstMessages.noticeOwnMessage(message);
+  }
+
+  /** A Leave whose reply was lost may turn out to have worked. */
+  function finishLeaving({ id, left }) {
+    if (!left) return;
+    for (const { clientId } of outbox.queueOf(id).filter(isWithdrawn)) outbox.remove(clientId);
   }
 
   function receive(message) {
@@ -166,10 +181,11 @@ export function createChat(options) {
       outbox.remove(clientId);
     },
 
-    /** The unsent messages go first, since one that got through would bring the room back. */
-    leave(roomId) {
+    /** The unsent messages stop first, since one that got through would bring the room back. */
+    async leave(roomId) {
+      outbox.withdrawRoom(roomId);
+      await rooms.leave(roomId);
       outbox.clearRoom(roomId);
-      return rooms.leave(roomId);
     },
 
     start(device) {

@@ -2,9 +2,11 @@ import { createStore } from 'zustand/vanilla';
 import { startDelivery } from './delivery.js';
 import { isRetryable } from './policy.js';
 import {
-  isSendable,
+  isWhole,
+  isWithdrawn,
   nextToSend,
   restored,
+  withAllWithdrawn,
   withFailure,
   withFields,
   withRetry,
@@ -35,6 +37,11 @@ export function createOutbox({ socket, storage, uploadPhoto, newClientId, timing
   function changeQueue(roomId, change) {
     store.setState({ [roomId]: change(queueOf(roomId)) });
     sendNext(roomId);
+  }
+
+  function changeQueueAndKeep(roomId, change) {
+    changeQueue(roomId, change);
+    for (const entry of queueOf(roomId)) storage.keep(entry);
   }
 
   function update(clientId, fields) {
@@ -93,8 +100,9 @@ export function createOutbox({ socket, storage, uploadPhoto, newClientId, timing
     const clientId = newClientId();
     const entry = { roomId, clientId, queuedAt: lastQueuedAt, status: 'sending', ...content };
     roomIdOf.set(clientId, roomId);
+    storage.keep(entry);
     changeQueue(roomId, (queue) => [...queue, entry]);
-    return entry;
+    return clientId;
   }
 
   function remove(clientId) {
@@ -108,8 +116,10 @@ export function createOutbox({ socket, storage, uploadPhoto, newClientId, timing
   }
 
   function retry(clientId) {
-    const { status, roomId, failedWith } = entryOf(clientId) ?? {};
-    if (status === 'failed') changeQueue(roomId, (queue) => withRetry(queue, failedWith));
+    const entry = entryOf(clientId);
+    if (entry?.status !== 'failed') return;
+    const change = isWithdrawn(entry) ? changeQueueAndKeep : changeQueue;
+    change(entry.roomId, (queue) => withRetry(queue, entry.failedWith));
   }
 
   /**
@@ -117,7 +127,7 @@ export function createOutbox({ socket, storage, uploadPhoto, newClientId, timing
    * resized photo, whose file it takes over, or with null to give the place up.
    */
   function reservePhoto(roomId) {
-    const { clientId } = enqueue(roomId, { kind: 'photo', localPhoto: NOT_RESIZED });
+    const clientId = enqueue(roomId, { kind: 'photo', localPhoto: NOT_RESIZED });
     return (photo) => {
       if (!photo) return remove(clientId);
       const isWanted = gates.running && entryOf(clientId);
@@ -136,7 +146,7 @@ export function createOutbox({ socket, storage, uploadPhoto, newClientId, timing
     reservePhoto,
     unsentCount: () => entries().filter(({ status }) => status !== 'refused').length,
 
-    sendText: (roomId, text) => storage.keep(enqueue(roomId, { kind: 'text', text })),
+    sendText: (roomId, text) => enqueue(roomId, { kind: 'text', text }),
 
     sendPhoto: (roomId, resized) => reservePhoto(roomId)(resized),
 
@@ -148,6 +158,11 @@ export function createOutbox({ socket, storage, uploadPhoto, newClientId, timing
         changeQueue(entry.roomId, (queue) => withRetry(queue, clientId));
     },
 
+    withdrawRoom(roomId) {
+      endDelivery(roomId);
+      changeQueueAndKeep(roomId, withAllWithdrawn);
+    },
+
     /** Newest first, so that removing one does not start the next. */
     clearRoom: (roomId) =>
       [...queueOf(roomId)].reverse().forEach(({ clientId }) => remove(clientId)),
@@ -155,7 +170,7 @@ export function createOutbox({ socket, storage, uploadPhoto, newClientId, timing
     /** What was left from the member's last session goes before anything written since. */
     async restore() {
       const kept = (await storage.load())
-        .filter(isSendable)
+        .filter(isWhole)
         .filter(({ clientId }) => !roomIdOf.has(clientId))
         .map(restored);
       kept.sort((first, second) => first.queuedAt - second.queuedAt);
@@ -176,7 +191,7 @@ export function createOutbox({ socket, storage, uploadPhoto, newClientId, timing
 
     resumeOnNewConnection() {
       for (const delivery of deliveries.values()) delivery.resend();
-      for (const { clientId } of entries()) retry(clientId);
+      for (const entry of entries()) if (!isWithdrawn(entry)) retry(entry.clientId);
     },
 
     setNetwork: (hasNetwork) => setGates({ hasNetwork }),

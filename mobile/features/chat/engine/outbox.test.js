@@ -82,6 +82,37 @@ test('leaving a room drops what was not sent, so that no later connection delive
   expect([socket.received, queue(), storage.kept.size]).toEqual([[], [], 0]);
 });
 
+test('a Leave that fails keeps what was not sent, and only a retry sends it', async () => {
+  const closed = await startChat({ hasNetwork: false });
+  closed.api.post.mockRejectedValue({ code: 'offline' });
+  closed.chat.outbox.sendText(ROOM, 'one');
+  closed.chat.outbox.sendText(ROOM, 'two');
+  await expect(closed.chat.leave(ROOM)).rejects.toEqual({ code: 'offline' });
+  closed.chat.setNetwork(true);
+  await pass(60_000);
+  expect([statuses(closed.queue), closed.socket.received]).toEqual([['failed', 'failed'], []]);
+  closed.chat.stop();
+
+  const { chat, socket, queue } = await startChat({ storage: closed.storage });
+  await pass(60_000);
+  expect([statuses(queue), socket.received]).toEqual([['failed', 'failed'], []]);
+  chat.outbox.retry(queue()[1].clientId);
+  await pass();
+  expect([contents(socket), closed.storage.kept.size]).toEqual([['one', 'two'], 0]);
+});
+
+test('a Leave whose reply was lost still drops what was not sent', async () => {
+  const { chat, api, socket, queue, storage } = await textBehindFailedPhoto();
+  api.post.mockImplementation(async () => {
+    api.roomFields = { left: true };
+    throw Object.assign(new Error('Lost'), { code: 'offline' });
+  });
+  await expect(chat.leave(ROOM)).rejects.toThrow('Lost');
+  await pass();
+  expect(chat.rooms.roomOf(ROOM).left).toBe(true);
+  expect([socket.received, queue(), storage.kept.size]).toEqual([[], [], 0]);
+});
+
 test('when a failed message turns out to have arrived, those behind it go on', async () => {
   const { chat, socket, queue } = await startChat();
   chat.histories.open(ROOM);

@@ -6,16 +6,23 @@
  * Only a `sending` entry holds back later ones.
  */
 
+/** The `failedWith` of messages that were stopped by Leave. Only the member can retry them. */
+const WITHDRAWN = 'withdrawn';
+
+export const isWithdrawn = ({ failedWith }) => failedWith === WITHDRAWN;
+
 const isResizing = ({ kind, localPhoto }) => kind === 'photo' && !localPhoto.uri;
 
 /** What storage gives back may have been damaged. */
-export function isSendable({ roomId, clientId, kind, text, localPhoto }) {
-  return Boolean(roomId && clientId && (kind === 'photo' ? localPhoto?.uri : text));
+export function isWhole({ roomId, clientId, kind, text, localPhoto }) {
+  return Boolean(roomId && clientId && (kind === 'photo' ? localPhoto : text));
 }
 
 /** A message that had failed gets fresh tries in the next session. */
 export function restored(entry) {
-  return entry.status === 'refused' ? entry : { ...entry, status: 'sending', failedWith: null };
+  if (isResizing(entry)) return { ...entry, status: 'refused', error: { code: 'photo_lost' } };
+  if (entry.status === 'refused' || isWithdrawn(entry)) return entry;
+  return { ...entry, status: 'sending', failedWith: null };
 }
 
 export function nextToSend(queue) {
@@ -33,6 +40,13 @@ export function withFailure(queue, clientId, error) {
   return queue.map((entry, index) => {
     if (index < first || entry.status === 'refused') return entry;
     return { ...entry, status: 'failed', failedWith: clientId, error };
+  });
+}
+
+export function withAllWithdrawn(queue) {
+  return queue.map((entry) => {
+    if (entry.status === 'refused') return entry;
+    return { ...entry, status: 'failed', failedWith: WITHDRAWN, error: null };
   });
 }
 

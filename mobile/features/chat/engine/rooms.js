@@ -125,9 +125,12 @@ export function createRooms({ api, memberId, timing, onFetched }) {
     },
 
     async leave(roomId) {
-      await api.post(`/rooms/${roomId}/leave`);
-      assign(roomId, { left: true, favorite: false, unreadCount: 0 });
-      refresher.request(roomId);
+      try {
+        await api.post(`/rooms/${roomId}/leave`);
+        assign(roomId, { left: true, favorite: false, unreadCount: 0 });
+      } finally {
+        refresher.request(roomId);
+      }
     },
   };
 }

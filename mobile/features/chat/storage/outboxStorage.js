@@ -20,8 +20,11 @@ async function keysFrom(prefix) {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
+/** A photo has no file until it has been resized. */
+const hasFile = ({ localPhoto }) => Boolean(localPhoto?.uri);
+
 async function write(key, entry) {
-  const localPhoto = entry.localPhoto && (await toStoredPhoto(entry.localPhoto));
+  const localPhoto = hasFile(entry) ? await toStoredPhoto(entry.localPhoto) : entry.localPhoto;
   await AsyncStorage.setItem(key, JSON.stringify({ ...entry, localPhoto }));
 }
 
@@ -30,7 +33,7 @@ async function read(key) {
   const [, memberId] = key.split(':');
   try {
     const entry = JSON.parse(await AsyncStorage.getItem(key));
-    if (!entry.localPhoto) return entry;
+    if (!hasFile(entry)) return entry;
     return { ...entry, localPhoto: fromStoredPhoto(memberId, entry.localPhoto) };
   } catch {
     return null;
@@ -63,10 +66,10 @@ export function createOutboxStorage(memberId) {
 
     keep: (entry) => inTurn(() => write(prefix + entry.clientId, entry)),
 
-    discard: ({ clientId, localPhoto }) =>
+    discard: (entry) =>
       inTurn(async () => {
-        await AsyncStorage.removeItem(prefix + clientId);
-        if (localPhoto?.uri) discardPhotoFile(localPhoto.uri);
+        await AsyncStorage.removeItem(prefix + entry.clientId);
+        if (hasFile(entry)) discardPhotoFile(entry.localPhoto.uri);
       }),
 
     clear: () =>

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { ME, ROOM, startChat } from '../testing/chatOnEchoSocket';
+import { undeliveredReason } from '../wording';
 import { createOutboxStorage } from './outboxStorage';
 
 const TEXT = {
@@ -62,6 +63,18 @@ test('an unsent photo is in no backup, and outlives the cache', async () => {
   expectOutOfBackupsAndEmptyCache();
   const [photo] = await storage.load();
   expect(await contentOf(photo)).toBe('A photo');
+});
+
+test('a photo that the app was closed on before its resizing says so, and holds nothing back', async () => {
+  const storage = { ...createOutboxStorage(ME), read: async () => null };
+  const closed = await startChat({ storage });
+  closed.chat.outbox.reservePhoto(ROOM);
+  closed.chat.outbox.sendText(ROOM, 'Look');
+  closed.chat.stop();
+
+  const { socket, queue } = await startChat({ storage });
+  expect(queue().map(undeliveredReason)).toEqual([expect.stringMatching(/choose it again/)]);
+  expect(socket.stored).toMatchObject([{ text: 'Look' }]);
 });
 
 test('entries that cannot be read hide no other', async () => {
