@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { router, usePathname, useSegments } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,18 +7,18 @@ import { FadeIn } from '../../components/FadeIn';
 import { Avatar } from '../../components/photos/Avatar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { BAR_TEXT_SCALE, CONTENT_WIDTH, FLOATING_SHADOW } from '../../constants/layout';
+import { BAR_TEXT_SCALE, FLOATING_SHADOW, GUTTER } from '../../constants/layout';
 import { useMember } from '../../hooks/useRecords';
 import { nameOf } from '../../services/memberName';
-import { hideBanner, useBanner } from './arrivals';
+import { hideBanner, useBanner, useWideAction } from './arrivals';
 import { roomRoute } from './openConversation';
 
 const SHOWN_MS = 4500;
 /** A tap this soon after the banner came was aimed at what lies under it. */
 const UNNOTICED_MS = 500;
-/** Leaves the header's Back button and its action free. */
-const BESIDE_HEADER_BUTTONS = { left: 64, right: 64 };
-const FRAME = { width: '100%', maxWidth: CONTENT_WIDTH.dialog };
+const BESIDE_ICON_BUTTON = 64;
+const GAP = 8;
+const FRAME = { width: '100%', maxWidth: 340 };
 
 /**
  * Shows a message for a room that is not on screen. It lies over the header's title, away from the
@@ -26,15 +26,24 @@ const FRAME = { width: '100%', maxWidth: CONTENT_WIDTH.dialog };
  */
 export function MessageBanner() {
   const message = useBanner((state) => state.message);
-  const top = useSafeAreaInsets().top + 6;
   if (!message) return null;
   return (
-    <View
-      pointerEvents="box-none"
-      className="absolute items-center"
-      style={{ top, ...BESIDE_HEADER_BUTTONS }}
-    >
+    <OverHeaderTitle>
       <Banner key={message.roomId} message={message} />
+    </OverHeaderTitle>
+  );
+}
+
+/** Leaves the header's Back button, which a tab does not have, and its action free. */
+function OverHeaderTitle({ children }) {
+  const top = useSafeAreaInsets().top + 6;
+  const isOnTab = useSegments().includes('(tabs)');
+  const actionWidth = useWideAction(({ width }) => (isOnTab ? width : 0));
+  const left = isOnTab ? GUTTER - GAP : BESIDE_ICON_BUTTON;
+  const right = Math.max(BESIDE_ICON_BUTTON, GUTTER + actionWidth + GAP);
+  return (
+    <View pointerEvents="box-none" className="absolute items-center" style={{ top, left, right }}>
+      {children}
     </View>
   );
 }
