@@ -7,6 +7,7 @@ import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { appEvents } from '../../services/appEvents';
 import { POSTS, records } from '../../services/cache/records';
+import { keepBannerClear } from '../chat/arrivals';
 import { PostCard } from './PostCard';
 import { useFeed } from './posts';
 
@@ -31,7 +32,13 @@ export function BoardScreen() {
   );
 
   const writeButton = (
-    <Button compact icon="create-outline" label={t('board.write')} onPress={write} />
+    <Button
+      compact
+      icon="create-outline"
+      label={t('board.write')}
+      onLayout={keepBannerClear}
+      onPress={write}
+    />
   );
   return (
     <Screen
