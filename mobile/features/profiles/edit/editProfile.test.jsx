@@ -78,6 +78,25 @@ test('saving waits for an upload that is under way, and uploads it once', async 
   expect(await member.read('/me')).toMatchObject({ nickname: 'Corrected', photos: [{}, {}] });
 });
 
+test('saving tells of a failed upload while an earlier one is being tried again', async () => {
+  const failures = [];
+  network.intercept(({ path }, send) =>
+    path === '/photos' ? new Promise((_, reject) => failures.push(reject)) : send(),
+  );
+  for (const count of [1, 2]) {
+    await addPhoto('Take a photo');
+    await waitFor(() => expect(failures).toHaveLength(count));
+  }
+  await press('Save');
+  failures[0](new Error());
+  await press('Try again to upload photo 2');
+  failures[1](new Error());
+
+  await screen.findByText('No connection. Check your network and try again.');
+  failures[2](new Error());
+  await screen.findByRole('button', { name: 'Try again to upload photo 2' });
+});
+
 test('a swept photo is uploaded again, and one removed elsewhere is taken out with a word', async () => {
   await addPhoto('Choose from gallery');
   await waitFor(async () => expect(await server.rows('photos')).toHaveLength(2));
