@@ -7,7 +7,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { DRAW_DISTANCE, GUTTER, LIST_GAP } from '../constants/layout';
 import { useBottomClearance } from '../hooks/useBottomClearance';
 import { useColors } from '../hooks/useColors';
-import { useOnReturn } from '../hooks/useFreshData';
+import { useOnReturn } from '../hooks/useOnReturn';
 import { errorText } from '../services/errorText';
 import { Button } from './Button';
 import { Notice } from './Notice';

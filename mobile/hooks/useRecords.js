@@ -1,9 +1,9 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
-import { getIfVisible } from '../services/api';
+import { api } from '../services/api';
 import { markGone, MEMBERS, POSTS, records } from '../services/cache/records';
 import { tick } from '../services/cache/session';
-import { useFreshData } from './useFreshData';
+import { useOnReturn } from './useOnReturn';
 
 /** Whatever is known of a member, in sight or not, such as a chat partner. Asks for nothing. */
 export const useMember = (id) => useStore(records, ({ members }) => members.get(id));
@@ -16,15 +16,25 @@ function useVisible(table, id) {
   });
 }
 
+async function fetchRecord(table, id) {
+  const askedAt = tick();
+  try {
+    table.keep([await api.get(`/${table.collection}/${encodeURIComponent(id)}`)], askedAt);
+  } catch (error) {
+    if (error.code !== 'not_found') throw error;
+    markGone(table, [id], askedAt);
+  }
+}
+
+/** Fetches a record on each return. Gives the last try's `error`, and `reload`. */
 function useFetched(table, id) {
-  const load = useCallback(async () => {
-    if (!id) return;
-    const askedAt = tick();
-    const record = await getIfVisible(table.collection, id);
-    if (record) table.keep([record], askedAt);
-    else markGone(table, [id], askedAt);
+  const [error, setError] = useState(null);
+  const reload = useCallback(() => {
+    setError(null);
+    if (id) fetchRecord(table, id).catch(setError);
   }, [table, id]);
-  return useFreshData(load);
+  useOnReturn(reload);
+  return { error, reload };
 }
 
 /** A post with its `author`, as `useVisible` gives it. Asks for nothing. */

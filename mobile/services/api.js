@@ -120,11 +120,3 @@ export const api = {
   delete: (path) => request(sendJson, path, { method: 'DELETE' }),
   postJpeg: (path, bytes, onProgress) => request(sendJpeg, path, { bytes, onProgress }),
 };
-
-/** One of the 'profiles' or 'posts', or null when the member may not see it, or no longer. */
-export function getIfVisible(collection, id) {
-  return api.get(`/${collection}/${encodeURIComponent(id)}`).catch((error) => {
-    if (error.code === 'not_found') return null;
-    throw error;
-  });
-}

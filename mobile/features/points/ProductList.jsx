@@ -7,7 +7,7 @@ import { IconDisc } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { ErrorView, LoadingView } from '../../components/StateViews';
 import { Text } from '../../components/Text';
-import { useOnReturn } from '../../hooks/useFreshData';
+import { useOnReturn } from '../../hooks/useOnReturn';
 import { useIsOffline } from '../../services/connectivity';
 import { errorText } from '../../services/errorText';
 import { useSession } from '../session/useSession';

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
-import { useOnReturn } from '../../../hooks/useFreshData';
+import { useOnReturn } from '../../../hooks/useOnReturn';
 import { PostRow } from '../../board/PostCard';
 import { postsBy } from '../../board/posts';
 

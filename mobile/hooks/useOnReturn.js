@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { appEvents } from '../services/appEvents';
 import { onForeground } from '../services/foreground';
 import { useOnceShown } from './useOnceShown';
@@ -15,15 +15,4 @@ export function useOnReturn(load) {
       return () => stops.forEach((stop) => stop());
     }, [load]),
   );
-}
-
-/** As `useOnReturn`, for an async `load` that may fail. Gives the last try's `error`, and `reload`. */
-export function useFreshData(load) {
-  const [error, setError] = useState(null);
-  const reload = useCallback(() => {
-    setError(null);
-    load().catch(setError);
-  }, [load]);
-  useOnReturn(reload);
-  return { error, reload };
 }
