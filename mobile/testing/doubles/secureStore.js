@@ -7,6 +7,9 @@ export const expoSecureStore = {
   async setItemAsync(name, value, options) {
     keychain.set(name, { value, options });
   },
+  // Bugsnag keeps its installation's id through these two.
+  getItem: (name) => keychain.get(name)?.value ?? null,
+  setItem: (name, value, options) => keychain.set(name, { value, options }),
   async deleteItemAsync(name) {
     keychain.delete(name);
   },
