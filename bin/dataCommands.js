@@ -36,6 +36,7 @@ function* describeRestore({ manifest, journal, replayed, purchasesWithoutMember 
   if (journal.places.length === 0) yield `No journal was replayed, so ${WITHOUT_JOURNAL}.`;
   else yield `Replayed ${replayed} later changes from the journal at ${journal.places.join(', ')}.`;
   if (journal.startsLate) yield 'That journal began after the backup. What came between is undone.';
+  for (const place of journal.leftOut) yield `Left out the later journal at ${place}.`;
   for (const file of journal.damagedFiles) yield `Skipped a line that cannot be read in ${file}.`;
   if (purchasesWithoutMember.length === 0) return;
   yield `Purchases whose member is not in the backup: ${purchasesWithoutMember.length}`;
@@ -72,7 +73,11 @@ export function addDataCommands(program) {
   program
     .command('restore <folder>')
     .description('load a backup into an empty place, and replay the journal of what came after it')
-    .option('--journal <place>', 'a folder or s3://BUCKET/FOLDER, if the journal has moved')
+    .option(
+      '--journal <place>',
+      'a folder or s3://BUCKET/FOLDER, if the journal has moved; may be given several times',
+      (place, earlier = []) => [...earlier, place],
+    )
     .addOption(
       new Option('--without-journal', 'undo everything that came after the backup').conflicts(
         'journal',

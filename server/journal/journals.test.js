@@ -36,7 +36,7 @@ test('without its journal a restore refuses, until it is told what to do', async
   const warning =
     /not found at .*journal\. Without it, accounts that were deleted.*\n.*--without-journal/;
   await assertCommandFails(['restore', folder], env, warning);
-  await assert.rejects(restoreInto(env, folder, { journal: place }), warning);
+  await assert.rejects(restoreInto(env, folder, { journal: [place] }), warning);
   assert.deepEqual(await fs.readdir(env.DATA_DIR), []);
 
   assert.match(await operate(['restore', folder, '--journal', elsewhere], env), /Replayed 1 later/);
@@ -47,7 +47,7 @@ test('without its journal a restore refuses, until it is told what to do', async
 test("another database's journal is not taken for this one's", async (t) => {
   const { folder } = await blockAfterBackup(t);
   const stranger = await findJournal((await serverFor(t)).ctx);
-  const restoring = restoreInto(await storageFor(t), folder, { journal: stranger.store.place });
+  const restoring = restoreInto(await storageFor(t), folder, { journal: [stranger.store.place] });
   await assert.rejects(restoring, /was not found/);
 });
 
@@ -95,7 +95,7 @@ test('a journal that is lost for good is begun again by a command', async (t) =>
 
   assert.deepEqual(await findFaults(server.ctx), []);
   await assert.rejects(restoredServerFor(t, folder), /was not found/);
-  const { outcome } = await restoredServerFor(t, folder, { journal: place });
+  const { outcome } = await restoredServerFor(t, folder, { journal: [place] });
   assert.deepEqual([outcome.replayed, outcome.journal.startsLate], [2, true]);
 });
 
@@ -120,6 +120,32 @@ test('a second restore of one backup also replays what followed the first', asyn
   const second = await restoredServerFor(t, folder);
 
   assert.deepEqual([second.outcome.replayed, await countBlocks(second)], [2, 0]);
+});
+
+test('a restore asks before it leaves out a journal that was carried on elsewhere', async (t) => {
+  const { member, other, folder, place } = await blockAfterBackup(t);
+  // A trial that changes nothing raises no question.
+  await restoredServerFor(t, folder);
+  const first = await restoredServerFor(t, folder);
+  await succeed((await first.signIn(member)).delete(`/blocks/${other.id}`));
+  const second = await restoredServerFor(t, await backUpFor(t, first.settings));
+  await second.suspend(other);
+  const later = [(await findJournal(first.ctx)).store, (await findJournal(second.ctx)).store];
+  const flags = later.flatMap((store) => ['--journal', store.place]);
+  const env = await storageFor(t);
+
+  await assert.rejects(restoreInto(env, folder), ({ message }) =>
+    message.includes(flags.join(' ')),
+  );
+
+  assert.match(await operate(['restore', folder, ...flags], env), /Replayed 3 later/);
+  const { journal, replayed } = await restoreInto(await storageFor(t), folder, {
+    journal: [place],
+  });
+  assert.deepEqual([replayed, journal.leftOut.length], [1, 2]);
+
+  for await (const key of later[0].keys()) await later[0].remove(key);
+  await assert.rejects(restoreInto(await storageFor(t), folder), /was carried on at/);
 });
 
 test('what a restore was told to leave out does not return with a later backup', async (t) => {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { inGroups, openStore } from '../photos/stores/index.js';
 import { OperatorError } from '../platform/errors.js';
 import { DAY } from '../platform/limits.js';
-import { databaseNameOf, dateOf, openConfiguredPlace, parseKey } from './journals.js';
+import { databaseNameOf, dateOf, openConfiguredPlace, parseKey, parseName } from './journals.js';
 import { ENTRY_KINDS } from './replay.js';
 
 const entrySchema = z.object({
@@ -23,25 +23,61 @@ const notFound = (place, reason = '') =>
       'Say where it is with --journal PLACE, or accept that with --without-journal.',
   );
 
+const asFlags = (places) => places.map((place) => `--journal ${place}`).join(' ');
+
+const carriedOn = (places, leftOut) =>
+  new OperatorError(
+    `The journal of this backup was carried on at ${leftOut.join(' and ')}, after an earlier ` +
+      'restore or a move. The deletions, blocks, suspensions and purchases there would be undone.\n' +
+      `To replay them too, add: ${asFlags(leftOut)}\n` +
+      `If that was only a trial, or is lost, add: ${asFlags(places)}`,
+  );
+
 /**
- * The journals in a store that carry on from a backup: its own, and any that its database began
- * later. Gives their names, and the keys of the files that may hold something newer than it.
+ * The journals at a place that carry on from a backup: its own, and any that its database began
+ * later. Gives their names, the keys of the files that may hold something newer than the backup,
+ * and their links to later journals.
  */
-async function listJournals(store, backup) {
+async function listJournals(config, place, backup) {
   const ourDatabase = databaseNameOf(backup.installation);
   const madeAt = Date.parse(backup.madeAt);
   // A day early, in case the servers' clocks were behind.
   const firstDate = dateOf(madeAt - DAY);
-  const names = new Set();
-  const keys = [];
+
+  function carriesOn(name) {
+    const { database, beganAt } = parseName(name);
+    return name === backup.journal?.name || (database === ourDatabase && beganAt >= madeAt);
+  }
+
+  const store = openStore(config, place);
+  const found = { store, names: new Set(), keys: [], links: [] };
   for await (const key of store.keys()) {
     const file = parseKey(key);
-    if (file?.database !== ourDatabase) continue;
-    if (file.name !== backup.journal?.name && file.beganAt < madeAt) continue;
-    if (!file.date) names.add(file.name);
-    else if (file.date >= firstDate) keys.push(key);
+    if (!file || !carriesOn(file.name)) continue;
+    const { name, date, laterName } = file;
+    if (!date && !laterName) found.names.add(name);
+    if (date >= firstDate) found.keys.push(key);
+    if (laterName && carriesOn(laterName)) {
+      found.links.push({ name: laterName, place: String(await store.read(key)) });
+    }
   }
-  return { store, names, keys };
+  return found;
+}
+
+/** The places of the later journals that these do not include, but for those that hold nothing. */
+async function findLeftOut(config, journals, backup) {
+  const seen = new Set(journals.flatMap(({ names }) => [...names]));
+  const links = journals.flatMap((journal) => journal.links);
+  const places = new Set();
+  for (const { name, place } of links) {
+    if (seen.has(name)) continue;
+    seen.add(name);
+    const later = await listJournals(config, place, backup).catch(() => null);
+    const isEmpty = later?.names.has(name) && later.keys.length === 0;
+    if (!isEmpty) places.add(place);
+    links.push(...(later?.links ?? []));
+  }
+  return [...places];
 }
 
 function parseEntry(line) {
@@ -68,30 +104,35 @@ async function readEntries(journals) {
   return { entries, damagedFiles };
 }
 
-/**
- * Reads what came after `backup`, which is `{ madeAt, journal, installation }`, from `givenPlace`
- * if there is one, from where the backup says, and from where this server keeps its journal.
- * A backup of a release without a journal needs none.
- */
-export async function readJournal(config, backup, givenPlace) {
-  const neededPlace = givenPlace ?? backup.journal?.place;
-  const places = [neededPlace, backup.journal?.place, openConfiguredPlace({ config }).place];
+/** Looks at the given places, where the backup says, and where this server keeps its journal. */
+async function findJournals(config, backup, givenPlaces) {
+  const usualPlaces = [backup.journal?.place, openConfiguredPlace({ config }).place];
+  const isNeeded = (place) =>
+    givenPlaces.length > 0 ? givenPlaces.includes(place) : place === backup.journal?.place;
   const journals = [];
-  for (const place of new Set(places.filter(Boolean))) {
-    try {
-      journals.push(await listJournals(openStore(config, place), backup));
-    } catch (error) {
-      if (place === neededPlace) throw notFound(place, `${error.message}\n`);
-    }
+  for (const place of new Set([...givenPlaces, ...usualPlaces.filter(Boolean)])) {
+    const found = await listJournals(config, place, backup).catch((error) => {
+      if (isNeeded(place)) throw notFound(place, `${error.message}\n`);
+    });
+    if (found?.names.size > 0) journals.push(found);
+    else if (givenPlaces.includes(place)) throw notFound(place);
   }
+  return journals;
+}
 
+/**
+ * Reads what came after `backup`, which is `{ madeAt, journal, installation }`. Unless it is given
+ * places, it refuses to leave anything out. A backup of a release without a journal needs none.
+ */
+export async function readJournal(config, backup, givenPlaces = []) {
+  const journals = await findJournals(config, backup, givenPlaces);
+  const places = [...new Set(journals.map(({ store }) => store.place))];
   const hasOwn = journals.some(({ names }) => names.has(backup.journal?.name));
-  const isEnough = givenPlace ? journals[0].names.size > 0 : hasOwn || !backup.journal;
-  if (!isEnough) throw notFound(neededPlace);
-  const found = journals.filter(({ names }) => names.size > 0);
-  return {
-    ...(await readEntries(found)),
-    places: [...new Set(found.map(({ store }) => store.place))],
-    startsLate: found.length > 0 && !hasOwn,
-  };
+  const leftOut = await findLeftOut(config, journals, backup);
+  if (givenPlaces.length === 0) {
+    if (backup.journal && !hasOwn) throw notFound(backup.journal.place);
+    if (leftOut.length > 0) throw carriedOn(places, leftOut);
+  }
+  const startsLate = journals.length > 0 && !hasOwn;
+  return { ...(await readEntries(journals)), places, leftOut, startsLate };
 }

@@ -7,7 +7,7 @@ import { refuseNewerRelease } from '../platform/database/migrator.js';
 import { damaged, readManifest, readRows } from './backupFolder.js';
 import { loadBackup } from './loadBackup.js';
 
-const NO_JOURNAL = { entries: [], places: [], damagedFiles: [], startsLate: false };
+const NO_JOURNAL = { entries: [], places: [], leftOut: [], damagedFiles: [], startsLate: false };
 
 async function readInstallationRow(folder) {
   for await (const row of readRows(folder, 'installation')) return row;
@@ -30,13 +30,13 @@ async function bringUpToDate(config, entries) {
 }
 
 /** Loads a backup into an empty place, and replays what the journal says came after it. */
-export async function restore(config, log, folder, { journal: place, withoutJournal } = {}) {
+export async function restore(config, log, folder, { journal: places, withoutJournal } = {}) {
   const manifest = await readManifest(folder);
   refuseNewerRelease('backup', [manifest.migration]);
   const backup = { ...manifest, installation: await readInstallationRow(folder) };
   const { entries, ...journal } = withoutJournal
     ? NO_JOURNAL
-    : await readJournal(config, backup, place);
+    : await readJournal(config, backup, places);
 
   await loadBackup(config, log, folder, manifest);
   return { manifest, journal, ...(await bringUpToDate(config, entries)) };
