@@ -76,7 +76,9 @@ export async function checkStoreAtStart(ctx) {
 /** Gives 'missing', 'empty' (nobody has signed up) or 'used', and makes no file. */
 async function stateOfDatabase(config, log) {
   if (!config.databaseUrl && !existsSync(path.join(config.dataDir, SQLITE_FILE))) return 'missing';
-  const { db, applied } = await connectDatabase({ ...config, mode: null }, log);
+  // With no deadline, since another server's migration locks `members` for as long as it runs.
+  const asCommand = { ...config, mode: null, hasDeadlines: false };
+  const { db, applied } = await connectDatabase(asCommand, log);
   try {
     if (applied.length === 0) return 'missing';
     const member = await db.selectFrom('members').select('id').limit(1).executeTakeFirst();
