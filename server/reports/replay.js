@@ -1,6 +1,14 @@
 import { findMember } from '../members/members.js';
 import { findRow } from './decisions.js';
 import { applyDecision, applyUndo } from './effects.js';
+import { openReportsOn } from './reportRows.js';
+
+/** An edit made after the backup is undone, and accepting it must not show the profile as it was. */
+async function hasAcceptedEdit(tx, { endsHiding, targetId, revision }) {
+  if (!endsHiding) return false;
+  const newestShown = openReportsOn(tx, targetId).select('id').where('revision', '=', revision);
+  return Boolean(await newestShown.executeTakeFirst());
+}
 
 /**
  * Brings restored data up to a decision's row, as `onDecisionChanged` gave it. The subject must be
@@ -12,8 +20,13 @@ export async function replayDecision(tx, decision) {
   const { undoneAt, undoneBy, ...made } = decision;
 
   const stored = await findRow(tx, 'decisions', 'id', decision.id);
-  if (!stored)
-    await applyDecision(tx, { ...made, moderatorId: await idOrSubject(made.moderatorId) });
+  if (!stored) {
+    await applyDecision(tx, {
+      ...made,
+      moderatorId: await idOrSubject(made.moderatorId),
+      endsHiding: Number(await hasAcceptedEdit(tx, made)),
+    });
+  }
   if (undoneAt && !stored?.undoneAt) {
     await applyUndo(tx, decision.id, { undoneAt, undoneBy: await idOrSubject(undoneBy) });
   }
