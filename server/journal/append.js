@@ -23,13 +23,15 @@ async function nextPosition(tx, subjectId) {
   return at;
 }
 
+// The change is stored by then, so the member is told so even if the append fails.
+const appendBeforeAnswer = (ctx) => waitAtMost(APPEND_TIMEOUT_MS, ctx.jobs.run(appendJob));
+
 /** `change` holds ids, numbers and fixed words only, since it outlives a deleted account. */
 export async function record(tx, kind, subjectId, change) {
   if (tx.isReplaying) return;
   const entry = JSON.stringify({ at: await nextPosition(tx, subjectId), kind, subjectId, change });
   await tx.db.insertInto('journalQueue').values({ id: newId(), entry }).execute();
-  // The change is stored by then, so the member is told so even if the append fails.
-  tx.beforeAnswer((ctx) => waitAtMost(APPEND_TIMEOUT_MS, ctx.jobs.run(appendJob)));
+  tx.beforeAnswer(appendBeforeAnswer);
 }
 
 async function appendBatch(ctx) {

@@ -10,14 +10,9 @@ async function readBytes(file) {
   const descriptor = await openFile(file, 'r');
   try {
     const bytes = Buffer.allocUnsafe(fstatSync(descriptor).size);
-    for (let filled = 0; filled < bytes.length;) {
-      const { bytesRead } = await readInto(
-        descriptor,
-        bytes,
-        filled,
-        bytes.length - filled,
-        filled,
-      );
+    let filled = 0;
+    while (filled < bytes.length) {
+      const { bytesRead } = await readInto(descriptor, { buffer: bytes, offset: filled });
       if (bytesRead === 0) return bytes.subarray(0, filled);
       filled += bytesRead;
     }
