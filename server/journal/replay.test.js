@@ -12,8 +12,9 @@ import { serverFor } from '../testing/operating.js';
 import { furnishAccount, remainsOf } from '../testing/remains.js';
 import { addModerator, report } from '../testing/reports.js';
 import { backUpFor, restoredServerFor } from '../testing/restoring.js';
+import { FOLDER_ONLY } from '../testing/storage.js';
 import { idsOf, readAll } from '../testing/suite.js';
-import { findJournal } from './journals.js';
+import { findJournal, parseKey } from './journals.js';
 import { replay } from './replay.js';
 
 const leave = (member) => succeed(member.post('/me/delete', { confirmation: 'DELETE' }));
@@ -30,7 +31,7 @@ function setRefund({ ctx }, transactionId, refundedShare, statedAt) {
 async function journalText({ ctx }) {
   const { store } = await findJournal(ctx);
   let text = '';
-  for await (const key of store.keys()) text += await store.read(key);
+  for await (const key of store.keys()) if (parseKey(key).date) text += await store.read(key);
   return text;
 }
 
@@ -150,7 +151,7 @@ async function stateOf(server) {
   return state;
 }
 
-test('whatever happens around a backup, a replay ends where the site did, twice too', async (t) => {
+test('whatever happens, a replay ends where the site did, twice too', FOLDER_ONLY, async (t) => {
   const step = fc.tuple(fc.constantFrom(...Object.keys(ACTIONS)), fc.nat(2), fc.nat(1));
   const steps = fc.array(step, { minLength: 30, maxLength: 30 });
 

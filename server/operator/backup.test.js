@@ -12,6 +12,7 @@ import {
   serverFor,
   storageFor,
 } from '../testing/operating.js';
+import { FOLDER_ONLY } from '../testing/storage.js';
 import { manifestPath, photosOfBackup, tablePath } from './backupFolder.js';
 import { inSnapshot } from './tables.js';
 
@@ -42,7 +43,7 @@ test('a restore returns the moment of the backup, with everybody signed out', as
   assert.equal((await (await again.connect()).say(roomId, 'And on')).seq, 2);
 });
 
-test('a backup is consistent while members chat and replace their photos', async (t) => {
+test('a backup is consistent while members chat and replace photos', FOLDER_ONLY, async (t) => {
   const server = await serverFor(t);
   const members = await server.members(3, { points: 100, photos: 3 });
   let isBusy = true;
@@ -86,7 +87,7 @@ test('a snapshot neither sees nor holds up what the server stores meanwhile', as
   assert.deepEqual(await server.rows('purges'), []);
 });
 
-test('nothing is overwritten: not a backup, not a running server, not its data', async (t) => {
+test('nothing is overwritten: no backup, no running server, no data', FOLDER_ONLY, async (t) => {
   const { server, sender, folder } = await backedUpChat(t);
 
   await assertCommandFails(['backup', folder], server.settings, /is not empty/);

@@ -9,9 +9,15 @@ import { photoKey, photoStore } from '../photos/store.js';
 const clusterUrl = process.env.TEST_DATABASE_URL;
 export const onPostgres = Boolean(clusterUrl);
 
+/** The options of a slow test to which PostgreSQL would add nothing. */
+export const SQLITE_ONLY = { skip: onPostgres && 'the run on SQLite shows as much' };
+
 /** With TEST_S3_ENDPOINT and its keys set, it gets a bucket of its own there too. */
 const { TEST_S3_ENDPOINT, TEST_S3_ACCESS_KEY, TEST_S3_SECRET_KEY } = process.env;
 export const onS3 = Boolean(TEST_S3_ENDPOINT);
+
+/** The options of a slow test to which a bucket would add nothing. */
+export const FOLDER_ONLY = { skip: onS3 && 'the run on a folder shows as much' };
 
 // Empty settings count as unset, and so can override a bucket's.
 const NO_BUCKET = { S3_ENDPOINT: '', S3_BUCKET: '', S3_ACCESS_KEY: '', S3_SECRET_KEY: '' };

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 import {
   assertRefused,
   createClient,
@@ -16,7 +16,7 @@ import {
   serverFor,
   storageFor,
 } from '../../server/testing/operating.js';
-import { onPostgres } from '../../server/testing/storage.js';
+import { SQLITE_ONLY, onPostgres } from '../../server/testing/storage.js';
 import { processFor } from './servers.js';
 import { CANNOT_MOUNT, mountSmallDisk } from './smallDisk.js';
 
@@ -47,64 +47,66 @@ function assertDeleted(server, { email, password }) {
   return assertRefused(signIn, 401, 'wrong_credentials');
 }
 
-test('what was answered survives a kill at once and the loss of the database', async (t) => {
-  const env = { ...(await storageFor(t)), JOURNAL_DIR: await folderFor(t) };
-  const servers = [await processFor(t, env)];
-  if (onPostgres) servers.push(await processFor(t, env));
-  const [buyer, blocked, leaver] = await Promise.all([1, 2, 3].map(() => join(servers[0].url)));
-  const folder = await backUp(t, env);
-  const newcomer = await join(servers[0].url);
+describe('the journal', { concurrency: true }, () => {
+  test('what was answered survives a kill at once and the loss of the database', async (t) => {
+    const env = { ...(await storageFor(t)), JOURNAL_DIR: await folderFor(t) };
+    const servers = [await processFor(t, env)];
+    if (onPostgres) servers.push(await processFor(t, env));
+    const [buyer, blocked, leaver] = await Promise.all([1, 2, 3].map(() => join(servers[0].url)));
+    const folder = await backUp(t, env);
+    const newcomer = await join(servers[0].url);
 
-  const buyerOn = (turn) => createClient(servers[turn % servers.length].url, buyer.token);
-  await Promise.all([
-    ...Array.from({ length: 20 }, (_, turn) => buy(buyerOn(turn))),
-    succeed(buyerOn(1).put(`/blocks/${blocked.id}`)),
-    leave(leaver),
-    buy(newcomer),
-  ]);
-  await Promise.all(servers.map((server) => server.kill()));
-  const { printed, restored } = await restore(t, folder);
+    const buyerOn = (turn) => createClient(servers[turn % servers.length].url, buyer.token);
+    await Promise.all([
+      ...Array.from({ length: 20 }, (_, turn) => buy(buyerOn(turn))),
+      succeed(buyerOn(1).put(`/blocks/${blocked.id}`)),
+      leave(leaver),
+      buy(newcomer),
+    ]);
+    await Promise.all(servers.map((server) => server.kill()));
+    const { printed, restored } = await restore(t, folder);
 
-  assert.match(printed, /Replayed 22 later changes/);
-  assert.match(
-    printed,
-    RegExp(`not in the backup: 1\n  local .+ 100 points, member ${newcomer.id}`),
-  );
-  const again = await restored.signIn(buyer);
-  assert.equal(await again.balance(), 2000);
-  await assertRefused(again.get(`/profiles/${blocked.id}`), 404, 'not_found');
-  await assertDeleted(restored, leaver);
-});
+    assert.match(printed, /Replayed 22 later changes/);
+    assert.match(
+      printed,
+      RegExp(`not in the backup: 1\n  local .+ 100 points, member ${newcomer.id}`),
+    );
+    const again = await restored.signIn(buyer);
+    assert.equal(await again.balance(), 2000);
+    await assertRefused(again.get(`/profiles/${blocked.id}`), 404, 'not_found');
+    await assertDeleted(restored, leaver);
+  });
 
-test('a crash between the commit and the append is made good at the next start', async (t) => {
-  const server = await serverFor(t);
-  const leaver = await server.member();
-  const folder = await backUp(t, server.settings);
-  await server.pause();
+  test('a crash between commit and append is made good at a start', SQLITE_ONLY, async (t) => {
+    const server = await serverFor(t);
+    const leaver = await server.member();
+    const folder = await backUp(t, server.settings);
+    await server.pause();
 
-  const { status, stderr } = await runCommand([leaver.id], server.settings, { program: CRASH });
-  assert.equal(status, null, stderr);
-  await server.resume();
-  await server.runJobs();
+    const { status, stderr } = await runCommand([leaver.id], server.settings, { program: CRASH });
+    assert.equal(status, null, stderr);
+    await server.resume();
+    await server.runJobs();
 
-  await assertDeleted((await restore(t, folder)).restored, leaver);
-});
+    await assertDeleted((await restore(t, folder)).restored, leaver);
+  });
 
-test('a full journal disk refuses no deletion, and gets it once there is room', async (t) => {
-  const JOURNAL_DIR = await folderFor(t);
-  const disk = mountSmallDisk(t, JOURNAL_DIR, 1);
-  if (!disk) return t.skip(CANNOT_MOUNT);
-  const server = await serverFor(t, { env: { JOURNAL_DIR } });
-  const leaver = await server.member();
-  const folder = await backUp(t, server.settings);
-  await disk.fill();
+  test('a full journal disk refuses no deletion, and gets it later', SQLITE_ONLY, async (t) => {
+    const JOURNAL_DIR = await folderFor(t);
+    const disk = mountSmallDisk(t, JOURNAL_DIR, 1);
+    if (!disk) return t.skip(CANNOT_MOUNT);
+    const server = await serverFor(t, { env: { JOURNAL_DIR } });
+    const leaver = await server.member();
+    const folder = await backUp(t, server.settings);
+    await disk.fill();
 
-  await leave(leaver);
+    await leave(leaver);
 
-  assert.equal((await server.rows('journalQueue')).length, 1);
-  await disk.makeRoom();
-  await server.runJobs();
-  const { printed, restored } = await restore(t, folder);
-  assert.doesNotMatch(printed, /Skipped/);
-  await assertDeleted(restored, leaver);
+    assert.equal((await server.rows('journalQueue')).length, 1);
+    await disk.makeRoom();
+    await server.runJobs();
+    const { printed, restored } = await restore(t, folder);
+    assert.doesNotMatch(printed, /Skipped/);
+    await assertDeleted(restored, leaver);
+  });
 });

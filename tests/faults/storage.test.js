@@ -1,19 +1,13 @@
 import assert from 'node:assert/strict';
 import { exec } from 'node:child_process';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 import { promisify } from 'node:util';
 import { dateInSeoul, latestAdultBirthDate } from '../../contract/age.js';
 import { CLOSE_CODE } from '../../contract/events.js';
 import { DAY } from '../../server/platform/limits.js';
 import { PROGRAM } from '../../server/testing/commandLine.js';
 import { buildCommunity } from '../../server/testing/community.js';
-import {
-  assertRefused,
-  createClient,
-  join,
-  makeJpeg,
-  onPostgres,
-} from '../../server/testing/index.js';
+import { assertRefused, createClient, join, makeJpeg } from '../../server/testing/index.js';
 import {
   assertCleanCheck,
   folderFor,
@@ -21,6 +15,7 @@ import {
   serverFor,
   storageFor,
 } from '../../server/testing/operating.js';
+import { SQLITE_ONLY } from '../../server/testing/storage.js';
 import { startLoad, until } from './load.js';
 import { assertStopsCleanly, processFor } from './servers.js';
 import { CANNOT_MOUNT, mountSmallDisk } from './smallDisk.js';
@@ -63,81 +58,83 @@ test('two servers live through restarts and crashes of PostgreSQL', { skip }, as
   await assertCleanCheck(env);
 });
 
-test('a full disk refuses writes, serves reads, and recovers once there is room', async (t) => {
-  const env = await storageFor(t);
-  const disk = mountSmallDisk(t, env.DATA_DIR, DISK_MEGABYTES);
-  if (!disk) return t.skip(CANNOT_MOUNT);
-  const server = await processFor(t, env);
-  const reader = await join(server.url);
-  const load = startLoad(t, () => server.url);
+describe('a place that cannot be written', { concurrency: true }, () => {
+  test('a full disk refuses writes, serves reads, and recovers once there is room', async (t) => {
+    const env = await storageFor(t);
+    const disk = mountSmallDisk(t, env.DATA_DIR, DISK_MEGABYTES);
+    if (!disk) return t.skip(CANNOT_MOUNT);
+    const server = await processFor(t, env);
+    const reader = await join(server.url);
+    const load = startLoad(t, () => server.url);
 
-  for (let round = 0; round < 3; round += 1) {
+    for (let round = 0; round < 3; round += 1) {
+      await load.more('rooms');
+      await until(async () => {
+        // A failed upload's files are removed, which frees a little again.
+        await disk.fill();
+        const { status } = await reader.post('/photos?context=chat', await makeJpeg());
+        assert.ok([201, 503].includes(status));
+        return status === 503;
+      });
+      await load.more('outages');
+      const [card] = (await reader.read('/profiles')).items;
+      await reader.read(card.photo.thumbUrl);
+      await disk.makeRoom();
+    }
+
     await load.more('rooms');
-    await until(async () => {
-      // A failed upload's files are removed, which frees a little again.
-      await disk.fill();
-      const { status } = await reader.post('/photos?context=chat', await makeJpeg());
-      assert.ok([201, 503].includes(status));
-      return status === 503;
-    });
-    await load.more('outages');
-    const [card] = (await reader.read('/profiles')).items;
-    await reader.read(card.photo.thumbUrl);
+    await load.finish();
+    await assertStopsCleanly(server);
+    await assertCleanCheck(env);
+  });
+
+  test('a full disk serves every list, on a new day too, and a backup', SQLITE_ONLY, async (t) => {
+    const env = await storageFor(t);
+    const disk = mountSmallDisk(t, env.DATA_DIR, DISK_MEGABYTES);
+    if (!disk) return t.skip(CANNOT_MOUNT);
+    const server = await serverFor(t, { env });
+    const { member, partner, moderator, roomId, postId } = await buildCommunity(server);
+    // Comes of age on the next day, which the server cannot store.
+    const tomorrow = latestAdultBirthDate(dateInSeoul(Date.now() + DAY));
+    await server.member({ birthDate: tomorrow.replace('02-29', '02-28') });
+    await disk.fill();
+    // The write-ahead log may have room of its own, which this uses up.
+    for (let turn = 0; ; turn += 1) {
+      const { status } = await member.patch('/me/settings', { pushOn: turn % 2 === 0 });
+      if (status === 503) break;
+      assert.equal(status, 200);
+    }
+    server.clock.advance(DAY);
+
+    const lists = [
+      '/me',
+      '/profiles',
+      '/posts',
+      '/rooms',
+      '/blocks',
+      '/points/history',
+      '/me/reports',
+    ];
+    const details = [`/profiles/${partner.id}`, `/posts/${postId}`, `/rooms/${roomId}/messages`];
+    for (const url of ['/health', ...lists, ...details]) await member.read(url);
+    await member.read((await member.read('/me')).photos[0].url);
+    await moderator.read('/moderation/reports');
+    await member.connect();
+    await operate(['backup', await folderFor(t)], env);
     await disk.makeRoom();
-  }
+  });
 
-  await load.more('rooms');
-  await load.finish();
-  await assertStopsCleanly(server);
-  await assertCleanCheck(env);
-});
+  test('a log that cannot be written does not stop the server', SQLITE_ONLY, async (t) => {
+    const env = await storageFor(t);
+    // Passes on the first line, which gives the address, and then stops reading.
+    const program = ['bash', '-c', 'exec "$@" > >(head -n 1)', 'bash', ...PROGRAM];
+    const server = await processFor(t, env, { command: 'serve', program });
 
-test('on a full disk every list is read, on a new day too, and a backup is taken', async (t) => {
-  const env = await storageFor(t);
-  const disk = mountSmallDisk(t, env.DATA_DIR, DISK_MEGABYTES);
-  if (!disk) return t.skip(CANNOT_MOUNT);
-  const server = await serverFor(t, { env });
-  const { member, partner, moderator, roomId, postId } = await buildCommunity(server);
-  // Comes of age on the next day, which the server cannot store.
-  const tomorrow = latestAdultBirthDate(dateInSeoul(Date.now() + DAY));
-  await server.member({ birthDate: tomorrow.replace('02-29', '02-28') });
-  await disk.fill();
-  // The write-ahead log may have room of its own, which this uses up.
-  for (let turn = 0; !onPostgres; turn += 1) {
-    const { status } = await member.patch('/me/settings', { pushOn: turn % 2 === 0 });
-    if (status === 503) break;
-    assert.equal(status, 200);
-  }
-  server.clock.advance(DAY);
+    const member = await join(server.url);
 
-  const lists = [
-    '/me',
-    '/profiles',
-    '/posts',
-    '/rooms',
-    '/blocks',
-    '/points/history',
-    '/me/reports',
-  ];
-  const details = [`/profiles/${partner.id}`, `/posts/${postId}`, `/rooms/${roomId}/messages`];
-  for (const url of ['/health', ...lists, ...details]) await member.read(url);
-  await member.read((await member.read('/me')).photos[0].url);
-  await moderator.read('/moderation/reports');
-  await member.connect();
-  await operate(['backup', await folderFor(t)], env);
-  await disk.makeRoom();
-});
-
-test('a log that cannot be written does not stop the server', async (t) => {
-  const env = await storageFor(t);
-  // Passes on the first line, which gives the address, and then stops reading.
-  const program = ['bash', '-c', 'exec "$@" > >(head -n 1)', 'bash', ...PROGRAM];
-  const server = await processFor(t, env, { command: 'serve', program });
-
-  const member = await join(server.url);
-
-  assert.equal(await member.balance(), 0);
-  assert.equal(server.lines.length, 1);
-  await assertStopsCleanly(server);
-  await assertCleanCheck(env);
+    assert.equal(await member.balance(), 0);
+    assert.equal(server.lines.length, 1);
+    await assertStopsCleanly(server);
+    await assertCleanCheck(env);
+  });
 });
