@@ -2,27 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FIRST_MESSAGE_COST, FIRST_MESSAGE_REFUND_DAYS } from '../../../../contract/limits';
 import { Card } from '../../../components/Card';
-import { Avatar } from '../../../components/photos/Avatar';
 import { Text } from '../../../components/Text';
+import { PartnerSummary } from '../PartnerSummary';
 import { QuotedPost } from '../QuotedPost';
 
 /** `children` are the message to them. */
 export function RecipientCard({ recipient, post, children }) {
   const { t } = useTranslation();
-  const { nickname, photo, ageBand, regionCode } = recipient;
   return (
     <Card className="gap-4">
-      <View className="flex-row items-center gap-3">
-        <Avatar photo={photo} size={48} />
-        <View className="flex-1">
-          <Text variant="strong">{t('chat.compose.to', { name: nickname })}</Text>
-          {ageBand ? (
-            <Text variant="secondary">
-              {`${t(`common.ageBands.${ageBand}`)} · ${t(`common.regions.${regionCode}`)}`}
-            </Text>
-          ) : null}
-        </View>
-      </View>
+      <PartnerSummary {...recipient} title={t('chat.compose.to', { name: recipient.nickname })} />
       {post ? (
         <QuotedPost caption={t('chat.compose.aboutPost')} text={post.text} photo={post.photos[0]} />
       ) : null}

@@ -3,10 +3,10 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
-import { Avatar } from '../../../components/photos/Avatar';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useRoom } from '../chatSession';
+import { PartnerSummary } from '../PartnerSummary';
 import { QuotedPost } from '../QuotedPost';
 import { DaySeparator } from './DaySeparator';
 
@@ -17,7 +17,7 @@ export const RoomIntro = memo(function RoomIntro({ roomId, startedAt }) {
     <View className="gap-2 pt-4">
       {partnerProfile || originPost ? (
         <Card testID="room-intro" className="w-full max-w-96 gap-3 self-center border border-line">
-          {partnerProfile ? <PartnerSummary partner={partner} profile={partnerProfile} /> : null}
+          {partnerProfile ? <Profile partner={partner} profile={partnerProfile} /> : null}
           {originPost ? <OriginPost post={originPost} /> : null}
         </Card>
       ) : null}
@@ -26,19 +26,15 @@ export const RoomIntro = memo(function RoomIntro({ roomId, startedAt }) {
   );
 });
 
-function PartnerSummary({ partner, profile: { ageBand, regionCode, statusMessage } }) {
-  const { t } = useTranslation();
+function Profile({ partner, profile: { ageBand, regionCode, statusMessage } }) {
   return (
     <>
-      <View className="flex-row items-center gap-3">
-        <Avatar photo={partner.photo} size={56} />
-        <View className="flex-1">
-          <Text variant="strong">{partner.nickname}</Text>
-          <Text variant="secondary">
-            {`${t(`common.ageBands.${ageBand}`)} · ${t(`common.regions.${regionCode}`)}`}
-          </Text>
-        </View>
-      </View>
+      <PartnerSummary
+        title={partner.nickname}
+        photo={partner.photo}
+        ageBand={ageBand}
+        regionCode={regionCode}
+      />
       {statusMessage ? (
         <Text variant="secondary" tone="body" numberOfLines={4}>
           {statusMessage}
