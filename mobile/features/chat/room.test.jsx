@@ -180,7 +180,7 @@ test('a room of an adult and a teenager is read-only, says why, and still blocks
   await findBubble(/^Joon: Hello/);
   expect(screen.getByText(/read-only until you are both 19/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Message')).toBeNull();
-  expect(screen.queryByText(/Answering is free|View profile/)).toBeNull();
+  expect(screen.queryByText(/New chat request|Answering is free|View profile/)).toBeNull();
   expect(screen.getByRole('button', { name: 'Report' })).toBeEnabled();
   await press('Block');
   await screen.findByText('Block Joon?');

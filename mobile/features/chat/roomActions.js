@@ -18,8 +18,8 @@ export async function leaveRoom(room) {
   const count = chat.outbox.queueOf(room.id).length;
   const isForGood = room.partner.deleted || room.partnerRemoved;
   const consequences = [
-    count > 0 && i18n.t('chat.leave.unsent', { count }),
     i18n.t(isForGood ? 'chat.leave.forGood' : 'chat.leave.message'),
+    count > 0 && i18n.t('chat.leave.unsent', { count }),
   ];
   const isSure = await confirm({
     icon: 'exit-outline',

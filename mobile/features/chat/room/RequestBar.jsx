@@ -17,16 +17,16 @@ export function RequestBar({ room, canAnswer }) {
   const { t } = useTranslation();
   return (
     <View testID="request-bar" className="gap-2 rounded-2xl border border-line bg-card p-2">
-      <View className="flex-row flex-wrap justify-center gap-x-2 pt-1">
-        <Text variant="label" tone="title" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
-          {t('room.request.title')}
-        </Text>
-        {canAnswer ? (
+      {canAnswer ? (
+        <View className="flex-row flex-wrap justify-center gap-x-2 pt-1">
+          <Text variant="label" tone="title" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+            {t('room.request.title')}
+          </Text>
           <Text variant="secondary" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
             {t('room.request.free')}
           </Text>
-        ) : null}
-      </View>
+        </View>
+      ) : null}
       <View className="flex-row gap-1.5">
         {ACTIONS.map(({ label, icon, tone, act }) => (
           <Touchable

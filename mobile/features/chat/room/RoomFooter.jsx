@@ -26,11 +26,11 @@ export function RoomFooter({ room }) {
   const isRequest = room.waitingFor === 'me' && !room.blocked && !room.partner.deleted;
   return (
     <>
-      {isRequest ? <RequestBar room={room} canAnswer={canSend} /> : null}
       {closedReason ? <ClosedNotice room={room} reason={closedReason} /> : null}
       {isSuspended && !closedReason ? (
         <SuspensionNotice message={t('room.closed.suspended')} />
       ) : null}
+      {isRequest ? <RequestBar room={room} canAnswer={canSend} /> : null}
       {canSend && room.partnerSuspended ? (
         <Notice icon="time" message={t('room.partnerSuspended')} />
       ) : null}
