@@ -188,6 +188,14 @@ test('a banner opens another room, and no screen of a room stays once it is left
     await openTab(page, 'Chats');
     await expect(chatRows(page)).toHaveText([/Draft: Still typing/]);
   });
+
+  await test.step("a banner leaves the Board's Write button free", async () => {
+    await openTab(page, 'Board');
+    const write = await button(page, 'Write').boundingBox();
+    await writtenToBy(server, mina, ['Hana']);
+    const { x, width } = await banner.boundingBox();
+    expect(x + width).toBeLessThan(write.x);
+  });
 });
 
 test('with the server away, chats show from the cache under "Offline"', async ({
