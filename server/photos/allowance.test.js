@@ -46,6 +46,24 @@ test("a report past its reporter's allowance is filed with the copies that fit",
   assert.equal((await moderator.entryFor(subject.id)).preview.photos.length, 2);
 });
 
+test("a report past its reporter's allowance copies only the newest message", async () => {
+  const moderator = await addModerator(server);
+  const [reporter, subject] = await server.members(2, { points: 50 });
+  const roomId = await subject.openRoom(reporter, { text: 'First' });
+  await (await subject.connect()).say(roomId, 'Newest');
+  async function reportAndReadCopies() {
+    const reportId = await report(reporter, 'profile', subject.id);
+    const { preview } = await moderator.entryFor(subject.id);
+    await moderator.decide(reportId, 'dismiss');
+    return preview.messages.map(({ text }) => text);
+  }
+  // Room for one report: the subject's photo, and a block of text.
+  await leaveRoomFor(1.5, reporter, 'photoKilobytesDaily');
+
+  assert.deepEqual(await reportAndReadCopies(), ['First', 'Newest']);
+  assert.deepEqual(await reportAndReadCopies(), ['Newest']);
+});
+
 test('the allowances keep an account under 300 MB in any 24 hours', () => {
   // Such a span can take in the end of one window and the start of the next.
   const photoBytes = 2 * ATTEMPT_LIMITS.photoKilobytesDaily.attempts * 1024;

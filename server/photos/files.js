@@ -2,7 +2,7 @@ import { anyOf, batchInsert } from '../platform/database/queries.js';
 import { newId } from '../platform/ids.js';
 import { inBatches } from '../platform/jobs.js';
 import { MINUTE, SECOND } from '../platform/limits.js';
-import { spendOnCopy } from './allowance.js';
+import { sizesOf, spendOnCopies } from './allowance.js';
 import { isStoreReady, requireStore } from './mark.js';
 import { photoStore, readFiles, removeFiles, writeFiles } from './store.js';
 import { inGroups } from './stores/index.js';
@@ -74,7 +74,7 @@ export function copyFiles(ctx, memberId, originals, insertRows) {
   async function load(original) {
     if (!hasAllowance) return null;
     const files = await readFiles(photoStore(ctx), original.id);
-    if (files) hasAllowance = await spendOnCopy(ctx, memberId, files);
+    if (files) hasAllowance = await spendOnCopies(ctx, memberId, sizesOf(files));
     else await requireStore(ctx);
     return hasAllowance ? files : null;
   }

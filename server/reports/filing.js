@@ -1,8 +1,9 @@
 import { TEXT_RULES } from '../../contract/limits.js';
 import { countCharacters } from '../../contract/text.js';
 import { findMember, lockCaller, lockMembers } from '../members/members.js';
+import { spendOnCopies } from '../photos/allowance.js';
 import { notFound } from '../platform/errors.js';
-import { REPORT_RETENTION_MS } from '../platform/limits.js';
+import { MESSAGE_ROW_BYTES, REPORT_RETENTION_MS } from '../platform/limits.js';
 import { countReportedMember, isNewAccount } from './allowance.js';
 import { withCopiesOf } from './copies.js';
 import { updateTargets } from './moderationState.js';
@@ -24,12 +25,21 @@ function profileContentOf({ nickname, statusMessage }, photos) {
   return `${nickname} ${statusMessage} ${photoIds.join(' ')}`;
 }
 
+/** Past the reporter's daily allowance, only the newest message is copied. */
+async function messagesThatFit(ctx, reporterId, messages) {
+  if (messages.length === 0) return messages;
+  const sizeOf = ({ text }) => MESSAGE_ROW_BYTES + Buffer.byteLength(text ?? '');
+  const bytes = messages.reduce((sum, message) => sum + sizeOf(message), 0);
+  return (await spendOnCopies(ctx, reporterId, [bytes])) ? messages : messages.slice(0, 1);
+}
+
 /** What the report is to keep. A repeat is taken even if the first report has hidden its target. */
 async function gatherEvidence(ctx, reporter, request) {
   const target =
     (await findTarget(ctx, reporter, request)) ?? (await findOpenReport(ctx, reporter.id, request));
   if (!target || target.subjectId === reporter.id) throw notFound();
-  const { subjectId, text, photos = [], messages = [] } = target;
+  const { subjectId, text, photos = [] } = target;
+  const messages = await messagesThatFit(ctx, reporter.id, target.messages ?? []);
   const subject = await findMember(ctx, subjectId);
   const profileContent =
     request.targetType === 'profile' ? profileContentOf(subject, photos) : null;
