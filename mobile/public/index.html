@@ -36,8 +36,11 @@
         display: flex !important;
         content-visibility: hidden;
       }
-      /* It only puts a closed tab behind the open one, where the Tab key would still reach it. */
-      #root [style*='z-index: -1'] > [aria-hidden='true'] {
+      /*
+       * It only puts a closed tab behind the open one, where the Tab key would still reach it.
+       * A selector on an ancestor's `style` would restyle a list's icons whenever the list grows.
+       */
+      #root [aria-hidden='true'][style*='contain: strict'] {
         content-visibility: hidden;
       }
     </style>

@@ -23,7 +23,8 @@ export default function TabsLayout() {
         // Not `tabBarPosition`: changing it moves the screens, and they lose their scroll position.
         screenOptions={{
           headerShown: false,
-          sceneStyle: { marginLeft: isWide ? SIDEBAR_WIDTH : 0 },
+          // public/index.html knows a tab by its `contain`, which phones ignore.
+          sceneStyle: { marginLeft: isWide ? SIDEBAR_WIDTH : 0, contain: 'strict' },
         }}
         // A field in the tab that is left stays mounted, and would keep the keyboard.
         screenListeners={{ tabPress: () => Keyboard.dismiss() }}
