@@ -78,8 +78,17 @@ test('when the keyboard shortens a sheet, the focused field scrolls into view', 
   expect(scrollView.instance.scrollTo).toHaveBeenLastCalledWith({ y: 300, animated: false });
 });
 
-test('the app comes back online when the server answers, whatever the system says', async () => {
+const withoutPhotoStore = ({ path }, send) =>
+  path === '/health'
+    ? { status: 503, json: async () => ({ error: { code: 'unavailable' } }) }
+    : send();
+
+test.each([
+  ['a healthy server', null],
+  ['a server without its photo store', withoutPhotoStore],
+])('the app comes back online when %s answers, whatever the system says', async (_name, answer) => {
   await openApp();
+  network.intercept(answer);
   act(() => network.reportStaleLoss());
   expect(useConnectivity.getState().hasNetwork).toBe(false);
   await waitFor(() => expect(useConnectivity.getState().hasNetwork).toBe(true));

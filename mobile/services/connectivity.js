@@ -50,8 +50,10 @@ async function serverAnswers() {
   const timer = setTimeout(() => controller.abort(), PROBE_TIMEOUT_MS);
   try {
     const response = await fetch(`${serverAddress()}/health`, { signal: controller.signal });
-    // A Wi-Fi login page answers 200 to anything.
-    return (await response.json()).status === 'ok';
+    // A Wi-Fi login page answers 200 to anything. The server's own error is an answer too: it
+    // still carries chats while its photo store is missing.
+    const { status, error } = await response.json();
+    return status === 'ok' || Boolean(error?.code);
   } catch {
     return false;
   } finally {
