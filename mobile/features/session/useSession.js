@@ -141,7 +141,7 @@ export const useSession = create((set, get) => {
       if (known?.id !== me.id || !claim('me', askedAt)) return false;
       if (me.birthDate) deletionNotice = 'deleted';
       if (me.email !== known.email) rememberEmail(me.email);
-      set({ me });
+      if (JSON.stringify(me) !== JSON.stringify(known)) set({ me });
       return true;
     },
 

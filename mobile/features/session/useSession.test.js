@@ -112,3 +112,10 @@ test.each([
   await expect(api.get('/me')).rejects.toMatchObject({ code });
   expect(session().me.id).toBe(member.id);
 });
+
+test('an unchanged member stays the same object, so that no screen is drawn again', async () => {
+  await session().refreshMe();
+  const { me } = session();
+  await session().refreshMe();
+  expect(session().me).toBe(me);
+});
