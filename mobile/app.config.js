@@ -1,4 +1,4 @@
-const APP_ID = process.env.APP_ID ?? 'com.example.profilechat';
+const APP_ID = process.env.APP_ID || 'com.example.profilechat';
 const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
 const IOS_PUSH = process.env.IOS_PUSH || 'on';
 const LARGEST_VERSION_CODE = 2_100_000_000;
