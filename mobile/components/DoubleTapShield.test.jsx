@@ -74,3 +74,15 @@ test('a reply that comes later shields the spot again', async () => {
 
   expect(dismiss).toHaveBeenCalledTimes(1);
 });
+
+test('a press by a keyboard or TalkBack, which is no touch, passes the shield', async () => {
+  const onPress = jest.fn();
+  await draw(<Button label="Next" onPress={onPress} />);
+
+  await tap('Next', HERE);
+  fireEvent.press(screen.getByRole('button', { name: 'Next' }));
+
+  expect(onPress).toHaveBeenCalledTimes(2);
+  expect(screen.getByTestId('double-tap-shield', { includeHiddenElements: true })).toBeTruthy();
+  expect(screen.queryByTestId('double-tap-shield')).toBeNull();
+});

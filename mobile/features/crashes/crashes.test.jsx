@@ -17,7 +17,6 @@ jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA1: 'sha1' },
   digestStringAsync: async (algorithm, text) => require('node:crypto').hash(algorithm, text),
 }));
-jest.mock('expo-secure-store', () => ({ getItem: () => null, setItem() {} }));
 
 const MESSAGE = 'Meet me\nat the rooftop 7:30';
 const deliveries = [];
