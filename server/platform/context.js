@@ -60,9 +60,9 @@ export async function createContext({ config, clock, log, features }) {
       if (this.db.isTransaction) return work(this);
       const waiting = [];
       const afterCommit = (action) => waiting.push(action);
-      // These also run after the commit, but the caller waits for them.
-      const awaited = [];
-      const beforeAnswer = (action) => awaited.push(action);
+      // These also run after the commit, each once, but the caller waits for them.
+      const awaited = new Set();
+      const beforeAnswer = (action) => awaited.add(action);
       const result = await this.db.transaction().execute((trx) => {
         const tx = { ...ctx, db: trx, afterCommit, beforeAnswer };
         return isChecked ? inTransactionScope(() => work(tx)) : work(tx);

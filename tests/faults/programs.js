@@ -1,15 +1,18 @@
 // Other people's servers, which stand in front of ours or of its database.
-import { execFileSync, spawn } from 'node:child_process';
+import assert from 'node:assert/strict';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs/promises';
 import net from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import { accepts, freePort } from '../../bench/support/processes.js';
 import { afterTest } from '../../server/testing/operating.js';
 import { until } from './load.js';
 
 const FINDER = path.join(import.meta.dirname, '../../scripts/debian-program');
+const foundPrograms = new Map();
 
 /** Runs a program in a folder of its own. `configure(port, folder)` gives its files and arguments. */
 export async function startProgram(t, name, configure) {
@@ -21,15 +24,22 @@ export async function startProgram(t, name, configure) {
   for (const [file, text] of Object.entries(files))
     await fs.writeFile(path.join(folder, file), text);
 
-  const program = execFileSync(FINDER, [name], { encoding: 'utf8' }).trim();
-  const child = spawn(program, args, { cwd: folder, stdio: 'ignore' });
+  // A first download takes seconds, in which the other tests' lossy paths must keep forwarding.
+  if (!foundPrograms.has(name)) foundPrograms.set(name, promisify(execFile)(FINDER, [name]));
+  const program = (await foundPrograms.get(name)).stdout.trim();
+  const child = spawn(program, args, { cwd: folder, stdio: ['ignore', 'ignore', 'pipe'] });
+  let complaints = '';
+  child.stderr.on('data', (text) => (complaints += text));
   const exited = once(child, 'exit');
   afterTest(t, async () => {
     child.kill();
     await exited;
     await fs.rm(folder, { recursive: true });
   });
-  await until(() => accepts(port));
+  await until(() => {
+    assert.equal(child.exitCode, null, `${name} did not start:\n${complaints}`);
+    return accepts(port);
+  });
   return { port, folder };
 }
 

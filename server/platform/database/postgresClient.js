@@ -4,6 +4,8 @@ import { SEND_AHEAD } from './queries.js';
 
 const NAMED_STATEMENTS = 1000;
 const NO_RESULT = { rows: [] };
+// Without it the system waits two hours before it probes, and a command has no other deadline.
+const KEEP_ALIVE = { keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
 
 const statementNames = new Map();
 
@@ -23,7 +25,7 @@ export class DeadlineClient extends pg.Client {
   #awaited = 0;
 
   constructor({ silenceMs = 0, ...options }) {
-    super({ ...options, keepAlive: true });
+    super({ ...options, ...KEEP_ALIVE });
     // A lost connection fails its own queries; without a listener it would also end the process.
     this.on('error', () => {});
     this.once('connect', () =>
