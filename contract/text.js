@@ -1,6 +1,6 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
-const MAX_BYTES_PER_CHARACTER = 32;
+export const MAX_BYTES_PER_CHARACTER = 32;
 const ONLY_INVISIBLE = /^[\s\p{Default_Ignorable_Code_Point}\u2800]*$/u;
 // All that draws nothing but the joiner, without which one emoji would count as several.
 const INVISIBLE = /(?!\u200d)[\s\p{Default_Ignorable_Code_Point}\u2800]/gu;

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { TEXT_RULES } from '../../contract/limits.js';
+import { MAX_BYTES_PER_CHARACTER } from '../../contract/text.js';
 import { countAttempt } from '../members/attempts.js';
 import { ATTEMPT_LIMITS, DAY, HOUR, MEMBER_RATES } from '../platform/limits.js';
 import { assertRefused, makeJpeg } from '../testing/index.js';
@@ -67,6 +69,11 @@ test("a report past its reporter's allowance copies only the newest message", as
 test('the allowances keep an account under 300 MB in any 24 hours', () => {
   // Such a span can take in the end of one window and the start of the next.
   const photoBytes = 2 * ATTEMPT_LIMITS.photoKilobytesDaily.attempts * 1024;
-  const { burst, perSecond } = MEMBER_RATES.messageBytes;
-  assert.ok(photoBytes + burst + (perSecond * DAY) / 1000 < 300e6);
+  const mostInADay = ({ burst, perSecond }) => burst + (perSecond * DAY) / 1000;
+  const mostBytesOf = (text) => TEXT_RULES[text].max * MAX_BYTES_PER_CHARACTER;
+  // Past the allowance a report still keeps its note, its target's text and one message.
+  const reportBytes =
+    mostInADay(MEMBER_RATES.report) * (mostBytesOf('reportNote') + 2 * mostBytesOf('message'));
+  const postBytes = mostInADay(MEMBER_RATES.post) * mostBytesOf('post');
+  assert.ok(photoBytes + mostInADay(MEMBER_RATES.messageBytes) + reportBytes + postBytes < 300e6);
 });

@@ -24,7 +24,7 @@ export const MEMBER_RATES = {
   listPageDaily: { perSecond: 5000 / 86_400, burst: 5000 },
   // Each message counts its text and MESSAGE_ROW_BYTES.
   messageBytes: { perSecond: (15 * MB) / 86_400, burst: 5 * MB },
-  report: { perSecond: 1 / 60, burst: 60 },
+  report: { perSecond: 12 / 3600, burst: 60 },
 };
 
 /** Counted in the database so that all processes share them. */
@@ -39,7 +39,7 @@ export const ATTEMPT_LIMITS = {
   mailByMember: { attempts: 10, windowMs: HOUR },
   mailByAddress: { attempts: 100, windowMs: HOUR },
   photoKilobytes: { attempts: 60_000, windowMs: HOUR },
-  photoKilobytesDaily: { attempts: 120_000, windowMs: DAY },
+  photoKilobytesDaily: { attempts: 105_000, windowMs: DAY },
   membersReported: { attempts: 30, windowMs: DAY },
   membersReportedByNewAccount: { attempts: 10, windowMs: DAY },
   membersReportedByNewAccountsAtAddress: { attempts: 60, windowMs: DAY },
