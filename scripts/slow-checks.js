@@ -8,13 +8,7 @@ const canTestS3 = process.arch === 'x64';
 if (!canTestS3) console.log('Skipped: test:s3, which needs an x86-64 machine');
 
 await runLanes([
-  // Each of these builds the app, and two builds at once would share a cache of styles.
-  lane('test:screens', 'check:bundles', 'check:package'),
-  lane(
-    'test:faults',
-    'test:postgres',
-    'test:ios',
-    'test:simulation',
-    ...(canTestS3 ? ['test:s3'] : []),
-  ),
+  // The app's builds share a lane, since two at once would share a cache of styles.
+  lane('test:screens', 'check:bundles', 'check:package', 'test:ios'),
+  lane('test:faults', 'test:postgres', 'test:simulation', ...(canTestS3 ? ['test:s3'] : [])),
 ]);

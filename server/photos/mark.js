@@ -48,7 +48,8 @@ async function holdsOurFiles(ctx) {
 /** A server marks a store that is new, or that an earlier release has filled. */
 export async function isStoreReady(ctx) {
   if (await hasMark(ctx)) return true;
-  if (!(await holdsOurFiles(ctx))) return false;
+  // Another server that starts at the same moment may have marked it since.
+  if (!(await holdsOurFiles(ctx))) return hasMark(ctx);
   await markStore(ctx);
   return true;
 }
