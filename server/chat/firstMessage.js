@@ -55,39 +55,42 @@ async function appendToRoom(tx, roomId, { senderId, clientId, text, objection })
   throw ['blocked', 'partner_deleted'].includes(outcome.code) ? notFound() : outcome;
 }
 
-async function replyWith(tx, sender, stored, charged = 0) {
-  const [message] = await presentMessages(tx, sender.id, [stored]);
-  return {
-    room: await readRoom(tx, sender, message.roomId),
-    message,
-    charged,
-    balance: sender.pointBalance - charged,
-  };
-}
-
+/** Gives `{ sender, message }`, with `charged` if it made the room. */
 async function send(tx, request) {
   const { sender, room } = await lockPair(tx, request);
 
   const repeated = await findSentMessage(tx, sender.id, request.clientId);
   if (repeated && repeated.roomId !== room?.id) throw clientIdReused();
-  if (repeated) return replyWith(tx, sender, repeated);
+  if (repeated) return { sender, message: repeated };
 
   await refuseUnlessMayWrite(tx, sender, request);
-  if (room) return replyWith(tx, sender, await appendToRoom(tx, room.id, request));
+  if (room) return { sender, message: await appendToRoom(tx, room.id, request) };
 
   await refuseUnlessMayContact(tx, sender, request.recipientId);
   const roomId = await createRoom(tx, request);
   await charge(tx, sender, roomId);
-  return replyWith(tx, sender, await appendToRoom(tx, roomId, request), FIRST_MESSAGE_COST);
+  return { sender, message: await appendToRoom(tx, roomId, request), charged: FIRST_MESSAGE_COST };
+}
+
+async function present(ctx, { sender, message, charged = 0 }) {
+  const [presented] = await presentMessages(ctx, sender.id, [message]);
+  return {
+    room: await readRoom(ctx, sender, message.roomId),
+    message: presented,
+    charged,
+    balance: sender.pointBalance - charged,
+  };
 }
 
 /** Takes `{ senderId, recipientId, clientId, text, postId }`. All of it happens, or none. */
 export async function sendFirstMessage(ctx, request) {
   const objection = screenOpening(request.text);
-  try {
-    return await ctx.transaction((tx) => send(tx, { ...request, objection }));
-  } catch (error) {
-    // The locks cover the pair's room, so the row stored first is this clientId in another room.
-    throw ctx.dialect.lostRace(error) ? clientIdReused() : error;
-  }
+  const sent = await ctx
+    .transaction((tx) => send(tx, { ...request, objection }))
+    .catch((error) => {
+      // The locks cover the pair's room, so the row stored first is this clientId in another room.
+      throw ctx.dialect.lostRace(error) ? clientIdReused() : error;
+    });
+  // After the commit, so that nobody waits for the locks meanwhile.
+  return present(ctx, sent);
 }

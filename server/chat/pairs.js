@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { FRAME } from '../../contract/events.js';
-import { batchQuery } from '../platform/database/queries.js';
+import { batchInsert, batchQuery } from '../platform/database/queries.js';
 import { newId } from '../platform/ids.js';
 
 /** A pair has one room, stored with the lesser id first. */
@@ -46,13 +46,31 @@ export function roomOfMember(ctx, memberId, roomId) {
     .where((is) => is.or([is('memberA', '=', memberId), is('memberB', '=', memberId)]));
 }
 
+const insertRooms = batchInsert('rooms', {
+  id: 'text',
+  memberA: 'text',
+  memberB: 'text',
+  openerId: 'text',
+  recipientId: 'text',
+  originType: 'text',
+  originPostId: 'text',
+  createdAt: 'bigint',
+});
+
+const insertRoomMembers = batchInsert('roomMembers', {
+  roomId: 'text',
+  memberId: 'text',
+  partnerId: 'text',
+  waitingFor: 'text',
+  lastMessageAt: 'bigint',
+});
+
 /** Makes the pair's room, with no message yet, and gives its id. Both members must be locked. */
 export async function createRoom(tx, { senderId, recipientId, postId }) {
   const roomId = newId();
   const now = tx.clock.now();
-  await tx.db
-    .insertInto('rooms')
-    .values({
+  await insertRooms(tx, [
+    {
       id: roomId,
       ...sortedPair(senderId, recipientId),
       openerId: senderId,
@@ -60,21 +78,13 @@ export async function createRoom(tx, { senderId, recipientId, postId }) {
       originType: postId ? 'post' : 'profile',
       originPostId: postId ?? null,
       createdAt: now,
-    })
-    .execute();
-  await tx.db
-    .insertInto('roomMembers')
-    .values([
-      {
-        roomId,
-        memberId: senderId,
-        partnerId: recipientId,
-        waitingFor: 'partner',
-        lastMessageAt: now,
-      },
-      { roomId, memberId: recipientId, partnerId: senderId, waitingFor: 'me', lastMessageAt: now },
-    ])
-    .execute();
+    },
+  ]);
+  const side = { roomId, lastMessageAt: now };
+  await insertRoomMembers(tx, [
+    { ...side, memberId: senderId, partnerId: recipientId, waitingFor: 'partner' },
+    { ...side, memberId: recipientId, partnerId: senderId, waitingFor: 'me' },
+  ]);
   return roomId;
 }
 
