@@ -26,7 +26,7 @@ function drawnState({ items, status, error, hasMore, refreshing, loadingMore }) 
 }
 
 /**
- * Draws a store from `cachedList`, with pull to refresh and endless scroll. It loads the list, and
+ * Draws a store made with `paging`, with pull to refresh and endless scroll. It loads the list, and
  * checks the rows on screen again on each return.
  *
  *   renderItem  ({ item }) => a row, with no margins of its own; a new function redraws all rows
@@ -63,7 +63,7 @@ export function PagedList({
 
   const loadMore = useCallback(() => useList.getState().loadMore(), [useList]);
   const reportRows = useCallback(
-    ({ viewableItems }) => useList.getState().setIdsOnScreen?.(viewableItems.map(({ key }) => key)),
+    ({ viewableItems }) => useList.getState().setIdsOnScreen(viewableItems.map(({ key }) => key)),
     [useList],
   );
 
@@ -78,10 +78,7 @@ export function PagedList({
     [renderItem],
   );
 
-  function retry() {
-    const { revalidate, refresh } = useList.getState();
-    (revalidate ?? refresh)();
-  }
+  const retry = () => useList.getState().load();
 
   function whenEmpty() {
     if (list.status === 'loading' || isRunningDry) return loading;

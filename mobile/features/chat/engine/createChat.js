@@ -132,7 +132,10 @@ export function createChat(options) {
       if (message.senderId !== memberId) tellOfArrival({ message, silent });
     },
     [FRAME.messageRejected]: ({ clientId, error }) => outbox.reject(clientId, error),
-    [FRAME.receiptAck]: ({ roomId }) => rooms.confirmRead(roomId),
+    [FRAME.receiptAck]({ roomId }) {
+      rooms.confirmRead(roomId);
+      roomList.recountSoon();
+    },
     [FRAME.receiptUpdate]: ({ roomId, lastReadSeq }) => rooms.markPartnerRead(roomId, lastReadSeq),
     [FRAME.roomBlocked]({ roomId, blocked }) {
       const room = rooms.roomOf(roomId);

@@ -45,7 +45,7 @@ export const ROOM_FILTERS = {
 export function roomFilter({ show, search }) {
   const hasName = search && nameMatcher(search);
   return (room) => {
-    if (show && !ROOM_FILTERS[show](room)) return false;
+    if (room.left || (show && !ROOM_FILTERS[show](room))) return false;
     return !search || (!room.partner.deleted && hasName(room.partner.nickname));
   };
 }
@@ -57,8 +57,6 @@ export function inListOrder(first, second) {
   return first.lastMessageAt < second.lastMessageAt ? 1 : -1;
 }
 
-export const isListed = (room) => !room.left && !room.outdated;
-
 export function unreadIn(rooms) {
-  return rooms.filter(isListed).reduce((sum, room) => sum + room.unreadCount, 0);
+  return rooms.filter(({ left }) => !left).reduce((sum, room) => sum + room.unreadCount, 0);
 }

@@ -1,81 +1,56 @@
 import { createStore } from 'zustand/vanilla';
-import { UNLOADED } from '../../../services/unloadedList.js';
-import { inListOrder, isListed, roomFilter } from './roomRules.js';
+import { rowsOf } from '../../../services/cache/pages.js';
+import { paging } from '../../../services/cache/paging.js';
+import { inListOrder, roomFilter } from './roomRules.js';
 
-const MOST_PAGES_RELOADED = 5;
-const NO_PAGES = { count: 0, nextCursor: null, lastRoom: null };
+/** Whether a view holds every room that it could show, with none still to be checked. */
+export function isComplete(view) {
+  const { pages, hasMore } = view.getState();
+  return pages.length > 0 && !hasMore && !pages.some(({ isStale }) => isStale);
+}
+
+/** Takes the rooms up to a page's end off the front of `sorted`. The last page has no cursor. */
+function takeUpTo(cursor, sorted) {
+  const isWithin = (room) => !cursor || inListOrder(room, cursor.lastRoom) <= 0;
+  return sorted.splice(0, sorted.findLastIndex(isWithin) + 1);
+}
 
 /**
- * The pages of Chats under one `filter`, which is `{ show, search }`. Its rows are the known rooms
- * that match, so they answer at once, offline too, and follow every event. The server is asked only
- * for rooms that may be missing. `allRooms` is the view with no filter, whose pages count here too.
+ * The paged list of Chats under one `filter`, which is `{ show, search }`. Its rows are the known
+ * rooms that match, so they answer at once, offline too, and follow every event. A filtered view
+ * is given `allRooms`, and needs no first page from the server if that is complete.
  */
 export function createRoomView({ api, rooms, filter = {}, allRooms }) {
-  const store = createStore(() => UNLOADED);
   const isMatch = roomFilter(filter);
-  let pages = NO_PAGES;
+  const matches = () => rooms.all().filter(isMatch).sort(inListOrder);
+  const isKnownWhole = () => allRooms && isComplete(allRooms);
 
-  const isComplete = () =>
-    (pages.count > 0 && !pages.nextCursor) || Boolean(allRooms?.isComplete());
+  async function getPage(cursor) {
+    if (view.getState().pages.length === 0 && isKnownWhole()) return { items: matches() };
+    const query = { ...filter, cursor: cursor?.token };
+    const { items, nextCursor: token } = await rooms.fetchRooms(() => api.get('/rooms', query));
+    const nextCursor = token && { token, lastRoom: items.at(-1) };
 
-  /** Rows past the loaded pages wait, or the next page would be pushed in above them. */
-  function reaches(room) {
-    const isWithinPages = pages.lastRoom && inListOrder(room, pages.lastRoom) <= 0;
-    return isWithinPages || allRooms?.reaches(room);
+    // A known room that belongs on this page, but did not come, has changed unseen.
+    const known = matches();
+    if (cursor) takeUpTo(cursor, known);
+    for (const { id } of takeUpTo(nextCursor, known)) {
+      if (!items.some((room) => room.id === id)) rooms.refresh(id);
+    }
+    return { items, nextCursor };
   }
 
-  function publish(fields) {
-    const matches = rooms.all().filter(isListed).filter(isMatch).sort(inListOrder);
-    const showsAll = pages.count === 0 || isComplete();
-    const isPaging = pages.count > 0 || Boolean(allRooms);
-    store.setState({
-      ...(isPaging && { status: 'ready' }),
-      items: showsAll ? matches : matches.filter(reaches),
-      hasMore: isPaging && !isComplete(),
-      ...fields,
-    });
+  /** Rooms move between pages. Those past the last wait, or the next would come in above them. */
+  function arrange(pages) {
+    const known = matches();
+    if (pages.length === 0) {
+      return { rows: known, ...(allRooms && { status: 'ready', hasMore: !isKnownWhole() }) };
+    }
+    const filled = pages.map((page) => ({ ...page, rows: takeUpTo(page.nextCursor, known) }));
+    return { pages: filled, rows: rowsOf(filled) };
   }
 
-  const fetchPage = (cursor) => api.get('/rooms', { ...filter, ...(cursor && { cursor }) });
-
-  function withPage({ count, lastRoom }, { items, nextCursor }) {
-    return { count: count + 1, nextCursor, lastRoom: items.at(-1) ?? lastRoom };
-  }
-
-  return {
-    store,
-    isComplete,
-    reaches,
-    publish,
-
-    /** Fetches as many pages as it has, from the first. `show()` puts them in place of the old. */
-    async fetchAgain() {
-      const wanted = Math.min(pages.count, MOST_PAGES_RELOADED);
-      const items = [];
-      let fresh = NO_PAGES;
-      do {
-        const page = await fetchPage(fresh.nextCursor);
-        items.push(...page.items);
-        fresh = withPage(fresh, page);
-      } while (fresh.nextCursor && fresh.count < wanted);
-      return { items, isLast: !fresh.nextCursor, show: () => (pages = fresh) };
-    },
-
-    /** Gives whether a page came. */
-    async loadMore() {
-      const before = pages;
-      const { hasMore, loadingMore } = store.getState();
-      if (!hasMore || loadingMore) return false;
-      store.setState({ loadingMore: true, error: null });
-      try {
-        const page = await rooms.fetchRooms(() => fetchPage(before.nextCursor));
-        if (pages === before) pages = withPage(before, page);
-        publish({ loadingMore: false });
-        return true;
-      } catch (error) {
-        store.setState({ loadingMore: false, error });
-        return false;
-      }
-    },
-  };
+  const view = createStore(paging({ getPage, arrange }));
+  view.getState().rearrange();
+  return view;
 }

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { tick } from '../../../services/cache/session.js';
+import { claim, tick } from '../../../services/cache/session.js';
 import { createRefresher } from './refresher.js';
 import { withMessage, withOwnRead, withPartnerRead } from './roomRules.js';
 
@@ -14,7 +14,8 @@ export function createRooms({ api, memberId, timing, onFetched }) {
   const put = (rooms) => store.setState(({ byId }) => ({ byId: { ...byId, ...rooms } }));
 
   const requestsUnderWay = new Set();
-  const askedAtOf = new Map();
+  // Where several chats run in one process, each has its own news of a room.
+  const keyPrefix = `rooms-${tick()}`;
   // Rooms with a receipt that the server has yet to confirm.
   const unconfirmedReads = new Map();
 
@@ -24,7 +25,11 @@ export function createRooms({ api, memberId, timing, onFetched }) {
       await fetchRooms(async () => ({ items: [await api.get(`/rooms/${roomId}`)] }));
       setError(roomId, null);
     },
-    onError: setError,
+    onError(roomId, error) {
+      setError(roomId, error);
+      // After a restore, the server may no longer have it.
+      if (error.code === 'not_found') assign(roomId, { left: true });
+    },
   });
 
   function setError(roomId, error) {
@@ -33,27 +38,20 @@ export function createRooms({ api, memberId, timing, onFetched }) {
       store.setState({ errorById: { ...errorById, [roomId]: error } });
   }
 
-  /** `send()` gives `{ items }` of rooms. With `isWholeList`, the rooms left out are outdated. */
-  async function fetchRooms(send, { isWholeList = false } = {}) {
+  /** `send()` gives `{ items }` of rooms. */
+  async function fetchRooms(send) {
     const request = { askedAt: tick(), changes: [] };
     requestsUnderWay.add(request);
     const reply = await send().finally(() => requestsUnderWay.delete(request));
-    const isNews = ({ id }) => (askedAtOf.get(id) ?? 0) < request.askedAt;
 
     const fresh = {};
-    for (const room of reply.items.filter(isNews)) {
+    for (const room of reply.items) {
+      if (!claim(`${keyPrefix}.${room.id}`, request.askedAt)) continue;
       fresh[room.id] = room;
       if (unconfirmedReads.has(room.id)) unconfirmedReads.get(room.id).needsRecount = true;
     }
     for (const { roomId, apply } of request.changes) {
       if (fresh[roomId]) fresh[roomId] = apply(fresh[roomId]);
-      // It may have moved to a page that was already fetched.
-      else if (isWholeList) refresher.request(roomId);
-    }
-    for (const roomId of Object.keys(fresh)) askedAtOf.set(roomId, request.askedAt);
-    if (isWholeList) {
-      const leftOut = Object.values(store.getState().byId).filter(isNews);
-      for (const room of leftOut) fresh[room.id] = { ...room, outdated: true };
     }
     onFetched(reply.items, request.askedAt);
     put(fresh);
@@ -79,7 +77,7 @@ export function createRooms({ api, memberId, timing, onFetched }) {
     /** Gives a promise when the room has to be fetched. */
     addMessage(message) {
       const room = roomOf(message.roomId);
-      const followsOn = room && !room.outdated && !room.blocked && message.seq <= room.lastSeq + 1;
+      const followsOn = room && !room.blocked && message.seq <= room.lastSeq + 1;
       // No frame says that a suspension has run out.
       const partnerIsBack = room?.partnerSuspended && message.senderId !== memberId;
       change(message.roomId, (current) => withMessage(current, message, memberId));

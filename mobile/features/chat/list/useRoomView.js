@@ -19,17 +19,12 @@ export function useSettledSearch(typed) {
   return search && settled;
 }
 
-function createListStore({ store, refresh, loadMore }) {
-  // The socket keeps the rooms up to date, so a return to the list has nothing to load.
-  return create(() => ({ ...store.getState(), load() {}, refresh, loadMore }));
-}
-
 /** Gives the store for a PagedList of the rooms under a chip and a search. */
 export function useRoomView({ show, search }) {
   const { roomList } = useChat();
   const navigation = useNavigation();
   const view = useMemo(() => roomList.view({ show, search }), [roomList, show, search]);
-  const listStore = useMemo(() => createListStore(view), [view]);
+  const listStore = useMemo(() => create(() => view.store.getState()), [view]);
 
   useEffect(() => view.follow(), [view]);
   useEffect(() => {
