@@ -1,4 +1,5 @@
 import { makeJpeg } from '../../server/testing/clients.js';
+import { succeed } from '../../server/testing/index.js';
 import { cardOf } from './support/grid.js';
 import {
   bubble,
@@ -141,6 +142,36 @@ test('search, chips and the badge cover the rooms beyond the first page', async 
     await chip(page, 'Talking').click();
     await expect.poll(() => namesInOrder(page)).toEqual(['Seo하늘']);
   });
+});
+
+test('a reconnection far down the list checks those rows, and keeps the place', async ({
+  page,
+  context,
+  server,
+}) => {
+  const mina = await server.member();
+  const others = Array.from({ length: 61 }, (_, index) => `Other ${index}`);
+  const [oldest, leaver, pinned] = await writtenToBy(server, mina, ['Ara', 'Bo', 'Cho', ...others]);
+  await signIn(page, mina);
+  await page.getByRole('tab', { name: 'Chats, 64 unread' }).click();
+  await expect(async () => {
+    await page.getByTestId('chat-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
+    await expect(chatRow(page, oldest)).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass();
+
+  await context.setOffline(true);
+  await expect(shownText(page, /^Offline$/)).toBeVisible();
+  await succeed(oldest.put('/me/profile', { ...oldest.profile, nickname: 'Renamed' }));
+  await succeed(mina.post(`/rooms/${leaver.roomId}/leave`));
+  await succeed(mina.patch(`/rooms/${pinned.roomId}`, { favorite: true }));
+  await context.setOffline(false);
+
+  await expect(chatRow(page, { nickname: 'Renamed' })).toBeInViewport();
+  await expect(chatRow(page, leaver)).toHaveCount(0);
+  await expect(chatRow(page, pinned)).not.toBeInViewport();
+  await expect(page.getByRole('tab', { name: 'Chats, 63 unread' })).toBeVisible();
+  await openTab(page, 'Chats');
+  await expect(chatRow(page, pinned)).toBeInViewport();
 });
 
 test('a banner opens another room, and no screen of a room stays once it is left', async ({

@@ -79,6 +79,7 @@ export function ChatList({ openRoomId, onOpen, canGoBack = false }) {
     <Screen header={header}>
       <PagedList
         key={`${show}:${search}`}
+        testID="chat-list"
         store={store}
         empty={emptyView({ show, search, showAll: () => setShow(null), t })}
         renderItem={drawRoom}
