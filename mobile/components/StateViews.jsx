@@ -7,6 +7,7 @@ import { Button } from './Button';
 import { CentredText } from './CentredText';
 import { goBack } from './Header';
 import { IconDisc } from './Icon';
+import { Notice } from './Notice';
 
 /** `action` is a Button's props: `{ label, onPress }`. */
 export function EmptyView({ icon, tone, title, message, action, ...props }) {
@@ -26,9 +27,14 @@ export function EmptyView({ icon, tone, title, message, action, ...props }) {
   );
 }
 
-/** For a profile, post or room that is no longer there. Takes EmptyView's props. */
-export function GoneView({ onBack = goBack, ...props }) {
+/**
+ * In the place of a profile, post or room that is still loading, failed with `error`, or `isGone`.
+ * Other props are EmptyView's, for when it is gone.
+ */
+export function MissingView({ isGone, error, onRetry, onBack = goBack, ...props }) {
   const { t } = useTranslation();
+  if (!isGone) return error ? <ErrorView error={error} onRetry={onRetry} /> : <LoadingView />;
+
   const action = { label: t('common.goBack'), variant: 'secondary', onPress: () => onBack() };
   return <EmptyView action={action} {...props} />;
 }
@@ -74,5 +80,15 @@ export function ErrorView({ error, onRetry }) {
       message={errorText(error)}
       action={action}
     />
+  );
+}
+
+/** For a load that failed while there is something to show. */
+export function RetryNotice({ onRetry, ...props }) {
+  const { t } = useTranslation();
+  return (
+    <Notice tone="warning" {...props}>
+      <Button compact variant="secondary" label={t('common.retry')} onPress={onRetry} />
+    </Notice>
   );
 }

@@ -6,7 +6,7 @@ import { Card, CardFooter } from '../../components/Card';
 import { BackHeader, goBack } from '../../components/Header';
 import { showPhotoViewer } from '../../components/photos/PhotoViewer';
 import { Screen } from '../../components/Screen';
-import { ErrorView, GoneView, LoadingView } from '../../components/StateViews';
+import { MissingView } from '../../components/StateViews';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { usePost } from '../../hooks/useRecords';
@@ -26,20 +26,6 @@ export function PostScreen() {
   const { post, error, reload } = usePost(useLocalSearchParams().id);
   const isOwn = useSession(({ me }) => me?.id === post?.author.id);
 
-  function content() {
-    if (post) return <WholePost post={post} isOwn={isOwn} />;
-    if (post === undefined) {
-      return error ? <ErrorView error={error} onRetry={reload} /> : <LoadingView />;
-    }
-    return (
-      <GoneView
-        icon="newspaper-outline"
-        title={t('board.goneTitle')}
-        message={t('board.goneMessage')}
-      />
-    );
-  }
-
   const talk = () => openConversation({ recipient: post.author, post });
   return (
     <Screen
@@ -50,7 +36,18 @@ export function PostScreen() {
         post && !isOwn ? <Button icon="chatbubble" label={t('board.talk')} onPress={talk} /> : null
       }
     >
-      {content()}
+      {post ? (
+        <WholePost post={post} isOwn={isOwn} />
+      ) : (
+        <MissingView
+          isGone={post === null}
+          error={error}
+          onRetry={reload}
+          icon="newspaper-outline"
+          title={t('board.goneTitle')}
+          message={t('board.goneMessage')}
+        />
+      )}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
-import { ErrorView, GoneView, LoadingView } from '../../../components/StateViews';
+import { MissingView } from '../../../components/StateViews';
 import { ComposeForm } from './ComposeForm';
 import { useFirstMessage } from './useFirstMessage';
 
@@ -14,21 +14,14 @@ export function ComposeScreen() {
   if (firstMessage.recipient) return <ComposeForm header={header} {...firstMessage} />;
   return (
     <Screen width="narrow" header={header}>
-      <NoRecipient {...firstMessage} />
+      <MissingView
+        isGone={firstMessage.recipient === null}
+        error={firstMessage.loadError}
+        onRetry={firstMessage.reload}
+        icon="person-outline"
+        title={t('chat.compose.goneTitle')}
+        message={t('chat.compose.goneMessage')}
+      />
     </Screen>
-  );
-}
-
-function NoRecipient({ recipient, loadError, reload }) {
-  const { t } = useTranslation();
-  if (recipient === undefined) {
-    return loadError ? <ErrorView error={loadError} onRetry={reload} /> : <LoadingView />;
-  }
-  return (
-    <GoneView
-      icon="person-outline"
-      title={t('chat.compose.goneTitle')}
-      message={t('chat.compose.goneMessage')}
-    />
   );
 }

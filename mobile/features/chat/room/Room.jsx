@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { BackHeader } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
-import { ErrorView, GoneView, LoadingView } from '../../../components/StateViews';
+import { MissingView } from '../../../components/StateViews';
 import { useOnceShown } from '../../../hooks/useOnceShown';
 import { afterPaint } from '../../../services/afterPaint';
 import { useChat, useRoom } from '../chatSession';
@@ -59,9 +59,14 @@ function UnknownRoom({ roomId, onClose }) {
   const { t } = useTranslation();
   const { rooms } = useChat();
   const error = useStore(rooms.store, ({ errorById }) => errorById[roomId]);
-  if (!error) return <LoadingView />;
-  if (error.code !== 'not_found') {
-    return <ErrorView error={error} onRetry={() => rooms.refresh(roomId)} />;
-  }
-  return <GoneView icon="chatbubbles-outline" title={t('room.roomGone')} onBack={onClose} />;
+  return (
+    <MissingView
+      isGone={error?.code === 'not_found'}
+      error={error}
+      onRetry={() => rooms.refresh(roomId)}
+      icon="chatbubbles-outline"
+      title={t('room.roomGone')}
+      onBack={onClose}
+    />
+  );
 }

@@ -2,9 +2,8 @@ import { memo, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
-import { EmptyView, ErrorView, LoadingView } from '../../../components/StateViews';
+import { EmptyView, ErrorView, LoadingView, RetryNotice } from '../../../components/StateViews';
 import { nameOf } from '../../../services/memberName';
 import { useSession } from '../../session/useSession';
 import { useChat } from '../chatSession';
@@ -69,9 +68,7 @@ function NotLoaded({ error, onRetry }) {
       {error.code === 'offline' ? (
         <Notice icon="cloud-offline-outline" message={t('room.notLoaded.offline')} />
       ) : (
-        <Notice tone="warning" message={t('room.notLoaded.failed')}>
-          <Button compact variant="secondary" label={t('common.retry')} onPress={onRetry} />
-        </Notice>
+        <RetryNotice message={t('room.notLoaded.failed')} onRetry={onRetry} />
       )}
     </View>
   );

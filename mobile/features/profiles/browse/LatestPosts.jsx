@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button } from '../../../components/Button';
-import { Notice } from '../../../components/Notice';
+import { RetryNotice } from '../../../components/StateViews';
 import { Text } from '../../../components/Text';
 import { useOnReturn } from '../../../hooks/useOnReturn';
 import { PostRow } from '../../board/PostCard';
@@ -17,11 +16,7 @@ export function LatestPosts({ memberId }) {
   useOnReturn(load);
 
   if (status === 'error' && error.code !== 'offline') {
-    return (
-      <Notice tone="warning" message={t('profiles.postsFailed')}>
-        <Button compact variant="secondary" label={t('common.retry')} onPress={load} />
-      </Notice>
-    );
+    return <RetryNotice message={t('profiles.postsFailed')} onRetry={load} />;
   }
   if (posts.length === 0) return null;
   return (

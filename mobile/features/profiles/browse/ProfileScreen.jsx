@@ -1,11 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
 import { BackHeader } from '../../../components/Header';
-import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
-import { ErrorView, GoneView, LoadingView } from '../../../components/StateViews';
+import { MissingView, RetryNotice } from '../../../components/StateViews';
 import { useProfile } from '../../../hooks/useRecords';
 import { afterPaint } from '../../../services/afterPaint';
 import { errorText } from '../../../services/errorText';
@@ -23,23 +21,21 @@ export function ProfileScreen() {
   useEffect(() => afterPaint(() => setDrawn(true)), []);
 
   function content() {
-    if (profile === null) {
+    if (!profile) {
       return (
-        <GoneView
+        <MissingView
+          isGone={profile === null}
+          error={error}
+          onRetry={reload}
           icon="person-outline"
           title={t('profiles.unavailable')}
           message={t('profiles.unavailableHint')}
         />
       );
     }
-    if (!profile) return error ? <ErrorView error={error} onRetry={reload} /> : <LoadingView />;
     return (
       <>
-        {error && !isWhole ? (
-          <Notice tone="warning" message={errorText(error)}>
-            <Button compact variant="secondary" label={t('common.retry')} onPress={reload} />
-          </Notice>
-        ) : null}
+        {error && !isWhole ? <RetryNotice message={errorText(error)} onRetry={reload} /> : null}
         <ProfileSummary profile={profile} isBrief={!isDrawn}>
           {isDrawn ? <SafetyActions member={profile} /> : null}
         </ProfileSummary>
