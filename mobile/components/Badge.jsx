@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { BAR_TEXT_SCALE } from '../constants/layout';
 import { Text } from './Text';
 
 const LARGEST_SHOWN = 99;
@@ -9,12 +8,7 @@ export function Badge({ count, className = '' }) {
   if (!count) return null;
   return (
     <View className={`min-w-5 items-center rounded-full bg-primary px-1.5 py-0.5 ${className}`}>
-      <Text
-        variant="caption"
-        tone="onPrimary"
-        className="font-bold"
-        maxFontSizeMultiplier={BAR_TEXT_SCALE}
-      >
+      <Text capped variant="caption" tone="onPrimary" className="font-bold">
         {count > LARGEST_SHOWN ? `${LARGEST_SHOWN}+` : count}
       </Text>
     </View>

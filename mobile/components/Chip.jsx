@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { BAR_TEXT_SCALE } from '../constants/layout';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -17,7 +16,7 @@ export function Chip({ label, selected = false, opensChoices = false, ...props }
       {...props}
     >
       <View className={`flex-row items-center gap-1 rounded-full border px-3 py-2 ${frame}`}>
-        <Text variant="label" tone={tone} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+        <Text capped variant="label" tone={tone}>
           {label}
         </Text>
         {opensChoices ? <Icon name="chevron-down" size={14} tone={tone} /> : null}

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BAR_TEXT_SCALE } from '../constants/layout';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -30,7 +29,7 @@ export function BackHeader({ title, actions, onBack = goBack, children }) {
       <View className="flex-1">
         {children}
         {title ? (
-          <Text variant="section" numberOfLines={2} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          <Text capped variant="section" numberOfLines={2}>
             {title}
           </Text>
         ) : null}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BAR_TEXT_SCALE } from '../constants/layout';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsOffline } from '../services/connectivity';
 import { Icon } from './Icon';
@@ -17,7 +16,7 @@ export function OfflineBanner() {
       className="mx-4 mb-2 flex-row items-center justify-center gap-2 rounded-full bg-warning-fill px-4 py-1.5"
     >
       <Icon name="cloud-offline" size={16} tone="warning" />
-      <Text variant="label" tone="warning" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+      <Text capped variant="label" tone="warning">
         {t('common.offline')}
       </Text>
     </View>

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
+import { BAR_TEXT_SCALE } from '../constants/layout';
 import { hasStackedMarks } from '../services/memberText';
 
 const LARGEST_SCALE = 2;
@@ -28,14 +29,23 @@ const TONES = {
   onScrim: 'text-on-scrim',
 };
 
-/** Size comes from `variant` and colour from `tone`; `className` is for layout. */
-export const Text = memo(function Text({ variant = 'body', tone, className = '', ...props }) {
+/**
+ * Size comes from `variant` and colour from `tone`; `className` is for layout. Text that is `capped`
+ * grows less with the system's text size, for a bar, chip or card that cannot grow with it.
+ */
+export const Text = memo(function Text({
+  variant = 'body',
+  tone,
+  capped,
+  className = '',
+  ...props
+}) {
   const style = VARIANTS[variant];
   const spills = [props.children].flat().some((part) => hasStackedMarks(String(part)));
   return (
     <NativeText
       role={style.role}
-      maxFontSizeMultiplier={style.maxScale ?? LARGEST_SCALE}
+      maxFontSizeMultiplier={capped ? BAR_TEXT_SCALE : (style.maxScale ?? LARGEST_SCALE)}
       lineBreakStrategyIOS="hangul-word"
       className={`${style.classes} ${TONES[tone ?? style.tone]} ${spills ? 'overflow-hidden' : ''} ${className}`}
       {...props}

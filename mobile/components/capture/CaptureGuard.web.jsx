@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BAR_TEXT_SCALE } from '../../constants/layout';
 import { appEvents } from '../../services/appEvents';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -38,12 +37,7 @@ export function CaptureGuard({ children }) {
           className="flex-row items-center justify-center gap-2.5 bg-warning-fill py-1.5 pl-4 pr-2"
         >
           <Icon name="shield-outline" size={20} tone="warning" />
-          <Text
-            variant="secondary"
-            tone="body"
-            maxFontSizeMultiplier={BAR_TEXT_SCALE}
-            className="shrink"
-          >
+          <Text capped variant="secondary" tone="body" className="shrink">
             {t('capture.browser')}
           </Text>
           <IconButton

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BAR_TEXT_SCALE, FLOATING_SHADOW, SIDEBAR_WIDTH } from '../../constants/layout';
+import { FLOATING_SHADOW, SIDEBAR_WIDTH } from '../../constants/layout';
 import { useIsWide } from '../../hooks/useIsWide';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
@@ -79,10 +79,10 @@ const Tab = memo(function Tab({
     >
       <Icon name={isActive ? icon : `${icon}-outline`} size={24} tone={tone} />
       <Text
+        capped
         variant={isWide ? 'strong' : 'caption'}
         tone={tone}
         numberOfLines={1}
-        maxFontSizeMultiplier={BAR_TEXT_SCALE}
         className={isWide ? 'flex-1' : 'font-medium'}
       >
         {title}

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BAR_TEXT_SCALE, CONTENT_WIDTH, GUTTER } from '../../constants/layout';
+import { CONTENT_WIDTH, GUTTER } from '../../constants/layout';
 import { useColors } from '../../hooks/useColors';
 import { useIsWide } from '../../hooks/useIsWide';
 import { IconButton } from '../IconButton';
@@ -40,12 +40,7 @@ function SheetHeader({ title, onClose }) {
   return (
     <View className="flex-row items-center border-b border-line p-2">
       <IconButton icon="close" tone="plain" label={t('common.close')} onPress={() => onClose()} />
-      <Text
-        role="heading"
-        variant="strong"
-        maxFontSizeMultiplier={BAR_TEXT_SCALE}
-        className="mr-11 flex-1 text-center"
-      >
+      <Text capped role="heading" variant="strong" className="mr-11 flex-1 text-center">
         {title}
       </Text>
     </View>

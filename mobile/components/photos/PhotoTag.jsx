@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BAR_TEXT_SCALE } from '../../constants/layout';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
@@ -18,12 +17,7 @@ export function PhotoTag({ icon, label, tone = 'primary' }) {
       className={`absolute bottom-2 left-2 flex-row items-center gap-1 rounded-full px-2 py-1 ${fill}`}
     >
       <Icon name={icon} size={12} tone={text} />
-      <Text
-        variant="caption"
-        tone={text}
-        maxFontSizeMultiplier={BAR_TEXT_SCALE}
-        className="font-semibold"
-      >
+      <Text capped variant="caption" tone={text} className="font-semibold">
         {label}
       </Text>
     </View>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
-import { BAR_TEXT_SCALE } from '../../constants/layout';
 
 const STEPS = ['account', 'age', 'profile'];
 
@@ -19,9 +18,9 @@ export function SignUpSteps({ step }) {
         <View key={name} className="flex-1 gap-1.5">
           <View className={`h-1.5 rounded-full ${index <= reached ? 'bg-accent' : 'bg-idle'}`} />
           <Text
+            capped
             variant="caption"
             tone={index === reached ? 'link' : 'muted'}
-            maxFontSizeMultiplier={BAR_TEXT_SCALE}
             className="font-semibold"
           >
             {`${index + 1}. ${t(`account.steps.${name}`)}`}

@@ -8,7 +8,6 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Wordmark } from '../../components/Wordmark';
-import { BAR_TEXT_SCALE } from '../../constants/layout';
 import { LanguageSwitch } from '../about/LanguageSwitch';
 import { useAbout } from '../../hooks/useAbout';
 import { useSession } from '../session/useSession';
@@ -42,7 +41,7 @@ export function WelcomeScreen() {
       <Card flush className="gap-3 p-6">
         <View className="mb-2 items-center gap-2">
           <Wordmark />
-          <CentredText variant="strong" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          <CentredText capped variant="strong">
             {t('account.welcome.tagline')}
           </CentredText>
           <CentredText variant="secondary">{t('account.welcome.pitch')}</CentredText>

@@ -7,7 +7,7 @@ import { FadeIn } from '../../components/FadeIn';
 import { Avatar } from '../../components/photos/Avatar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { BAR_TEXT_SCALE, FLOATING_SHADOW, GUTTER } from '../../constants/layout';
+import { FLOATING_SHADOW, GUTTER } from '../../constants/layout';
 import { useMember } from '../../hooks/useRecords';
 import { nameOf } from '../../services/memberName';
 import { hideBanner, useBanner, useWideAction } from './arrivals';
@@ -78,20 +78,10 @@ function Banner({ message }) {
       >
         <Avatar photo={sender.photo} size={36} />
         <View className="flex-1">
-          <Text
-            variant="label"
-            tone="onInverse"
-            numberOfLines={1}
-            maxFontSizeMultiplier={BAR_TEXT_SCALE}
-          >
+          <Text capped variant="label" tone="onInverse" numberOfLines={1}>
             {name}
           </Text>
-          <Text
-            variant="secondary"
-            tone="onInverse"
-            numberOfLines={1}
-            maxFontSizeMultiplier={BAR_TEXT_SCALE}
-          >
+          <Text capped variant="secondary" tone="onInverse" numberOfLines={1}>
             {preview}
           </Text>
         </View>

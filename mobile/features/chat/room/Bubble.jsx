@@ -3,7 +3,6 @@ import { Pressable, View } from 'react-native';
 import { pressOnce } from '../../../components/DoubleTapShield';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { BAR_TEXT_SCALE } from '../../../constants/layout';
 import { currentChat } from '../chatSession';
 import { clockTime } from '../wording';
 import { DaySeparator } from './DaySeparator';
@@ -119,14 +118,14 @@ function Details({ clock, mark, statusText, className }) {
   return (
     <View className={`min-w-[72px] flex-col-reverse ${className}`}>
       {clock ? (
-        <Text variant="caption" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+        <Text capped variant="caption">
           {clock}
         </Text>
       ) : null}
       {mark ? (
         <View className="flex-row items-center gap-0.5">
           {statusText ? (
-            <Text variant="caption" tone={mark.tone} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+            <Text capped variant="caption" tone={mark.tone}>
               {statusText}
             </Text>
           ) : null}

@@ -7,7 +7,6 @@ import { showPhotoViewer } from '../../../components/photos/PhotoViewer';
 import { UploadProgress } from '../../../components/photos/UploadProgress';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { BAR_TEXT_SCALE } from '../../../constants/layout';
 import { reportAction } from './messageMenu';
 
 const WIDTH = 220;
@@ -60,10 +59,10 @@ export function CoveredPhoto({ message, label, className, onUncover, onLongPress
         onLongPress={onLongPress}
       >
         <IconDisc name="eye-off-outline" tone="neutral" />
-        <Text variant="label" tone="title" className="mt-2" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+        <Text capped variant="label" tone="title" className="mt-2">
           {t('room.covered.title')}
         </Text>
-        <Text variant="caption" tone="body" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+        <Text capped variant="caption" tone="body">
           {t('room.covered.hint')}
         </Text>
       </Touchable>

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { BAR_TEXT_SCALE } from '../../../constants/layout';
 import { blockPartner, leaveRoom, reportPartner } from '../roomActions';
 
 const ACTIONS = [
@@ -19,10 +18,10 @@ export function RequestBar({ room, canAnswer }) {
     <View testID="request-bar" className="gap-2 rounded-2xl border border-line bg-card p-2">
       {canAnswer ? (
         <View className="flex-row flex-wrap justify-center gap-x-2 pt-1">
-          <Text variant="label" tone="title" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          <Text capped variant="label" tone="title">
             {t('room.request.title')}
           </Text>
-          <Text variant="secondary" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          <Text capped variant="secondary">
             {t('room.request.free')}
           </Text>
         </View>
@@ -36,7 +35,7 @@ export function RequestBar({ room, canAnswer }) {
             onPress={() => act(room)}
           >
             <Icon name={icon} size={16} tone={tone} />
-            <Text variant="label" tone={tone} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+            <Text capped variant="label" tone={tone}>
               {t(label)}
             </Text>
           </Touchable>

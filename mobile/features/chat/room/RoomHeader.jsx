@@ -7,7 +7,6 @@ import { IconButton } from '../../../components/IconButton';
 import { Avatar } from '../../../components/photos/Avatar';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { BAR_TEXT_SCALE } from '../../../constants/layout';
 import { nameOf } from '../../../services/memberName';
 import { useChat } from '../chatSession';
 import { showRoomMenu } from '../roomActions';
@@ -50,16 +49,11 @@ function Partner({ partner, hasProfile }) {
     <View className="flex-row items-center gap-3">
       <Avatar photo={partner.photo} size={40} />
       <View className="flex-1">
-        <Text
-          role="heading"
-          variant="strong"
-          numberOfLines={1}
-          maxFontSizeMultiplier={BAR_TEXT_SCALE}
-        >
+        <Text capped role="heading" variant="strong" numberOfLines={1}>
           {name}
         </Text>
         {hasProfile ? (
-          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          <Text capped variant="caption" numberOfLines={1}>
             {t('chat.viewProfile')}
           </Text>
         ) : null}

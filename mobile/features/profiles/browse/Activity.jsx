@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../../components/Text';
-import { BAR_TEXT_SCALE } from '../../../constants/layout';
 
 const DOTS = { today: 'bg-success', this_week: 'bg-accent' };
 
@@ -11,12 +10,7 @@ export function Activity({ activity, ...props }) {
   return (
     <View className="flex-row items-center gap-1.5">
       <View className={`h-2 w-2 rounded-full ${DOTS[activity] ?? 'bg-idle'}`} />
-      <Text
-        tone={activity === 'today' ? 'success' : 'muted'}
-        maxFontSizeMultiplier={BAR_TEXT_SCALE}
-        className="shrink"
-        {...props}
-      >
+      <Text capped tone={activity === 'today' ? 'success' : 'muted'} className="shrink" {...props}>
         {t(`profiles.activity.${activity}`)}
       </Text>
     </View>

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { FIRST_MESSAGE_COST } from '../../../../contract/limits';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
-import { BAR_TEXT_SCALE } from '../../../constants/layout';
 import { openConversation } from '../../chat/openConversation';
 
 /** Says what a message costs only once the server has said whether the pair has a room. */
@@ -14,7 +13,7 @@ export function MessageAction({ profile }) {
   return (
     <>
       {profile.roomId !== undefined ? (
-        <Text variant="secondary" maxFontSizeMultiplier={BAR_TEXT_SCALE} className="text-center">
+        <Text capped variant="secondary" className="text-center">
           {cost}
         </Text>
       ) : null}

@@ -6,7 +6,6 @@ import { Photo } from '../../../components/photos/Photo';
 import { PhotoTag } from '../../../components/photos/PhotoTag';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { BAR_TEXT_SCALE } from '../../../constants/layout';
 import { useMember } from '../../../hooks/useRecords';
 import { Activity } from './Activity';
 
@@ -32,7 +31,7 @@ export const ProfileCard = memo(function ProfileCard({ memberId }) {
     >
       <Photo photo={card.photo} className="aspect-square" />
       <View className="gap-0.5 p-3">
-        <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+        <Text capped variant="strong" numberOfLines={1}>
           {card.nickname}
         </Text>
         {/* Drawn on the photo, but placed here so that the words follow the order of the label. */}
@@ -41,10 +40,7 @@ export const ProfileCard = memo(function ProfileCard({ memberId }) {
             <PhotoTag icon="chatbubble" label={chatMark} />
           </View>
         ) : null}
-        <Text
-          variant="caption"
-          maxFontSizeMultiplier={BAR_TEXT_SCALE}
-        >{`${ageBand} · ${region}`}</Text>
+        <Text capped variant="caption">{`${ageBand} · ${region}`}</Text>
         <Activity activity={card.activity} variant="caption" numberOfLines={1} />
       </View>
     </Touchable>

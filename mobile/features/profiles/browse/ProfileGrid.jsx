@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { PagedList } from '../../../components/PagedList';
 import { Text } from '../../../components/Text';
-import { BAR_TEXT_SCALE } from '../../../constants/layout';
 import { PlaceholderCards, ProfileCard } from './ProfileCard';
 import { NO_FILTER, shownList, useProfileFilter } from './profileLists';
 import { useGridColumns } from './useGridColumns';
@@ -52,7 +51,7 @@ function FreeFiltersNote() {
   return (
     <View className="-my-1 flex-row items-center gap-1.5 px-1">
       <Icon name="checkmark-circle" size={16} />
-      <Text variant="secondary" maxFontSizeMultiplier={BAR_TEXT_SCALE} className="shrink">
+      <Text capped variant="secondary" className="shrink">
         {t('profiles.filtersAreFree')}
       </Text>
     </View>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '../../../components/SubmitButton';
 import { Text } from '../../../components/Text';
-import { BAR_TEXT_SCALE } from '../../../constants/layout';
 import { LostPhotoNotice } from '../../photos/PhotoTiles';
 
 /** The form is taller than a phone, so the button also tells of faults that are out of view. */
@@ -12,12 +11,7 @@ export function SaveProfileButton({ form, label }) {
   return (
     <>
       {hasFaults ? (
-        <Text
-          variant="secondary"
-          tone="danger"
-          maxFontSizeMultiplier={BAR_TEXT_SCALE}
-          className="text-center"
-        >
+        <Text capped variant="secondary" tone="danger" className="text-center">
           {t('account.profile.seeFaults')}
         </Text>
       ) : null}
