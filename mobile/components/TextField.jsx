@@ -33,8 +33,6 @@ export function TextField({
   password = false,
   multiline = false,
   className = '',
-  onFocus,
-  onBlur,
   ...inputProps
 }) {
   const { t } = useTranslation();
@@ -59,14 +57,8 @@ export function TextField({
           textAlignVertical={multiline ? 'top' : 'center'}
           placeholderTextColor={colors.muted}
           className={`min-w-0 flex-1 py-3 pr-3 text-[16px] text-title web:outline-none ${icon ? 'pl-2' : 'pl-0'} ${multiline ? 'max-h-60 min-h-28 web:[field-sizing:content]' : 'min-h-12'}`}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           {...(password && {
             secureTextEntry: !isRevealed,
             autoCapitalize: 'none',

@@ -9,7 +9,7 @@ import { haptics } from '../services/haptics';
  *   send(values)    saves them; what it throws is shown, and the values stay
  *   fieldByCode     for the server's error codes that belong beside one field
  */
-export function useForm({ initialValues, check, send, fieldByCode = {} }) {
+export function useForm({ initialValues = {}, check = () => ({}), send, fieldByCode = {} }) {
   const [values, setValues] = useState(initialValues);
   const [errors, setErrors] = useState({});
   const [isBusy, setBusy] = useState(false);

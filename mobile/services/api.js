@@ -75,7 +75,7 @@ function withQuery(path, query = {}) {
     .filter(([, value]) => value !== null && value !== undefined && value !== '')
     .map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
   if (pairs.length === 0) return path;
-  return `${path}${path.includes('?') ? '&' : '?'}${pairs.join('&')}`;
+  return `${path}?${pairs.join('&')}`;
 }
 
 function parseJson(text) {

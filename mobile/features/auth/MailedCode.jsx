@@ -33,8 +33,6 @@ export function CodeField({ form, ...props }) {
 export function ResendButton({ resend }) {
   const { t } = useTranslation();
   const form = useForm({
-    initialValues: {},
-    check: () => ({}),
     async send() {
       await resend();
       showToast(t('account.code.resent'));

@@ -36,7 +36,6 @@ const enterCode = checkingLostReply(
 export function CurrentEmailCard({ me, canMail, onSent }) {
   const { t } = useTranslation();
   const form = useForm({
-    initialValues: {},
     check: () => ({
       form: checkNewEmail(me.email).problem && t('settings.email.undeliverable'),
     }),

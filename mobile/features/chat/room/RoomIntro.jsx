@@ -26,18 +26,13 @@ export const RoomIntro = memo(function RoomIntro({ roomId, startedAt }) {
   );
 });
 
-function Profile({ partner, profile: { ageBand, regionCode, statusMessage } }) {
+function Profile({ partner, profile }) {
   return (
     <>
-      <PartnerSummary
-        title={partner.nickname}
-        photo={partner.photo}
-        ageBand={ageBand}
-        regionCode={regionCode}
-      />
-      {statusMessage ? (
+      <PartnerSummary {...profile} title={partner.nickname} photo={partner.photo} />
+      {profile.statusMessage ? (
         <Text variant="secondary" tone="body" numberOfLines={4}>
-          {statusMessage}
+          {profile.statusMessage}
         </Text>
       ) : null}
     </>
