@@ -1,16 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { appEvents } from './appEvents';
 import { hasSignedOutSince, tick } from './cache/session';
+import { createSerialQueue } from './serialQueue';
 
 const prefixOf = (memberId) => `member:${memberId}:`;
 
-let lastTask = Promise.resolve();
+const enqueue = createSerialQueue();
 
 /** Storage that is full or switched off must not stop the app, which has the value in memory. */
-function inTurn(task) {
-  lastTask = lastTask.then(task).catch(() => null);
-  return lastTask;
-}
+const inTurn = (task) => enqueue(task).catch(() => null);
 
 /**
  * What this phone keeps for one member, such as drafts, as JSON by name. It outlasts a closed app

@@ -5,6 +5,7 @@ import { api } from '../../services/api';
 import { hasSignedOutSince, resetAtSignOut, tick } from '../../services/cache/session';
 import { haptics } from '../../services/haptics';
 import { i18n } from '../../services/i18n';
+import { createSerialQueue } from '../../services/serialQueue';
 import { useSession } from '../session/useSession';
 import { currentBilling } from './catalog';
 
@@ -73,7 +74,7 @@ async function check(justBought, askedAt) {
   }));
 }
 
-let lastCheck = Promise.resolve();
+const enqueue = createSerialQueue();
 
 /**
  * Credits what this member paid for on this device, beginning with the receipt `justBought` if
@@ -81,6 +82,5 @@ let lastCheck = Promise.resolve();
  */
 export function creditPurchases(justBought) {
   const askedAt = tick();
-  lastCheck = lastCheck.then(() => check(justBought, askedAt));
-  return lastCheck;
+  return enqueue(() => check(justBought, askedAt));
 }

@@ -3,24 +3,20 @@ import { api } from '../../services/api';
 import { appEvents } from '../../services/appEvents';
 import { i18n } from '../../services/i18n';
 import { watchDeviceToken } from '../../services/push';
+import { createSerialQueue } from '../../services/serialQueue';
 
 // Holds this phone's token from a sign-out until the server has stopped pushing to it.
 const TOKEN_TO_STOP_KEY = 'pushTokenToStop';
 const ignore = () => {};
 
 let device = null;
-let lastRequest = Promise.resolve();
 
 /** A late request to stop would undo the next member's registration, so the two take turns. */
-function inTurn(request) {
-  const result = lastRequest.then(request);
-  lastRequest = result.catch(ignore);
-  return result;
-}
+const enqueue = createSerialQueue();
 
 /** Ends the pushes of a session that was signed out, perhaps before this launch. Needs no session. */
 export function stopPushesAfterSignOut() {
-  return inTurn(async () => {
+  return enqueue(async () => {
     const token = await AsyncStorage.getItem(TOKEN_TO_STOP_KEY);
     if (!token) return;
     await api.post('/push/stop', { token });
@@ -43,7 +39,7 @@ export function keepDeviceRegistered() {
     const fields = { ...device, language: i18n.language };
     if (!device || JSON.stringify(fields) === registered) return;
     registered = JSON.stringify(fields);
-    inTurn(() => send(fields)).catch(() => {
+    enqueue(() => send(fields)).catch(() => {
       registered = null;
     });
   }

@@ -1,15 +1,13 @@
 import { api } from '../../services/api';
 import { readDeviceKey, writeDeviceKey } from '../../services/deviceKey';
+import { createSerialQueue } from '../../services/serialQueue';
 
 // "Keep me signed in" stores `{ deviceKey, memberId, isSignedOut? }`.
 
-let lastTask = Promise.resolve();
+const enqueue = createSerialQueue();
 
 /** Storage that is locked or full leaves the member to sign in by hand. */
-function inTurn(task) {
-  lastTask = lastTask.then(task).catch(() => null);
-  return lastTask;
-}
+const inTurn = (task) => enqueue(task).catch(() => null);
 
 /** Stores what `change` makes of the stored value, and gives the value from before. */
 function update(change) {

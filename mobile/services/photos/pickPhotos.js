@@ -1,5 +1,6 @@
 import * as ImagePicker from 'expo-image-picker';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS } from '../../../contract/limits';
+import { createSerialQueue } from '../serialQueue';
 import { encodeJpeg } from './encodeJpeg';
 import { discardPhotoFile } from './photoFiles';
 
@@ -31,19 +32,16 @@ async function openGallery(limit) {
 }
 
 // A decoded photo takes up to 256 MB, so there is only ever one.
-let lastEncoding = Promise.resolve();
+const enqueue = createSerialQueue();
 
 async function prepare({ uri, fileSize, width, height }, source) {
   // The member has no say in the size of the camera's file: iOS writes it at full quality.
   if (source !== 'camera' && fileSize > MAX_PHOTO_BYTES) return { problem: 'too_large' };
   if (width * height > MAX_PHOTO_PIXELS) return { problem: 'too_many_pixels' };
-  lastEncoding = lastEncoding
-    .then(() => encodeJpeg(uri))
-    .then(
-      (photo) => ({ photo }),
-      () => ({ problem: 'unreadable' }),
-    );
-  return lastEncoding;
+  return enqueue(() => encodeJpeg(uri)).then(
+    (photo) => ({ photo }),
+    () => ({ problem: 'unreadable' }),
+  );
 }
 
 async function prepareAll(picked, { source, limit = 1, onPicked, onPrepared }) {
