@@ -16,7 +16,8 @@ function useVisible(table, id) {
   });
 }
 
-async function fetchRecord(table, id) {
+/** Brings one record of the cache up to date. Throws when the server cannot say. */
+export async function fetchRecord(table, id) {
   const askedAt = tick();
   try {
     table.keep([await api.get(`/${table.collection}/${encodeURIComponent(id)}`)], askedAt);

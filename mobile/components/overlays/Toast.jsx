@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { FLOATING_SHADOW, LIST_GAP, TAB_BAR_CLEARANCE } from '../../constants/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { appEvents } from '../../services/appEvents';
+import { resetAtSignOut } from '../../services/cache/session';
 import { errorText } from '../../services/errorText';
 import { haptics } from '../../services/haptics';
 import { FadeIn } from '../FadeIn';
@@ -16,7 +16,7 @@ import { Text } from '../Text';
 const SHOWN_MS = 4000;
 const ICONS = { success: 'checkmark-circle', danger: 'alert-circle' };
 
-const useToast = create(() => ({ toast: null, footer: null }));
+const useToast = resetAtSignOut(create(() => ({ toast: null, footer: null })));
 
 /** A short line that goes by itself. `tone` is 'success' or 'danger', which buzzes. */
 export function showToast(message, { tone = 'success' } = {}) {
@@ -31,8 +31,6 @@ export function showFailure(error) {
 }
 
 export const hideToast = () => useToast.setState({ toast: null });
-
-appEvents.on('signedOut', hideToast);
 
 /** Gives an `onLayout` for a screen's footer. While that screen is in front, toasts stay above it. */
 export function useToastsAbove() {

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { api } from '../../services/api';
+import { fetchRecord } from '../../hooks/useRecords';
+import { memberOf, MEMBERS } from '../../services/cache/records';
 import { knownRooms } from './knownRooms';
 
 /** Null when only the server knows: the room may be in a part of the list that is not loaded. */
@@ -15,10 +16,8 @@ export function useHasListedRoom(member) {
 
   useEffect(() => {
     if (hasRoom !== null) return;
-    api.get(`/profiles/${member.id}`).then(
-      (profile) => setHasRoom(Boolean(profile.roomId)),
-      () => setHasRoom(false),
-    );
+    const answer = () => setHasRoom(Boolean(memberOf(member.id)?.roomId));
+    fetchRecord(MEMBERS, member.id).then(answer, answer);
   }, [hasRoom, member.id]);
 
   return hasRoom;

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/overlays/Dialog';
 import { showOverlay } from '../../components/overlays/OverlayHost';
 import { Photo } from '../../components/photos/Photo';
-import { resetAtSignOut } from '../../services/cache/session';
+import { hasSignedOutSince, resetAtSignOut, tick } from '../../services/cache/session';
 import { discardPhotoFile } from '../../services/photos/photoFiles';
 import { recoverPhotos } from '../photos/choosePhotos';
 import { currentChat } from './chatSession';
@@ -20,9 +20,10 @@ const undecided = resetAtSignOut(create(() => ({})));
  */
 export async function offerRecoveredPhotos(roomId) {
   const { memberId, outbox, receipts } = currentChat();
+  const askedAt = tick();
   const recovered = await recoverPhotos({ memberId, purpose: photoPurposeOf(roomId) });
   const photos = [...(undecided.getState()[roomId] ?? []), ...recovered];
-  if (photos.length === 0 || currentChat().outbox !== outbox) return;
+  if (photos.length === 0 || hasSignedOutSince(askedAt)) return;
 
   undecided.setState({ [roomId]: photos });
   // The member may have gone on to another room while they were resized.

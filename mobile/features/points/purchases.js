@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { inform } from '../../components/overlays/Dialog';
 import { showToast } from '../../components/overlays/Toast';
-import { ApiError, api } from '../../services/api';
+import { ApiError } from '../../services/api';
 import { hasSignedOutSince, resetAtSignOut, tick } from '../../services/cache/session';
 import { errorText } from '../../services/errorText';
 import { haptics } from '../../services/haptics';
@@ -13,9 +13,8 @@ import { creditPurchases, useCrediting } from './crediting';
 export const usePurchases = resetAtSignOut(create(() => ({ buyingSku: null })));
 
 /** Asks the server afresh, so that nobody pays while offline or suspended. */
-async function fetchBuyer(askedAt) {
-  const me = await api.get('/me');
-  useSession.getState().setMe(me, askedAt);
+async function fetchBuyer() {
+  const me = await useSession.getState().fetchMe();
   if (me.state === 'suspended') throw new ApiError({ code: 'suspended', until: me.suspendedUntil });
   return me;
 }
@@ -41,10 +40,7 @@ async function showChange(product) {
 
 async function pay(shown, askedAt) {
   const billing = await currentBilling();
-  const [buyer, product] = await Promise.all([
-    fetchBuyer(askedAt),
-    fetchProduct(billing, shown.storeSku),
-  ]);
+  const [buyer, product] = await Promise.all([fetchBuyer(), fetchProduct(billing, shown.storeSku)]);
   if (hasSignedOutSince(askedAt)) return;
   if (product?.points !== shown.points || product.priceLabel !== shown.priceLabel) {
     await showChange(product);

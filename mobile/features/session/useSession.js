@@ -154,12 +154,17 @@ export const useSession = create((set, get) => {
       get().updateMe({ pointBalance });
     },
 
+    /** Gives `me` from the server, which it asks again if newer news has overtaken the reply. */
+    async fetchMe() {
+      const askedAt = tick();
+      const me = await api.get('/me');
+      return get().setMe(me, askedAt) ? me : get().fetchMe();
+    },
+
     /** Never throws: what is known stays until the server can be asked again. */
     async refreshMe() {
-      if (!get().me) return;
-      const askedAt = tick();
-      const me = await api.get('/me').catch(() => null);
-      if (me && !get().setMe(me, askedAt)) await get().refreshMe();
+      const { me, fetchMe } = get();
+      if (me) await fetchMe().catch(() => {});
     },
 
     dismissSignOutNotice: () => set({ signOutNotice: null }),

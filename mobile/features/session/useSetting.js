@@ -1,5 +1,7 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { showFailure } from '../../components/overlays/Toast';
+import { claim, hasSignedOutSince, tick } from '../../services/cache/session';
+import { createSerialQueue } from '../../services/serialQueue';
 import { saveSettings } from './saveSettings';
 import { useSession } from './useSession';
 
@@ -9,23 +11,18 @@ import { useSession } from './useSession';
  */
 export function useSetting(name) {
   const saved = useSession((session) => session.me?.[name]);
-  const memberId = useSession((session) => session.me?.id);
   const [unsaved, setUnsaved] = useState(null);
-  const lastSave = useRef(null);
-
-  async function save(value) {
-    // It may have waited its turn until someone else signed in.
-    if (useSession.getState().me?.id !== memberId) return;
-    await saveSettings({ [name]: value }).catch(showFailure);
-  }
+  // One after another, so that quick taps cannot reach the server out of order.
+  const [enqueue] = useState(createSerialQueue);
 
   async function change(value) {
+    const askedAt = tick();
+    claim(`me.${name}`, askedAt);
     setUnsaved(value);
-    // One after another, so that quick taps cannot reach the server out of order.
-    const thisSave = Promise.resolve(lastSave.current).then(() => save(value));
-    lastSave.current = thisSave;
-    await thisSave;
-    if (lastSave.current === thisSave) setUnsaved(null);
+    await enqueue(async () => {
+      if (!hasSignedOutSince(askedAt)) await saveSettings({ [name]: value }).catch(showFailure);
+    });
+    if (claim(`me.${name}`, askedAt)) setUnsaved(null);
   }
 
   return [unsaved ?? saved, change];

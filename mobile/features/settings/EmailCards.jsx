@@ -27,8 +27,7 @@ const askForEmailCode = (request) => askForCode('/me/email/code', request);
 const enterCode = checkingLostReply(
   async ({ code }) => useSession.getState().setMe(await api.post('/me/email/confirm', { code })),
   async ({ email }) => {
-    const me = await api.get('/me');
-    useSession.getState().setMe(me);
+    const me = await useSession.getState().fetchMe();
     return me.email === email && me.emailConfirmed;
   },
 );
