@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import dayjs from 'dayjs';
 import koreanDates from 'dayjs/locale/ko';
 import localizedFormat from 'dayjs/plugin/localizedFormat';
@@ -8,8 +7,9 @@ import { initReactI18next } from 'react-i18next';
 import { TRANSLATIONS } from '../assets/locales';
 import { isolate } from './memberText';
 import { setPageLanguage } from './pageLanguage';
+import { preference } from './storage';
 
-const STORAGE_KEY = 'language';
+const chosenLanguage = preference('language');
 
 export const LANGUAGES = ['en', 'ko'];
 
@@ -43,11 +43,11 @@ i18n.use(initReactI18next).init({
 
 /** Until a member chooses, the app follows the device. */
 export async function restoreLanguage() {
-  const language = await AsyncStorage.getItem(STORAGE_KEY).catch(() => null);
+  const language = await chosenLanguage.read();
   if (LANGUAGES.includes(language)) await i18n.changeLanguage(language);
 }
 
 export async function chooseLanguage(language) {
   await i18n.changeLanguage(language);
-  await AsyncStorage.setItem(STORAGE_KEY, language);
+  await chosenLanguage.write(language);
 }

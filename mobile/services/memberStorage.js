@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { appEvents } from './appEvents';
 import { hasSignedOutSince, tick } from './cache/session';
 import { createSerialQueue } from './serialQueue';
+import { keysStartingWith } from './storage';
 
 const prefixOf = (memberId) => `member:${memberId}:`;
 
@@ -32,8 +33,7 @@ export function memberStorage(memberId) {
 
 export function clearMemberStorage(memberId) {
   return inTurn(async () => {
-    const keys = await AsyncStorage.getAllKeys();
-    await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefixOf(memberId))));
+    await AsyncStorage.multiRemove(await keysStartingWith(prefixOf(memberId)));
   });
 }
 

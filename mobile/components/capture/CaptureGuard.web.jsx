@@ -1,13 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { appEvents } from '../../services/appEvents';
+import { preference } from '../../services/storage';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
-const SEEN_KEY = 'sawCaptureNotice';
+const sawNotice = preference('sawCaptureNotice');
 
 /** A browser cannot block captures. The app says so until that is acknowledged, or sign-in. */
 export function CaptureGuard({ children }) {
@@ -15,18 +15,14 @@ export function CaptureGuard({ children }) {
   const [isSeen, setSeen] = useState(true);
 
   useEffect(() => {
-    AsyncStorage.getItem(SEEN_KEY)
-      .catch(() => null)
-      .then((stored) => setSeen(stored !== null));
+    sawNotice.read().then((stored) => setSeen(stored !== null));
   }, []);
 
   useEffect(() => appEvents.on('signedIn', acknowledge), []);
 
   function acknowledge() {
     setSeen(true);
-    AsyncStorage.setItem(SEEN_KEY, 'yes').catch(() => {
-      // With storage switched off, the notice comes back on the next visit.
-    });
+    sawNotice.write('yes');
   }
 
   return (

@@ -8,8 +8,7 @@ import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
 import { useForm } from '../../hooks/useForm';
 import { useAbout } from '../../hooks/useAbout';
-import { readRememberedEmail } from '../session/rememberedEmail';
-import { useSession } from '../session/useSession';
+import { rememberedEmail, useSession } from '../session/useSession';
 import { CredentialFields } from './CredentialFields';
 import { emailProblem, knownPasswordProblem } from './credentialProblems';
 import { useTypedSignIn } from './entering';
@@ -31,7 +30,7 @@ export function SignInScreen() {
 
   const { setValues } = form;
   useEffect(() => {
-    readRememberedEmail().then((remembered) => {
+    rememberedEmail.read().then((remembered) => {
       if (remembered) setValues((values) => ({ ...values, email: values.email || remembered }));
     });
   }, [setValues]);

@@ -6,8 +6,7 @@ import { discardTemporaryPhotos } from '../../services/photos/photoFiles';
 import { clearPhotoCaches } from '../../services/photos/photoLinks';
 import { dismissNotifications } from '../../services/push';
 import { createOutboxStorage } from '../chat/storage/outboxStorage';
-import { forgetEmail } from '../session/rememberedEmail';
-import { useSession } from '../session/useSession';
+import { rememberedEmail, useSession } from '../session/useSession';
 import { knownAccounts } from './knownAccounts';
 
 /** Removes what the disk holds of a deleted account. Stores in memory empty on `signedOut`. */
@@ -20,7 +19,7 @@ async function wipe(memberId) {
   await discardLocalReceipts(account.purchaseAccountId);
   // These belong to whoever signed in last.
   if (account === accounts[0] && !useSession.getState().me) {
-    await Promise.all([forgetEmail(), clearPhotoCaches(), dismissNotifications()]);
+    await Promise.all([rememberedEmail.remove(), clearPhotoCaches(), dismissNotifications()]);
     discardTemporaryPhotos();
     useSession.getState().explainExpiryAsDeletion();
   }

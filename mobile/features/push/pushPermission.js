@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { askPushPermission, getPushPermission } from '../../services/push';
+import { preference } from '../../services/storage';
 
 // Android calls a permission that was never asked for "denied", so the app keeps its own note.
-const ASKED_KEY = 'askedForPush';
+const askedForPush = preference('askedForPush');
 
 /** What `getPushPermission` last gave, or null before that. */
 export const usePushPermission = create(() => ({ permission: null }));
@@ -13,14 +13,11 @@ export async function checkPermission() {
 }
 
 export async function askPermission() {
-  await AsyncStorage.setItem(ASKED_KEY, 'yes').catch(() => {
-    // The system still limits how often it asks.
-  });
+  await askedForPush.write('yes');
   usePushPermission.setState({ permission: await askPushPermission() });
 }
 
 /** Unprompted, the app asks once. After that, only the member's own tap on My does. */
 export async function askPermissionOnce() {
-  const wasAsked = await AsyncStorage.getItem(ASKED_KEY).catch(() => null);
-  if (!wasAsked) await askPermission();
+  if (!(await askedForPush.read())) await askPermission();
 }

@@ -3,8 +3,10 @@ import { api, revokeSession, setApiSession } from '../../services/api';
 import { appEvents } from '../../services/appEvents';
 import { claim, hasSignedOutSince, tick } from '../../services/cache/session';
 import { checkingLostReply } from '../../services/lostReply';
+import { preference } from '../../services/storage';
 import { keptSignIn } from './keptSignIn';
-import { forgetEmail, rememberEmail } from './rememberedEmail';
+
+export const rememberedEmail = preference('rememberedEmail');
 
 /**
  * `me` is the signed-in member, or null. `signOutNotice` is what Welcome says about the session that
@@ -18,7 +20,7 @@ export const useSession = create((set, get) => {
 
   function start({ token, me }) {
     setApiSession({ token, onUnauthorized });
-    rememberEmail(me.email);
+    rememberedEmail.write(me.email);
     deletionNotice = 'deleted';
     set({ me, signOutNotice: null });
     appEvents.emit('signedIn', { memberId: me.id });
@@ -36,7 +38,7 @@ export const useSession = create((set, get) => {
     setApiSession(null);
     if (reason === 'signOut') keptSignIn.signOut();
     else keptSignIn.drop();
-    if (reason !== 'expired') forgetEmail();
+    if (reason !== 'expired') rememberedEmail.remove();
     set({ me: null, signOutNotice });
     appEvents.emit('signedOut', { memberId, reason });
   }
@@ -140,7 +142,7 @@ export const useSession = create((set, get) => {
       const known = get().me;
       if (known?.id !== me.id || !claim('me', askedAt)) return false;
       if (me.birthDate) deletionNotice = 'deleted';
-      if (me.email !== known.email) rememberEmail(me.email);
+      if (me.email !== known.email) rememberedEmail.write(me.email);
       if (JSON.stringify(me) !== JSON.stringify(known)) set({ me });
       return true;
     },
