@@ -80,7 +80,7 @@ test('when the keyboard shortens a sheet, the focused field scrolls into view', 
 
 const withoutPhotoStore = ({ path }, send) =>
   path === '/health'
-    ? { status: 503, json: async () => ({ error: { code: 'unavailable' } }) }
+    ? { status: 503, text: async () => JSON.stringify({ error: { code: 'unavailable' } }) }
     : send();
 
 test.each([

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { appEvents } from './appEvents';
 import { onForeground } from './foreground';
 import { serverAddress } from './serverAddress';
+import { sendJson } from './transport';
 
 const FIRST_PROBE_MS = 1000;
 const LONGEST_PROBE_GAP_MS = 10_000;
@@ -46,18 +47,14 @@ function scheduleProbe(delayMs) {
 }
 
 async function serverAnswers() {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), PROBE_TIMEOUT_MS);
   try {
-    const response = await fetch(`${serverAddress()}/health`, { signal: controller.signal });
+    const { text } = await sendJson(`${serverAddress()}/health`, { timeoutMs: PROBE_TIMEOUT_MS });
     // A Wi-Fi login page answers 200 to anything. The server's own error is an answer too: it
     // still carries chats while its photo store is missing.
-    const { status, error } = await response.json();
+    const { status, error } = JSON.parse(text);
     return status === 'ok' || Boolean(error?.code);
   } catch {
     return false;
-  } finally {
-    clearTimeout(timer);
   }
 }
 

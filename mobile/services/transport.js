@@ -3,9 +3,9 @@ const UPLOAD_SILENCE_MS = 30_000;
 
 // Both senders give `{ status, text }`, and reject when no whole reply arrives.
 
-export async function sendJson(url, { method, headers, body }) {
+export async function sendJson(url, { method, headers, body, timeoutMs = REPLY_TIMEOUT_MS }) {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REPLY_TIMEOUT_MS);
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
   const hasBody = body !== undefined;
   try {
     const response = await fetch(url, {
