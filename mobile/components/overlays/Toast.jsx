@@ -30,6 +30,17 @@ export function showFailure(error) {
   showToast(errorText(error), { tone: 'danger' });
 }
 
+/** Gives whether `request` succeeded, and tells of its failure. */
+export async function hasSucceeded(request) {
+  try {
+    await request;
+    return true;
+  } catch (error) {
+    showFailure(error);
+    return false;
+  }
+}
+
 export const hideToast = () => useToast.setState({ toast: null });
 
 /** Gives an `onLayout` for a screen's footer. While that screen is in front, toasts stay above it. */

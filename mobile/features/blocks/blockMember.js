@@ -1,6 +1,6 @@
 import { confirm } from '../../components/overlays/Dialog';
 import { showOverlay } from '../../components/overlays/OverlayHost';
-import { showFailure, showToast } from '../../components/overlays/Toast';
+import { hasSucceeded, showToast } from '../../components/overlays/Toast';
 import { api } from '../../services/api';
 import { appEvents } from '../../services/appEvents';
 import { cachedList } from '../../services/cache/lists';
@@ -16,12 +16,7 @@ appEvents.on('memberUnblocked', ({ memberId }) => {
 });
 
 async function changeBlock(member, { request, event, doneText }) {
-  try {
-    await request(`/blocks/${member.id}`);
-  } catch (error) {
-    showFailure(error);
-    return false;
-  }
+  if (!(await hasSucceeded(request))) return false;
   appEvents.emit(event, { memberId: member.id });
   useBlockedMembers.getState().revalidate();
   showToast(doneText);
@@ -38,7 +33,7 @@ export async function blockMember(member) {
   const choice = await showOverlay(BlockDialog, { member });
   if (!choice) return false;
   return changeBlock(member, {
-    request: (path) => api.put(path, choice),
+    request: api.put(`/blocks/${member.id}`, choice),
     event: 'memberBlocked',
     doneText: i18n.t('blocks.blocked', { name }),
   });
@@ -54,7 +49,7 @@ export async function unblockMember(member) {
   });
   if (!isSure) return false;
   return changeBlock(member, {
-    request: api.delete,
+    request: api.delete(`/blocks/${member.id}`),
     event: 'memberUnblocked',
     doneText: i18n.t('blocks.unblocked', { name }),
   });

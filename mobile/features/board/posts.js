@@ -1,5 +1,5 @@
 import { confirm } from '../../components/overlays/Dialog';
-import { showFailure, showToast } from '../../components/overlays/Toast';
+import { hasSucceeded, showToast } from '../../components/overlays/Toast';
 import { api } from '../../services/api';
 import { cachedList } from '../../services/cache/lists';
 import { markGone, POSTS } from '../../services/cache/records';
@@ -17,13 +17,8 @@ export async function deletePost(post) {
     message: i18n.t('board.delete.message'),
     confirmLabel: i18n.t('board.delete.confirm'),
   });
-  if (!isSure) return false;
-  try {
-    await api.delete(`/posts/${post.id}`);
-  } catch (error) {
-    showFailure(error);
-    return false;
-  }
+  if (!isSure || !(await hasSucceeded(api.delete(`/posts/${post.id}`)))) return false;
+
   markGone(POSTS, [post.id]);
   showToast(i18n.t('board.delete.done'));
   return true;

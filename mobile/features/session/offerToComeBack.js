@@ -1,5 +1,5 @@
 import { confirm } from '../../components/overlays/Dialog';
-import { showFailure } from '../../components/overlays/Toast';
+import { hasSucceeded } from '../../components/overlays/Toast';
 import { i18n } from '../../services/i18n';
 import { saveSettings } from './saveSettings';
 import { useSession } from './useSession';
@@ -14,12 +14,5 @@ export async function offerToComeBack() {
     confirmLabel: i18n.t('settings.break.comeBack'),
     cancelLabel: i18n.t('settings.break.stay'),
   });
-  if (!wantsTo) return false;
-  try {
-    await saveSettings({ paused: false });
-    return true;
-  } catch (error) {
-    showFailure(error);
-    return false;
-  }
+  return wantsTo && hasSucceeded(saveSettings({ paused: false }));
 }
