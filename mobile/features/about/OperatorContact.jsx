@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { CentredText } from '../../components/CentredText';
 import { showToast } from '../../components/overlays/Toast';
 import { useAbout } from '../../hooks/useAbout';
@@ -32,5 +33,15 @@ export function OperatorContact() {
         onPress={writeEmail}
       />
     </View>
+  );
+}
+
+/** For what only the operator can help with. `message` says what that is. */
+export function ContactCard({ message }) {
+  return (
+    <Card className="gap-3">
+      <CentredText variant="secondary">{message}</CentredText>
+      <OperatorContact />
+    </Card>
   );
 }

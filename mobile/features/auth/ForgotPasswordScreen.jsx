@@ -1,13 +1,11 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { CentredText } from '../../components/CentredText';
 import { BackHeader, goBack } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
 import { useAbout } from '../../hooks/useAbout';
 import { useForm } from '../../hooks/useForm';
-import { OperatorContact } from '../about/OperatorContact';
+import { ContactCard, OperatorContact } from '../about/OperatorContact';
 import { EmailField, PasswordField } from './CredentialFields';
 import { codeProblem, emailProblem, newPasswordProblem } from './credentialProblems';
 import { resetPassword, useTypedSignIn } from './entering';
@@ -35,10 +33,7 @@ export function ForgotPasswordScreen() {
   return (
     <Screen scroll width="narrow" header={header}>
       {sentTo ? <NewPasswordStep email={sentTo} /> : <EmailStep onSent={setSentTo} />}
-      <Card className="gap-3">
-        <CentredText variant="secondary">{t('account.forgot.unconfirmed')}</CentredText>
-        <OperatorContact />
-      </Card>
+      <ContactCard message={t('account.forgot.unconfirmed')} />
     </Screen>
   );
 }

@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { CentredText } from '../../components/CentredText';
 import { BackHeader, goBack } from '../../components/Header';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useAbout } from '../../hooks/useAbout';
-import { OperatorContact } from '../about/OperatorContact';
+import { ContactCard } from '../about/OperatorContact';
 import { useSession } from '../session/useSession';
 import { ChangeEmailCard, CurrentEmailCard, EmailCodeStep } from './EmailCards';
 
@@ -39,14 +37,7 @@ export function EmailScreen() {
 
 function WayToChange({ me, canMail, onSent }) {
   const { t } = useTranslation();
-  if (!canMail) {
-    return (
-      <Card className="gap-3">
-        <CentredText variant="secondary">{t('settings.email.noMail')}</CentredText>
-        <OperatorContact />
-      </Card>
-    );
-  }
+  if (!canMail) return <ContactCard message={t('settings.email.noMail')} />;
   if (me.state === 'suspended') return <Notice message={t('settings.email.suspended')} />;
   return <ChangeEmailCard onSent={onSent} />;
 }
