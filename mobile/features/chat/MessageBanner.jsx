@@ -12,6 +12,7 @@ import { useMember } from '../../hooks/useRecords';
 import { nameOf } from '../../services/memberName';
 import { hideBanner, useBanner, useWideAction } from './arrivals';
 import { roomRoute } from './openConversation';
+import { messageText } from './wording';
 
 const SHOWN_MS = 4500;
 /** A tap this soon after the banner came was aimed at what lies under it. */
@@ -66,7 +67,7 @@ function Banner({ message }) {
 
   if (isAlreadyInView || !sender) return null;
   const name = nameOf(sender);
-  const preview = message.text ?? t('chat.photo');
+  const preview = messageText(message);
   return (
     <FadeIn pointerEvents={takesTaps ? 'auto' : 'none'} style={FRAME}>
       <Touchable

@@ -6,6 +6,7 @@ import { navigate, openAppAs, press, signIn, startServer, type } from '../../tes
 import { makePicture, picker } from '../../testing/doubles/imagePicker';
 import { network } from '../../testing/doubles/network';
 import { useSession } from '../session/useSession';
+import { tellOfArrival } from './arrivals';
 import { countUnsentMessages, currentChat } from './chatSession';
 import { unsentPhotoFolder } from './storage/unsentPhotos';
 import * as wording from './wording';
@@ -209,6 +210,16 @@ test('a message of a kind that the app does not know asks for a newer app', asyn
   act(() => currentChat().histories.addMessage({ ...message, createdAt }));
 
   await findBubble(/^Joon: Update the app to see this message/);
+});
+
+test('the banner of a message of an unknown kind asks for a newer app', async () => {
+  const { roomId, joon } = await minaInRoom();
+  await navigate('/board');
+  const message = { roomId, senderId: joon.id, kind: 'voice', text: null };
+  act(() => tellOfArrival(message, { needsBanner: true }));
+
+  await screen.findByLabelText(/Joon: Update the app to see this message$/);
+  expect(screen.getByTestId('message-banner')).toHaveTextContent(/Update the app/);
 });
 
 test('a hidden message keeps its place and shows none of its text', async () => {

@@ -25,6 +25,12 @@ export function rowTime(time) {
   return isSameDay(dayjs(time), dayjs()) ? clockTime(time) : dayName(time, 'chat.dates.short');
 }
 
+/** A message in words. A newer server may send kinds that this app cannot show. */
+export function messageText({ kind, text }) {
+  if (kind === 'text') return text;
+  return i18n.t(kind === 'photo' ? 'chat.photo' : 'room.unknownMessage');
+}
+
 /** Takes an outbox entry's `error`. A rate limit is told by what is left of its wait. */
 export function sendErrorText(error) {
   if (error.code === 'photo_lost') return i18n.t('chat.photoLost');

@@ -6,7 +6,7 @@ import { Photo } from '../../components/photos/Photo';
 import { showPhotoViewer } from '../../components/photos/PhotoViewer';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { dayAndTime } from '../chat/wording';
+import { dayAndTime, messageText } from '../chat/wording';
 
 const ON_CARD = { messages: 3, messageLines: 3, textLines: 6, photos: 4 };
 
@@ -72,7 +72,7 @@ function CopiedPhotos({ photos }) {
 /** The reported member's messages are at the left, as the reporter saw them. */
 export function CopiedMessage({ message, subjectId, lines }) {
   const { t } = useTranslation();
-  const { senderId, kind, text, photo, createdAt } = message;
+  const { senderId, kind, photo, createdAt } = message;
   const isSubjects = senderId === subjectId;
   const sender = t(isSubjects ? 'moderation.subject' : 'moderation.reporter');
   const side = isSubjects ? 'self-start rounded-tl bg-card' : 'self-end rounded-tr bg-disc';
@@ -82,7 +82,9 @@ export function CopiedMessage({ message, subjectId, lines }) {
       {photo ? (
         <CopiedPhotos photos={[photo]} />
       ) : (
-        <Text numberOfLines={lines}>{kind === 'photo' ? t('chat.photoRemoved') : text}</Text>
+        <Text numberOfLines={lines}>
+          {kind === 'photo' ? t('chat.photoRemoved') : messageText(message)}
+        </Text>
       )}
     </View>
   );

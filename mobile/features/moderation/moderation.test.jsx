@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { openAppAs, press, startServer, waitForPath } from '../../testing/app';
+import { CopiedMessage } from './Evidence';
 
 let server;
 let subject;
@@ -67,4 +68,10 @@ test('seven days is not announced for a member who stays suspended for good', as
   await press('Suspend');
   await press('For 7 days');
   await screen.findByText('7 days recorded; a longer suspension still runs');
+});
+
+test('a copied message of an unknown kind asks for a newer app', () => {
+  const message = { senderId: subject.id, kind: 'voice', text: null, createdAt: Date.now() };
+  render(<CopiedMessage message={message} subjectId={subject.id} />);
+  expect(screen.getByText('Update the app to see this message')).toBeOnTheScreen();
 });
