@@ -1,3 +1,3 @@
-function stayStill() {}
+function noop() {}
 
-export const haptics = { select: stayStill, tap: stayStill, success: stayStill, error: stayStill };
+export const haptics = { select: noop, tap: noop, success: noop, error: noop };

@@ -39,7 +39,7 @@ export function knownPasswordProblem(typed) {
 }
 
 /** For `catch`, where no email was asked for: the usual text of a wrong password blames both. */
-export const blameOwnPassword = (field) => (error) => {
+export const asPasswordError = (field) => (error) => {
   if (error.code !== 'wrong_credentials') throw error;
   throw new ApiError({ code: 'invalid', field, reason: 'wrong_password' });
 };

@@ -7,8 +7,8 @@ import { nameOf } from '../../services/memberName';
 import { dayAndTime } from '../chat/wording';
 import { AllReportsButton } from './AllReportsButton';
 import { CardHeading } from './CardHeading';
+import { undo } from './decisions';
 import { ReportSummary } from './ReportSummary';
-import { undo } from './verdicts';
 import { outcomeOf, reportCountText } from './wording';
 
 const ACTION_ICONS = { dismiss: 'checkmark', hide: 'eye-off', suspend: 'ban' };

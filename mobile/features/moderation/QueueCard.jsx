@@ -7,9 +7,9 @@ import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { AllReportsButton } from './AllReportsButton';
+import { chooseSuspension, decide } from './decisions';
 import { ReportSummary } from './ReportSummary';
 import { SubjectHeader } from './SubjectHeader';
-import { chooseSuspension, decide } from './verdicts';
 import { reportCountText } from './wording';
 
 /** One case of `list`. `isAboutOneMember` says that the list is already of this member's cases. */
@@ -35,7 +35,7 @@ export function QueueCard({ report, list, isAboutOneMember }) {
         <AllReportsButton targetId={report.targetId} />
       </View>
       <CardFooter>
-        <Verdicts key={report.id} report={report} list={list} />
+        <DecisionButtons key={report.id} report={report} list={list} />
       </CardFooter>
     </Card>
   );
@@ -52,7 +52,7 @@ function Remark({ icon, text }) {
   );
 }
 
-function Verdicts({ report, list }) {
+function DecisionButtons({ report, list }) {
   const { t } = useTranslation();
   const [isBusy, setBusy] = useState(false);
 

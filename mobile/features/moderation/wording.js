@@ -29,7 +29,7 @@ function suspensionText(until) {
   return i18n.t('moderation.state.suspendedUntil', { date: dayjs(until).format('ll') });
 }
 
-/** Empty for a member in good standing. */
+/** Empty for a member who is neither deleted nor suspended. */
 export const stateText = ({ deleted, suspended, suspendedUntil }) =>
   joinParts(
     deleted && i18n.t('moderation.state.deleted'),

@@ -20,7 +20,7 @@ export const useCrediting = resetAtSignOut(
   create(() => ({ isChecking: false, creditError: null, awaitsApproval: false, failedTries: 0 })),
 );
 
-/** Gives the code of what held the receipt up, or null. A refused receipt may hide a real payment. */
+/** Gives the code of the credit error, or null. A refused receipt may hide a real payment. */
 async function redeem(billing, purchase) {
   const { store, sku, receipt } = purchase;
   try {
@@ -66,11 +66,11 @@ async function check(justBought, askedAt) {
   // Null when the receipts could not even be listed. What was said of them then still stands.
   const errors = await redeemAll(justBought, askedAt).catch(() => null);
   if (hasSignedOutSince(askedAt)) return;
-  const mayPass = (code) => code === 'offline' || RETRYABLE_ERRORS.includes(code);
+  const isRetryable = (code) => code === 'offline' || RETRYABLE_ERRORS.includes(code);
   useCrediting.setState(({ creditError, failedTries }) => ({
     isChecking: false,
     creditError: errors ? (errors[0] ?? null) : creditError,
-    failedTries: !errors || errors.some(mayPass) ? failedTries + 1 : 0,
+    failedTries: !errors || errors.some(isRetryable) ? failedTries + 1 : 0,
   }));
 }
 

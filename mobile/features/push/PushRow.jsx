@@ -10,7 +10,7 @@ export function PushRow() {
   const { t } = useTranslation();
   const [isOn, change] = useSetting('pushOn');
   const { permission } = usePushPermission();
-  const remedy = {
+  const action = {
     askable: { label: t('push.allow'), onPress: askPermission },
     refused: { label: t('push.openSettings'), onPress: openSystemSettings },
   }[permission];
@@ -29,9 +29,9 @@ export function PushRow() {
         value={isOn}
         onValueChange={toggle}
       />
-      {isOn && remedy ? (
+      {isOn && action ? (
         <Notice icon="notifications-off" message={t('push.notAllowed')}>
-          <Button compact variant="secondary" {...remedy} />
+          <Button compact variant="secondary" {...action} />
         </Notice>
       ) : null}
     </>

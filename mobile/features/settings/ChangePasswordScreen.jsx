@@ -12,7 +12,7 @@ import { api } from '../../services/api';
 import { checkingLostReply } from '../../services/lostReply';
 import { PasswordField } from '../auth/CredentialFields';
 import {
-  blameOwnPassword,
+  asPasswordError,
   knownPasswordProblem,
   newPasswordProblem,
 } from '../auth/credentialProblems';
@@ -47,7 +47,7 @@ export function ChangePasswordScreen() {
   const leaveSaved = useDiscardGuard(form.isChanged);
 
   async function send(passwords) {
-    await changePassword(passwords).catch(blameOwnPassword('current'));
+    await changePassword(passwords).catch(asPasswordError('current'));
     showToast(t('settings.password.changed'));
     leaveSaved();
   }

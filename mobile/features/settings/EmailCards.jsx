@@ -13,7 +13,7 @@ import { api } from '../../services/api';
 import { checkingLostReply } from '../../services/lostReply';
 import { EmailField, PasswordField } from '../auth/CredentialFields';
 import {
-  blameOwnPassword,
+  asPasswordError,
   codeProblem,
   knownPasswordProblem,
   newEmailProblem,
@@ -77,7 +77,7 @@ export function ChangeEmailCard({ onSent }) {
       password: knownPasswordProblem(password),
     }),
     async send(request) {
-      await askForEmailCode(request).catch(blameOwnPassword('password'));
+      await askForEmailCode(request).catch(asPasswordError('password'));
       onSent(request);
     },
   });

@@ -6,7 +6,7 @@ import { backoffMs } from './backoff.js';
  * `connect()` gives a new WebSocket. It does nothing until `wake()`.
  */
 export function createSocket({ connect, timing, onOpen, onFrame, onUnreachable, onSessionEnded }) {
-  let wire = null;
+  let socket = null;
   let isOpen = false;
   let awaitingAnswer = false;
   let failures = 0;
@@ -18,17 +18,17 @@ export function createSocket({ connect, timing, onOpen, onFrame, onUnreachable, 
     timer = setTimeout(action, delayMs);
   }
 
-  function dial() {
-    const dialled = connect();
-    const whileCurrent = (handle) => (event) => wire === dialled && handle(event);
-    wire = dialled;
-    wire.onopen = whileCurrent(handleOpen);
-    wire.onmessage = whileCurrent(handleMessage);
-    wire.onclose = whileCurrent(handleClose);
-    wire.onerror = () => {
+  function openSocket() {
+    const created = connect();
+    const whileCurrent = (handle) => (event) => socket === created && handle(event);
+    socket = created;
+    socket.onopen = whileCurrent(handleOpen);
+    socket.onmessage = whileCurrent(handleMessage);
+    socket.onclose = whileCurrent(handleClose);
+    socket.onerror = () => {
       // A close always follows.
     };
-    schedule(redialLater, timing.connectMs);
+    schedule(reconnectLater, timing.connectMs);
   }
 
   function handleOpen() {
@@ -46,22 +46,22 @@ export function createSocket({ connect, timing, onOpen, onFrame, onUnreachable, 
   }
 
   function handleClose({ code }) {
-    if (code !== CLOSE_CODE.sessionEnded) return redialLater();
+    if (code !== CLOSE_CODE.sessionEnded) return reconnectLater();
     hangUp();
     onSessionEnded();
   }
 
-  function redialLater() {
+  function reconnectLater() {
     if (!isOpen) onUnreachable();
     hangUp();
     failures += 1;
-    schedule(dial, backoffMs(failures, timing));
+    schedule(openSocket, backoffMs(failures, timing));
   }
 
   function hangUp() {
-    const abandoned = wire;
+    const abandoned = socket;
     clearTimeout(timer);
-    wire = null;
+    socket = null;
     isOpen = false;
     awaitingAnswer = false;
     abandoned?.close();
@@ -71,20 +71,20 @@ export function createSocket({ connect, timing, onOpen, onFrame, onUnreachable, 
   function probe() {
     if (!isOpen || awaitingAnswer) return;
     awaitingAnswer = true;
-    schedule(redialLater, timing.answerMs);
+    schedule(reconnectLater, timing.answerMs);
     send({ type: FRAME.ping });
   }
 
   /** Gives false when there is no open connection to send on. */
   function send(frame) {
-    if (isOpen) wire.send(JSON.stringify(frame));
+    if (isOpen) socket.send(JSON.stringify(frame));
     return isOpen;
   }
 
   /** Connects without waiting out a pause, or makes sure that the connection is alive. */
   function wake() {
-    if (wire) probe();
-    else dial();
+    if (socket) probe();
+    else openSocket();
   }
 
   return { wake, hangUp, send };

@@ -39,7 +39,7 @@ const STATUS_MARKS = {
 };
 
 /** What is said in the place of a message that cannot be shown, or null. */
-function standInFor({ hidden, kind, photo, localPhoto }, t) {
+function placeholderFor({ hidden, kind, photo, localPhoto }, t) {
   if (hidden) return t('room.hiddenMessage');
   if (kind === 'text') return null;
   if (kind !== 'photo') return t('room.unknownMessage');
@@ -57,15 +57,15 @@ export const Bubble = memo(function Bubble({ row, partnerName, onUncover, t }) {
   const fill = FILLS[isUndelivered(status) ? 'undelivered' : sender];
   const corners = `rounded-[18px] ${side.top} ${joinsNext ? side.bottom : ''}`;
 
-  const standIn = standInFor(message, t);
-  const showsPhoto = message.kind === 'photo' && !standIn;
-  const content = standIn ?? message.text ?? t('chat.photo');
+  const placeholder = placeholderFor(message, t);
+  const showsPhoto = message.kind === 'photo' && !placeholder;
+  const content = placeholder ?? message.text ?? t('chat.photo');
   const clock = clockTime(row.time);
   const statusText = status && t(`chat.status.${status}`);
   const name = status ? t('room.you') : partnerName;
   const spoken = [`${name}: ${content}`, clock, statusText].filter(Boolean).join(', ');
 
-  const openMenu = standIn ? undefined : () => showMessageMenu(message);
+  const openMenu = placeholder ? undefined : () => showMessageMenu(message);
   const retry =
     status === 'failed' ? () => currentChat().outbox.retry(message.clientId) : undefined;
   const photoProps = { message, label: spoken, className: corners, onLongPress: openMenu };
@@ -74,7 +74,7 @@ export const Bubble = memo(function Bubble({ row, partnerName, onUncover, t }) {
     if (!showsPhoto) {
       return (
         <View className={`shrink px-3 py-2 ${corners} ${fill.frame}`}>
-          <Text tone={fill.text} className={standIn ? 'italic' : ''}>
+          <Text tone={fill.text} className={placeholder ? 'italic' : ''}>
             {content}
           </Text>
         </View>

@@ -20,8 +20,8 @@ async function carryOut(list, act) {
 }
 
 /** Only the server knows whether a longer suspension runs: another moderator may just have given one. */
-async function fetchOutcome(report, verdict) {
-  if (!verdict.days) return outcomeOf(verdict);
+async function fetchOutcome(report, decision) {
+  if (!decision.days) return outcomeOf(decision);
   try {
     const { items } = await api.get('/moderation/decisions', { member: report.subject.id });
     return outcomeOf(items[0]);
@@ -30,11 +30,11 @@ async function fetchOutcome(report, verdict) {
   }
 }
 
-export function decide(report, verdict, list) {
+export function decide(report, decision, list) {
   const { id, targetId, lastReportId, revision } = report;
   return carryOut(list, async () => {
-    await api.post(`/moderation/reports/${id}/resolve`, { ...verdict, lastReportId, revision });
-    const outcome = await fetchOutcome(report, verdict);
+    await api.post(`/moderation/reports/${id}/resolve`, { ...decision, lastReportId, revision });
+    const outcome = await fetchOutcome(report, decision);
     list.getState().removeItems((item) => item.targetId === targetId);
     return outcome;
   });
