@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -10,9 +11,10 @@ const TONES = {
   danger: { fill: 'bg-danger-fill', color: 'danger', icon: 'alert-circle', isUrgent: true },
 };
 
-/** A tinted box with a `title`, a `message` or both. `children` go under them: a button, say. */
-export function Notice({ tone = 'info', icon, title, message, children, className = '' }) {
+/** A tinted box with a `title`, a `message` or both. `action` is the props of a Button under them. */
+export function Notice({ tone = 'info', icon, title, message, action, children, className = '' }) {
   const look = TONES[tone];
+  const button = action ? <Button compact variant="secondary" {...action} /> : children;
   useAnnouncement(look.isUrgent && (title ?? message));
   return (
     <View
@@ -31,7 +33,7 @@ export function Notice({ tone = 'info', icon, title, message, children, classNam
             {message}
           </Text>
         ) : null}
-        {children ? <View className="items-start pt-1">{children}</View> : null}
+        {button ? <View className="items-start pt-1">{button}</View> : null}
       </View>
     </View>
   );

@@ -87,8 +87,6 @@ export function ErrorView({ error, onRetry }) {
 export function RetryNotice({ onRetry, ...props }) {
   const { t } = useTranslation();
   return (
-    <Notice tone="warning" {...props}>
-      <Button compact variant="secondary" label={t('common.retry')} onPress={onRetry} />
-    </Notice>
+    <Notice tone="warning" action={{ label: t('common.retry'), onPress: onRetry }} {...props} />
   );
 }

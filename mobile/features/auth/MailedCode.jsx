@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { CODE_DIGITS } from '../../../contract/credentials';
-import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/overlays/Toast';
 import { SubmitButton } from '../../components/SubmitButton';
@@ -54,16 +53,7 @@ export function DemoMailNotice() {
   const { t } = useTranslation();
   const { mailPage } = useAbout();
   if (!mailPage) return null;
-  return (
-    <Notice icon="flask" message={t('account.code.demo')}>
-      <Button
-        compact
-        role="link"
-        variant="secondary"
-        icon="open-outline"
-        label={t('account.code.demoMail')}
-        onPress={() => Linking.openURL(serverUrl(`${mailPage}?lang=${i18n.language}`))}
-      />
-    </Notice>
-  );
+  const onPress = () => Linking.openURL(serverUrl(`${mailPage}?lang=${i18n.language}`));
+  const action = { role: 'link', icon: 'open-outline', label: t('account.code.demoMail'), onPress };
+  return <Notice icon="flask" message={t('account.code.demo')} action={action} />;
 }

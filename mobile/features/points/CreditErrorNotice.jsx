@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { creditPurchases, useCrediting } from './crediting';
 
@@ -13,6 +12,8 @@ function kindOf({ creditError, awaitsApproval }) {
 /** Whether the member has paid, and the points wait only for the server's answer. */
 export const useIsCreditDelayed = () => useCrediting(kindOf) === 'delayed';
 
+const check = () => creditPurchases();
+
 /** Says what became of a payment whose points have not arrived. */
 export function CreditErrorNotice() {
   const { t } = useTranslation();
@@ -24,15 +25,7 @@ export function CreditErrorNotice() {
       tone={kind === 'refused' ? 'danger' : 'warning'}
       title={t(`points.creditError.${kind}.title`)}
       message={t(`points.creditError.${kind}.message`)}
-    >
-      <Button
-        compact
-        variant="secondary"
-        icon="refresh"
-        label={t('points.checkAgain')}
-        busy={isChecking}
-        onPress={() => creditPurchases()}
-      />
-    </Notice>
+      action={{ icon: 'refresh', label: t('points.checkAgain'), busy: isChecking, onPress: check }}
+    />
   );
 }

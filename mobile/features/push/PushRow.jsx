@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { SwitchRow } from '../../components/SettingsRow';
 import { openSystemSettings } from '../../services/systemSettings';
@@ -30,9 +29,7 @@ export function PushRow() {
         onValueChange={toggle}
       />
       {isOn && action ? (
-        <Notice icon="notifications-off" message={t('push.notAllowed')}>
-          <Button compact variant="secondary" {...action} />
-        </Notice>
+        <Notice icon="notifications-off" message={t('push.notAllowed')} action={action} />
       ) : null}
     </>
   );

@@ -20,6 +20,8 @@ import { CostCard, RecipientCard } from './ComposeCards';
 
 const RULE = TEXT_RULES.firstMessage;
 
+const openShop = () => router.push('/shop');
+
 /** What stands in the way of sending, if anything. */
 function obstacleFor({ me, isOffline, draft }) {
   if (me.state === 'suspended') return 'suspended';
@@ -109,15 +111,8 @@ function Obstacle({ obstacle, me }) {
       tone="warning"
       title={t('common.errors.not_enough_points')}
       message={t('chat.compose.short', { missing: FIRST_MESSAGE_COST - me.pointBalance })}
-    >
-      <Button
-        compact
-        variant="secondary"
-        icon="storefront-outline"
-        label={t('chat.compose.shop')}
-        onPress={() => router.push('/shop')}
-      />
-    </Notice>
+      action={{ icon: 'storefront-outline', label: t('chat.compose.shop'), onPress: openShop }}
+    />
   );
 }
 

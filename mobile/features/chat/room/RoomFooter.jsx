@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { ADULT_AGE, FIRST_MESSAGE_COST } from '../../../../contract/limits';
-import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { unblockMember } from '../../blocks/blockMember';
 import { SuspensionNotice } from '../../session/SuspensionNotice';
@@ -45,16 +44,13 @@ function ClosedNotice({ room, reason }) {
     t(`room.closed.${reason}`, { age: ADULT_AGE }),
     room.refunded && t('room.refunded', { points: FIRST_MESSAGE_COST }),
   ];
+  const unblock = { label: t('blocks.unblock'), onPress: () => unblockMember(room.partner) };
   return (
-    <Notice tone="warning" icon={CLOSED_ICONS[reason]} message={lines.filter(Boolean).join(' ')}>
-      {reason === 'byMe' ? (
-        <Button
-          compact
-          variant="secondary"
-          label={t('blocks.unblock')}
-          onPress={() => unblockMember(room.partner)}
-        />
-      ) : null}
-    </Notice>
+    <Notice
+      tone="warning"
+      icon={CLOSED_ICONS[reason]}
+      message={lines.filter(Boolean).join(' ')}
+      action={reason === 'byMe' ? unblock : null}
+    />
   );
 }
