@@ -93,6 +93,22 @@ test('a post that has been deleted since the feed was loaded says so', async () 
   expect(await screen.findByText('Be the first to share today')).toBeOnTheScreen();
 });
 
+test('a post that left the board while its tab was away does not open offline', async () => {
+  await author.publish({ text: 'Still here' });
+  const post = await author.publish({ text: 'Soon gone' });
+  await openAppAs(member, '/board');
+  await screen.findByText('Soon gone');
+  await navigate('/my');
+  await author.delete(`/posts/${post.id}`);
+  await navigate('/board');
+  await waitFor(() => expect(screen.queryByText('Soon gone')).toBeNull());
+
+  act(() => network.setConnected(false));
+  await navigate(`/post/${post.id}`);
+  await screen.findByText('This post is not available');
+  expect(screen.queryByText('Soon gone')).toBeNull();
+});
+
 test('going back during a slow upload calls Publish off, and Discard drops the draft', async () => {
   let finishUpload;
   const held = new Promise((resolve) => (finishUpload = resolve));
