@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { memberStorage } from '../services/memberStorage';
 
 /**
@@ -6,17 +6,14 @@ import { memberStorage } from '../services/memberStorage';
  * been read, and null for nothing. `keep(value)` replaces it on the phone.
  */
 export function useMemberStorage(memberId, name) {
-  const [found, setFound] = useState(null);
-  const { read, keep } = useMemo(() => {
-    const storage = memberStorage(memberId);
-    return {
-      read: () => storage.read(name),
-      // A screen is drawn once more, with no member, as the session ends.
-      keep: (value) => memberId && storage.write(name, value),
-    };
-  }, [memberId, name]);
+  // Opened once: a screen ends with its member's session, and the storage then ignores writes.
+  const [storage] = useState(() => memberStorage(memberId));
+  const [kept, setKept] = useState();
+  const keep = useCallback((value) => storage.write(name, value), [storage, name]);
+
   useEffect(() => {
-    read().then((value) => setFound({ read, value }));
-  }, [read]);
-  return { kept: found?.read === read ? found.value : undefined, keep };
+    storage.read(name).then(setKept);
+  }, [storage, name]);
+
+  return { kept, keep };
 }
