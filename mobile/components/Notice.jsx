@@ -12,9 +12,8 @@ const TONES = {
 };
 
 /** A tinted box with a `title`, a `message` or both. `action` is the props of a Button under them. */
-export function Notice({ tone = 'info', icon, title, message, action, children, className = '' }) {
+export function Notice({ tone = 'info', icon, title, message, action, className = '' }) {
   const look = TONES[tone];
-  const button = action ? <Button compact variant="secondary" {...action} /> : children;
   useAnnouncement(look.isUrgent && (title ?? message));
   return (
     <View
@@ -33,7 +32,11 @@ export function Notice({ tone = 'info', icon, title, message, action, children, 
             {message}
           </Text>
         ) : null}
-        {button ? <View className="items-start pt-1">{button}</View> : null}
+        {action ? (
+          <View className="items-start pt-1">
+            <Button compact variant="secondary" {...action} />
+          </View>
+        ) : null}
       </View>
     </View>
   );

@@ -10,9 +10,8 @@ import { useColors } from '../hooks/useColors';
 import { useOnReturn } from '../hooks/useOnReturn';
 import { errorText } from '../services/errorText';
 import { Button } from './Button';
-import { Notice } from './Notice';
 import { showFailure } from './overlays/Toast';
-import { EmptyView, ErrorView, LoadingView } from './StateViews';
+import { EmptyView, ErrorView, LoadingView, RetryNotice } from './StateViews';
 
 const SCREENS_TO_FETCH_AHEAD = 2;
 // Each cell pads itself by half the gap, which spaces rows and columns alike.
@@ -68,10 +67,10 @@ export function PagedList({
   );
 
   // The list reports its end only when it has rows, and they may all have been removed.
-  const isRunningDry = list.items.length === 0 && list.hasMore && !list.error;
+  const needsRows = list.items.length === 0 && list.hasMore && !list.error;
   useEffect(() => {
-    if (isRunningDry) loadMore();
-  }, [isRunningDry, loadMore]);
+    if (needsRows) loadMore();
+  }, [needsRows, loadMore]);
 
   const renderCell = useCallback(
     (row) => <View style={CELL}>{renderItem(row)}</View>,
@@ -79,16 +78,20 @@ export function PagedList({
   );
 
   const retry = () => useList.getState().load();
+  // Being offline has its banner, and ends by itself.
+  const showsFailure = list.error && !isOffline(list.error) && list.items.length > 0;
 
   function whenEmpty() {
-    if (list.status === 'loading' || isRunningDry) return loading;
+    if (list.status === 'loading' || needsRows) return loading;
     if (list.error) return <ErrorView error={list.error} onRetry={useList.getState().refresh} />;
     return <EmptyView {...empty} />;
   }
 
   return (
     <>
-      <FailureNotice list={list} onRetry={retry} />
+      {showsFailure ? (
+        <RetryNotice message={errorText(list.error)} onRetry={retry} className="mx-4 mb-1.5" />
+      ) : null}
       <FlashList
         ref={listRef}
         data={list.items}
@@ -149,17 +152,6 @@ export async function refreshList(store) {
   await store.getState().refresh();
   const { items, error } = store.getState();
   if (isOffline(error) && items.length > 0) showFailure(error);
-}
-
-/** For rows that could not be brought up to date. Being offline has its banner, and ends by itself. */
-function FailureNotice({ list: { error, items }, onRetry }) {
-  const { t } = useTranslation();
-  if (!error || isOffline(error) || items.length === 0) return null;
-  return (
-    <Notice tone="warning" message={errorText(error)} className="mx-4 mb-1.5">
-      <Button compact variant="secondary" label={t('common.retry')} onPress={onRetry} />
-    </Notice>
-  );
 }
 
 function ListEnd({ list, onRetry }) {

@@ -45,7 +45,7 @@ function createChatFor(memberId) {
       balanceChanged: setBalance,
       meChanged: refreshMe,
       messageArrived: tellOfArrival,
-      lostSightOf: (partnerId) => appEvents.emit('memberBlocked', { memberId: partnerId }),
+      partnerBlocked: (partnerId) => appEvents.emit('memberBlocked', { memberId: partnerId }),
       messageFailed(error) {
         haptics.error();
         announce(`${i18n.t('chat.status.refused')}. ${sendErrorText(error)}`);
@@ -72,6 +72,12 @@ export function useRoom(roomId) {
   const room = useStore(useChat().rooms.store, ({ byId }) => byId[roomId]);
   const partner = useMember(room?.partner.id);
   return useMemo(() => (partner ? { ...room, partner } : room), [room, partner]);
+}
+
+/** As `useRoom`, for an action on a room that is on screen. */
+export function currentRoom(roomId) {
+  const room = currentChat().rooms.roomOf(roomId);
+  return { ...room, partner: memberOf(room.partner.id) };
 }
 
 export const useUnreadTotal = () => useStore(useChat().roomList.store, (list) => list.unreadTotal);

@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
+import { router } from 'expo-router';
 import { AccessibilityInfo, AppState } from 'react-native';
+import { keepMembers } from '../../services/cache/records';
 import { navigate, openAppAs, press, signIn, startServer, type } from '../../testing/app';
 import { makePicture, picker } from '../../testing/doubles/imagePicker';
 import { network } from '../../testing/doubles/network';
@@ -220,6 +222,42 @@ test('the banner of a message of an unknown kind asks for a newer app', async ()
 
   await screen.findByLabelText(/Joon: Update the app to see this message$/);
   expect(screen.getByTestId('message-banner')).toHaveTextContent(/Update the app/);
+});
+
+test('the row in Chats for a message of an unknown kind asks for a newer app', async () => {
+  const { roomId, joon } = await minaInRoom();
+  await navigate('/chats');
+  act(() => network.setConnected(false));
+  const message = { roomId, seq: 2, senderId: joon.id, kind: 'voice', text: null };
+  act(() => {
+    currentChat().rooms.addMessage({ ...message, createdAt: new Date().toISOString() });
+  });
+
+  await screen.findByLabelText(/^Joon, .*Update the app to see this message/);
+});
+
+test("a room's menu names the partner as the cache knows them", async () => {
+  const { joon } = await minaInRoom();
+  act(() => network.setConnected(false));
+  act(() => keepMembers([{ id: joon.id, nickname: 'Renamed' }]));
+  await press('Chat menu');
+  await press('Block');
+
+  await screen.findByText(/^Block .?Renamed/);
+});
+
+test('a room is checked on return, and no longer quotes a post that has gone', async () => {
+  const server = await startServer();
+  const mina = await server.member({ nickname: 'Mina', points: 50 });
+  const joon = await server.member({ nickname: 'Joon' });
+  const post = await joon.publish({ text: 'Soon gone' });
+  await openAppAs(mina, `/room/${await mina.openRoom(joon, { postId: post.id })}`);
+  await press(/Soon gone/);
+  await server.ctx.db.updateTable('posts').set({ hidden: 1 }).execute();
+  await act(async () => router.back());
+
+  await screen.findByTestId('room-intro');
+  await waitFor(() => expect(screen.queryByText('Soon gone')).toBeNull());
 });
 
 test('a hidden message keeps its place and shows none of its text', async () => {

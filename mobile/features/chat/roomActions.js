@@ -6,7 +6,7 @@ import { i18n } from '../../services/i18n';
 import { nameOf } from '../../services/memberName';
 import { blockMember, unblockMember } from '../blocks/blockMember';
 import { report } from '../reports/report';
-import { currentChat } from './chatSession';
+import { currentChat, currentRoom } from './chatSession';
 
 function toggleFavorite(room) {
   haptics.tap();
@@ -48,7 +48,8 @@ function blockAction(room) {
 }
 
 /** The menu of a row in Chats and of an open room. */
-export function showRoomMenu(room) {
+export function showRoomMenu(roomId) {
+  const room = currentRoom(roomId);
   return showActionMenu({
     title: nameOf(room.partner),
     actions: [

@@ -47,18 +47,18 @@ export function createSocket({ connect, timing, onOpen, onFrame, onUnreachable, 
 
   function handleClose({ code }) {
     if (code !== CLOSE_CODE.sessionEnded) return reconnectLater();
-    hangUp();
+    disconnect();
     onSessionEnded();
   }
 
   function reconnectLater() {
     if (!isOpen) onUnreachable();
-    hangUp();
+    disconnect();
     failures += 1;
     schedule(openSocket, backoffMs(failures, timing));
   }
 
-  function hangUp() {
+  function disconnect() {
     const abandoned = socket;
     clearTimeout(timer);
     socket = null;
@@ -87,5 +87,5 @@ export function createSocket({ connect, timing, onOpen, onFrame, onUnreachable, 
     else openSocket();
   }
 
-  return { wake, hangUp, send };
+  return { wake, disconnect, send };
 }

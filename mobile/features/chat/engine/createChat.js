@@ -15,7 +15,7 @@ import { createRooms } from './rooms.js';
  * All the chat state of one member's session, kept in step with the server. It knows nothing of
  * React or the phone, so it also runs in Node. `host` is told what matters outside it:
  * `connected()`, `sessionEnded()`, `balanceChanged(balance)`, `meChanged()`,
- * `messageArrived(message, { needsBanner })`, `lostSightOf(memberId)`, `messageFailed(error)`,
+ * `messageArrived(message, { needsBanner })`, `partnerBlocked(memberId)`, `messageFailed(error)`,
  * `firstMessageEnded(outcome)` and `roomsFetched(rooms, askedAt)`.
  */
 export function createChat(options) {
@@ -47,7 +47,7 @@ export function createChat(options) {
     memberId,
     rooms,
     timing,
-    onFetched: (messages) => messages.forEach(settleIfOwn),
+    onFetched: (messages) => messages.forEach(confirmIfOwn),
   });
   const receipts = createReceipts({ socket, rooms, histories });
   const roomDrafts = createStore(() => ({}));
@@ -77,9 +77,9 @@ export function createChat(options) {
   const draftKeeper = createDraftKeeper({ memberStorage, roomDrafts, firstMessages });
 
   /** A stored copy of a message is as good as its ack. */
-  function settleIfOwn(message) {
+  function confirmIfOwn(message) {
     if (message.senderId !== memberId) return;
-    outbox.settle(message.clientId);
+    outbox.confirm(message.clientId);
     firstMessages.noticeOwnMessage(message);
   }
 
@@ -92,7 +92,7 @@ export function createChat(options) {
   function receive(message) {
     histories.addMessage(message);
     const fetchingRoom = rooms.addMessage(message);
-    settleIfOwn(message);
+    confirmIfOwn(message);
     return fetchingRoom;
   }
 
@@ -140,7 +140,7 @@ export function createChat(options) {
     [FRAME.roomBlocked]({ roomId, blocked }) {
       const room = rooms.roomOf(roomId);
       rooms.setBlocked(roomId, blocked);
-      if (blocked && room) host.lostSightOf(room.partner.id);
+      if (blocked && room) host.partnerBlocked(room.partner.id);
     },
     [FRAME.roomChanged]: ({ roomId }) => rooms.refresh(roomId),
     [FRAME.pointsChanged]: ({ balance }) => host.balanceChanged(balance),
@@ -154,7 +154,7 @@ export function createChat(options) {
   function setNetwork(isConnected) {
     hasNetwork = isConnected;
     if (hasNetwork) socket.wake();
-    else socket.hangUp();
+    else socket.disconnect();
     outbox.setNetwork(hasNetwork);
   }
 

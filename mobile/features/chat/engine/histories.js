@@ -109,7 +109,6 @@ export function createHistories({ api, memberId, rooms, timing, onFetched }) {
       viewerCounts.delete(roomId);
       viewerCounts.set(roomId, viewers + 1);
       followRooms();
-      rooms.refresh(roomId);
       return () => close(roomId);
     },
 

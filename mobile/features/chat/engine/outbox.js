@@ -151,7 +151,7 @@ export function createOutbox({ socket, storage, uploadPhoto, newClientId, timing
     sendPhoto: (roomId, resized) => reservePhoto(roomId)(resized),
 
     /** For a message that the server has stored. If it had failed, so had others for no reason. */
-    settle(clientId) {
+    confirm(clientId) {
       const entry = entryOf(clientId);
       remove(clientId);
       if (entry?.status === 'failed')

@@ -5,7 +5,7 @@ import { withMessage, withOwnRead, withPartnerRead } from './roomRules.js';
 
 /**
  * Every room that this session has met. Socket events change a room at once, and whatever they
- * cannot settle is fetched. A reply and an event may overtake each other, so the changes made
+ * cannot tell is fetched. A reply and an event may overtake each other, so the changes made
  * while a request was under way are applied to its reply again.
  */
 export function createRooms({ api, memberId, timing, onFetched }) {

@@ -6,7 +6,6 @@ import { Icon } from '../../../components/Icon';
 import { Avatar } from '../../../components/photos/Avatar';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { BAR_TEXT_SCALE } from '../../../constants/layout';
 import { useMember } from '../../../hooks/useRecords';
 import { nameOf } from '../../../services/memberName';
 import { useChat } from '../chatSession';
@@ -48,28 +47,19 @@ export const ChatRow = memo(function ChatRow({ room, isOpen, onOpen }) {
       label={spoken.filter(Boolean).join(', ')}
       aria-current={isOpen}
       accessibilityActions={[{ name: 'longpress', label: t('chat.menu') }]}
-      onAccessibilityAction={() => showRoomMenu(room)}
+      onAccessibilityAction={() => showRoomMenu(room.id)}
       className={`flex-row items-center gap-3 rounded-2xl border p-3.5 web:select-none ${isOpen ? 'border-accent bg-disc/60' : closedFrame}`}
       onPress={() => onOpen(room.id)}
-      onLongPress={() => showRoomMenu(room)}
+      onLongPress={() => showRoomMenu(room.id)}
     >
       <Avatar photo={partner.photo} />
       <View className="flex-1 gap-1">
         <View className="flex-row items-center gap-1.5">
-          <Text
-            variant="strong"
-            numberOfLines={1}
-            maxFontSizeMultiplier={BAR_TEXT_SCALE}
-            className="shrink"
-          >
+          <Text capped variant="strong" numberOfLines={1} className="shrink">
             {name}
           </Text>
           {room.favorite ? <Icon name="star" size={14} /> : null}
-          <Text
-            variant="caption"
-            maxFontSizeMultiplier={BAR_TEXT_SCALE}
-            className="ml-auto shrink-0 pl-1"
-          >
+          <Text capped variant="caption" className="ml-auto shrink-0 pl-1">
             {time}
           </Text>
         </View>
@@ -77,10 +67,10 @@ export const ChatRow = memo(function ChatRow({ room, isOpen, onOpen }) {
           {tag ? <Tag label={tag} {...TAGS[waitingFor]} /> : null}
           <View className="shrink grow basis-28 flex-row items-center gap-2 overflow-hidden">
             <Text
+              capped
               variant="secondary"
               tone={preview.tone}
               numberOfLines={1}
-              maxFontSizeMultiplier={BAR_TEXT_SCALE}
               className="flex-1"
             >
               {preview.text}
@@ -96,13 +86,7 @@ export const ChatRow = memo(function ChatRow({ room, isOpen, onOpen }) {
 function Tag({ label, fill, tone }) {
   return (
     <View className={`shrink rounded-full px-2 py-0.5 ${fill}`}>
-      <Text
-        variant="caption"
-        tone={tone}
-        numberOfLines={1}
-        maxFontSizeMultiplier={BAR_TEXT_SCALE}
-        className="font-semibold"
-      >
+      <Text capped variant="caption" tone={tone} numberOfLines={1} className="font-semibold">
         {label}
       </Text>
     </View>

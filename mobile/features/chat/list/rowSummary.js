@@ -1,4 +1,5 @@
 import { closedReasonOf } from '../engine/roomRules';
+import { messageText } from '../wording';
 
 /** Whose answer a room waits for: 'me', 'partner', or null, also when none can come. */
 export const waitingIn = (room) => (closedReasonOf(room) ? null : room.waitingFor);
@@ -18,6 +19,6 @@ export function previewOf({ room, queue = [], draft = '', t }) {
   if (draft.trim() && !isUnread && !closedReasonOf(room)) {
     return { text: t('chat.preview.draft', { text: draft.trim() }), tone: 'link' };
   }
-  const text = room.lastKind === 'photo' ? t('chat.photo') : room.lastPreview;
+  const text = room.lastKind && messageText({ kind: room.lastKind, text: room.lastPreview });
   return { text: text || t('chat.preview.none'), tone: isUnread ? 'title' : 'muted' };
 }

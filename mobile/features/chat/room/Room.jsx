@@ -19,7 +19,12 @@ export const Room = memo(function Room({ roomId, isBesideList, onClose }) {
     if (!chat.memberId) return undefined;
     return afterPaint(() => chat.histories.open(roomId));
   }, [chat, roomId]);
-  useOnceShown(useCallback(() => chat.receipts.show(roomId), [chat, roomId]));
+  useOnceShown(
+    useCallback(() => {
+      if (chat.memberId) chat.rooms.refresh(roomId);
+      return chat.receipts.show(roomId);
+    }, [chat, roomId]),
+  );
 
   // What was written to this partner in Compose, and never sent, becomes the room's draft.
   const partnerId = room?.partner.id;

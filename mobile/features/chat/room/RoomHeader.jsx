@@ -8,7 +8,6 @@ import { Avatar } from '../../../components/photos/Avatar';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { nameOf } from '../../../services/memberName';
-import { useChat } from '../chatSession';
 import { showRoomMenu } from '../roomActions';
 import { HistoryProgress } from './HistoryProgress';
 
@@ -21,7 +20,6 @@ export const RoomHeader = memo(function RoomHeader({
   onClose,
 }) {
   const { t } = useTranslation();
-  const { rooms } = useChat();
   const Header = isBesideList ? TabHeader : BackHeader;
   const actions = (
     <>
@@ -29,7 +27,7 @@ export const RoomHeader = memo(function RoomHeader({
       <IconButton
         icon="ellipsis-vertical"
         label={t('chat.menu')}
-        onPress={() => showRoomMenu(rooms.roomOf(roomId))}
+        onPress={() => showRoomMenu(roomId)}
       />
     </>
   );

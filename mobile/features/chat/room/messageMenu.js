@@ -3,7 +3,7 @@ import { showActionMenu } from '../../../components/overlays/ActionMenu';
 import { showToast } from '../../../components/overlays/Toast';
 import { i18n } from '../../../services/i18n';
 import { report } from '../../reports/report';
-import { currentChat } from '../chatSession';
+import { currentChat, currentRoom } from '../chatSession';
 
 /** Reports a partner's message, or the photo in it. For a menu, the photo viewer or a button. */
 export function reportAction(message) {
@@ -12,10 +12,7 @@ export function reportAction(message) {
   return {
     icon: 'flag-outline',
     label: i18n.t(`reports.titles.${targetType}`),
-    onPress() {
-      const { partner } = currentChat().rooms.roomOf(message.roomId);
-      return report({ member: partner, targetType, targetId });
-    },
+    onPress: () => report({ member: currentRoom(message.roomId).partner, targetType, targetId }),
   };
 }
 

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { discardPhotoFile } from '../../../services/photos/photoFiles';
+import { createSerialQueue } from '../../../services/serialQueue';
+import { keysStartingWith } from '../../../services/storage';
 import {
   clearUnsentPhotos,
   fromStoredPhoto,
@@ -8,17 +10,10 @@ import {
   toStoredPhoto,
 } from './unsentPhotos';
 
-let lastTask = Promise.resolve();
+const enqueue = createSerialQueue();
 
 /** Storage that is full or switched off must not stop a message, which is still in memory. */
-function inTurn(task, fallback) {
-  lastTask = lastTask.then(task).catch(() => fallback);
-  return lastTask;
-}
-
-async function keysFrom(prefix) {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-}
+const inTurn = (task, fallback) => enqueue(task).catch(() => fallback);
 
 /** A photo has no file until it has been resized. */
 const hasFile = ({ localPhoto }) => Boolean(localPhoto?.uri);
@@ -41,7 +36,7 @@ async function read(key) {
 }
 
 async function storeAllAgain() {
-  for (const key of await keysFrom('outbox:')) {
+  for (const key of await keysStartingWith('outbox:')) {
     const entry = await read(key);
     if (entry) await write(key, entry);
   }
@@ -52,7 +47,7 @@ export function createOutboxStorage(memberId) {
   const prefix = `outbox:${memberId}:`;
 
   async function readAll() {
-    const entries = await Promise.all((await keysFrom(prefix)).map(read));
+    const entries = await Promise.all((await keysStartingWith(prefix)).map(read));
     return entries.filter(Boolean);
   }
 
@@ -75,7 +70,7 @@ export function createOutboxStorage(memberId) {
     clear: () =>
       inTurn(async () => {
         clearUnsentPhotos(memberId);
-        await AsyncStorage.multiRemove(await keysFrom(prefix));
+        await AsyncStorage.multiRemove(await keysStartingWith(prefix));
       }),
   };
 }

@@ -62,7 +62,7 @@ export async function startChat({ hasNetwork = true, storage = createMemoryStora
     messageFailed: jest.fn(),
     firstMessageEnded: jest.fn(),
     roomsFetched: jest.fn(),
-    lostSightOf: jest.fn(),
+    partnerBlocked: jest.fn(),
   };
   const newClientId = () => `client-${(lastClientId += 1)}`;
   const { connect } = socket;
