@@ -10,6 +10,7 @@ import { assertRefused, onPostgres } from '../../testing/index.js';
 import { serverForTest } from '../../testing/suite.js';
 import { SQLITE_FILE } from './dialects.js';
 import { DATABASE_TIMEOUT_MS } from '../limits.js';
+import { batchInsert } from './queries.js';
 import { LOG_PAGES } from './sqlite/connection.js';
 
 const PAGE_BYTES = 4096;
@@ -81,6 +82,29 @@ describe('SQLite, with its writer on another thread', { skip: onPostgres }, () =
 
     const anyEndings = fc.array(fc.constantFrom(...Object.keys(endings)), { maxLength: 10 });
     await fc.assert(fc.asyncProperty(anyEndings, runTogether), { seed: 6, numRuns: 50 });
+  });
+
+  test('a transaction reads the commit before it, and then its own writes', async (t) => {
+    const { ctx } = await serverForTest(t);
+    await sql`create table notes (id integer primary key)`.execute(ctx.db);
+    const count = async (tx) => (await tx.db.selectFrom('notes').selectAll().execute()).length;
+    const insertAhead = batchInsert('notes', { id: 'integer' });
+    const inserts = [
+      (tx, id) => tx.db.insertInto('notes').values({ id }).execute(),
+      (tx, id) => insertAhead(tx, [{ id }]),
+    ];
+
+    async function countAroundInsert(tx, id) {
+      const before = [await count(tx), await count(tx)];
+      await inserts[id % 2](tx, id);
+      return [...before, await count(tx), await count(tx)];
+    }
+
+    const ids = [0, 1, 2, 3];
+    assert.deepEqual(
+      await Promise.all(ids.map((id) => ctx.transaction((tx) => countAroundInsert(tx, id)))),
+      ids.map((id) => [id, id, id + 1, id + 1]),
+    );
   });
 
   test('a long log is copied into the database, and begins again', async (t) => {

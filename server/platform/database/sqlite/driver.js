@@ -11,7 +11,9 @@ const BEGIN = { sql: 'begin immediate' };
 
 /**
  * What Kysely holds for one query or one transaction. A lone select runs at once on this thread.
- * Anything else waits for a turn at the writer, and keeps it until it is released.
+ * Anything else waits for a turn at the writer, and keeps it until it is released. While a
+ * transaction has the write lock and has only read, both threads see the same rows, so its selects
+ * run here too.
  */
 export class SqliteSession {
   #reader;
@@ -19,6 +21,7 @@ export class SqliteSession {
   #endTurn = null;
   #deadline;
   #inTransaction = false;
+  #hasOnlyRead = false;
   #unsent = [];
   #failure = null;
 
@@ -29,13 +32,18 @@ export class SqliteSession {
 
   async executeQuery({ query, sql, parameters }) {
     const statement = { sql, parameters };
-    if (!this.#endTurn && SelectQueryNode.is(query)) return this.#reader.run(statement);
+    const isSelect = SelectQueryNode.is(query);
+    if (isSelect && (!this.#endTurn || this.#hasOnlyRead)) return this.#reader.run(statement);
+    this.#hasOnlyRead = false;
     if (this.#inTransaction && sql.endsWith(SEND_AHEAD)) {
       this.#unsent.push(statement);
       return { rows: [] };
     }
+    const takesLock = this.#unsent.at(-1) === BEGIN;
     await this.#takeTurn();
-    return this.#send(statement);
+    const result = await this.#send(statement);
+    this.#hasOnlyRead = takesLock && isSelect;
+    return result;
   }
 
   async #takeTurn() {
@@ -60,6 +68,7 @@ export class SqliteSession {
   async begin() {
     await this.#takeTurn();
     this.#inTransaction = true;
+    this.#hasOnlyRead = false;
     this.#unsent = [BEGIN];
   }
 
