@@ -55,7 +55,7 @@ export async function createContext({ config, clock, log, features }) {
       return results;
     },
 
-    /** The check that `work` leaves `ctx` alone costs 6%, which the chat's own path does without. */
+    /** Checking that `work` leaves `ctx` alone costs up to 10%, so messages are checked only in tests. */
     async transaction(work, { isChecked = true } = {}) {
       if (this.db.isTransaction) return work(this);
       const waiting = [];
