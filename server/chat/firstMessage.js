@@ -4,6 +4,7 @@ import { lockMembers } from '../members/members.js';
 import { refuseIfSuspended } from '../members/suspension.js';
 import { findVisibleMember } from '../members/visibility.js';
 import { Refusal, invalid, notFound, unauthorized } from '../platform/errors.js';
+import { newId } from '../platform/ids.js';
 import { changeBalances } from '../points/ledger.js';
 import { appendMessages, clientIdReused } from './append.js';
 import { lockMemberships } from './memberships.js';
@@ -67,8 +68,9 @@ async function send(tx, request) {
   if (room) return { sender, message: await appendToRoom(tx, room.id, request) };
 
   await refuseUnlessMayContact(tx, sender, request.recipientId);
-  const roomId = await createRoom(tx, request);
+  const roomId = newId();
   await charge(tx, sender, roomId);
+  await createRoom(tx, roomId, request);
   return { sender, message: await appendToRoom(tx, roomId, request), charged: FIRST_MESSAGE_COST };
 }
 

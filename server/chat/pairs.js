@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
 import { FRAME } from '../../contract/events.js';
 import { batchInsert, batchQuery } from '../platform/database/queries.js';
-import { newId } from '../platform/ids.js';
 
 /** A pair has one room, stored with the lesser id first. */
-export function sortedPair(oneId, otherId) {
+function sortedPair(oneId, otherId) {
   const [memberA, memberB] = [oneId, otherId].sort();
   return { memberA, memberB };
 }
@@ -65,9 +64,8 @@ const insertRoomMembers = batchInsert('roomMembers', {
   lastMessageAt: 'bigint',
 });
 
-/** Makes the pair's room, with no message yet, and gives its id. Both members must be locked. */
-export async function createRoom(tx, { senderId, recipientId, postId }) {
-  const roomId = newId();
+/** Makes the pair's room, with no message yet. Both members must be locked. */
+export async function createRoom(tx, roomId, { senderId, recipientId, postId }) {
   const now = tx.clock.now();
   await insertRooms(tx, [
     {
@@ -85,7 +83,6 @@ export async function createRoom(tx, { senderId, recipientId, postId }) {
     { ...side, memberId: senderId, partnerId: recipientId, waitingFor: 'partner' },
     { ...side, memberId: recipientId, partnerId: senderId, waitingFor: 'me' },
   ]);
-  return roomId;
 }
 
 export function lockRoom(tx, roomQuery) {
