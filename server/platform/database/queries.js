@@ -38,6 +38,12 @@ export function prepared(build) {
   };
 }
 
+/** The statement would drop such a field, and nothing would say so. */
+function refuseUnknownFields(row, columns) {
+  const unknown = Object.keys(row).find((field) => !Object.hasOwn(columns, field));
+  if (unknown) throw new Error(`"${unknown}" is not among this batch's columns.`);
+}
+
 /**
  * One statement for any number of rows, which `build` reads as the table `batch`.
  * The result runs as `query(ctx, rows, otherValues)`.
@@ -47,7 +53,10 @@ export function batchQuery(columns, build) {
     const batch = tools.dialect.rowsOf(tools.param('rows'), columns).as('batch');
     return build({ ...tools, batch });
   });
-  return async (ctx, rows, values) => (rows.length === 0 ? [] : query(ctx, { ...values, rows }));
+  return async (ctx, rows, values) => {
+    for (const row of rows) refuseUnknownFields(row, columns);
+    return rows.length === 0 ? [] : query(ctx, { ...values, rows });
+  };
 }
 
 /** A batch that gives nothing back. In a transaction its failure may show only at a later statement. */
@@ -58,16 +67,11 @@ export function batchWrite(columns, build) {
 /** `uniqueKey` names the columns on which two batches could collide, and so must go in one order. */
 export function batchInsert(table, columns, uniqueKey = []) {
   const names = Object.keys(columns);
-  const insert = batchWrite(columns, ({ db, batch }) => {
+  return batchWrite(columns, ({ db, batch }) => {
     const rows = db.selectFrom(batch).select(names);
     const inOrder = uniqueKey.reduce((query, column) => query.orderBy(column), rows);
     return db.insertInto(table).columns(names).expression(inOrder);
   });
-  return async (ctx, rows) => {
-    const unknown = rows.flatMap(Object.keys).find((field) => !Object.hasOwn(columns, field));
-    if (unknown) throw new Error(`"${unknown}" is not among the columns given for ${table}.`);
-    await insert(ctx, rows);
-  };
 }
 
 /** The right side of `in`, as one parameter however long the list. */

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { changeBalances } from '../../points/ledger.js';
 import { serverForFile } from '../../testing/suite.js';
 import { batchInsert } from './queries.js';
 
@@ -65,4 +66,12 @@ test('a batch refuses a field that it was not told of', async () => {
   const row = { id: 'typo', count: 1, expiresAt: 8e15 };
   await assert.rejects(insertAttempts(server.ctx, [row, { ...row, cuont: 2 }]), /"cuont"/);
   assert.ok(!(await storedIds()).includes('typo'));
+});
+
+test('a ledger entry with an unknown field is refused too, and changes no balance', async () => {
+  const member = await server.member();
+  const change = { memberId: member.id, delta: 5, reason: 'admin', refId: 'test', cuase: 'store' };
+  const changing = server.ctx.transaction((tx) => changeBalances(tx, [change]));
+  await assert.rejects(changing, /"cuase"/);
+  assert.equal(await member.balance(), 0);
 });
