@@ -45,15 +45,12 @@ function takeSeq(tallies, { roomId, memberId, membership }) {
   const { lastSeq, answeredSeq, openerId, partnerId } = membership;
   if (!tallies.has(roomId)) {
     const sides = [memberId, partnerId].map((id) => ({ memberId: id, received: 0 }));
-    tallies.set(roomId, { roomId, lastSeq, answeredSeq, gainsAnswer: false, sides });
+    tallies.set(roomId, { roomId, lastSeq, answeredSeq, sides });
   }
   const tally = tallies.get(roomId);
   tally.sides.find((side) => side.memberId === partnerId).received += 1;
   tally.lastSeq += 1;
-  if (tally.answeredSeq === null && memberId !== openerId) {
-    tally.answeredSeq = tally.lastSeq;
-    tally.gainsAnswer = true;
-  }
+  if (memberId !== openerId) tally.answeredSeq ??= tally.lastSeq;
   return tally.lastSeq;
 }
 
