@@ -2,7 +2,8 @@
 // what came after it. Every later release must still open it, so a released one is never made again.
 import { cpSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
-import { findJournal, updateInstallation } from '../server/journal/journals.js';
+import { findJournal } from '../server/journal/journals.js';
+import { updateInstallation } from '../server/platform/database/installation.js';
 import { buildFixtureData, changeAfterBackup } from '../server/testing/fixtureData.js';
 import { startTestServer } from '../server/testing/index.js';
 import { operate } from '../server/testing/operating.js';

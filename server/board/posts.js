@@ -7,6 +7,7 @@ import { loadPhotos, setPhotos } from '../photos/attachments.js';
 import { removePhotos } from '../photos/photos.js';
 import { isoTime } from '../platform/clock.js';
 import { anyOf, prepared } from '../platform/database/queries.js';
+import { findRow } from '../platform/database/rows.js';
 import { notFound, Refusal } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { readMergedPage } from '../platform/mergedPage.js';
@@ -113,12 +114,7 @@ const onABreak = () =>
 export function publishPost(ctx, authorId, { clientId, text, photoIds }) {
   return ctx.transaction(async (tx) => {
     const author = await lockCaller(tx, authorId);
-    const known = await tx.db
-      .selectFrom('posts')
-      .select('id')
-      .where('authorId', '=', authorId)
-      .where('clientId', '=', clientId)
-      .executeTakeFirst();
+    const known = await findRow(tx, 'posts', { authorId, clientId });
     if (known) return known.id;
 
     refuseIfSuspended(tx, author);

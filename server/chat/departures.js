@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { updateRow } from '../platform/database/rows.js';
 import { newId } from '../platform/ids.js';
 import { MINUTE } from '../platform/limits.js';
 import { isRemoved } from './partners.js';
@@ -44,11 +45,7 @@ export async function settleDepartures(ctx) {
       .select('id')
       .where('recipientId', '=', departure.memberId);
     await forRoomBatches(ctx, received, 'id', (rooms) => refundPayers(ctx, departure, rooms));
-    await ctx.db
-      .updateTable('departures')
-      .set({ settled: 1 })
-      .where('id', '=', departure.id)
-      .execute();
+    await updateRow(ctx, 'departures', { id: departure.id }, { settled: 1 });
   }
 }
 

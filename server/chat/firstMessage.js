@@ -3,12 +3,13 @@ import { findVisiblePost } from '../board/posts.js';
 import { lockMembers } from '../members/members.js';
 import { refuseIfSuspended } from '../members/suspension.js';
 import { findVisibleMember } from '../members/visibility.js';
+import { findRow } from '../platform/database/rows.js';
 import { Refusal, invalid, notFound, unauthorized } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { changeBalances } from '../points/ledger.js';
 import { appendMessages, clientIdReused } from './append.js';
 import { lockMemberships } from './memberships.js';
-import { findSentMessage, presentMessages } from './messages.js';
+import { presentMessages } from './messages.js';
 import { createRoom, lockRoom, roomOfPair } from './pairs.js';
 import { readRoom } from './rooms.js';
 import { screenOpening } from './screening.js';
@@ -60,7 +61,10 @@ async function appendToRoom(tx, roomId, { senderId, clientId, text, objection })
 async function send(tx, request) {
   const { sender, room } = await lockPair(tx, request);
 
-  const repeated = await findSentMessage(tx, sender.id, request.clientId);
+  const repeated = await findRow(tx, 'messages', {
+    senderId: sender.id,
+    clientId: request.clientId,
+  });
   if (repeated && repeated.roomId !== room?.id) throw clientIdReused();
   if (repeated) return { sender, message: repeated };
 

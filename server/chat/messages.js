@@ -1,6 +1,7 @@
 import { MESSAGE_PAGE_SIZE } from '../../contract/limits.js';
 import { loadPhotos } from '../photos/attachments.js';
 import { isoTime } from '../platform/clock.js';
+import { findRow } from '../platform/database/rows.js';
 import { notFound } from '../platform/errors.js';
 import { MESSAGE_ROW_BYTES } from '../platform/limits.js';
 import { readRun } from '../platform/paging.js';
@@ -36,16 +37,7 @@ export function spendMessageBytes(ctx, senderId, text = '') {
 }
 
 export function findMessage(ctx, id) {
-  return ctx.db.selectFrom('messages').selectAll().where('id', '=', id).executeTakeFirst();
-}
-
-export function findSentMessage(ctx, senderId, clientId) {
-  return ctx.db
-    .selectFrom('messages')
-    .selectAll()
-    .where('senderId', '=', senderId)
-    .where('clientId', '=', clientId)
-    .executeTakeFirst();
+  return findRow(ctx, 'messages', { id });
 }
 
 /** In a blocked room each member sees only their own messages. */

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { FRAME } from '../../contract/events.js';
 import { batchInsert, batchQuery } from '../platform/database/queries.js';
+import { selectRows } from '../platform/database/rows.js';
 
 /** A pair has one room, stored with the lesser id first. */
 function sortedPair(oneId, otherId) {
@@ -29,20 +30,12 @@ export function blockedStateFor(room, memberId) {
 }
 
 export function roomOfPair(ctx, oneId, otherId) {
-  const { memberA, memberB } = sortedPair(oneId, otherId);
-  return ctx.db
-    .selectFrom('rooms')
-    .selectAll()
-    .where('memberA', '=', memberA)
-    .where('memberB', '=', memberB);
+  return selectRows(ctx, 'rooms', sortedPair(oneId, otherId));
 }
 
 export function roomOfMember(ctx, memberId, roomId) {
-  return ctx.db
-    .selectFrom('rooms')
-    .selectAll()
-    .where('id', '=', roomId)
-    .where((is) => is.or([is('memberA', '=', memberId), is('memberB', '=', memberId)]));
+  const isMember = (is) => is.or([is('memberA', '=', memberId), is('memberB', '=', memberId)]);
+  return selectRows(ctx, 'rooms', { id: roomId }).where(isMember);
 }
 
 const insertRooms = batchInsert('rooms', {

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { z } from 'zod';
 import { openStore, usualPlace } from '../photos/stores/index.js';
 import { readSettings } from '../platform/config.js';
+import { readInstallation, updateInstallation } from '../platform/database/installation.js';
 import { OperatorError } from '../platform/errors.js';
 
 // The journal lists what a restore must not undo. It lies outside the database, in a store:
@@ -36,14 +37,6 @@ export function parseName(name) {
 export function openConfiguredPlace({ config }) {
   const { JOURNAL_DIR } = readSettings(SETTINGS, config.env);
   return openStore(config, JOURNAL_DIR ?? usualPlace(config, 'journal'));
-}
-
-export function readInstallation({ db }) {
-  return db.selectFrom('installation').selectAll().where('id', '=', 1).executeTakeFirstOrThrow();
-}
-
-export function updateInstallation({ db }, changes) {
-  return db.updateTable('installation').set(changes).where('id', '=', 1).execute();
 }
 
 export async function beginJournal(ctx) {

@@ -3,6 +3,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import { findFaults } from '../operator/check.js';
+import { updateInstallation } from '../platform/database/installation.js';
 import { succeed } from '../testing/index.js';
 import {
   assertCommandFails,
@@ -12,7 +13,7 @@ import {
   storageFor,
 } from '../testing/operating.js';
 import { backUpFor, restoreInto, restoredServerFor } from '../testing/restoring.js';
-import { findJournal, updateInstallation } from './journals.js';
+import { findJournal } from './journals.js';
 
 const countBlocks = async (server) => (await server.rows('blocks')).length;
 

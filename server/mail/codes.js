@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { sql } from 'kysely';
 import { CODE_DIGITS } from '../../contract/credentials.js';
+import { upsertRow } from '../platform/database/rows.js';
 import { invalid } from '../platform/errors.js';
 import { MAILED_CODE } from '../platform/limits.js';
 import { mailerOf } from './mailer.js';
@@ -9,7 +10,7 @@ import { writeCodeMail } from './texts.js';
 // A code's `scope` is `{ purpose, to, member }`: 'email' or 'password', the address that it is
 // mailed to, and the member's row. With no member, it is stored like any other and never mailed.
 
-export const wrongCode = () => invalid('code', 'code: is wrong, used or expired', 'wrong_code');
+const wrongCode = () => invalid('code', 'code: is wrong, used or expired', 'wrong_code');
 
 /** A newer code replaces the older one of the same id. */
 function idOf(ctx, { purpose, to, member }) {
@@ -31,11 +32,7 @@ export async function mailCode(ctx, scope, language) {
     wrongTries: 0,
     expiresAt: ctx.clock.now() + MAILED_CODE.lifetimeMs,
   };
-  await ctx.db
-    .insertInto('mailedCodes')
-    .values({ id: idOf(ctx, scope), ...row })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
-    .execute();
+  await upsertRow(ctx, 'mailedCodes', { id: idOf(ctx, scope) }, row);
   if (!member) return;
   const mail = { memberId: member.id, to, ...writeCodeMail(language, purpose, code) };
   ctx.afterCommit(() => mailerOf(ctx).send(mail));

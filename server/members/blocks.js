@@ -1,24 +1,15 @@
 import { isoTime } from '../platform/clock.js';
+import { findRow, insertNew } from '../platform/database/rows.js';
 import { notFound } from '../platform/errors.js';
 import { readPage } from '../platform/paging.js';
 import { lockCaller, lockMembers, presentPerson } from './members.js';
 import { findVisibleMember, withReportGrace } from './visibility.js';
 
-async function hasBlocked(ctx, blockerId, blockedId) {
-  const block = await ctx.db
-    .selectFrom('blocks')
-    .select('blockerId')
-    .where('blockerId', '=', blockerId)
-    .where('blockedId', '=', blockedId)
-    .executeTakeFirst();
-  return block !== undefined;
-}
-
 /** Whether the viewer sees the other member, just saw them or has met them, and so may block or report them. */
 export async function knowsMember(ctx, viewer, otherId) {
   if (otherId === viewer.id) return false;
   if (await findVisibleMember(ctx, withReportGrace(viewer), otherId)) return true;
-  if (await hasBlocked(ctx, viewer.id, otherId)) return true;
+  if (await findRow(ctx, 'blocks', { blockerId: viewer.id, blockedId: otherId })) return true;
   return (await ctx.runHook('hasMet', viewer.id, otherId)).includes(true);
 }
 
@@ -26,11 +17,7 @@ export async function knowsMember(ctx, viewer, otherId) {
 export async function setBlock(tx, change) {
   const { blockerId, blockedId, isBlocked } = change;
   if (isBlocked) {
-    await tx.db
-      .insertInto('blocks')
-      .values({ blockerId, blockedId, createdAt: tx.clock.now() })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+    await insertNew(tx, 'blocks', [{ blockerId, blockedId, createdAt: tx.clock.now() }]);
   } else {
     const { numDeletedRows } = await tx.db
       .deleteFrom('blocks')

@@ -1,4 +1,5 @@
 import { anyOf } from '../platform/database/queries.js';
+import { insertNew } from '../platform/database/rows.js';
 import { newId } from '../platform/ids.js';
 import { emailKeyOf, lockMembers } from './members.js';
 
@@ -55,11 +56,9 @@ export async function holdMailbox(tx, { id: memberId, email }, expiresAt) {
     .values({ id: newId(), memberId, expiresAt })
     .onConflict((conflict) => conflict.column('memberId').doUpdateSet({ expiresAt }))
     .execute();
-  await tx.db
-    .insertInto('heldMailboxes')
-    .values({ memberId, mailboxKey: emailKeyOf(tx, mailboxOf(email)) })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await insertNew(tx, 'heldMailboxes', [
+    { memberId, mailboxKey: emailKeyOf(tx, mailboxOf(email)) },
+  ]);
 }
 
 /** The members, deleted or not, for whom this address's mailbox is held. */

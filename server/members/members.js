@@ -1,4 +1,5 @@
 import { ageBandOf, ageOn, dateInSeoul } from '../../contract/age.js';
+import { findRow, updateRow } from '../platform/database/rows.js';
 import { unauthorized } from '../platform/errors.js';
 import { prepared } from '../platform/database/queries.js';
 
@@ -26,7 +27,7 @@ export async function lockCaller(tx, memberId) {
 }
 
 export function findMember(ctx, id) {
-  return ctx.db.selectFrom('members').selectAll().where('id', '=', id).executeTakeFirst();
+  return findRow(ctx, 'members', { id });
 }
 
 /** Emails are indexed by a keyed hash, since an index can keep stale copies of deleted entries. */
@@ -35,20 +36,11 @@ export function emailKeyOf(ctx, email) {
 }
 
 export function findMemberByEmail(ctx, email) {
-  return ctx.db
-    .selectFrom('members')
-    .selectAll()
-    .where('emailKey', '=', emailKeyOf(ctx, email))
-    .executeTakeFirst();
+  return findRow(ctx, 'members', { emailKey: emailKeyOf(ctx, email) });
 }
 
 export function updateMember(ctx, id, changes) {
-  return ctx.db
-    .updateTable('members')
-    .set(changes)
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  return updateRow(ctx, 'members', { id }, changes);
 }
 
 export function stageOf(member) {

@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import { findRow } from '../platform/database/rows.js';
 import { Refusal, unauthorized } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { DEVICE_KEY_IDLE_MS, SESSION_LIFETIME_MS } from '../platform/limits.js';
@@ -58,12 +59,7 @@ export async function findSession(ctx, token) {
 /** Locks and gives the member, and refuses a session that has ended since it was authenticated. */
 export async function lockSession(tx, session) {
   const member = await lockCaller(tx, session.member.id);
-  const stillThere = await tx.db
-    .selectFrom('sessions')
-    .select('id')
-    .where('id', '=', session.id)
-    .executeTakeFirst();
-  if (!stillThere) throw unauthorized();
+  if (!(await findRow(tx, 'sessions', { id: session.id }))) throw unauthorized();
   return member;
 }
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { dateInSeoul, latestAdultBirthDate } from '../../contract/age.js';
+import { selectRows } from '../platform/database/rows.js';
 import { REPORT_GRACE_MS } from '../platform/limits.js';
 
 /**
@@ -49,10 +50,7 @@ export function visibilityValues(ctx, viewer) {
 export const visibleTo = (ctx, viewer) => visibilityRule(visibilityValues(ctx, viewer));
 
 export function findVisibleMember(ctx, viewer, memberId) {
-  return ctx.db
-    .selectFrom('members')
-    .selectAll()
-    .where('id', '=', memberId)
+  return selectRows(ctx, 'members', { id: memberId })
     .where(visibleTo(ctx, viewer))
     .executeTakeFirst();
 }

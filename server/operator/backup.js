@@ -5,7 +5,9 @@ import { pipeline } from 'node:stream/promises';
 import { PHOTO_SIZES, openPhotoStore, readFiles, writeFiles } from '../photos/store.js';
 import { ifAbsent } from '../photos/stores/folder.js';
 import { finishAll, inGroups } from '../photos/stores/index.js';
+import { readInstallation } from '../platform/database/installation.js';
 import { connectUsedDatabase } from '../platform/database/open.js';
+import { findRow, upsertRow } from '../platform/database/rows.js';
 import { OperatorError } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { MINUTE, SECOND } from '../platform/limits.js';
@@ -21,17 +23,12 @@ const entriesOf = (folder) => fs.readdir(folder).catch(ifAbsent([]));
  * all keep theirs. A full disk or an earlier release's database allows no hold, and needs the
  * backup all the more, so a failure here is passed over.
  */
-async function whileHoldingFiles({ db }, log, work) {
+async function whileHoldingFiles(live, log, work) {
   const id = newId();
   const passOver = (error) => log.debug({ err: error }, 'could not hold the photo files');
   function hold() {
     const expiresAt = Date.now() + HOLD.lastsMs;
-    return db
-      .insertInto('runningBackups')
-      .values({ id, expiresAt })
-      .onConflict((conflict) => conflict.column('id').doUpdateSet({ expiresAt }))
-      .execute()
-      .catch(passOver);
+    return upsertRow(live, 'runningBackups', { id }, { expiresAt }).catch(passOver);
   }
 
   await hold();
@@ -40,7 +37,7 @@ async function whileHoldingFiles({ db }, log, work) {
     return await work();
   } finally {
     clearInterval(renewal);
-    await db
+    await live.db
       .deleteFrom('runningBackups')
       .where((is) => is.or([is('id', '=', id), is('expiresAt', '<', Date.now())]))
       .execute()
@@ -59,9 +56,8 @@ async function* copyingFiles(photos, { live, folder, totals }) {
       totals.photoFiles += PHOTO_SIZES.length;
       return [photo];
     }
-    const row = live.db.selectFrom('photos').select('id').where('id', '=', photo.id);
     // Its member has removed it since the snapshot, which had no hold.
-    if (!(await row.executeTakeFirst())) return [];
+    if (!(await findRow(live, 'photos', { id: photo.id }))) return [];
     totals.lostPhotos += 1;
     return [photo];
   }
@@ -83,7 +79,7 @@ async function writeTable(folder, table, rows) {
 
 async function writeBackup(snapshot, live, folder) {
   const madeAt = new Date().toISOString();
-  const installation = await snapshot.db.selectFrom('installation').selectAll().executeTakeFirst();
+  const installation = await readInstallation(snapshot);
   const totals = { photoFiles: 0, lostPhotos: 0 };
   const rowCounts = {};
   for (const table of await listTables(snapshot)) {

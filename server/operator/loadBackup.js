@@ -1,7 +1,7 @@
-import { updateInstallation } from '../journal/journals.js';
 import { isOurKey } from '../photos/mark.js';
 import { hasKey, isPhotoKey, openPhotoStore } from '../photos/store.js';
 import { finishAll, inGroups } from '../photos/stores/index.js';
+import { readInstallation, updateInstallation } from '../platform/database/installation.js';
 import { MIGRATIONS, migrate } from '../platform/database/migrator.js';
 import { connectDatabase, describeDatabase } from '../platform/database/open.js';
 import { OperatorError } from '../platform/errors.js';
@@ -31,7 +31,7 @@ async function refuseIfServed({ config, dialect }, log) {
 /** Whether an earlier restore of this backup loaded it, and was stopped before it had finished. */
 async function isLoaded({ db, applied }, manifest) {
   if (applied.length === 0) return false;
-  const installation = await db.selectFrom('installation').selectAll().executeTakeFirst();
+  const installation = await readInstallation({ db });
   return installation?.restoringFrom === manifest.madeAt;
 }
 

@@ -1,8 +1,9 @@
 import { closeApp, openApp } from '../app.js';
-import { beginJournal, updateInstallation } from '../journal/journals.js';
+import { beginJournal } from '../journal/journals.js';
 import { readJournal } from '../journal/reading.js';
 import { replay } from '../journal/replay.js';
 import { markStore } from '../photos/mark.js';
+import { updateInstallation } from '../platform/database/installation.js';
 import { refuseNewerRelease } from '../platform/database/migrator.js';
 import { damaged, readManifest, readRows } from './backupFolder.js';
 import { loadBackup } from './loadBackup.js';

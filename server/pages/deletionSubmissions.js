@@ -1,4 +1,5 @@
 import { findMemberByEmail } from '../members/members.js';
+import { findRow, insertNew } from '../platform/database/rows.js';
 import { HOUR } from '../platform/limits.js';
 
 // Each copy of the deletion form has a random id that only its browser knows. A row made from that
@@ -10,18 +11,11 @@ const rowId = (ctx, formId, email) => ctx.sign('deletion form', formId, email);
 
 export async function rememberSubmission(ctx, formId, email) {
   if (!formId) return;
-  await ctx.db
-    .insertInto('attempts')
-    .values({ id: rowId(ctx, formId, email), count: 1, expiresAt: ctx.clock.now() + REMEMBERED_MS })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  const expiresAt = ctx.clock.now() + REMEMBERED_MS;
+  await insertNew(ctx, 'attempts', [{ id: rowId(ctx, formId, email), count: 1, expiresAt }]);
 }
 
 export async function hasDeletedAccount(ctx, formId, email) {
-  const submission = await ctx.db
-    .selectFrom('attempts')
-    .select('id')
-    .where('id', '=', rowId(ctx, formId, email))
-    .executeTakeFirst();
+  const submission = await findRow(ctx, 'attempts', { id: rowId(ctx, formId, email) });
   return Boolean(submission) && !(await findMemberByEmail(ctx, email));
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { describeMail } from '../mail/mailer.js';
 import { requireStoreForHealth } from '../photos/mark.js';
+import { readInstallation } from '../platform/database/installation.js';
 import { count } from '../platform/shapes.js';
 import { deletionRoutes } from './deletionPage.js';
 import { legalRoutes } from './legalPages.js';
@@ -20,7 +21,7 @@ export const pages = {
       access: 'public',
       reply: z.object({ status: z.literal('ok') }),
       async handle(ctx) {
-        await ctx.db.selectFrom('installation').select('mode').where('id', '=', 1).execute();
+        await readInstallation(ctx);
         await requireStoreForHealth(ctx);
         return { status: 'ok' };
       },

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { SQLITE_FILE } from '../platform/database/dialects.js';
+import { readInstallation, updateInstallation } from '../platform/database/installation.js';
 import { connectDatabase, describeDatabase } from '../platform/database/open.js';
 import { OperatorError, unavailable } from '../platform/errors.js';
 import { SECOND } from '../platform/limits.js';
@@ -23,11 +24,7 @@ export const hasMark = (ctx) => photoStore(ctx).has(markKey(ctx));
 export async function markStore(ctx) {
   const store = photoStore(ctx);
   await store.write(markKey(ctx), '');
-  await ctx.db
-    .updateTable('installation')
-    .set({ photoPlace: store.place })
-    .where('id', '=', 1)
-    .execute();
+  await updateInstallation(ctx, { photoPlace: store.place });
 }
 
 /** Whether a store without the mark holds what this database would have put there. */
@@ -40,8 +37,7 @@ async function holdsOurFiles(ctx) {
     const found = await Promise.all(photos.map(({ id }) => hasFiles(store, id)));
     return found.filter(Boolean).length > photos.length / 2;
   }
-  const installation = ctx.db.selectFrom('installation').select('photoPlace').where('id', '=', 1);
-  const { photoPlace } = await installation.executeTakeFirstOrThrow();
+  const { photoPlace } = await readInstallation(ctx);
   return photoPlace !== store.place && !(await hasKey(store, isOurKey));
 }
 

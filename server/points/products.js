@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { findRow, upsertRow } from '../platform/database/rows.js';
 import { text, wholeNumber } from '../platform/schemas.js';
 
 const MAX_PRODUCT_POINTS = 1_000_000;
@@ -31,16 +32,11 @@ export function listAllProducts(ctx) {
 
 /** Finds a retired product too: whoever has paid for one still gets its points. */
 export function findProduct(ctx, sku) {
-  return ctx.db.selectFrom('products').selectAll().where('storeSku', '=', sku).executeTakeFirst();
+  return findRow(ctx, 'products', { storeSku: sku });
 }
 
 export async function putOnSale(ctx, { storeSku, points, priceLabel }) {
-  const offer = { points, priceLabel, active: 1 };
-  await ctx.db
-    .insertInto('products')
-    .values({ storeSku, ...offer })
-    .onConflict((conflict) => conflict.column('storeSku').doUpdateSet(offer))
-    .execute();
+  await upsertRow(ctx, 'products', { storeSku }, { points, priceLabel, active: 1 });
 }
 
 /** Gives false when there is no such product. */

@@ -1,14 +1,8 @@
+import { findRow, selectRows, updateRow } from '../platform/database/rows.js';
 import { newId } from '../platform/ids.js';
 
-const selectPurchase = (ctx, store, transactionId) =>
-  ctx.db
-    .selectFrom('purchases')
-    .selectAll()
-    .where('store', '=', store)
-    .where('transactionId', '=', transactionId);
-
 export function findPurchaseRow(ctx, store, transactionId) {
-  return selectPurchase(ctx, store, transactionId).executeTakeFirst();
+  return findRow(ctx, 'purchases', { store, transactionId });
 }
 
 /** Locks the transaction's one row, making it if need be. Lock its member first. */
@@ -18,15 +12,10 @@ export async function lockPurchaseRow(tx, store, transactionId, id = newId()) {
     .values({ id, store, transactionId, createdAt: tx.clock.now() })
     .onConflict((conflict) => conflict.columns(['store', 'transactionId']).doNothing())
     .execute();
-  const query = selectPurchase(tx, store, transactionId);
+  const query = selectRows(tx, 'purchases', { store, transactionId });
   return tx.dialect.lock(query, 'purchases').executeTakeFirstOrThrow();
 }
 
 export function updatePurchaseRow(ctx, id, changes) {
-  return ctx.db
-    .updateTable('purchases')
-    .set(changes)
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  return updateRow(ctx, 'purchases', { id }, changes);
 }

@@ -1,5 +1,6 @@
 import { lockSession } from '../members/sessions.js';
 import { prepared } from '../platform/database/queries.js';
+import { upsertRow } from '../platform/database/rows.js';
 
 const selectDevices = prepared(({ db, dialect, param }) =>
   db
@@ -26,11 +27,7 @@ export function saveDevice(ctx, session, { token, platform, language }) {
     const owner = { memberId: session.member.id, sessionId: session.id };
     const columns = { ...owner, platform, language, updatedAt: tx.clock.now() };
     // A phone belongs to whoever signed in on it last.
-    await tx.db
-      .insertInto('deviceTokens')
-      .values({ token, ...columns })
-      .onConflict((conflict) => conflict.column('token').doUpdateSet(columns))
-      .execute();
+    await upsertRow(tx, 'deviceTokens', { token }, columns);
   });
 }
 

@@ -1,5 +1,6 @@
 import { lockCaller, lockMembers } from '../members/members.js';
 import { FOREVER, refuseIfSuspended } from '../members/suspension.js';
+import { findRow } from '../platform/database/rows.js';
 import { Refusal, invalid, notFound } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { DAY } from '../platform/limits.js';
@@ -7,13 +8,9 @@ import { applyDecision, applyUndo } from './effects.js';
 import { isEditReview, openReportsOn } from './reportRows.js';
 import { findSuccessorIds } from './suspensions.js';
 
-export function findRow(tx, table, key, value) {
-  return tx.db.selectFrom(table).selectAll().where(key, '=', value).executeTakeFirst();
-}
-
 /** Locks the moderator and the subject of a report or a decision, and gives it as it then is. */
 async function lockCase(tx, moderatorId, table, id) {
-  const found = await findRow(tx, table, 'id', id);
+  const found = await findRow(tx, table, { id });
   if (!found) throw notFound();
   const successorIds = await findSuccessorIds(tx, found.subjectId);
   await lockMembers(tx, [moderatorId, found.subjectId, ...successorIds]);
@@ -21,7 +18,7 @@ async function lockCase(tx, moderatorId, table, id) {
   if (found.subjectId === moderatorId) {
     throw new Refusal('forbidden', 'A report about a moderator is for another one to decide.');
   }
-  const current = await findRow(tx, table, 'id', id);
+  const current = await findRow(tx, table, { id });
   if (!current) throw notFound();
   return current;
 }
@@ -37,7 +34,7 @@ function effectsOf({ action, days }, targetType, now) {
 
 /** The same verdict again from the same moderator is a retry after a lost response. */
 async function refuseUnlessRetry(tx, report, moderatorId, { action, days }) {
-  const made = await findRow(tx, 'decisions', 'id', report.decisionId);
+  const made = await findRow(tx, 'decisions', { id: report.decisionId });
   const isRetry =
     made.undoneAt === null &&
     made.moderatorId === moderatorId &&
@@ -50,7 +47,7 @@ async function refuseUnlessRetry(tx, report, moderatorId, { action, days }) {
 async function lastRevisionShown(tx, targetId, { revision, lastReportId }) {
   if (Number.isInteger(revision)) return revision;
   if (!lastReportId) return Infinity;
-  const last = await findRow(tx, 'reports', 'id', lastReportId);
+  const last = await findRow(tx, 'reports', { id: lastReportId });
   if (last?.targetId === targetId) return last.revision;
   throw invalid('lastReportId', 'lastReportId: is not a report on this target');
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { FOREVER } from '../members/suspension.js';
+import { updateRow } from '../platform/database/rows.js';
 import { updateTargets } from './moderationState.js';
 import { IS_OPEN, otherReports } from './reportRows.js';
 import { updateMailboxHold, updateSuspension } from './suspensions.js';
@@ -41,12 +42,7 @@ export async function applyDecision(tx, values) {
 }
 
 export async function applyUndo(tx, decisionId, { undoneAt, undoneBy }) {
-  const decision = await tx.db
-    .updateTable('decisions')
-    .set({ undoneAt, undoneBy })
-    .where('id', '=', decisionId)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const decision = await updateRow(tx, 'decisions', { id: decisionId }, { undoneAt, undoneBy });
   // Whoever has reported the target again since keeps that one open report.
   const status = sql`case when exists (${otherReports('open')}) then 'superseded' else 'open' end`;
   const reopened = await reportsAbout(tx, decision)

@@ -2,6 +2,7 @@ import { TEXT_RULES } from '../../contract/limits.js';
 import { countCharacters } from '../../contract/text.js';
 import { findMember, lockCaller, lockMembers } from '../members/members.js';
 import { spendOnCopies } from '../photos/allowance.js';
+import { insertNew } from '../platform/database/rows.js';
 import { notFound } from '../platform/errors.js';
 import { MESSAGE_ROW_BYTES, REPORT_RETENTION_MS } from '../platform/limits.js';
 import { countReportedMember, isNewAccount } from './allowance.js';
@@ -80,15 +81,6 @@ function amendReport(tx, report, request, { text, profileContent }) {
     text: joinTexts(report.text, text),
     profileContent,
   });
-}
-
-async function insertNew(tx, table, rows) {
-  if (rows.length === 0) return;
-  await tx.db
-    .insertInto(table)
-    .values(rows)
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
 }
 
 const photosIn = (messages) => messages.flatMap(({ photo }) => photo ?? []);

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { byKey } from '../platform/database/queries.js';
+import { selectRows } from '../platform/database/rows.js';
 import { REPORTERS_TO_HIDE } from '../platform/limits.js';
 import { HIDE, lockRoomsOf } from './hiding.js';
 import { markLeadingCase, placeInQueue } from './queue.js';
@@ -36,13 +37,7 @@ export async function findHidingDecision(tx, targetId) {
 
 /** A permanent suspension acts on all of a member's cases, though its decision names only one. */
 function findActionedReport(tx, targetId) {
-  return tx.db
-    .selectFrom('reports')
-    .select('id')
-    .where('targetId', '=', targetId)
-    .where('status', '=', 'actioned')
-    .limit(1)
-    .executeTakeFirst();
+  return selectRows(tx, 'reports', { targetId, status: 'actioned' }).limit(1).executeTakeFirst();
 }
 
 async function whoHides(tx, { targetType, targetId }) {

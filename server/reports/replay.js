@@ -1,5 +1,5 @@
 import { findMember } from '../members/members.js';
-import { findRow } from './decisions.js';
+import { findRow } from '../platform/database/rows.js';
 import { applyDecision, applyUndo } from './effects.js';
 import { openReportsOn } from './reportRows.js';
 
@@ -19,7 +19,7 @@ export async function replayDecision(tx, decision) {
   const idOrSubject = async (id) => ((await findMember(tx, id)) ? id : decision.subjectId);
   const { undoneAt, undoneBy, ...made } = decision;
 
-  const stored = await findRow(tx, 'decisions', 'id', decision.id);
+  const stored = await findRow(tx, 'decisions', { id: decision.id });
   if (!stored) {
     await applyDecision(tx, {
       ...made,

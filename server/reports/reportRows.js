@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { ageBandOf } from '../../contract/age.js';
 import { ADULT_AGE } from '../../contract/limits.js';
 import { ageBandOfMember } from '../members/members.js';
+import { updateRow } from '../platform/database/rows.js';
 import { newId } from '../platform/ids.js';
 
 const SEVERITY = { underage: 2, sexual_content: 2, harassment: 1, spam: 0, other: 0 };
@@ -81,10 +82,6 @@ export async function insertReport(tx, reporter, subject, fields) {
 }
 
 export async function reviseReport(tx, report, changes) {
-  return tx.db
-    .updateTable('reports')
-    .set({ ...changes, revision: await nextRevision(tx, report.targetId) })
-    .where('id', '=', report.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const revision = await nextRevision(tx, report.targetId);
+  return updateRow(tx, 'reports', { id: report.id }, { ...changes, revision });
 }

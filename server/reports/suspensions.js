@@ -8,26 +8,19 @@ import {
 import { findMember, lockMembers } from '../members/members.js';
 import { FOREVER, setSuspension } from '../members/suspension.js';
 import { anyOf } from '../platform/database/queries.js';
+import { insertNew, selectRows } from '../platform/database/rows.js';
 import { hasOpenCase } from './queue.js';
 
 // Giving up a reported account's mailbox, by deletion or a change of email, is no way out. It is held
 // while a case is open, an account that takes it is a successor, and a suspension reaches them too.
 
 export async function findSuccessorIds(ctx, formerId) {
-  const links = await ctx.db
-    .selectFrom('mailboxSuccessors')
-    .select('memberId')
-    .where('formerId', '=', formerId)
-    .execute();
+  const links = await selectRows(ctx, 'mailboxSuccessors', { formerId }).execute();
   return links.map(({ memberId }) => memberId);
 }
 
 export async function findFormerIds(ctx, memberId) {
-  const links = await ctx.db
-    .selectFrom('mailboxSuccessors')
-    .select('formerId')
-    .where('memberId', '=', memberId)
-    .execute();
+  const links = await selectRows(ctx, 'mailboxSuccessors', { memberId }).execute();
   return links.map(({ formerId }) => formerId);
 }
 
@@ -75,13 +68,8 @@ export async function recordSuccessor(tx, memberId) {
 
   // A decision that is being made either comes before this lock, or finds the link.
   await lockWithHolders(tx, memberId, member.email);
-  for (const { id: formerId } of await findFormer()) {
-    await tx.db
-      .insertInto('mailboxSuccessors')
-      .values({ formerId, memberId })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  }
+  const links = (await findFormer()).map(({ id }) => ({ formerId: id, memberId }));
+  await insertNew(tx, 'mailboxSuccessors', links);
   await applyLongestSuspension(tx, member);
 }
 

@@ -6,6 +6,7 @@ import { findMember } from '../members/members.js';
 import { withReportGrace } from '../members/visibility.js';
 import { loadPhotos } from '../photos/attachments.js';
 import { findAllowedPhoto } from '../photos/access.js';
+import { findRow } from '../platform/database/rows.js';
 import { COPIED_MESSAGES, MESSAGES_BEFORE_REPORTED } from '../platform/limits.js';
 
 async function photosOf(ctx, targetId) {
@@ -70,11 +71,7 @@ const FINDERS = {
   },
 
   async photo(ctx, reporter, photoId) {
-    const stored = await ctx.db
-      .selectFrom('photos')
-      .select(['context', 'attachedTo', 'hidden'])
-      .where('id', '=', photoId)
-      .executeTakeFirst();
+    const stored = await findRow(ctx, 'photos', { id: photoId });
     if (!stored?.attachedTo || stored.hidden) return null;
     if (stored.context === 'chat') return FINDERS.message(ctx, reporter, stored.attachedTo);
     const photo = await findAllowedPhoto(ctx, withReportGrace(reporter), photoId);

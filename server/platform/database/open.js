@@ -5,7 +5,9 @@ import path from 'node:path';
 import { Kysely } from 'kysely';
 import { SQLITE_FILE, dialectFor } from './dialects.js';
 import { OperatorError } from '../errors.js';
+import { readInstallation } from './installation.js';
 import { MIGRATIONS, appliedMigrations, migrate } from './migrator.js';
+import { insertNew } from './rows.js';
 
 const COMMAND_OF_MODE = { demo: 'profile-chat demo', production: 'profile-chat serve' };
 
@@ -26,16 +28,13 @@ function explained(config, error) {
 }
 
 /** The mode and signing key of this database, which the first process to arrive decides. */
-async function readInstallation(db, config) {
+async function openInstallation(db, config) {
   const { mode } = config;
   if (mode) {
-    await db
-      .insertInto('installation')
-      .values({ id: 1, mode, secret: randomBytes(32).toString('base64url') })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+    const secret = randomBytes(32).toString('base64url');
+    await insertNew({ db }, 'installation', [{ id: 1, mode, secret }]);
   }
-  const installation = await db.selectFrom('installation').selectAll().executeTakeFirst();
+  const installation = await readInstallation({ db });
   if (!installation) throw neverUsed(config);
   if (mode && installation.mode !== mode) {
     throw new OperatorError(
@@ -92,7 +91,7 @@ export async function openDatabase(config, log) {
       }
       await dialect.forMigration(db, config, log, (migrating) => migrate(migrating, dialect));
     }
-    const { mode, secret } = await readInstallation(db, config);
+    const { mode, secret } = await openInstallation(db, config);
     return { db, dialect, mode, secret };
   } catch (error) {
     await db.destroy();
