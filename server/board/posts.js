@@ -7,7 +7,7 @@ import { loadPhotos, setPhotos } from '../photos/attachments.js';
 import { removePhotos } from '../photos/photos.js';
 import { isoTime } from '../platform/clock.js';
 import { anyOf, prepared } from '../platform/database/queries.js';
-import { findRow } from '../platform/database/rows.js';
+import { findRow, updateRows } from '../platform/database/rows.js';
 import { notFound, Refusal } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { readMergedPage } from '../platform/mergedPage.js';
@@ -142,13 +142,13 @@ export function publishPost(ctx, authorId, { clientId, text, photoIds }) {
 export function deletePost(ctx, authorId, postId) {
   return ctx.transaction(async (tx) => {
     await lockCaller(tx, authorId);
-    const { numUpdatedRows } = await tx.db
-      .updateTable('posts')
-      .set({ deleted: 1, text: '' })
-      .where('id', '=', postId)
-      .where('authorId', '=', authorId)
-      .executeTakeFirst();
-    if (numUpdatedRows === 0n) throw notFound();
+    const emptied = await updateRows(
+      tx,
+      'posts',
+      { id: postId, authorId },
+      { deleted: 1, text: '' },
+    );
+    if (emptied === 0) throw notFound();
     await removePhotos(tx, (photos) => photos.where('attachedTo', '=', postId));
   });
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { updateRow } from '../platform/database/rows.js';
+import { updateRows } from '../platform/database/rows.js';
 import { newId } from '../platform/ids.js';
 import { MINUTE } from '../platform/limits.js';
 import { isRemoved } from './partners.js';
@@ -45,7 +45,7 @@ export async function settleDepartures(ctx) {
       .select('id')
       .where('recipientId', '=', departure.memberId);
     await forRoomBatches(ctx, received, 'id', (rooms) => refundPayers(ctx, departure, rooms));
-    await updateRow(ctx, 'departures', { id: departure.id }, { settled: 1 });
+    await updateRows(ctx, 'departures', { id: departure.id }, { settled: 1 });
   }
 }
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { FRAME } from '../../contract/events.js';
 import { batchInsert, batchQuery } from '../platform/database/queries.js';
-import { selectRows } from '../platform/database/rows.js';
+import { selectRows, updateRows } from '../platform/database/rows.js';
 
 /** A pair has one room, stored with the lesser id first. */
 function sortedPair(oneId, otherId) {
@@ -83,12 +83,7 @@ export function lockRoom(tx, roomQuery) {
 }
 
 export function updateRoomMember(tx, roomId, memberId, changes) {
-  return tx.db
-    .updateTable('roomMembers')
-    .set(changes)
-    .where('roomId', '=', roomId)
-    .where('memberId', '=', memberId)
-    .execute();
+  return updateRows(tx, 'roomMembers', { roomId, memberId }, changes);
 }
 
 /** Raises the revision after old messages have changed, and tells both members to fetch again. */

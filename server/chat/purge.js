@@ -1,3 +1,4 @@
+import { deleteRows } from '../platform/database/rows.js';
 import { deleteInBatches, inBatches } from '../platform/jobs.js';
 import { anyOf } from '../platform/database/queries.js';
 import { reviseRoom } from './pairs.js';
@@ -27,7 +28,7 @@ async function removeRoom(ctx, { roomId, memberId, partnerId }) {
   const inRoom = (messages) => messages.where('roomId', '=', roomId);
   await deleteInBatches(ctx, 'messages', 'id', inRoom, MESSAGES_PER_COMMIT);
   await ctx.transaction(async (tx) => {
-    await tx.db.deleteFrom('rooms').where('id', '=', roomId).execute();
+    await deleteRows(tx, 'rooms', { id: roomId });
     for (const id of [memberId, partnerId]) await removeMemberships(tx, id, [roomId]);
   });
 }

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { lockCaller, lockMembers } from '../members/members.js';
+import { deleteRows } from '../platform/database/rows.js';
 import { SECOND } from '../platform/limits.js';
 
 /** One small transaction: each feature's `erase` puts the member out of sight, and a purge is queued. */
@@ -25,7 +26,7 @@ export function replayDeletion(ctx, memberId) {
 async function purge(ctx, memberId) {
   await ctx.runHook('purge', memberId);
   const isScrubbed = await ctx.dialect.scrubDeletedRows(ctx.db);
-  if (isScrubbed) await ctx.db.deleteFrom('purges').where('memberId', '=', memberId).execute();
+  if (isScrubbed) await deleteRows(ctx, 'purges', { memberId });
 }
 
 /** A purge that cannot finish yet stays in the queue, and holds up no other. */

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { sql } from 'kysely';
 import { CODE_DIGITS } from '../../contract/credentials.js';
-import { upsertRow } from '../platform/database/rows.js';
+import { deleteRows, upsertRow } from '../platform/database/rows.js';
 import { invalid } from '../platform/errors.js';
 import { MAILED_CODE } from '../platform/limits.js';
 import { mailerOf } from './mailer.js';
@@ -57,15 +57,10 @@ export async function tryCode(ctx, scope, code) {
 
 /** Uses up a code that has passed `tryCode`. The scope is built from the member's locked row. */
 export async function spendCode(tx, scope, code) {
-  const spent = await tx.db
-    .deleteFrom('mailedCodes')
-    .where('id', '=', idOf(tx, scope))
-    .where('codeHash', '=', hashOf(tx, scope, code))
-    .returning('id')
-    .executeTakeFirst();
-  if (!spent) throw wrongCode();
+  const key = { id: idOf(tx, scope), codeHash: hashOf(tx, scope, code) };
+  if ((await deleteRows(tx, 'mailedCodes', key)) === 0) throw wrongCode();
 }
 
 export async function endCodesOf(tx, memberId) {
-  await tx.db.deleteFrom('mailedCodes').where('memberId', '=', memberId).execute();
+  await deleteRows(tx, 'mailedCodes', { memberId });
 }

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { deleteRows } from '../platform/database/rows.js';
 import { rateLimited } from '../platform/errors.js';
 import { ATTEMPT_LIMITS } from '../platform/limits.js';
 
@@ -29,5 +30,5 @@ export async function countAttempt(ctx, counter, amount = 1) {
 
 export async function forgetAttempts(ctx, counter) {
   if (!ctx.config.rateLimitsOn) return;
-  await ctx.db.deleteFrom('attempts').where('id', '=', counterId(ctx, counter)).execute();
+  await deleteRows(ctx, 'attempts', { id: counterId(ctx, counter) });
 }

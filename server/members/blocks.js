@@ -1,5 +1,5 @@
 import { isoTime } from '../platform/clock.js';
-import { findRow, insertNew } from '../platform/database/rows.js';
+import { deleteRows, findRow, insertNew } from '../platform/database/rows.js';
 import { notFound } from '../platform/errors.js';
 import { readPage } from '../platform/paging.js';
 import { lockCaller, lockMembers, presentPerson } from './members.js';
@@ -19,12 +19,8 @@ export async function setBlock(tx, change) {
   if (isBlocked) {
     await insertNew(tx, 'blocks', [{ blockerId, blockedId, createdAt: tx.clock.now() }]);
   } else {
-    const { numDeletedRows } = await tx.db
-      .deleteFrom('blocks')
-      .where('blockerId', '=', blockerId)
-      .where('blockedId', '=', blockedId)
-      .executeTakeFirst();
-    if (numDeletedRows === 0n) return;
+    const removed = await deleteRows(tx, 'blocks', { blockerId, blockedId });
+    if (removed === 0) return;
   }
   await tx.runHook('onBlockChanged', change);
 }

@@ -1,3 +1,4 @@
+import { updateRows } from '../platform/database/rows.js';
 import { unauthorized } from '../platform/errors.js';
 import { DEVICE_KEY_IDLE_MS } from '../platform/limits.js';
 import { endSessions, hashSecret, newSecret, startSession, tokenColumns } from './sessions.js';
@@ -30,13 +31,8 @@ export async function resumeSession(ctx, { deviceKey }) {
   ctx.rateLimiter.spend('request', member.id);
 
   const token = newSecret();
-  const renewed = await ctx.db
-    .updateTable('sessions')
-    .set({ ...tokenColumns(ctx, token), expiresAt: ctx.clock.now() + DEVICE_KEY_IDLE_MS })
-    .where('id', '=', sessionId)
-    .returning('id')
-    .executeTakeFirst();
-  if (!renewed) throw unauthorized();
+  const renewal = { ...tokenColumns(ctx, token), expiresAt: ctx.clock.now() + DEVICE_KEY_IDLE_MS };
+  if ((await updateRows(ctx, 'sessions', { id: sessionId }, renewal)) === 0) throw unauthorized();
   return { member, token };
 }
 

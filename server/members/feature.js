@@ -1,3 +1,4 @@
+import { deleteRows } from '../platform/database/rows.js';
 import { deleteInBatches } from '../platform/jobs.js';
 import { MINUTE } from '../platform/limits.js';
 import { eraseIdentity } from './accounts.js';
@@ -11,10 +12,6 @@ async function removeExpiredRows(ctx) {
       rows.where('expiresAt', '<=', ctx.clock.now()),
     );
   }
-}
-
-async function removeBlocksBy(ctx, memberId) {
-  await ctx.db.deleteFrom('blocks').where('blockerId', '=', memberId).execute();
 }
 
 export const members = {
@@ -35,5 +32,5 @@ export const members = {
     blocks: { blockerId: 'removed', blockedId: 'kept' },
   },
   erase: eraseIdentity,
-  purge: removeBlocksBy,
+  purge: (ctx, memberId) => deleteRows(ctx, 'blocks', { blockerId: memberId }),
 };

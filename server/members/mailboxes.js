@@ -1,5 +1,5 @@
 import { anyOf } from '../platform/database/queries.js';
-import { insertNew } from '../platform/database/rows.js';
+import { insertNew, updateRows } from '../platform/database/rows.js';
 import { newId } from '../platform/ids.js';
 import { emailKeyOf, lockMembers } from './members.js';
 
@@ -35,11 +35,7 @@ function spellingsOf(email) {
 
 /** Moves the end of the member's hold, if they have one. The member's row must be locked. */
 export async function setHoldEnd(tx, memberId, expiresAt) {
-  await tx.db
-    .updateTable('heldEmails')
-    .set({ expiresAt })
-    .where('memberId', '=', memberId)
-    .execute();
+  await updateRows(tx, 'heldEmails', { memberId }, { expiresAt });
 }
 
 /**

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { findRow, upsertRow } from '../platform/database/rows.js';
+import { findRow, updateRows, upsertRow } from '../platform/database/rows.js';
 import { text, wholeNumber } from '../platform/schemas.js';
 
 const MAX_PRODUCT_POINTS = 1_000_000;
@@ -41,10 +41,5 @@ export async function putOnSale(ctx, { storeSku, points, priceLabel }) {
 
 /** Gives false when there is no such product. */
 export async function retireProduct(ctx, sku) {
-  const result = await ctx.db
-    .updateTable('products')
-    .set({ active: 0 })
-    .where('storeSku', '=', sku)
-    .executeTakeFirst();
-  return result.numUpdatedRows > 0;
+  return (await updateRows(ctx, 'products', { storeSku: sku }, { active: 0 })) > 0;
 }

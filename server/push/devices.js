@@ -1,6 +1,6 @@
 import { lockSession } from '../members/sessions.js';
 import { prepared } from '../platform/database/queries.js';
-import { upsertRow } from '../platform/database/rows.js';
+import { deleteRows, upsertRow } from '../platform/database/rows.js';
 
 const selectDevices = prepared(({ db, dialect, param }) =>
   db
@@ -23,7 +23,7 @@ export async function findDevices(ctx, memberIds) {
 export function saveDevice(ctx, session, { token, platform, language }) {
   return ctx.transaction(async (tx) => {
     await lockSession(tx, session);
-    await tx.db.deleteFrom('deviceTokens').where('sessionId', '=', session.id).execute();
+    await deleteRows(tx, 'deviceTokens', { sessionId: session.id });
     const owner = { memberId: session.member.id, sessionId: session.id };
     const columns = { ...owner, platform, language, updatedAt: tx.clock.now() };
     // A phone belongs to whoever signed in on it last.
@@ -32,5 +32,5 @@ export function saveDevice(ctx, session, { token, platform, language }) {
 }
 
 export async function dropDevice(ctx, token) {
-  await ctx.db.deleteFrom('deviceTokens').where('token', '=', token).execute();
+  await deleteRows(ctx, 'deviceTokens', { token });
 }

@@ -3,7 +3,7 @@ import { findMessage } from '../chat/messages.js';
 import { reviseRoom } from '../chat/pairs.js';
 import { findMember, updateMember } from '../members/members.js';
 import { anyOf } from '../platform/database/queries.js';
-import { findRow } from '../platform/database/rows.js';
+import { findRow, updateRows } from '../platform/database/rows.js';
 
 /** Sets a row's flag if the row is still there and differs. `beforeChange` gets that row. */
 async function setHidden(tx, table, id, hiddenBy, beforeChange) {
@@ -11,7 +11,7 @@ async function setHidden(tx, table, id, hiddenBy, beforeChange) {
   const row = await findRow(tx, table, { id });
   if (!row || row.hidden === hidden) return;
   await beforeChange?.(tx, row);
-  await tx.db.updateTable(table).set({ hidden }).where('id', '=', id).execute();
+  await updateRows(tx, table, { id }, { hidden });
 }
 
 async function reviseRoomOf(tx, message) {

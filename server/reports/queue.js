@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { isoTime } from '../platform/clock.js';
+import { deleteRows } from '../platform/database/rows.js';
 import { MAX_COUNTED_CASES } from '../platform/limits.js';
 import { readPage } from '../platform/paging.js';
 import { isEditReview, openReportsOn, priorityOf, rankReasons, reasonsOf } from './reportRows.js';
@@ -30,7 +31,7 @@ function describeCase(reports) {
 }
 
 export async function placeInQueue(tx, { subjectId, targetId, hiddenBy }) {
-  await tx.db.deleteFrom('reportQueue').where('targetId', '=', targetId).execute();
+  await deleteRows(tx, 'reportQueue', { targetId });
   const reports = await openReportsOn(tx, targetId)
     .select(['id', 'reporterId', 'subjectId', 'reason', 'otherReasons', 'revision', 'createdAt'])
     .select(['reporterIsNew', 'reporterAgeBand', 'subjectAgeBand'])

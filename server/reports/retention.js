@@ -1,4 +1,5 @@
 import { findMember, lockMembers } from '../members/members.js';
+import { deleteRows } from '../platform/database/rows.js';
 import { inBatches } from '../platform/jobs.js';
 import { REPORT_RETENTION_MS } from '../platform/limits.js';
 import { anyOf } from '../platform/database/queries.js';
@@ -40,8 +41,8 @@ export async function startRetention(ctx, memberId) {
 function removeReport(ctx, report) {
   return ctx.transaction(async (tx) => {
     await lockMembers(tx, [report.reporterId, report.subjectId]);
-    await tx.db.deleteFrom('reportMessages').where('reportId', '=', report.id).execute();
-    await tx.db.deleteFrom('reports').where('id', '=', report.id).execute();
+    await deleteRows(tx, 'reportMessages', { reportId: report.id });
+    await deleteRows(tx, 'reports', { id: report.id });
     await updateTargets(tx, report.subjectId, [report]);
     await updateMailboxHold(tx, report.subjectId);
     await releaseCopies(tx, report.id);

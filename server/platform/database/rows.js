@@ -18,6 +18,18 @@ export function updateRow({ db }, table, key, changes) {
   return update.returningAll().executeTakeFirstOrThrow();
 }
 
+/** Gives how many there were. */
+export async function updateRows({ db }, table, key, changes) {
+  const result = await db.updateTable(table).set(changes).where(matching(key)).executeTakeFirst();
+  return Number(result.numUpdatedRows);
+}
+
+/** Gives how many there were. */
+export async function deleteRows({ db }, table, key) {
+  const result = await db.deleteFrom(table).where(matching(key)).executeTakeFirst();
+  return Number(result.numDeletedRows);
+}
+
 /** Inserts the rows that are not there yet. */
 export async function insertNew({ db }, table, rows) {
   if (rows.length === 0) return;

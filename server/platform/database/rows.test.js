@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { serverForTest } from '../../testing/suite.js';
-import { findRow, updateRow } from './rows.js';
+import { deleteRows, findRow, updateRow } from './rows.js';
 
 test('a key that lacks its value matches no row', async (t) => {
   const server = await serverForTest(t);
@@ -13,6 +13,7 @@ test('a key that lacks its value matches no row', async (t) => {
   for (const key of [{ id: undefined }, { deletedAt: null }]) {
     assert.ok(!(await findRow(ctx, 'members', key).catch(() => null)));
     await assert.rejects(updateRow(ctx, 'members', key, { nickname: 'Everybody' }));
+    assert.equal(await deleteRows(ctx, 'members', key).catch(() => 0), 0);
   }
   assert.deepEqual(await findRow(ctx, 'members', { id: member.id }), before);
 });
