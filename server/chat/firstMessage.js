@@ -1,10 +1,10 @@
 import { FIRST_MESSAGE_COST } from '../../contract/limits.js';
 import { findVisiblePost } from '../board/posts.js';
-import { lockMembers } from '../members/members.js';
+import { lockCaller } from '../members/members.js';
 import { refuseIfSuspended } from '../members/suspension.js';
 import { findVisibleMember } from '../members/visibility.js';
 import { findRow } from '../platform/database/rows.js';
-import { Refusal, invalid, notFound, unauthorized } from '../platform/errors.js';
+import { Refusal, invalid, notFound } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { changeBalances } from '../points/ledger.js';
 import { appendMessages, clientIdReused } from './append.js';
@@ -13,13 +13,6 @@ import { presentMessages } from './messages.js';
 import { createRoom, lockRoom, roomOfPair } from './pairs.js';
 import { readRoom } from './rooms.js';
 import { screenOpening } from './screening.js';
-
-async function lockPair(tx, { senderId, recipientId }) {
-  const members = await lockMembers(tx, [senderId, recipientId]);
-  const sender = members.find((member) => member.id === senderId);
-  if (sender.deletedAt !== null) throw unauthorized();
-  return { sender, room: await lockRoom(tx, roomOfPair(tx, senderId, recipientId)) };
-}
 
 async function refuseUnlessMayWrite(tx, sender, { recipientId, postId }) {
   refuseIfSuspended(tx, sender);
@@ -59,19 +52,18 @@ async function appendToRoom(tx, roomId, { senderId, clientId, text, objection })
 
 /** Gives `{ sender, message }`, with `charged` if it made the room. */
 async function send(tx, request) {
-  const { sender, room } = await lockPair(tx, request);
+  const { senderId, recipientId, clientId } = request;
+  const sender = await lockCaller(tx, senderId, [recipientId]);
+  const room = await lockRoom(tx, roomOfPair(tx, senderId, recipientId));
 
-  const repeated = await findRow(tx, 'messages', {
-    senderId: sender.id,
-    clientId: request.clientId,
-  });
+  const repeated = await findRow(tx, 'messages', { senderId, clientId });
   if (repeated && repeated.roomId !== room?.id) throw clientIdReused();
   if (repeated) return { sender, message: repeated };
 
   await refuseUnlessMayWrite(tx, sender, request);
   if (room) return { sender, message: await appendToRoom(tx, room.id, request) };
 
-  await refuseUnlessMayContact(tx, sender, request.recipientId);
+  await refuseUnlessMayContact(tx, sender, recipientId);
   const roomId = newId();
   await charge(tx, sender, roomId);
   await createRoom(tx, roomId, request);

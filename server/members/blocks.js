@@ -2,7 +2,7 @@ import { isoTime } from '../platform/clock.js';
 import { deleteRows, findRow, insertNew } from '../platform/database/rows.js';
 import { notFound } from '../platform/errors.js';
 import { readPage } from '../platform/paging.js';
-import { lockCaller, lockMembers, presentPerson } from './members.js';
+import { lockCaller, presentPerson } from './members.js';
 import { findVisibleMember, withReportGrace } from './visibility.js';
 
 /** Whether the viewer sees the other member, just saw them or has met them, and so may block or report them. */
@@ -27,8 +27,7 @@ export async function setBlock(tx, change) {
 
 export function blockMember(ctx, blockerId, blockedId, { keepRoom }) {
   return ctx.transaction(async (tx) => {
-    await lockMembers(tx, [blockerId, blockedId]);
-    const blocker = await lockCaller(tx, blockerId);
+    const blocker = await lockCaller(tx, blockerId, [blockedId]);
     if (!(await knowsMember(tx, blocker, blockedId))) throw notFound();
     await setBlock(tx, { blockerId, blockedId, isBlocked: true, keepRoom });
   });
@@ -36,8 +35,7 @@ export function blockMember(ctx, blockerId, blockedId, { keepRoom }) {
 
 export function unblockMember(ctx, blockerId, blockedId) {
   return ctx.transaction(async (tx) => {
-    await lockMembers(tx, [blockerId, blockedId]);
-    await lockCaller(tx, blockerId);
+    await lockCaller(tx, blockerId, [blockedId]);
     await setBlock(tx, { blockerId, blockedId, isBlocked: false, keepRoom: true });
   });
 }

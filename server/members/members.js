@@ -19,9 +19,13 @@ export function lockMembers(tx, ids) {
   return selectForUpdate(tx, { ids: [...new Set(ids)] });
 }
 
-/** Locks the caller, whose account may have been deleted since the request was authenticated. */
-export async function lockCaller(tx, memberId) {
-  const [member] = await lockMembers(tx, [memberId]);
+/**
+ * Locks the caller, whose account may have been deleted since the request was authenticated, and
+ * any others whom the transaction needs. Gives the caller.
+ */
+export async function lockCaller(tx, memberId, otherIds = []) {
+  const members = await lockMembers(tx, [memberId, ...otherIds]);
+  const member = members.find(({ id }) => id === memberId);
   if (member.deletedAt !== null) throw unauthorized();
   return member;
 }

@@ -1,4 +1,4 @@
-import { lockCaller, lockMembers } from '../members/members.js';
+import { lockCaller } from '../members/members.js';
 import { FOREVER, refuseIfSuspended } from '../members/suspension.js';
 import { findRow } from '../platform/database/rows.js';
 import { Refusal, invalid, notFound } from '../platform/errors.js';
@@ -13,8 +13,7 @@ async function lockCase(tx, moderatorId, table, id) {
   const found = await findRow(tx, table, { id });
   if (!found) throw notFound();
   const successorIds = await findSuccessorIds(tx, found.subjectId);
-  await lockMembers(tx, [moderatorId, found.subjectId, ...successorIds]);
-  refuseIfSuspended(tx, await lockCaller(tx, moderatorId));
+  refuseIfSuspended(tx, await lockCaller(tx, moderatorId, [found.subjectId, ...successorIds]));
   if (found.subjectId === moderatorId) {
     throw new Refusal('forbidden', 'A report about a moderator is for another one to decide.');
   }

@@ -1,6 +1,6 @@
 import { TEXT_RULES } from '../../contract/limits.js';
 import { countCharacters } from '../../contract/text.js';
-import { findMember, lockCaller, lockMembers } from '../members/members.js';
+import { findMember, lockCaller } from '../members/members.js';
 import { spendOnCopies } from '../photos/allowance.js';
 import { insertNew } from '../platform/database/rows.js';
 import { notFound } from '../platform/errors.js';
@@ -113,8 +113,7 @@ export async function fileReport(ctx, reporter, request) {
   const evidence = await gatherEvidence(ctx, reporter, request);
   const originals = [...evidence.photos, ...photosIn(evidence.messages)];
   return withCopiesOf(ctx, reporter.id, originals, async (tx) => {
-    await lockMembers(tx, [reporter.id, evidence.subject.id]);
-    await lockCaller(tx, reporter.id);
+    await lockCaller(tx, reporter.id, [evidence.subject.id]);
     const earlier = await findOpenReport(tx, reporter.id, request);
     const report = earlier
       ? await amendReport(tx, earlier, request, evidence)
