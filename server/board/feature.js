@@ -15,5 +15,5 @@ export const board = {
       .where('authorId', 'in', anyOf(tx, memberIds))
       .execute(),
   purge: (ctx, memberId) =>
-    deleteInBatches(ctx, 'posts', 'id', (posts) => posts.where('authorId', '=', memberId)),
+    deleteInBatches(ctx, 'posts', (posts) => posts.where('authorId', '=', memberId)),
 };

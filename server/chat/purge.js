@@ -26,7 +26,7 @@ function closeRooms(ctx, memberId, roomIds) {
 async function removeRoom(ctx, { roomId, memberId, partnerId }) {
   await reviseRoom(ctx, roomId, { closed: 1 });
   const inRoom = (messages) => messages.where('roomId', '=', roomId);
-  await deleteInBatches(ctx, 'messages', 'id', inRoom, MESSAGES_PER_COMMIT);
+  await deleteInBatches(ctx, 'messages', inRoom, MESSAGES_PER_COMMIT);
   await ctx.transaction(async (tx) => {
     await deleteRows(tx, 'rooms', { id: roomId });
     for (const id of [memberId, partnerId]) await removeMemberships(tx, id, [roomId]);

@@ -1,14 +1,10 @@
-import { deleteInBatches } from '../platform/jobs.js';
+import { deleteExpired } from '../platform/jobs.js';
 import { MINUTE } from '../platform/limits.js';
 import { endCodesOf } from './codes.js';
 import { mailerOf } from './mailer.js';
 import { routes } from './routes.js';
 
-function removeExpiredCodes(ctx) {
-  return deleteInBatches(ctx, 'mailedCodes', 'id', (rows) =>
-    rows.where('expiresAt', '<=', ctx.clock.now()),
-  );
-}
+const removeExpiredCodes = (ctx) => deleteExpired(ctx, 'mailedCodes');
 
 export const mail = {
   routes,

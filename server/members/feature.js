@@ -1,5 +1,5 @@
 import { deleteRows } from '../platform/database/rows.js';
-import { deleteInBatches } from '../platform/jobs.js';
+import { deleteExpired } from '../platform/jobs.js';
 import { MINUTE } from '../platform/limits.js';
 import { eraseIdentity } from './accounts.js';
 import { catchUpOnBirthdays } from './birthdays.js';
@@ -7,11 +7,7 @@ import { blockRoutes } from './blockRoutes.js';
 import { routes } from './routes.js';
 
 async function removeExpiredRows(ctx) {
-  for (const table of ['sessions', 'attempts', 'heldEmails']) {
-    await deleteInBatches(ctx, table, 'id', (rows) =>
-      rows.where('expiresAt', '<=', ctx.clock.now()),
-    );
-  }
+  for (const table of ['sessions', 'attempts', 'heldEmails']) await deleteExpired(ctx, table);
 }
 
 export const members = {

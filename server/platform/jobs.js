@@ -66,13 +66,17 @@ export async function inBatches(ctx, step, limit = JOB_BATCH_SIZE) {
 }
 
 /** Deletes the rows of `table` that `narrow` selects, a batch at a time. */
-export function deleteInBatches(ctx, table, key, narrow, batchSize) {
+export function deleteInBatches(ctx, table, narrow, batchSize) {
   async function deleteSome(limit) {
     // Locked, so that rows which another server has just taken do not pass for the end of them.
-    const rows = narrow(ctx.db.selectFrom(table).select(key));
+    const rows = narrow(ctx.db.selectFrom(table).select('id'));
     const batch = ctx.dialect.lock(rows.limit(limit), table);
-    const result = await ctx.db.deleteFrom(table).where(key, 'in', batch).executeTakeFirst();
+    const result = await ctx.db.deleteFrom(table).where('id', 'in', batch).executeTakeFirst();
     return Number(result.numDeletedRows);
   }
   return inBatches(ctx, deleteSome, batchSize);
+}
+
+export function deleteExpired(ctx, table) {
+  return deleteInBatches(ctx, table, (rows) => rows.where('expiresAt', '<=', ctx.clock.now()));
 }

@@ -40,7 +40,7 @@ describe('a transaction that has waited for another', { skip }, () => {
     await raceBehind(
       server.ctx,
       (tx) => tx.db.deleteFrom('posts').where('id', '=', first.id).execute(),
-      () => deleteInBatches(server.ctx, 'posts', 'id', inOrder, 1),
+      () => deleteInBatches(server.ctx, 'posts', inOrder, 1),
     );
 
     assert.deepEqual(await server.rows('posts'), []);
