@@ -5,6 +5,7 @@ import { attachPhoto, lockChatPhotos, unusablePhoto } from '../photos/attachment
 import { presentPhoto } from '../photos/links.js';
 import { Refusal, notFound, unauthorized } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
+import { lockMemberships } from './memberships.js';
 import { storeMessages } from './messageRows.js';
 import { findMessage, presentMessage } from './messages.js';
 import { isBlocked } from './pairs.js';
@@ -114,4 +115,11 @@ export async function appendMessages(tx, drafts) {
   }));
   await tx.runHook('onMessagesStored', deliveries);
   return outcomes;
+}
+
+/** Locks the draft's room and stores it alone, or throws its refusal. */
+export async function appendMessage(tx, draft) {
+  const [outcome] = await appendMessages(tx, await lockMemberships(tx, [draft]));
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
 }

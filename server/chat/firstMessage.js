@@ -7,8 +7,7 @@ import { findRow } from '../platform/database/rows.js';
 import { Refusal, invalid, notFound } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { changeBalances } from '../points/ledger.js';
-import { appendMessages, clientIdReused } from './append.js';
-import { lockMemberships } from './memberships.js';
+import { appendMessage, clientIdReused } from './append.js';
 import { presentMessages } from './messages.js';
 import { createRoom, lockRoom, roomOfPair } from './pairs.js';
 import { readRoom } from './rooms.js';
@@ -42,12 +41,12 @@ function charge(tx, sender, roomId) {
   ]);
 }
 
-async function appendToRoom(tx, roomId, { senderId, clientId, text, objection }) {
+function appendToRoom(tx, roomId, { senderId, clientId, text, objection }) {
   const draft = { roomId, memberId: senderId, clientId, kind: 'text', text, objection };
-  const [outcome] = await appendMessages(tx, await lockMemberships(tx, [draft]));
-  if (!(outcome instanceof Refusal)) return outcome;
-  // Over HTTP a blocked or deleted member answers like one who does not exist.
-  throw ['blocked', 'partner_deleted'].includes(outcome.code) ? notFound() : outcome;
+  return appendMessage(tx, draft).catch((error) => {
+    // Over HTTP a blocked or deleted member answers like one who does not exist.
+    throw ['blocked', 'partner_deleted'].includes(error.code) ? notFound() : error;
+  });
 }
 
 /** Gives `{ sender, message }`, with `charged` if it made the room. */

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { findVisiblePosts } from '../board/posts.js';
 import { ageBandOfMember, presentPerson, today } from '../members/members.js';
 import { isSuspended } from '../members/suspension.js';
-import { visibilityMoment, visibilityRule } from '../members/visibility.js';
+import { visibilityMoment, visibleToJoined } from '../members/visibility.js';
 import { loadPhotos } from '../photos/attachments.js';
 import { isoTime } from '../platform/clock.js';
 import { batchQuery, byKey } from '../platform/database/queries.js';
@@ -15,12 +15,7 @@ const PREVIEW_CODE_POINTS = 200;
 const selectRoomViews = batchQuery({ roomId: 'text', memberId: 'text' }, ({ db, batch, param }) => {
   const on = (table, roomId, column, value) => (join) =>
     join.onRef(`${table}.roomId`, '=', roomId).onRef(`${table}.${column}`, '=', value);
-  const isVisible = visibilityRule({
-    viewerId: sql`self.id`,
-    viewerBirthDate: sql`self."birthDate"`,
-    now: param('now'),
-    adultsBornBy: param('adultsBornBy'),
-  });
+  const isVisible = visibleToJoined('self', param);
   return db
     .selectFrom(batch)
     .innerJoin('roomMembers as mine', on('mine', 'batch.roomId', 'memberId', 'batch.memberId'))

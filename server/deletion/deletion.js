@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { lockCaller, lockMembers } from '../members/members.js';
+import { lockCaller } from '../members/members.js';
 import { deleteRows } from '../platform/database/rows.js';
 import { SECOND } from '../platform/limits.js';
 
@@ -9,16 +9,6 @@ export function deleteAccount(ctx, memberId) {
     await tx.runHook('erase', await lockCaller(tx, memberId));
     await tx.db.insertInto('purges').values({ memberId }).execute();
     tx.afterCommit(() => tx.jobs.run(purgeJob));
-  });
-}
-
-/** For a restore, and safe to repeat. Gives whether there was an account to delete. */
-export function replayDeletion(ctx, memberId) {
-  return ctx.transaction(async (tx) => {
-    const [member] = await lockMembers(tx, [memberId]);
-    if (member?.deletedAt !== null) return false;
-    await deleteAccount(tx, memberId);
-    return true;
   });
 }
 

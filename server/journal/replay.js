@@ -1,5 +1,5 @@
 import { refundJob } from '../chat/departures.js';
-import { purgeJob, replayDeletion } from '../deletion/deletion.js';
+import { deleteAccount, purgeJob } from '../deletion/deletion.js';
 import { setBlock } from '../members/blocks.js';
 import { lockMembers, updateMember } from '../members/members.js';
 import { setSuspension } from '../members/suspension.js';
@@ -23,9 +23,10 @@ const REPLAYS = {
     if (member.deletedAt === null) await updateMember(tx, member.id, { role });
   },
   purchase: (tx, _buyer, purchase) => replayPurchase(tx, purchase),
+  deletion: (tx, member) => deleteAccount(tx, member.id),
 };
 
-export const ENTRY_KINDS = [...Object.keys(REPLAYS), 'deletion'];
+export const ENTRY_KINDS = Object.keys(REPLAYS);
 
 /** Moves the subject's position on to this entry, unless the database includes it already. */
 async function claimPosition(tx, { subjectId, at }) {
@@ -49,8 +50,8 @@ async function replayEntry(tx, entry) {
 
   const isNewer = await claimPosition(tx, entry);
   // Deletions are replayed out of turn, so the position says nothing of them.
-  if (kind === 'deletion') return (await replayDeletion(tx, subjectId)) ? 'replayed' : 'included';
-  if (!isNewer) return 'included';
+  const isIncluded = kind === 'deletion' ? member.deletedAt !== null : !isNewer;
+  if (isIncluded) return 'included';
   await REPLAYS[kind](tx, member, change);
   return 'replayed';
 }

@@ -40,6 +40,16 @@ export function visibilityRule({ viewerId, viewerBirthDate, now, adultsBornBy, g
   end)`;
 }
 
+/** The rule for a viewer who is joined as `table`, in a prepared query that takes `visibilityMoment`. */
+export function visibleToJoined(table, param) {
+  return visibilityRule({
+    viewerId: sql.ref(`${table}.id`),
+    viewerBirthDate: sql.ref(`${table}.birthDate`),
+    now: param('now'),
+    adultsBornBy: param('adultsBornBy'),
+  });
+}
+
 /** The rule's arguments for one viewer. */
 export function visibilityValues(ctx, viewer) {
   const moment = visibilityMoment(ctx);

@@ -1,7 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql } from 'kysely';
 import { findMember } from '../members/members.js';
-import { visibilityMoment, visibilityRule } from '../members/visibility.js';
+import { visibilityMoment, visibleToJoined } from '../members/visibility.js';
 import { batchQuery, byKey, prepared } from '../platform/database/queries.js';
 
 const OWNER_SEES_HIDDEN = ['profile', 'post'];
@@ -19,23 +18,17 @@ const selectPhoto = prepared(({ db, param }) =>
 
 const LINK = { number: 'integer', photoId: 'text', viewerId: 'text' };
 
-const selectForLinks = batchQuery(LINK, ({ db, batch, param }) => {
-  const seesOwner = visibilityRule({
-    viewerId: sql`viewer.id`,
-    viewerBirthDate: sql`viewer."birthDate"`,
-    now: param('now'),
-    adultsBornBy: param('adultsBornBy'),
-  });
-  return db
+const selectForLinks = batchQuery(LINK, ({ db, batch, param }) =>
+  db
     .selectFrom(batch)
     .innerJoin('photos', 'photos.id', 'batch.photoId')
     .innerJoin('members as viewer', 'viewer.id', 'batch.viewerId')
     .leftJoin('members', 'members.id', 'photos.ownerId')
     .select(['batch.number', 'photos.id', 'ownerId', 'context', 'attachedTo', 'hidden'])
-    .select(seesOwner.as('seesOwner'))
+    .select(visibleToJoined('viewer', param).as('seesOwner'))
     .where('viewer.deletedAt', 'is', null)
-    .where('members.deletedAt', 'is', null);
-});
+    .where('members.deletedAt', 'is', null),
+);
 
 /** A page's thumbnails are asked for together, so those of one turn of the event loop share a query. */
 function createLinkLookup(ctx) {

@@ -81,10 +81,9 @@ const FINDERS = {
 };
 
 /**
- * Gives `{ subjectId, text, photos, messages }` if the reporter may report this. The subject is who
+ * Gives `{ subjectId, text, photos, messages }` if the reporter can reach this. The subject is who
  * made it, and the messages are those of their chat that come with it, newest first.
  */
-export async function findTarget(ctx, reporter, { targetType, targetId }) {
-  const target = await FINDERS[targetType](ctx, reporter, targetId);
-  return target?.subjectId === reporter.id ? null : target;
+export function findTarget(ctx, reporter, { targetType, targetId }) {
+  return FINDERS[targetType](ctx, reporter, targetId);
 }
