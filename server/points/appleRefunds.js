@@ -3,7 +3,7 @@ import { pollRefunds } from './polling.js';
 import { findPurchaseRow } from './purchaseRows.js';
 import { recordRefundState } from './refunds.js';
 import { REFUND_NOTIFICATIONS } from './stores/apple.js';
-import { storeNamed, storesOf } from './stores/index.js';
+import { storeNamed } from './stores/index.js';
 import { unlessUnknown } from './stores/storeApi.js';
 
 // Apple keeps 180 days of notifications, and refuses a start before that.
@@ -28,19 +28,8 @@ async function catchUpOn(ctx, { transactionId, signedDate }) {
 }
 
 /** Apple gives up on a notification after five retries, and a restore forgets those that came. */
-async function readNotificationHistory(ctx) {
-  const { apple } = storesOf(ctx);
-  if (!apple) return;
-  await pollRefunds(ctx, {
-    store: 'apple',
-    reachMs: HISTORY_REACH_MS,
-    listSince: apple.listRefundNotifications,
-    apply: (notification) => catchUpOn(ctx, notification),
-  });
-}
-
 export const appleHistoryJob = {
   name: 'apple-refunds',
   everyMs: HOUR,
-  run: readNotificationHistory,
+  run: (ctx) => pollRefunds(ctx, 'apple', HISTORY_REACH_MS, catchUpOn),
 };

@@ -46,7 +46,8 @@ async function consumeCreditedPurchases(ctx) {
   });
 }
 
-async function applyVoided(ctx, google, { transactionId, isPartial }) {
+async function applyVoided(ctx, { transactionId, isPartial }) {
+  const { google } = storesOf(ctx);
   const row = await findPurchaseRow(ctx, 'google', transactionId);
   if (row?.refundedShare === WHOLE_SHARE) return;
   if (!isPartial) {
@@ -59,16 +60,7 @@ async function applyVoided(ctx, google, { transactionId, isPartial }) {
   if (purchase) await recordRefundState(ctx, 'google', purchase);
 }
 
-async function pollVoidedPurchases(ctx) {
-  const { google } = storesOf(ctx);
-  if (!google) return;
-  await pollRefunds(ctx, {
-    store: 'google',
-    reachMs: VOIDED_REACH_MS,
-    listSince: google.listVoided,
-    apply: (voided) => applyVoided(ctx, google, voided),
-  });
-}
+const pollVoidedPurchases = (ctx) => pollRefunds(ctx, 'google', VOIDED_REACH_MS, applyVoided);
 
 export const consumeJob = {
   name: 'google-consume',

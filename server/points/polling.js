@@ -1,23 +1,26 @@
 import { inBatches } from '../platform/jobs.js';
 import { DAY } from '../platform/limits.js';
+import { storesOf } from './stores/index.js';
 
 const OVERLAP_MS = DAY;
 
 const createPollMemory = () => new Map();
 
 /**
- * Hands `apply` each refund that a store has recorded lately. A process first reads back as far as
- * `reachMs`, and then windows that overlap. `listSince(time)` gives the refunds a page at a time.
+ * Calls `apply(ctx, refund)` for each refund that a store has recorded lately, if it is set up. A
+ * process first reads back as far as `reachMs`, and then windows that overlap.
  */
-export async function pollRefunds(ctx, { store, reachMs, listSince, apply }) {
+export async function pollRefunds(ctx, store, reachMs, apply) {
+  const client = storesOf(ctx)[store];
+  if (!client) return;
   const lastPolls = ctx.instance(createPollMemory);
   const startedAt = ctx.clock.now();
   const since = Math.max(startedAt - reachMs, (lastPolls.get(store) ?? 0) - OVERLAP_MS);
-  for await (const page of listSince(since)) {
+  for await (const page of client.listRefunds(since)) {
     const waiting = [...page];
     await inBatches(ctx, async () => {
       if (waiting.length === 0) return 0;
-      await apply(waiting.shift());
+      await apply(ctx, waiting.shift());
       return 1;
     });
   }

@@ -1,13 +1,7 @@
 import { SignJWT, decodeJwt } from 'jose';
 import { z } from 'zod';
 import { SECOND } from '../../platform/limits.js';
-import {
-  WHOLE_SHARE,
-  callStore,
-  readAnswer,
-  receiptInvalid,
-  storeUnavailable,
-} from './storeApi.js';
+import { WHOLE_SHARE, callStore, readAnswer, receiptInvalid } from './storeApi.js';
 
 export const REFUND_NOTIFICATIONS = ['REFUND', 'REFUND_REVERSED', 'REVOKE'];
 
@@ -104,9 +98,8 @@ export function createAppleStore(ctx, { bundleId, issuerId, keyId, key, url, san
     if (!TRANSACTION_ID.test(receipt)) throw receiptInvalid();
     const reply = await askEitherEnvironment(receipt);
     if (isMiss(reply)) throw receiptInvalid();
-    if (reply.status !== 200) throw storeUnavailable(ctx, 'apple', `status ${reply.status}`);
 
-    const found = readAnswer(ctx, 'apple', TRANSACTION_INFO, reply.body).signedTransactionInfo;
+    const found = readAnswer(ctx, 'apple', TRANSACTION_INFO, reply).signedTransactionInfo;
     if (found.bundleId !== bundleId) throw receiptInvalid();
     return {
       transactionId: found.transactionId,
@@ -124,12 +117,11 @@ export function createAppleStore(ctx, { bundleId, issuerId, keyId, key, url, san
   async function readHistoryPage(request, paginationToken) {
     const query = paginationToken ? `?${new URLSearchParams({ paginationToken })}` : '';
     const reply = await ask(`${url}/inApps/v1/notifications/history${query}`, request);
-    if (reply.status !== 200) throw storeUnavailable(ctx, 'apple', `status ${reply.status}`);
-    return readAnswer(ctx, 'apple', HISTORY_PAGE, reply.body);
+    return readAnswer(ctx, 'apple', HISTORY_PAGE, reply);
   }
 
   /** Production's notifications of refunds since a time, a page at a time. The sandbox's cost nothing. */
-  async function* listRefundNotifications(startDate) {
+  async function* listRefunds(startDate) {
     const endDate = ctx.clock.now();
     for (const notificationType of REFUND_NOTIFICATIONS) {
       let page;
@@ -145,5 +137,5 @@ export function createAppleStore(ctx, { bundleId, issuerId, keyId, key, url, san
     }
   }
 
-  return { findPurchase, listRefundNotifications };
+  return { findPurchase, listRefunds };
 }

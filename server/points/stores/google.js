@@ -61,9 +61,8 @@ export function createGoogleStore(ctx, { packageName, serviceAccount, url }) {
     if (!PURCHASE_TOKEN.test(receipt)) throw receiptInvalid();
     const reply = await ask('GET', pathOf({ sku, receipt }));
     if (isMiss(reply)) throw receiptInvalid();
-    if (reply.status !== 200) throw failure(reply);
 
-    const found = readAnswer(ctx, 'google', PRODUCT_PURCHASE, reply.body);
+    const found = readAnswer(ctx, 'google', PRODUCT_PURCHASE, reply);
     const { quantity, refundableQuantity = quantity } = found;
     return {
       transactionId: receipt,
@@ -92,12 +91,11 @@ export function createGoogleStore(ctx, { packageName, serviceAccount, url }) {
     if (pageToken) query.set('token', pageToken);
     else if (since > ctx.clock.now() - FURTHEST_START_MS) query.set('startTime', since);
     const reply = await ask('GET', `voidedpurchases?${query}`);
-    if (reply.status !== 200) throw failure(reply);
-    return readAnswer(ctx, 'google', VOIDED_PAGE, reply.body);
+    return readAnswer(ctx, 'google', VOIDED_PAGE, reply);
   }
 
   /** The refunds that Google has recorded since a time, a page at a time. */
-  async function* listVoided(since) {
+  async function* listRefunds(since) {
     let pageToken;
     do {
       if (pageToken) await pause(PAGE_GAP_MS);
@@ -110,5 +108,5 @@ export function createGoogleStore(ctx, { packageName, serviceAccount, url }) {
     } while (pageToken);
   }
 
-  return { findPurchase, consume, listVoided };
+  return { findPurchase, consume, listRefunds };
 }

@@ -27,7 +27,7 @@ export function createGoogleSignIn(ctx, { email, key, tokenUrl }) {
       body: new URLSearchParams({ grant_type: GRANT_TYPE, assertion }),
     });
     if (status !== 200) throw storeUnavailable(ctx, 'google', `status ${status} at sign-in`);
-    const grant = readAnswer(ctx, 'google', GRANT, body);
+    const grant = readAnswer(ctx, 'google', GRANT, { status, body });
     return { token: grant.access_token, renewAt: askedAt + grant.expires_in * SECOND - MINUTE };
   }
 

@@ -28,9 +28,10 @@ export async function callStore(ctx, store, url, options) {
   }
 }
 
-/** Reads a store's answer by a zod schema. One that does not fit says nothing of the receipt. */
-export function readAnswer(ctx, store, schema, answer) {
-  const result = schema.safeParse(answer);
+/** Reads a reply by a zod schema. One that failed or does not fit says nothing of the receipt. */
+export function readAnswer(ctx, store, schema, { status, body }) {
+  if (status !== 200) throw storeUnavailable(ctx, store, `status ${status}`);
+  const result = schema.safeParse(body);
   if (result.success) return result.data;
   throw storeUnavailable(ctx, store, `unexpected field: ${result.error.issues[0].path.join('.')}`);
 }
