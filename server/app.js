@@ -61,7 +61,7 @@ export async function closeApp(ctx) {
   await ctx.db.destroy();
 }
 
-/** Serves an opened app. `stop` finishes the requests in hand and closes it. */
+/** Serves an opened app. `stop` finishes the running requests and closes it. */
 export async function listen(ctx) {
   const http = createHttpServer(ctx);
   async function stop() {

@@ -93,7 +93,7 @@ export async function appendMessages(tx, drafts) {
 
     const seq = takeSeq(tallies, draft);
     const message = { id, roomId, seq, senderId: memberId, clientId, kind, text, createdAt: now };
-    // Before the answer only the first message rings.
+    // Before the answer only the first message notifies.
     accepted.push({ message, photo, draft, isSilent: seq > 1 && isUnanswered(tallies, draft) });
     return message;
   }

@@ -45,9 +45,9 @@ export function purgeRooms(ctx, memberId) {
     const shared = memberships
       .filter((membership) => membership.deletedAt === null)
       .map((membership) => membership.roomId);
-    const deserted = memberships.filter((membership) => membership.deletedAt !== null);
+    const abandoned = memberships.filter((membership) => membership.deletedAt !== null);
     if (shared.length > 0) await closeRooms(ctx, memberId, shared);
-    for (const membership of deserted) await removeRoom(ctx, membership);
+    for (const membership of abandoned) await removeRoom(ctx, membership);
     return memberships.length;
   }
   return inBatches(ctx, purgeSome, ROOMS_PER_COMMIT);

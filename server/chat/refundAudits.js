@@ -21,7 +21,7 @@ export const REFUND_AUDITS = {
       left join departures on departures.cause = refund.cause and ${earnsRefund}
       where rooms.id = refund."refId" group by rooms.id)`,
 
-  // A payer who has ever departed may have been passed over rightly.
+  // A payer who has ever departed may rightly have had no refund.
   'Rooms that are owed a refund': sql`
     select rooms.id from rooms join members as payer on payer.id = rooms."openerId"
     where exists (select 1 from departures where settled = 1 and ${earnsRefund})

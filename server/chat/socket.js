@@ -36,11 +36,11 @@ export function attachSocket(ctx, http) {
     handleProtocols: (offered) => offered.has(BEARER_SUBPROTOCOL) && BEARER_SUBPROTOCOL,
   });
 
-  let framesInHand = 0;
+  let pendingFrames = 0;
   let isStopping = false;
 
   /** Notes a sign of life, and says whether the socket may go on. */
-  function hear(connection) {
+  function noteActivity(connection) {
     connection.wasHeard = true;
     if (connection.socket.readyState !== WebSocket.OPEN) return false;
     if (connections.closeIfExpired(connection)) return false;
@@ -64,14 +64,14 @@ export function attachSocket(ctx, http) {
     };
     socket.on('message', async (data, isBinary) => {
       // The app sends an unanswered message again after it reconnects.
-      if (isStopping || !hear(connection)) return;
-      framesInHand += 1;
+      if (isStopping || !noteActivity(connection)) return;
+      pendingFrames += 1;
       const answer = await answerFrame(ctx, connection, data, isBinary);
-      framesInHand -= 1;
+      pendingFrames -= 1;
       sendFrame(connection, answer);
     });
-    socket.on('ping', () => hear(connection) && dropIfBehind(connection));
-    socket.on('pong', () => hear(connection));
+    socket.on('ping', () => noteActivity(connection) && dropIfBehind(connection));
+    socket.on('pong', () => noteActivity(connection));
     socket.on('close', () => connections.remove(connection));
     connections.add(connection);
   }
@@ -93,7 +93,7 @@ export function attachSocket(ctx, http) {
     });
   }
 
-  function checkPulse(connection) {
+  function checkHeartbeat(connection) {
     if (connections.closeIfExpired(connection)) return;
     if (connection.wasHeard) {
       connection.wasHeard = false;
@@ -103,7 +103,10 @@ export function attachSocket(ctx, http) {
     }
   }
 
-  const heartbeat = setInterval(() => connections.all().forEach(checkPulse), SOCKET_HEARTBEAT_MS);
+  const heartbeat = setInterval(
+    () => connections.all().forEach(checkHeartbeat),
+    SOCKET_HEARTBEAT_MS,
+  );
   heartbeat.unref();
   http.server.on('upgrade', upgrade);
   http.addHook('preClose', async () => {
@@ -111,7 +114,7 @@ export function attachSocket(ctx, http) {
     server.close();
     isStopping = true;
     const deadline = Date.now() + STOP_TIMEOUT_MS;
-    while (framesInHand > 0 && Date.now() < deadline) await sleep(DRAIN_POLL_MS);
+    while (pendingFrames > 0 && Date.now() < deadline) await sleep(DRAIN_POLL_MS);
     connections.restartAll();
   });
 }

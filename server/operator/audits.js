@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 const isBlocked = sql`(rooms."blockedByA" = 1 or rooms."blockedByB" = 1)`;
 
 // The purge removes such a room's messages a batch at a time.
-const isDeserted = sql`not exists (select 1 from members
+const isAbandoned = sql`not exists (select 1 from members
   where members.id in (rooms."memberA", rooms."memberB") and "deletedAt" is null)`;
 
 const memberships = sql`"roomMembers" as membership join rooms on rooms.id = membership."roomId"`;
@@ -33,12 +33,12 @@ const AUDITS = {
       and (select "deletedAt" from members where members.id = ledger."memberId") is null`,
 
   'Rooms whose messages are not numbered from 1 to the last seq': sql`
-    select id from rooms where not ${isDeserted} and (1, "lastSeq", "lastSeq") != (
+    select id from rooms where not ${isAbandoned} and (1, "lastSeq", "lastSeq") != (
       select coalesce(min(seq), 0), coalesce(max(seq), 0), count(*)
       from messages where "roomId" = rooms.id)`,
 
   'Rooms with a wrong unread count': sql`
-    select distinct rooms.id from ${memberships} where not ${isDeserted} and membership."unreadCount" != (
+    select distinct rooms.id from ${memberships} where not ${isAbandoned} and membership."unreadCount" != (
       select count(*) from messages where "roomId" = rooms.id and not ${isBlocked}
         and seq > membership."lastReadSeq" and "senderId" != membership."memberId")`,
 

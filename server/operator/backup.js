@@ -21,14 +21,14 @@ const entriesOf = (folder) => fs.readdir(folder).catch(ifAbsent([]));
 /**
  * Has the servers put off removing photo files while `work` runs, so that the snapshot's photos
  * all keep theirs. A full disk or an earlier release's database allows no hold, and needs the
- * backup all the more, so a failure here is passed over.
+ * backup all the more, so a failure here is only logged.
  */
 async function whileHoldingFiles(live, log, work) {
   const id = newId();
-  const passOver = (error) => log.debug({ err: error }, 'could not hold the photo files');
+  const logFailure = (error) => log.debug({ err: error }, 'could not hold the photo files');
   function hold() {
     const expiresAt = Date.now() + HOLD.lastsMs;
-    return upsertRow(live, 'runningBackups', { id }, { expiresAt }).catch(passOver);
+    return upsertRow(live, 'runningBackups', { id }, { expiresAt }).catch(logFailure);
   }
 
   await hold();
@@ -41,7 +41,7 @@ async function whileHoldingFiles(live, log, work) {
       .deleteFrom('runningBackups')
       .where((is) => is.or([is('id', '=', id), is('expiresAt', '<', Date.now())]))
       .execute()
-      .catch(passOver);
+      .catch(logFailure);
   }
 }
 

@@ -24,7 +24,7 @@ function forgetRemovals(ctx, photoIds) {
   return ctx.db.deleteFrom('fileRemovals').where('photoId', 'in', anyOf(ctx, photoIds)).execute();
 }
 
-async function hastenRemovals(ctx, photoIds) {
+async function runRemovalsNow(ctx, photoIds) {
   await ctx.db
     .updateTable('fileRemovals')
     .set({ dueAt: 0 })
@@ -59,7 +59,7 @@ export async function storeFiles(ctx, photos, insertRows) {
     });
   } catch (error) {
     // Through the schedule, since a commit whose answer was lost may have claimed the files.
-    await hastenRemovals(ctx, photoIds);
+    await runRemovalsNow(ctx, photoIds);
     throw error;
   }
 }

@@ -121,7 +121,7 @@ export async function startHttpServer(http, { host, port }) {
   });
 }
 
-/** Lets the requests in hand finish, but does not wait long for a caller who has stalled. */
+/** Lets running requests finish, but does not wait long for a caller who has stalled. */
 export async function stopHttpServer(http) {
   // A kept-alive connection that is busy now would stay open after its answer.
   const sweep = setInterval(() => http.server.closeIdleConnections(), IDLE_SWEEP_MS);

@@ -6,12 +6,13 @@ import { findDevices } from './devices.js';
 import { callGateway, hasGateway } from './gateway.js';
 import { DEFAULT_LANGUAGE, PUSH_TEXTS } from './texts.js';
 
-/** After a room rings it stays quiet this long, unless its member has been back to it. */
+/** After a push a room stays quiet this long, unless its member has been back to it. */
 export const QUIET_MS = MINUTE;
 
 // Both by membership. `waiting` holds the newest message that has not been considered yet, and
-// `rings` the rooms that are quiet, oldest first. A burst comes through one socket, so one process.
-const createMemory = () => ({ waiting: new Map(), rings: new Map() });
+// `pushes` the last push of each quiet room, oldest first. A burst comes through one socket, so one
+// process.
+const createMemory = () => ({ waiting: new Map(), pushes: new Map() });
 
 const selectUnread = batchQuery(
   { roomId: 'text', memberId: 'text', seq: 'integer' },
@@ -48,7 +49,7 @@ function sendInEachLanguage(ctx, { memberId, roomId }, badge, devices) {
   }
 }
 
-async function ring(ctx, memberships) {
+async function sendPushes(ctx, memberships) {
   const memberIds = [...new Set(memberships.map(({ memberId }) => memberId))];
   const members = await selectBadges(
     ctx,
@@ -62,17 +63,17 @@ async function ring(ctx, memberships) {
   }
 }
 
-function forgetOldRings(rings, now) {
-  for (const [key, { quietUntil }] of rings) {
+function forgetOldPushes(pushes, now) {
+  for (const [key, { quietUntil }] of pushes) {
     if (quietUntil > now) return;
-    rings.delete(key);
+    pushes.delete(key);
   }
 }
 
-async function ringWaitingRooms(ctx) {
-  const { waiting, rings } = ctx.instance(createMemory);
+async function pushWaitingRooms(ctx) {
+  const { waiting, pushes } = ctx.instance(createMemory);
   const now = ctx.clock.now();
-  forgetOldRings(rings, now);
+  forgetOldPushes(pushes, now);
   const messages = [...waiting.values()];
   waiting.clear();
 
@@ -80,30 +81,30 @@ async function ringWaitingRooms(ctx) {
   for (const membership of await selectUnread(ctx, messages)) {
     const { seq, lastReadSeq, unreadCount } = membership;
     const key = membershipKeyOf(membership);
-    const last = rings.get(key);
+    const last = pushes.get(key);
     if (last && Math.max(lastReadSeq, last.writtenSeq) < last.seq) continue;
-    rings.delete(key);
-    // A first message needs no quiet: its follow-ups never ring.
-    if (seq > 1) rings.set(key, { seq, writtenSeq: 0, quietUntil: now + QUIET_MS });
+    pushes.delete(key);
+    // A first message needs no quiet: its follow-ups are never pushed.
+    if (seq > 1) pushes.set(key, { seq, writtenSeq: 0, quietUntil: now + QUIET_MS });
     if (unreadCount > 0) due.push(membership);
   }
-  if (due.length > 0) await ring(ctx, due);
+  if (due.length > 0) await sendPushes(ctx, due);
 }
 
-export const pushJob = { name: 'push', everyMs: SECOND, run: ringWaitingRooms };
+export const pushJob = { name: 'push', everyMs: SECOND, run: pushWaitingRooms };
 
 /** A quiet room's message waits for the job's next turn, so a burst costs one query a second. */
 export function noteDeliveries(ctx, deliveries) {
   if (!hasGateway(ctx)) return;
-  const { waiting, rings } = ctx.instance(createMemory);
+  const { waiting, pushes } = ctx.instance(createMemory);
   for (const { message, recipientId, wantsPush } of deliveries) {
     const { roomId, senderId, seq } = message;
-    const sendersRing = rings.get(membershipKeyOf({ roomId, memberId: senderId }));
-    if (sendersRing) sendersRing.writtenSeq = seq;
+    const sendersPush = pushes.get(membershipKeyOf({ roomId, memberId: senderId }));
+    if (sendersPush) sendersPush.writtenSeq = seq;
     if (!wantsPush) continue;
-    const unrung = { roomId, memberId: recipientId, seq };
-    const key = membershipKeyOf(unrung);
-    waiting.set(key, unrung);
-    if (!rings.has(key)) ctx.jobs.run(pushJob);
+    const pending = { roomId, memberId: recipientId, seq };
+    const key = membershipKeyOf(pending);
+    waiting.set(key, pending);
+    if (!pushes.has(key)) ctx.jobs.run(pushJob);
   }
 }

@@ -37,7 +37,7 @@ async function openChat() {
   return chat;
 }
 
-test('before the answer only the first message rings, and only its recipient', async () => {
+test('before the answer only the first message is pushed, and only to its recipient', async () => {
   const { sender, recipient, roomId, socket } = await openRequest();
   server.clock.advance(QUIET_MS);
   await socket.say(roomId, 'Are you there?');
@@ -49,7 +49,7 @@ test('before the answer only the first message rings, and only its recipient', a
   assert.deepEqual(await sentTo(sender), []);
 });
 
-test('a burst rings once; the room rings again after a read, a reply or a quiet minute', async () => {
+test('a burst is pushed once, and the room again after a read, a reply or a quiet minute', async () => {
   const { sender, recipient, roomId, socket } = await openChat();
   const phone = await recipient.connect();
   let last;
@@ -69,7 +69,7 @@ test('a burst rings once; the room rings again after a read, a reply or a quiet 
   assert.equal(await ringsForBurst(), 1);
 });
 
-test('a repeated message does not ring again', async () => {
+test('a repeated message is not pushed again', async () => {
   const { recipient, roomId, socket } = await openChat();
   for (let tries = 0; tries < 2; tries += 1) {
     await socket.say(roomId, { kind: 'text', text: 'Are you there?', clientId: 'repeated' });

@@ -6,7 +6,7 @@ import { HIDE, lockRoomsOf } from './hiding.js';
 import { markLeadingCase, placeInQueue } from './queue.js';
 import { openReportsOn, otherReports } from './reportRows.js';
 
-// Hiding and the queue are worked out afresh from the reports and decisions that stand, so
+// Hiding and the queue are worked out afresh from the reports and the decisions in force, so
 // decisions can be undone in any order. Every write here needs the subject's row locked.
 
 /** A reporter who was dismissed does not count again, unless the content has changed since. */

@@ -8,7 +8,7 @@ const countOf = (table, condition = sql`true`) =>
 const countDecisions = (action) =>
   countOf('decisions', sql`action = ${sql.lit(action)} and "undoneAt" is null`).as(action);
 
-/** Maps each of these members to their state, their open cases and the decisions that stand. */
+/** Maps each of these members to their state, their open cases and the decisions in force. */
 export async function loadSubjectStates(ctx, memberIds) {
   const members = await ctx.db
     .selectFrom('members')

@@ -35,7 +35,7 @@ export async function updateMailboxHold(tx, memberId) {
   await setHoldEnd(tx, memberId, (await hasOpenCase(tx, memberId)) ? FOREVER : suspendedUntil);
 }
 
-/** The longest suspension that stands is the one that runs. */
+/** Of the suspensions that have not been undone, the longest applies. */
 async function applyLongestSuspension(tx, member) {
   const subjectIds = [member.id, ...(await findFormerIds(tx, member.id))];
   const longest = await tx.db

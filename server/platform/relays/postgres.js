@@ -12,14 +12,14 @@ import { openChannel } from './postgresChannel.js';
 //
 // A server that knows no other sends nothing.
 
-const ROLL_CALL_EVERY_MS = SECOND;
+const PEER_CHECK_EVERY_MS = SECOND;
 const WELCOME_TIMEOUT_MS = 5 * SECOND;
 const WELCOME_POLL_MS = 10;
 
 export function createPostgresRelay({ config: { databaseUrl }, log, deliver, reportGap }) {
   const peers = new Set();
   const unanswered = new Set();
-  const leaving = new AbortController();
+  const stopping = new AbortController();
   let channel;
   let ownPid;
   let watching;
@@ -33,10 +33,10 @@ export function createPostgresRelay({ config: { databaseUrl }, log, deliver, rep
     }
   });
 
-  // A failure here fails the next roll call too, which connects again.
+  // A failure here fails the next check of the peers too, which connects again.
   const announce = (notice) => channel?.notify(notice).catch(() => {});
 
-  function hear(pid, notice) {
+  function handleNotice(pid, notice) {
     notice.events?.forEach(deliver);
     if (notice.goodbye) peers.delete(pid);
     if (notice.hello) {
@@ -52,10 +52,10 @@ export function createPostgresRelay({ config: { databaseUrl }, log, deliver, rep
     }
   }
 
-  async function enter(wasAway) {
+  async function connect(wasAway) {
     await disconnect();
     channel = await openChannel(databaseUrl);
-    ownPid = await channel.listen(hear);
+    ownPid = await channel.listen(handleNotice);
     for (const pid of await channel.otherServers()) {
       peers.add(pid);
       unanswered.add(pid);
@@ -71,7 +71,7 @@ export function createPostgresRelay({ config: { databaseUrl }, log, deliver, rep
   }
 
   /** A server that went without a goodbye may have stored what it never told. */
-  async function callRoll() {
+  async function checkPeers() {
     const expected = [...peers];
     const present = await channel.otherServers();
     const vanished = expected.filter((pid) => !present.includes(pid) && peers.delete(pid));
@@ -80,18 +80,18 @@ export function createPostgresRelay({ config: { databaseUrl }, log, deliver, rep
     reportGap();
   }
 
-  async function comeBack() {
-    await enter(true);
+  async function reconnect() {
+    await connect(true);
     log.info('the event connection is back');
     reportGap();
   }
 
   async function watch() {
-    const { signal } = leaving;
+    const { signal } = stopping;
     let isConnected = true;
-    while (await sleep(ROLL_CALL_EVERY_MS, true, { signal }).catch(() => false)) {
+    while (await sleep(PEER_CHECK_EVERY_MS, true, { signal }).catch(() => false)) {
       try {
-        await (isConnected ? callRoll() : comeBack());
+        await (isConnected ? checkPeers() : reconnect());
         isConnected = true;
       } catch (error) {
         if (isConnected) log.warn({ err: error }, 'lost the event connection');
@@ -108,7 +108,7 @@ export function createPostgresRelay({ config: { databaseUrl }, log, deliver, rep
     },
     async join() {
       await outbox.drained();
-      await enter(false);
+      await connect(false);
       watching = watch();
       const deadline = Date.now() + WELCOME_TIMEOUT_MS;
       while ([...unanswered].some((pid) => peers.has(pid)) && Date.now() < deadline) {
@@ -120,7 +120,7 @@ export function createPostgresRelay({ config: { databaseUrl }, log, deliver, rep
       if (peers.size > 0 || !watching) outbox.add(event);
     },
     async close() {
-      leaving.abort();
+      stopping.abort();
       await watching;
       await outbox.drained();
       if (watching) await announce({ goodbye: true });
