@@ -1,3 +1,4 @@
+import { AsyncResource } from 'node:async_hooks';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 
@@ -12,11 +13,14 @@ const waitingQueries = sql`select pid from pg_stat_activity
  */
 export async function raceBehind(ctx, lead, follow) {
   let following;
-  async function leadUntilFollowed(tx) {
-    await lead(tx);
+  // Bound out here, since it is no part of the transaction and may use `ctx`.
+  const followUntilWaiting = AsyncResource.bind(async () => {
     following = follow();
     while ((await waitingQueries.execute(ctx.db)).rows.length === 0) await sleep(POLL_MS);
-  }
-  await ctx.transaction(leadUntilFollowed, { isChecked: false });
+  });
+  await ctx.transaction(async (tx) => {
+    await lead(tx);
+    await followUntilWaiting();
+  });
   return following;
 }
