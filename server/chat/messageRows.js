@@ -45,9 +45,13 @@ const advanceRoomMembers = batchWrite(
 
 /** Three statements for any number of messages. `tallies` has each room's state after them. */
 export async function storeMessages(tx, messages, tallies, now) {
-  const rooms = tallies.map(({ sides, ...room }) => room);
-  const roomMembers = tallies.flatMap(({ sides, ...room }) =>
-    sides.map((side) => ({ ...room, ...side })),
+  const rooms = tallies.map(({ roomId, lastSeq, answeredSeq }) => ({
+    roomId,
+    lastSeq,
+    answeredSeq,
+  }));
+  const roomMembers = tallies.flatMap(({ roomId, lastSeq, answeredSeq, sides }) =>
+    sides.map(({ memberId, received }) => ({ roomId, lastSeq, answeredSeq, memberId, received })),
   );
   await insertMessages(tx, messages);
   await advanceRooms(tx, rooms);
