@@ -83,7 +83,7 @@ async function present(ctx, { sender, message, charged = 0 }) {
 export async function sendFirstMessage(ctx, request) {
   const objection = screenOpening(request.text);
   const sent = await ctx
-    .transaction((tx) => send(tx, { ...request, objection }), { isChecked: false })
+    .transaction((tx) => send(tx, { ...request, objection }))
     .catch((error) => {
       // The locks cover the pair's room, so the row stored first is this clientId in another room.
       throw ctx.dialect.lostRace(error) ? clientIdReused() : error;

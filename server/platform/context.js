@@ -55,8 +55,7 @@ export async function createContext({ config, clock, log, features }) {
       return results;
     },
 
-    /** Checking that `work` leaves `ctx` alone costs up to 10%, so messages are checked only in tests. */
-    async transaction(work, { isChecked = true } = {}) {
+    async transaction(work) {
       if (this.db.isTransaction) return work(this);
       const waiting = [];
       const afterCommit = (action) => waiting.push(action);
@@ -65,7 +64,7 @@ export async function createContext({ config, clock, log, features }) {
       const beforeAnswer = (action) => awaited.add(action);
       const result = await this.db.transaction().execute((trx) => {
         const tx = { ...ctx, db: trx, afterCommit, beforeAnswer };
-        return isChecked ? inTransactionScope(() => work(tx)) : work(tx);
+        return inTransactionScope(() => work(tx));
       });
       waiting.forEach(runAfterCommit);
       for (const action of awaited) await action(ctx);

@@ -39,7 +39,7 @@ function createLane(ctx, { apply, exclusiveKeys }) {
   async function commit(batch, isSecondTry = false) {
     try {
       const requests = batch.map((entry) => entry.request);
-      const outcomes = await ctx.transaction((tx) => apply(tx, requests), { isChecked: false });
+      const outcomes = await ctx.transaction((tx) => apply(tx, requests));
       batch.forEach((entry, index) => settle(entry, outcomes[index]));
     } catch (error) {
       // One bad request must not fail its neighbours. A repeat that raced its original through

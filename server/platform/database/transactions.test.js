@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { changeBalances } from '../../points/ledger.js';
 import { serverForFile } from '../../testing/suite.js';
+import { createGroupCommit } from './groupCommit.js';
 import { batchInsert } from './queries.js';
 
 const server = serverForFile();
@@ -60,6 +61,17 @@ test('a write through ctx inside a transaction throws, and one beside it goes th
   }
   const stored = await storedIds();
   assert.deepEqual([stored.includes('inside'), stored.includes('outside')], [false, false]);
+});
+
+test('a write through ctx inside a group commit throws too', async () => {
+  const { ctx } = server;
+  const submit = createGroupCommit(ctx, {
+    apply: () => insert(ctx, 'grouped'),
+    laneKeyOf: () => 'lane',
+    exclusiveKeys: () => [],
+  });
+  await assert.rejects(submit({}), /through its `tx`/);
+  assert.ok(!(await storedIds()).includes('grouped'));
 });
 
 test('a batch refuses a field that it was not told of', async () => {
