@@ -96,6 +96,8 @@ export function addDataCommands(program) {
 
   program
     .command('check')
-    .description('audit balances, rooms and photo files; exits 1 on a fault')
+    .description(
+      'audit points, rooms, photos, deletions and the journal, changing nothing; exits 1 on a fault',
+    )
     .action(() => runOnData(check));
 }

@@ -69,7 +69,8 @@ export const routes = [
   {
     method: 'PUT',
     url: '/me/birth-date',
-    summary: 'Set the birth date, once; an under-age account is erased',
+    summary:
+      'Set the birth date, which may be repeated but not changed; an under-age account is erased',
     access: 'session',
     body: z.object({ birthDate: z.string().trim() }),
     reply: meShape,
