@@ -67,7 +67,7 @@ function announce(tx, { message, photo, draft, isSilent }) {
 
 /**
  * The one way a message is stored. Each draft is `{ roomId, memberId, clientId, kind, text or
- * photoId, socketId, objection, membership }`, with its membership from `lockMemberships` and its
+ * photoId, id, socketId, objection, membership }`, with its membership from `lockMemberships` and its
  * objection from screening.js; no two share a sender and clientId. Gives for each the stored
  * message or a Refusal. A known clientId gives the earlier message.
  */
@@ -85,7 +85,7 @@ export async function appendMessages(tx, drafts) {
     if (refusal) return refusal;
     if (draft.objection && isUnanswered(tallies, draft)) return draft.objection;
 
-    const id = newId();
+    const id = draft.id ?? newId();
     const photo =
       photoId &&
       (await attachPhoto(tx, { photoId, ownerId: memberId, context: 'chat', targetId: id }));
@@ -107,7 +107,7 @@ export async function appendMessages(tx, drafts) {
 
   const messages = accepted.map(({ message }) => message);
   await storeMessages(tx, messages, [...tallies.values()], now);
-  accepted.forEach((entry) => announce(tx, entry));
+  tx.afterCommit(() => accepted.forEach((entry) => announce(tx, entry)));
   const deliveries = accepted.map(({ message, isSilent, draft: { membership } }) => ({
     message,
     recipientId: membership.partnerId,

@@ -4,6 +4,7 @@ import { TEXT_RULES } from '../../contract/limits.js';
 import { recordActivity } from '../members/activity.js';
 import { isoTime } from '../platform/clock.js';
 import { invalid, toRefusal } from '../platform/errors.js';
+import { newId } from '../platform/ids.js';
 import { clientId, id, parseInput, text } from '../platform/schemas.js';
 import { spendMessageBytes } from './messages.js';
 import { screenUnlessAnswered } from './screening.js';
@@ -29,6 +30,8 @@ async function sendMessage(ctx, connection, frame) {
     const draft = parseInput(messageFrame, frame);
     spendMessageBytes(ctx, connection.memberId, draft.text);
     draft.objection = screenUnlessAnswered(ctx, draft);
+    // Made here, since SQLite's one writer stands idle while a transaction computes.
+    draft.id = newId();
     const message = await write(ctx, connection, draft);
     return {
       type: FRAME.messageAck,

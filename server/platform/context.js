@@ -55,17 +55,20 @@ export async function createContext({ config, clock, log, features }) {
       return results;
     },
 
-    async transaction(work) {
+    /** `isChecked` has a query through `ctx` throw inside `work`. */
+    async transaction(work, { isChecked = true } = {}) {
       if (this.db.isTransaction) return work(this);
       const waiting = [];
-      const afterCommit = (action) => waiting.push(action);
+      let isCommitted = false;
+      const afterCommit = (action) => (isCommitted ? action() : waiting.push(action));
       // These also run after the commit, each once, but the caller waits for them.
       const awaited = new Set();
       const beforeAnswer = (action) => awaited.add(action);
       const result = await this.db.transaction().execute((trx) => {
         const tx = { ...ctx, db: trx, afterCommit, beforeAnswer };
-        return inTransactionScope(() => work(tx));
+        return isChecked ? inTransactionScope(() => work(tx)) : work(tx);
       });
+      isCommitted = true;
       waiting.forEach(runAfterCommit);
       for (const action of awaited) await action(ctx);
       return result;
