@@ -56,7 +56,10 @@ export function PagedList({
   useNewRowsAtTop(listRef, useList);
   useOnReturn(
     useCallback(() => {
-      if (!isHidden?.()) useList.getState().load();
+      if (isHidden?.()) return;
+      // Another screen of the same list may have reported its own rows since.
+      listRef.current?.recomputeViewableItems();
+      useList.getState().load();
     }, [useList, isHidden]),
   );
 
@@ -65,6 +68,11 @@ export function PagedList({
     ({ viewableItems }) => useList.getState().setIdsOnScreen(viewableItems.map(({ key }) => key)),
     [useList],
   );
+
+  // FlashList reports when the positions on screen change, but not when the rows in them do.
+  useEffect(() => {
+    listRef.current?.recomputeViewableItems();
+  }, [list.items]);
 
   // The list reports its end only when it has rows, and they may all have been removed.
   const needsRows = list.items.length === 0 && list.hasMore && !list.error;
@@ -83,8 +91,9 @@ export function PagedList({
 
   function whenEmpty() {
     if (list.status === 'loading' || needsRows) return loading;
-    if (list.error) return <ErrorView error={list.error} onRetry={useList.getState().refresh} />;
-    return <EmptyView {...empty} />;
+    const isCachedEmpty = isOffline(list.error) && list.status === 'ready' && !list.hasMore;
+    if (!list.error || isCachedEmpty) return <EmptyView {...empty} />;
+    return <ErrorView error={list.error} onRetry={useList.getState().refresh} />;
   }
 
   return (

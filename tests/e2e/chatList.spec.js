@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '../../contract/limits.js';
 import { makeJpeg } from '../../server/testing/clients.js';
 import { succeed } from '../../server/testing/index.js';
 import { cardOf } from './support/grid.js';
@@ -174,6 +175,27 @@ test('a reconnection far down the list checks those rows, and keeps the place', 
   await expect(chatRow(page, pinned)).toBeInViewport();
 });
 
+test('the top of Chats is still checked after a gap has filled it with other rooms', async ({
+  page,
+  context,
+  server,
+}) => {
+  const mina = await server.member();
+  const named = (name, length) => Array.from({ length }, (_, index) => `${name} ${index}`);
+  await writtenToBy(server, mina, named('Old', 10));
+  await signIn(page, mina);
+  await openTab(page, 'Chats');
+  await expect(chatRows(page).first()).toBeVisible();
+
+  for (const nicknames of [named('New', PAGE_SIZE + 1), ['Last']]) {
+    await context.setOffline(true);
+    await expect(shownText(page, /^Offline$/)).toBeVisible();
+    const senders = await writtenToBy(server, mina, nicknames);
+    await context.setOffline(false);
+    await expect(chatRow(page, senders.at(-1))).toBeInViewport();
+  }
+});
+
 test('a banner opens another room, and no screen of a room stays once it is left', async ({
   page,
   server,
@@ -242,6 +264,8 @@ test('with the server away, chats show from the cache under "Offline"', async ({
 
   await server.pause();
   await expect(shownText(page, /^Offline$/)).toBeVisible();
+  await chip(page, 'Unread').click();
+  await button(page, 'Show all chats').click();
   await chatRow(page, joon).click();
   await expect(bubble(page, 'Hello')).toBeVisible();
   await expect(composer(page)).toHaveValue('A draft');

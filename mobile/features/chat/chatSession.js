@@ -88,8 +88,7 @@ provideKnownRooms({
   isListed(memberId) {
     const room = knownRoomWith(memberId);
     if (room) return !room.left;
-    const { status, hasMore } = currentChat().roomList.store.getState();
-    return status === 'ready' && !hasMore ? false : null;
+    return currentChat().roomList.isComplete() ? false : null;
   },
   async refresh(memberId) {
     const { rooms, outbox } = currentChat();

@@ -55,6 +55,15 @@ test('rows that come back unchanged stay the same objects, and a changed one is 
   expect(list.state().items[1]).toEqual({ id: 'b', text: 'edited' });
 });
 
+test('a row that has moved up from a later page shows its new copy', async () => {
+  const list = makeList();
+  await list.run('load', page('ab', 'after-b'));
+  await list.run('loadMore', page('cd'));
+  const moved = { id: 'd', text: 'edited' };
+  await list.run('load', { items: [moved, { id: 'a' }], nextCursor: 'after-a' });
+  expect([list.ids(), list.state().items[0]]).toEqual(['dabc', moved]);
+});
+
 test('a failed first load is an error, and a failed refresh keeps the items', async () => {
   const list = makeList();
   const error = new Error('offline');

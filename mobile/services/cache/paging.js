@@ -6,7 +6,12 @@ import { claim, tick } from './session.js';
 const MOST_PAGES_TO_JOIN = 3;
 const IDLE = { request: null, refreshing: false, loadingMore: false };
 
-const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
+/** A row that has moved up may be on two pages. Its first copy is the newer. */
+function byId(rows) {
+  const unique = new Map();
+  for (const row of rows) if (!unique.has(row.id)) unique.set(row.id, row);
+  return unique;
+}
 
 /** A row that comes back unchanged stays the same object, and so is not drawn again. */
 function reusingRows(rows, pages) {
@@ -20,7 +25,8 @@ function reusingRows(rows, pages) {
  * 'error' only until a page has come. After that a failure keeps the items.
  *
  *   getPage    `(cursor, askedAt) => ({ items, nextCursor })`
- *   arrange    `(pages) => ({ rows })`, the rows to show, with any state that follows from them
+ *   arrange    `(pages) => ({ rows })`, the rows to show; it may also give `pages`, `status`
+ *              and `hasMore`, in place of the list's own
  *   onMissing  `(ids, askedAt)`, for rows that a page had and no longer has
  */
 export const paging =

@@ -111,6 +111,7 @@ export function createChat(options) {
   function catchUp() {
     host.connected();
     outbox.resumeOnNewConnection();
+    rooms.startAgain();
     receipts.startAgain();
     fetchWhatIsShown();
   }

@@ -57,7 +57,6 @@ export function createReceipts({ socket, rooms, histories }) {
     /** What was sent on an earlier connection may never have arrived. */
     startAgain() {
       lastSentSeqOf.clear();
-      rooms.forgetUnconfirmedReads();
       sendIfDue();
     },
   };

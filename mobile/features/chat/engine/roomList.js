@@ -41,13 +41,13 @@ export function createRoomList({ api, rooms, timing }) {
     },
   });
 
-  const stopFollowing = rooms.store.subscribe(({ byId }, previous) => {
+  const stopFollowing = rooms.store.subscribe(({ byId, cause }, previous) => {
     if (byId === previous.byId) return;
     for (const view of views()) view.getState().rearrange();
 
-    // The server's total already holds the rooms that are met for the first time.
-    const before = Object.values(previous.byId);
-    const change = unreadIn(before.map(({ id }) => byId[id])) - unreadIn(before);
+    // What a reply brings may already be in the server's total.
+    const before = unreadIn(Object.values(previous.byId));
+    const change = cause === 'event' ? unreadIn(rooms.all()) - before : 0;
     setUnreadTotal(Math.max(0, allRooms.getState().unreadTotal + change));
     recountSoon();
   });
@@ -55,6 +55,7 @@ export function createRoomList({ api, rooms, timing }) {
   return {
     store: allRooms,
     recountSoon,
+    isComplete: () => isComplete(allRooms),
     reload: () => reloader.request(),
 
     /** The rooms under `{ show, search }`. They are kept up to date from `follow()` until its end. */

@@ -99,6 +99,7 @@ test('with every room loaded, chips and search ask the server nothing', async ()
     const view = open({ show: 'new', search });
     const shown = view.shown();
     await view.loadMore();
+    await view.load();
     expect([search, ids(shown)]).toEqual([search, ['room-0']]);
     // New rows would make the list report its end again, for ever.
     expect(view.shown()).toBe(shown);
@@ -144,6 +145,60 @@ test.each([
   expect(view.shown().at(-1).partner.nickname).toBe('Renamed');
   expect(api.queries).toHaveLength(1);
   expect(list.store.getState().unreadTotal).toBe(10 * PAGE - 2);
+});
+
+test('a pull to refresh under a chip asks the server, even with every room loaded', async () => {
+  const stored = manyRooms(2);
+  const { open } = await startList(stored);
+  const unread = open({ show: 'unread' });
+  await unread.load();
+  stored[0] = { ...stored[0], unreadCount: 1 };
+  await unread.refresh();
+  expect(ids(unread.shown())).toEqual(['room-0']);
+});
+
+test('a chip that was scrolled offline keeps its rows when its first page comes', async () => {
+  const { api, list, open } = await startList(manyRooms(4 * PAGE));
+  await open({}).loadMore();
+  await open({}).loadMore();
+  api.isOffline = true;
+  const chip = open({ show: 'new' });
+  await chip.load();
+  const counts = new Set();
+  chip.store.subscribe(({ items }) => counts.add(items.length));
+  api.isOffline = false;
+  await list.reload();
+  expect(counts).toEqual(new Set([3 * PAGE]));
+});
+
+test('a message that lifts an unchecked room to the top has it fetched', async () => {
+  const stored = manyRooms(2 * PAGE, { unreadCount: 1 });
+  const { api, rooms, list, open } = await startList(stored);
+  const view = open({});
+  await view.loadMore();
+  stored[0] = { ...stored[0], unreadCount: 0, partner: { id: 'member-0', nickname: 'Renamed' } };
+  rooms.startAgain();
+  await list.reload();
+
+  const message = { roomId: 'room-0', seq: 2, senderId: 'member-0', createdAt: timeAt(100) };
+  stored[0] = withMessage(stored[0], message, 'me');
+  rooms.addMessage(message);
+  await pass(TIMING.recountMs);
+  expect([view.shown()[0], list.store.getState().unreadTotal]).toEqual([stored[0], api.unread()]);
+});
+
+test('the unread total counts missed messages once, also when their page is reached', async () => {
+  const stored = manyRooms(3 * PAGE);
+  const { list, open } = await startList(stored);
+  const view = open({});
+  await scrollToEnd(view);
+  stored[8] = { ...stored[8], unreadCount: 5, lastSeq: 6, lastMessageAt: timeAt(100) };
+  const totals = new Set();
+  list.store.subscribe(({ unreadTotal }) => totals.add(unreadTotal));
+  await list.reload();
+  await pass(TIMING.recountMs);
+  await lookAtEveryRow(view);
+  expect(totals).toEqual(new Set([0, 5]));
 });
 
 test('a room that the server no longer has leaves the list', async () => {
@@ -259,7 +314,7 @@ test('whatever changed while the socket was away, scrolling shows what the serve
     const stored = manyRooms(20, { unreadCount: 1 });
     const apply = ([index, fields]) => (stored[index] = { ...stored[index], ...fields });
     earlier.forEach(apply);
-    const { api, list, open } = await startList(stored);
+    const { api, rooms, list, open } = await startList(stored);
     const view = open({ show });
 
     async function scrollFromTopTo(end) {
@@ -271,7 +326,12 @@ test('whatever changed while the socket was away, scrolling shows what the serve
     }
     await scrollFromTopTo(place);
     missed.forEach(apply);
+    rooms.startAgain();
     await list.reload();
+    const { id: roomId, partner } = stored[place];
+    const message = { roomId, seq: 2, senderId: partner.id, createdAt: timeAt(200) };
+    stored[place] = withMessage(stored[place], message, 'me');
+    rooms.addMessage(message);
     await scrollFromTopTo(Infinity);
 
     expect(view.shown()).toEqual(api.listed({ show }));

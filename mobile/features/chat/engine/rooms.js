@@ -11,11 +11,15 @@ import { withMessage, withOwnRead, withPartnerRead } from './roomRules.js';
 export function createRooms({ api, memberId, timing, onFetched }) {
   const store = createStore(() => ({ byId: {}, errorById: {} }));
   const roomOf = (roomId) => store.getState().byId[roomId];
-  const put = (rooms) => store.setState(({ byId }) => ({ byId: { ...byId, ...rooms } }));
+  const put = (rooms, cause) =>
+    store.setState(({ byId }) => ({ byId: { ...byId, ...rooms }, cause }));
 
   const requestsUnderWay = new Set();
   // Where several chats run in one process, each has its own news of a room.
   const keyPrefix = `rooms-${tick()}`;
+  // The rooms fetched since the socket opened. Any other may have changed unseen.
+  const checkedIds = new Set();
+  let connectedAt = 0;
   // Rooms with a receipt that the server has yet to confirm.
   const unconfirmedReads = new Map();
 
@@ -48,20 +52,21 @@ export function createRooms({ api, memberId, timing, onFetched }) {
     for (const room of reply.items) {
       if (!claim(`${keyPrefix}.${room.id}`, request.askedAt)) continue;
       fresh[room.id] = room;
+      if (request.askedAt > connectedAt) checkedIds.add(room.id);
       if (unconfirmedReads.has(room.id)) unconfirmedReads.get(room.id).needsRecount = true;
     }
     for (const { roomId, apply } of request.changes) {
       if (fresh[roomId]) fresh[roomId] = apply(fresh[roomId]);
     }
     onFetched(reply.items, request.askedAt);
-    put(fresh);
+    put(fresh, 'reply');
     return reply;
   }
 
   function change(roomId, apply) {
     for (const request of requestsUnderWay) request.changes.push({ roomId, apply });
     const room = roomOf(roomId);
-    if (room) put({ [roomId]: apply(room) });
+    if (room) put({ [roomId]: apply(room) }, 'event');
   }
 
   const assign = (roomId, fields) => change(roomId, (room) => ({ ...room, ...fields }));
@@ -77,7 +82,8 @@ export function createRooms({ api, memberId, timing, onFetched }) {
     /** Gives a promise when the room has to be fetched. */
     addMessage(message) {
       const room = roomOf(message.roomId);
-      const followsOn = room && !room.blocked && message.seq <= room.lastSeq + 1;
+      const followsOn =
+        checkedIds.has(room?.id) && !room.blocked && message.seq <= room.lastSeq + 1;
       // No frame says that a suspension has run out.
       const partnerIsBack = room?.partnerSuspended && message.senderId !== memberId;
       change(message.roomId, (current) => withMessage(current, message, memberId));
@@ -100,7 +106,12 @@ export function createRooms({ api, memberId, timing, onFetched }) {
       if (reads.needsRecount || requestsUnderWay.size > 0) refresher.request(roomId);
     },
 
-    forgetUnconfirmedReads: () => unconfirmedReads.clear(),
+    /** For a new socket, before which events and receipts may have been lost. */
+    startAgain() {
+      connectedAt = tick();
+      checkedIds.clear();
+      unconfirmedReads.clear();
+    },
 
     markPartnerRead: (roomId, seq) => change(roomId, (room) => withPartnerRead(room, seq)),
 
