@@ -103,7 +103,8 @@ const LIVE_FIELDS = [
 const listSummary = (rooms) => rooms.map((room) => LIVE_FIELDS.map((field) => room[field]));
 
 async function assertListIsRight({ chat, client }) {
-  const { items, unreadTotal } = chat.roomList.store.getState();
+  const { items, unreadTotal, status, error } = chat.roomList.store.getState();
+  assert.deepEqual({ status, error }, { status: 'ready', error: null });
   assert.deepEqual(listSummary(items), listSummary((await client.read('/rooms')).items));
   for (const show of Object.keys(ROOM_FILTERS)) {
     const shown = chat.roomList.view({ show }).store.getState().items;

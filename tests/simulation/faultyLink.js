@@ -9,6 +9,11 @@ const RETRIED_FRAMES = ['message.send', 'message.ack'];
 
 const offline = () => Object.assign(new Error('The request was lost'), { code: 'offline' });
 
+/** Leaves out absent values, as the app's own client does. */
+function queryString(query = {}) {
+  return new URLSearchParams(Object.entries(query).filter(([, value]) => (value ?? null) !== null));
+}
+
 /**
  * One device's way to the server, which delays, drops and cuts while `weather.isStormy`.
  * `weather.faults` counts what was done.
@@ -67,7 +72,7 @@ export function createFaultyLink({ client, serverUrl, random, weather }) {
   return {
     connect,
     api: {
-      get: (path, query) => request('GET', `${path}?${new URLSearchParams(query)}`),
+      get: (path, query) => request('GET', `${path}?${queryString(query)}`),
       patch: (path, body) => request('PATCH', path, body),
     },
   };
