@@ -72,6 +72,8 @@ function Cover() {
     <View
       aria-hidden
       testID="double-tap-shield"
+      // A double click on it would select the whole page.
+      className="web:select-none"
       collapsable={false}
       style={{
         position: 'absolute',

@@ -146,3 +146,16 @@ test('Compose follows the connection, the balance and the recipient live', async
   await expect(composer(page)).toHaveValue('Half a thought');
   expect(await mina.balance()).toBe(70);
 });
+
+test('a double click on Send opens the room with none of its text selected', async ({
+  page,
+  server,
+}) => {
+  const { mina, joon } = await strangers(server, 120);
+  await signIn(page, mina);
+  await startFirstMessage(page, joon, 'Hello');
+  await button(page, SEND).dblclick();
+
+  await expect(bubble(page, 'Hello')).toBeVisible();
+  expect(await page.evaluate(() => `${globalThis.getSelection()}`)).toBe('');
+});
